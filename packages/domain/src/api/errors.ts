@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const errorResponseSchema = z.object({
+  code: z.enum([
+    'invalidRequest',
+    'signInFailed',
+    'unauthorized',
+    'notFound',
+    'payloadTooLarge',
+    'rateLimited',
+    'internalError',
+    'mailUnavailable',
+  ]),
+  /** Technical English for developers. The app chooses its own text by `code`. */
+  message: z.string(),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorCode = ErrorResponse['code'];

@@ -1,0 +1,4 @@
+export * from './auth';
+export * from './entitlements';
+export * from './errors';
+export * from './sync';

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { type Change, changeSchema } from '../changes';
+import { idSchema } from '../fields';
+
+export const MAX_PAGE_CHANGE_COUNT = 500;
+export const MAX_PAGE_SIZE_BYTES = 8_000_000;
+
+// Reserved for the JSON around the changes: brackets, commas and sequence numbers.
+const PAGE_ENVELOPE_SIZE_BYTES = 20_000;
+export const MAX_CHANGE_SIZE_BYTES = MAX_PAGE_SIZE_BYTES - PAGE_ENVELOPE_SIZE_BYTES;
+
+/** Checks only the ids: the server validates each change alone, so that one cannot block the rest. */
+export const pushRequestSchema = z.object({
+  changes: z.array(z.looseObject({ id: idSchema })).max(MAX_PAGE_CHANGE_COUNT),
+});
+
+const rejectionSchema = z.object({
+  changeId: idSchema,
+  reason: z.enum(['invalid', 'staleUndo']),
+});
+
+export const pushResponseSchema = z.object({ rejections: z.array(rejectionSchema) });
+
+export const pullRequestSchema = z.object({ cursor: z.coerce.number().int().nonnegative() });
+
+/** `before` and `after` are the rows that the server observed. */
+const sequencedChangeSchema = z.object({ sequence: z.int().positive(), change: changeSchema });
+
+export const pullResponseSchema = z.object({
+  changes: z.array(sequencedChangeSchema),
+  /** The newest sequence of the account. More pages follow while the cursor is below it. */
+  lastSequence: z.int().nonnegative(),
+});
+
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type Rejection = z.infer<typeof rejectionSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type SequencedChange = z.infer<typeof sequencedChangeSchema>;
+export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+export function measureChangeSizeBytes(change: Change): number {
+  return new TextEncoder().encode(JSON.stringify(change)).length;
+}
+
+/** Returns the longest prefix of `items` that fits the size limit, and at least one item. */
+export function takePage<Item>(items: Item[], getSizeBytes: (item: Item) => number): Item[] {
+  const page: Item[] = [];
+  let pageSizeBytes = 0;
+  for (const item of items) {
+    pageSizeBytes += getSizeBytes(item);
+    if (pageSizeBytes > MAX_CHANGE_SIZE_BYTES && page.length > 0) break;
+    page.push(item);
+  }
+  return page;
+}

@@ -1,0 +1,3 @@
+export * from './bodyMetric';
+export * from './linearFit';
+export * from './weightTrend';

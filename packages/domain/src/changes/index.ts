@@ -1,0 +1,5 @@
+export * from './applyChange';
+export * from './change';
+export * from './drafts';
+export * from './entities';
+export * from './undo';

@@ -1,0 +1,42 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+import { type LocalDate, MIN_DATE } from './localDate';
+import { MS_PER_MINUTE } from './timeUnits';
+
+/** A point in time in the format of `Date.toISOString`. String order is time order. */
+export type Instant = string;
+
+/** A wall-clock time, as `HH:mm`. */
+export type LocalTime = string;
+
+export interface LocalDateTime {
+  date: LocalDate;
+  time: LocalTime;
+}
+
+export const instantSchema = z.iso
+  .datetime({ precision: 3 })
+  .refine((instant) => instant >= MIN_DATE, `instant must not be before ${MIN_DATE}`);
+
+export const localTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  // The fixed locale keeps the digits Latin on every device.
+  const dateTime = DateTime.fromMillis(Date.parse(instant), { zone: timeZone, locale: 'en-US' });
+  return { date: dateTime.toFormat('yyyy-MM-dd'), time: dateTime.toFormat('HH:mm') };
+}
+
+export function toInstant({ date, time }: LocalDateTime, timeZone: string): Instant {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate().toISOString();
+}
+
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.round((Date.parse(end) - Date.parse(start)) / MS_PER_MINUTE);
+}
+
+/** Returns the instant with the same local time on `date`, or `instant` itself if it is on `date`. */
+export function moveToDate(instant: Instant, date: LocalDate, timeZone: string): Instant {
+  const dateTime = toLocalDateTime(instant, timeZone);
+  return dateTime.date === date ? instant : toInstant({ date, time: dateTime.time }, timeZone);
+}

@@ -1,0 +1,3 @@
+export * from './foodEntry';
+export * from './nutrients';
+export * from './savedFood';

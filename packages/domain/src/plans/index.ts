@@ -1,0 +1,2 @@
+export * from './plannedWorkout';
+export * from './step';

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { instantSchema, type LocalDate, localDateSchema } from '../dates';
+import { deriveId, idSchema } from '../fields';
+import { nutrientsSchema } from '../nutrition';
+
+export const TARGET_REASONS = ['formula', 'manual', 'weeklyAdjust'] as const;
+
+/** The inputs of a Monday adjustment. Rates are signed; a loss is negative. */
+const adjustmentSchema = z.object({
+  previousKcal: z.number(),
+  paceKgPerWeek: z.number(),
+  observedKgPerWeek: z.number(),
+});
+
+/** Applies from `date` until the next target. Of two on one date, the later `setAt` wins. */
+export const dailyTargetSchema = nutrientsSchema.extend({
+  id: idSchema,
+  date: localDateSchema,
+  setAt: instantSchema,
+  reason: z.enum(TARGET_REASONS),
+  adjustment: adjustmentSchema.nullable(),
+});
+
+export type DailyTarget = z.infer<typeof dailyTargetSchema>;
+
+export function deriveDailyTargetId(date: LocalDate, reason: DailyTarget['reason']): string {
+  return deriveId('dailyTarget', date, reason);
+}

@@ -1,0 +1,2 @@
+export * from './dailyTarget';
+export * from './targetFormula';

@@ -1,0 +1,2 @@
+export * from './numberInput';
+export * from './units';

@@ -1,0 +1,3 @@
+export * from './setLog';
+export * from './workout';
+export * from './workoutSamples';
