@@ -1,0 +1,39 @@
+import { MAX_PAGE_SIZE_BYTES } from '@workout-meal-log/domain/api';
+import { Hono } from 'hono';
+import { secureHeaders } from 'hono/secure-headers';
+
+import {
+  createAuth,
+  createSessionRoutes,
+  createSignInRoutes,
+  requireSession,
+} from './features/auth';
+import { createEntitlementRoutes } from './features/subscriptions';
+import { createSyncRoutes } from './features/sync';
+import { ApiError, createErrorHandler } from './http/errors';
+import { logRequests } from './http/logRequests';
+import { limitBodySize } from './http/validation';
+import type { ServerServices } from './services/ServerServices';
+
+export function createServer(services: ServerServices): Hono {
+  const auth = createAuth(services);
+  const app = new Hono();
+
+  app.use(logRequests(services.logger), secureHeaders());
+  app.onError(createErrorHandler(services.logger));
+  app.notFound(() => new ApiError('notFound', 'No route matches the request').toResponse());
+
+  app.get('/health', async (context) => {
+    await services.database.execute('select 1');
+    return context.json({ status: 'ok' });
+  });
+  app.route('/api/sign-in', createSignInRoutes(auth, services));
+
+  // Every route below this line needs a session.
+  app.use('/api/*', requireSession(auth), limitBodySize(MAX_PAGE_SIZE_BYTES));
+  app.route('/api/session', createSessionRoutes(auth));
+  app.route('/api/changes', createSyncRoutes(services));
+  app.route('/api/entitlements', createEntitlementRoutes(services));
+
+  return app;
+}

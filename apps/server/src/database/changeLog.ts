@@ -1,0 +1,62 @@
+import { measureChangeSizeBytes } from '@workout-meal-log/domain/api';
+import { type Change, getRowKey } from '@workout-meal-log/domain/changes';
+import { and, eq, getTableColumns, inArray, max } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { QueryExecutor } from './connection';
+import { changes } from './tables/changes';
+
+/** Selects a `Change`. */
+export const changeColumns = omit(getTableColumns(changes), ['userId', 'sequence', 'sizeBytes']);
+
+export async function readLastSequence(executor: QueryExecutor, userId: string): Promise<number> {
+  const [result] = await executor
+    .select({ sequence: max(changes.sequence) })
+    .from(changes)
+    .where(eq(changes.userId, userId));
+  return result?.sequence ?? 0;
+}
+
+export async function readChangesById(
+  executor: QueryExecutor,
+  userId: string,
+  changeIds: string[],
+): Promise<Map<string, Change>> {
+  const storedChanges = await executor
+    .select(changeColumns)
+    .from(changes)
+    .where(and(eq(changes.userId, userId), inArray(changes.id, changeIds)));
+  return new Map(storedChanges.map((change) => [change.id, change]));
+}
+
+/** Returns the row keys of those `entityIds` that have at least one change. */
+export async function readRowKeysWithHistory(
+  executor: QueryExecutor,
+  userId: string,
+  entityIds: string[],
+): Promise<Set<string>> {
+  if (entityIds.length === 0) return new Set();
+  const references = await executor
+    .selectDistinct({ entity: changes.entity, entityId: changes.entityId })
+    .from(changes)
+    .where(and(eq(changes.userId, userId), inArray(changes.entityId, entityIds)));
+  return new Set(references.map(getRowKey));
+}
+
+/** The caller must hold the lock on the user's row, which keeps sequences in commit order. */
+export async function appendChanges(
+  executor: QueryExecutor,
+  userId: string,
+  newChanges: Change[],
+): Promise<void> {
+  if (newChanges.length === 0) return;
+  const lastSequence = await readLastSequence(executor, userId);
+  await executor.insert(changes).values(
+    newChanges.map((change, index) => ({
+      ...change,
+      userId,
+      sequence: lastSequence + index + 1,
+      sizeBytes: measureChangeSizeBytes(change),
+    })),
+  );
+}

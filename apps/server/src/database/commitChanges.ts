@@ -1,0 +1,57 @@
+import { MAX_PAGE_CHANGE_COUNT, type Rejection } from '@workout-meal-log/domain/api';
+import { type Change, isAutomaticCreate } from '@workout-meal-log/domain/changes';
+import { eq } from 'drizzle-orm';
+import { chunk, compact } from 'es-toolkit';
+
+import { appendChanges, readChangesById, readRowKeysWithHistory } from './changeLog';
+import type { Database, QueryExecutor } from './connection';
+import { type LogState, resolveChanges } from './resolveChanges';
+import { readRows, replaceRows } from './rows';
+import { users } from './tables/auth';
+
+async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+}
+
+async function readLogState(
+  transaction: QueryExecutor,
+  userId: string,
+  changes: Change[],
+): Promise<LogState> {
+  const changeIds = compact(changes.flatMap(({ id, undoesChangeId }) => [id, undoesChangeId]));
+  const automaticIds = changes.filter(isAutomaticCreate).map(({ entityId }) => entityId);
+  return {
+    rowsByKey: await readRows(transaction, userId, changes),
+    changesById: await readChangesById(transaction, userId, changeIds),
+    rowKeysWithHistory: await readRowKeysWithHistory(transaction, userId, automaticIds),
+  };
+}
+
+/**
+ * The only writer of the log tables. Applies and appends `changes`, which must have passed
+ * `changeSchema`, in one transaction. Committing a change again has no effect.
+ */
+export function commitChanges(
+  database: Database,
+  userId: string,
+  changes: Change[],
+): Promise<Rejection[]> {
+  return database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+
+    const allRejections: Rejection[] = [];
+    // Pages keep each statement below PostgreSQL's limit of 65,535 parameters.
+    for (const page of chunk(changes, MAX_PAGE_CHANGE_COUNT)) {
+      const state = await readLogState(transaction, userId, page);
+      const { acceptedChanges, rejections } = resolveChanges(page, state);
+      await replaceRows(transaction, userId, acceptedChanges, state.rowsByKey);
+      await appendChanges(transaction, userId, acceptedChanges);
+      allRejections.push(...rejections);
+    }
+    return allRejections;
+  });
+}

@@ -1,0 +1,259 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp with time zone,
+	"refresh_token_expires_at" timestamp with time zone,
+	"scope" text,
+	"password" text
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean NOT NULL,
+	"image" text,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "body_metrics" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"measured_at" timestamp (3) with time zone NOT NULL,
+	"weight_kg" double precision,
+	"waist_cm" double precision,
+	"body_fat_pct" double precision,
+	"source" text NOT NULL,
+	CONSTRAINT "body_metrics_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"actor" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"entity" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"operation" text NOT NULL,
+	"before" json,
+	"after" json,
+	"undoes_change_id" uuid,
+	CONSTRAINT "changes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "custom_exercises" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"equipment" text NOT NULL,
+	"load_type" text NOT NULL,
+	"measure" text NOT NULL,
+	"primary_muscles" jsonb NOT NULL,
+	"animation_id" text,
+	CONSTRAINT "custom_exercises_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "food_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kcal" double precision NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"date" date NOT NULL,
+	"eaten_at" timestamp (3) with time zone NOT NULL,
+	"meal" text NOT NULL,
+	"description" text NOT NULL,
+	"portion_factor" double precision NOT NULL,
+	"portion_label" text,
+	"portion_weight_g" double precision,
+	"items" jsonb NOT NULL,
+	"source" text NOT NULL,
+	"catalog_food_id" text,
+	"barcode" text,
+	CONSTRAINT "food_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_foods" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kcal" double precision NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"portion_label" text,
+	"portion_weight_g" double precision,
+	"items" jsonb NOT NULL,
+	"catalog_food_id" text,
+	"barcode" text,
+	CONSTRAINT "saved_foods_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "planned_workouts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"status" text NOT NULL,
+	"created_by" text NOT NULL,
+	"routine_id" uuid,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"notes" text NOT NULL,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "planned_workouts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "routines" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"notes" text NOT NULL,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "routines_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"units" text NOT NULL,
+	"sex" text NOT NULL,
+	"figure" text NOT NULL,
+	"height_cm" double precision NOT NULL,
+	"birth_year" integer NOT NULL,
+	"start_weight_kg" double precision NOT NULL,
+	"goal" text NOT NULL,
+	"pace_kg_per_week" double precision NOT NULL,
+	"activity" text NOT NULL,
+	"target_mode" text NOT NULL,
+	"time_zone" text NOT NULL,
+	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sleep_nights" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"deep_min" integer NOT NULL,
+	"light_min" integer NOT NULL,
+	"rem_min" integer NOT NULL,
+	"unstaged_min" integer NOT NULL,
+	"awake_min" integer NOT NULL,
+	"source" text NOT NULL,
+	"source_name" text,
+	CONSTRAINT "sleep_nights_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid NOT NULL,
+	"tier" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_targets" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kcal" double precision NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"date" date NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"adjustment" jsonb,
+	CONSTRAINT "daily_targets_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "workout_samples" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"route" jsonb NOT NULL,
+	"heart_rates" jsonb NOT NULL,
+	CONSTRAINT "workout_samples_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "workouts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"planned_id" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"notes" text NOT NULL,
+	"date" date NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"distance_m" double precision,
+	"kcal" double precision,
+	"source" text NOT NULL,
+	"sets" jsonb NOT NULL,
+	CONSTRAINT "workouts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "body_metrics" ADD CONSTRAINT "body_metrics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_exercises" ADD CONSTRAINT "custom_exercises_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_entries" ADD CONSTRAINT "food_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_workouts" ADD CONSTRAINT "planned_workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routines" ADD CONSTRAINT "routines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sleep_nights" ADD CONSTRAINT "sleep_nights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_targets" ADD CONSTRAINT "daily_targets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_samples" ADD CONSTRAINT "workout_samples_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "accounts_provider_id_account_id_index" ON "accounts" USING btree ("provider_id","account_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "verifications_expires_at_index" ON "verifications" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "changes_user_id_entity_id_index" ON "changes" USING btree ("user_id","entity_id");

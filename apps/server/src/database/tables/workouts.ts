@@ -1,0 +1,39 @@
+import {
+  type HeartRateSample,
+  type RoutePoint,
+  type SetLog,
+  WORKOUT_SOURCES,
+  WORKOUT_TYPES,
+} from '@workout-meal-log/domain/workouts';
+import { date, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { defineEntityKey, entityKeyColumns, instant } from '../columns';
+
+export const workouts = pgTable(
+  'workouts',
+  {
+    ...entityKeyColumns,
+    plannedId: uuid(),
+    type: text({ enum: WORKOUT_TYPES }).notNull(),
+    title: text().notNull(),
+    notes: text().notNull(),
+    date: date().notNull(),
+    startedAt: instant().notNull(),
+    durationSec: integer().notNull(),
+    distanceM: doublePrecision(),
+    kcal: doublePrecision(),
+    source: text({ enum: WORKOUT_SOURCES }).notNull(),
+    sets: jsonb().$type<SetLog[]>().notNull(),
+  },
+  defineEntityKey,
+);
+
+export const workoutSamples = pgTable(
+  'workout_samples',
+  {
+    ...entityKeyColumns,
+    route: jsonb().$type<RoutePoint[]>().notNull(),
+    heartRates: jsonb().$type<HeartRateSample[]>().notNull(),
+  },
+  defineEntityKey,
+);

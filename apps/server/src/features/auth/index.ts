@@ -1,0 +1,4 @@
+export { createAuth } from './createAuth';
+export { createSignInCode, signInWithEmailCode } from './emailSignIn';
+export { createSessionRoutes, requireSession, type SessionEnvironment } from './sessionRoutes';
+export { createSignInRoutes } from './signInRoutes';

@@ -1,0 +1,1 @@
+export { createSyncRoutes } from './syncRoutes';

@@ -1,0 +1,26 @@
+import type { JWTVerifyGetKey } from 'jose';
+import type { Logger } from 'pino';
+
+import type { Database } from '../database/connection';
+import type { Entitlements } from './Entitlements';
+import type { Mailer } from './Mailer';
+
+export interface ServerConfig {
+  publicUrl: string;
+  /** Signs session tokens and keys the hash of sign-in codes. */
+  authSecret: string;
+  /** The audience of Apple identity tokens. */
+  appleBundleId: string;
+  /** The number of reverse proxies that append to `X-Forwarded-For`. */
+  trustedProxyCount: number;
+}
+
+export interface ServerServices {
+  config: ServerConfig;
+  database: Database;
+  logger: Logger;
+  mailer: Mailer;
+  /** Resolves the public key that signed an Apple identity token. */
+  appleKeys: JWTVerifyGetKey;
+  entitlements: Entitlements;
+}
