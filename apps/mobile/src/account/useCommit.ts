@@ -1,0 +1,66 @@
+import type { Actor, ChangeDraft } from '@workout-meal-log/domain/changes';
+import { useState } from 'react';
+
+import { useShowToast } from '../components/toast/ToastContext';
+import { readBatchChanges } from '../database/changeLog';
+import { commitChanges, RowDeletedError } from '../database/commitChanges';
+import { undoChanges } from '../database/undoChanges';
+import { useServices } from '../services/ServicesContext';
+import { useAccount } from './AccountContext';
+
+interface CommitOptions {
+  /** The toast text. Omit it where the screen itself shows the result, as a switch does. */
+  confirmation?: string;
+  actor?: Actor;
+}
+
+interface Committer {
+  /** Returns `false` when the write failed. The caller then stays open and keeps its input. */
+  commit: (drafts: ChangeDraft[], options?: CommitOptions) => boolean;
+  /** Describes the last failure, for an `ErrorMessage` beside the action. */
+  commitError: string | null;
+}
+
+export function describeWriteError(error: unknown): string {
+  return error instanceof RowDeletedError
+    ? 'This entry was deleted on another device. You can restore it from the activity log.'
+    : 'This could not be saved. Check that your phone has free storage, then try again.';
+}
+
+/** How a screen writes: commits, then confirms with a haptic and a toast that offers Undo. */
+export function useCommit(): Committer {
+  const { log } = useAccount();
+  const { playHaptic, reportError } = useServices();
+  const showToast = useShowToast();
+  const [commitError, setCommitError] = useState<string | null>(null);
+
+  function undoBatch(batchId: string): void {
+    try {
+      const { blockedChanges } = undoChanges(log, readBatchChanges(log.database, batchId));
+      if (blockedChanges.length === 0) showToast({ message: 'Undone' });
+      else showToast({ message: 'This was changed again, so it can’t be undone', isError: true });
+    } catch (error) {
+      reportError(error);
+      showToast({ message: describeWriteError(error), isError: true });
+    }
+  }
+
+  function commitDrafts(drafts: ChangeDraft[], options: CommitOptions = {}): boolean {
+    try {
+      const [change] = commitChanges(log, drafts, options.actor);
+      setCommitError(null);
+      if (change && options.confirmation !== undefined) {
+        playHaptic('success');
+        showToast({ message: options.confirmation, onUndo: () => undoBatch(change.batchId) });
+      }
+      return true;
+    } catch (error) {
+      reportError(error);
+      playHaptic('error');
+      setCommitError(describeWriteError(error));
+      return false;
+    }
+  }
+
+  return { commit: commitDrafts, commitError };
+}

@@ -1,0 +1,85 @@
+import type { Change, RowReference } from '@workout-meal-log/domain/changes';
+import { and, count, eq, ne, sql } from 'drizzle-orm';
+
+import type { SqliteDatabase } from '../services/SqliteDatabase';
+import { cachePerDatabase } from './cachePerDatabase';
+import { prepareInsert } from './rows';
+import { changes } from './tables/changes';
+
+export type StoredChange = typeof changes.$inferSelect;
+
+/** Takes the placeholder values `entity` and `entityId`. */
+export const matchesRowReference = and(
+  eq(changes.entityId, sql.placeholder('entityId')),
+  eq(changes.entity, sql.placeholder('entity')),
+);
+
+const getStatements = cachePerDatabase((database) => ({
+  insertChange: prepareInsert(database, changes),
+  selectById: database
+    .select()
+    .from(changes)
+    .where(eq(changes.id, sql.placeholder('id')))
+    .prepare(),
+  selectAnyOfRow: database
+    .select({ id: changes.id })
+    .from(changes)
+    .where(matchesRowReference)
+    .limit(1)
+    .prepare(),
+  selectUndo: database
+    .select({ id: changes.id })
+    .from(changes)
+    .where(and(eq(changes.undoesChangeId, sql.placeholder('id')), ne(changes.status, 'rejected')))
+    .limit(1)
+    .prepare(),
+}));
+
+/** Stores `change` as confirmed, or as pending when `sequence` is `null`. */
+export function appendChange(
+  database: SqliteDatabase,
+  change: Change,
+  sequence: number | null,
+): void {
+  const status = sequence === null ? 'pending' : 'confirmed';
+  const row = { ...change, sequence, status, localIndex: null, rejectionReason: null };
+  getStatements(database).insertChange(row);
+}
+
+export function readChange(database: SqliteDatabase, id: string): StoredChange | null {
+  return getStatements(database).selectById.get({ id }) ?? null;
+}
+
+export function readBatchChanges(database: SqliteDatabase, batchId: string): StoredChange[] {
+  return database
+    .select()
+    .from(changes)
+    .where(eq(changes.batchId, batchId))
+    .orderBy(changes.localIndex)
+    .all();
+}
+
+export function deleteChange(database: SqliteDatabase, id: string): void {
+  database.delete(changes).where(eq(changes.id, id)).run();
+}
+
+export function hasRowHistory(
+  database: SqliteDatabase,
+  { entity, entityId }: RowReference,
+): boolean {
+  return getStatements(database).selectAnyOfRow.get({ entity, entityId }) !== undefined;
+}
+
+/** Derived, not stored, so that a rejected undo leaves its original in effect. */
+export function isChangeUndone(database: SqliteDatabase, id: string): boolean {
+  return getStatements(database).selectUndo.get({ id }) !== undefined;
+}
+
+export function countChanges(database: SqliteDatabase, status: StoredChange['status']): number {
+  const result = database
+    .select({ changeCount: count() })
+    .from(changes)
+    .where(eq(changes.status, status))
+    .get();
+  return result?.changeCount ?? 0;
+}

@@ -1,0 +1,53 @@
+import {
+  type Actor,
+  applyChange,
+  type Change,
+  type ChangeDraft,
+  changeSchema,
+  getRowKey,
+  hasEffect,
+  isAutomaticCreate,
+} from '@workout-meal-log/domain/changes';
+
+import { appendChange, hasRowHistory } from './changeLog';
+import { type Log, runWriteTransaction } from './Log';
+import { readRow, writeRow } from './rows';
+
+type BatchFields = Pick<Change, 'batchId' | 'actor' | 'createdAt'>;
+
+/** The row of an update was deleted after the edit began, for example by a pull. */
+export class RowDeletedError extends Error {}
+
+function commitDraft(
+  { database, createId }: Log,
+  draft: ChangeDraft,
+  batch: BatchFields,
+): Change[] {
+  const requestedChange = changeSchema.parse({ ...draft, ...batch, id: createId() });
+  if (isAutomaticCreate(requestedChange) && hasRowHistory(database, draft)) return [];
+
+  const before = readRow(database, draft.entity, draft.entityId);
+  if (draft.operation === 'update' && before === null) {
+    throw new RowDeletedError(`Cannot update ${getRowKey(draft)}: the row does not exist`);
+  }
+
+  const change = { ...requestedChange, before, after: applyChange(before, requestedChange) };
+  if (!hasEffect(change)) return [];
+
+  writeRow(database, change, change.after);
+  appendChange(database, change, null);
+  return [change];
+}
+
+/**
+ * Validates, applies and queues `drafts` as one batch, all or nothing. Returns the changes that
+ * had an effect; the other drafts are not recorded.
+ */
+export function commitChanges(log: Log, drafts: ChangeDraft[], actor: Actor = 'user'): Change[] {
+  const batch = { batchId: log.createId(), actor, createdAt: log.clock.getNow() };
+  const changes = runWriteTransaction(log, () =>
+    drafts.flatMap((draft) => commitDraft(log, draft, batch)),
+  );
+  if (changes.length > 0) log.onCommit();
+  return changes;
+}

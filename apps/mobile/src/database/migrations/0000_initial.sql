@@ -1,0 +1,174 @@
+CREATE TABLE `body_metrics` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`measured_at` text NOT NULL,
+	`weight_kg` real,
+	`waist_cm` real,
+	`body_fat_pct` real,
+	`source` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `body_metrics_date` ON `body_metrics` (`date`,`measured_at`,`id`);--> statement-breakpoint
+CREATE TABLE `changes` (
+	`local_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`status` text NOT NULL,
+	`sequence` integer,
+	`rejection_reason` text,
+	`batch_id` text NOT NULL,
+	`actor` text NOT NULL,
+	`created_at` text NOT NULL,
+	`entity` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`operation` text NOT NULL,
+	`undoes_change_id` text,
+	`before` text,
+	`after` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `changes_id_unique` ON `changes` (`id`);--> statement-breakpoint
+CREATE INDEX `changes_status` ON `changes` (`status`);--> statement-breakpoint
+CREATE INDEX `changes_row` ON `changes` (`entity_id`,`entity`,`status`,`sequence`);--> statement-breakpoint
+CREATE INDEX `changes_batch` ON `changes` (`batch_id`,`status`);--> statement-breakpoint
+CREATE INDEX `changes_created_at` ON `changes` (`created_at`,`batch_id`);--> statement-breakpoint
+CREATE INDEX `changes_undoes` ON `changes` (`undoes_change_id`) WHERE "changes"."undoes_change_id" is not null;--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` integer NOT NULL,
+	`has_completed_first_pull` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `custom_exercises` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`category` text NOT NULL,
+	`equipment` text NOT NULL,
+	`load_type` text NOT NULL,
+	`measure` text NOT NULL,
+	`primary_muscles` text NOT NULL,
+	`animation_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `food_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kcal` real NOT NULL,
+	`protein_g` real NOT NULL,
+	`carbs_g` real NOT NULL,
+	`fat_g` real NOT NULL,
+	`date` text NOT NULL,
+	`eaten_at` text NOT NULL,
+	`meal` text NOT NULL,
+	`description` text NOT NULL,
+	`portion_factor` real NOT NULL,
+	`portion_label` text,
+	`portion_weight_g` real,
+	`items` text NOT NULL,
+	`source` text NOT NULL,
+	`catalog_food_id` text,
+	`barcode` text
+);
+--> statement-breakpoint
+CREATE INDEX `food_entries_date` ON `food_entries` (`date`,`eaten_at`);--> statement-breakpoint
+CREATE TABLE `saved_foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kcal` real NOT NULL,
+	`protein_g` real NOT NULL,
+	`carbs_g` real NOT NULL,
+	`fat_g` real NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`portion_label` text,
+	`portion_weight_g` real,
+	`items` text NOT NULL,
+	`catalog_food_id` text,
+	`barcode` text
+);
+--> statement-breakpoint
+CREATE INDEX `saved_foods_barcode` ON `saved_foods` (`barcode`);--> statement-breakpoint
+CREATE TABLE `planned_workouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`status` text NOT NULL,
+	`created_by` text NOT NULL,
+	`routine_id` text,
+	`title` text NOT NULL,
+	`type` text NOT NULL,
+	`notes` text NOT NULL,
+	`steps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `planned_workouts_date` ON `planned_workouts` (`date`);--> statement-breakpoint
+CREATE TABLE `routines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`type` text NOT NULL,
+	`notes` text NOT NULL,
+	`steps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`units` text NOT NULL,
+	`sex` text NOT NULL,
+	`figure` text NOT NULL,
+	`height_cm` real NOT NULL,
+	`birth_year` integer NOT NULL,
+	`start_weight_kg` real NOT NULL,
+	`goal` text NOT NULL,
+	`pace_kg_per_week` real NOT NULL,
+	`activity` text NOT NULL,
+	`target_mode` text NOT NULL,
+	`time_zone` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sleep_nights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`start` text NOT NULL,
+	`end` text NOT NULL,
+	`deep_min` integer NOT NULL,
+	`light_min` integer NOT NULL,
+	`rem_min` integer NOT NULL,
+	`unstaged_min` integer NOT NULL,
+	`awake_min` integer NOT NULL,
+	`source` text NOT NULL,
+	`source_name` text
+);
+--> statement-breakpoint
+CREATE INDEX `sleep_nights_date` ON `sleep_nights` (`date`);--> statement-breakpoint
+CREATE TABLE `daily_targets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kcal` real NOT NULL,
+	`protein_g` real NOT NULL,
+	`carbs_g` real NOT NULL,
+	`fat_g` real NOT NULL,
+	`date` text NOT NULL,
+	`set_at` text NOT NULL,
+	`reason` text NOT NULL,
+	`adjustment` text
+);
+--> statement-breakpoint
+CREATE INDEX `daily_targets_date` ON `daily_targets` (`date`,`set_at`);--> statement-breakpoint
+CREATE TABLE `workout_samples` (
+	`id` text PRIMARY KEY NOT NULL,
+	`route` text NOT NULL,
+	`heart_rates` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `workouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`planned_id` text,
+	`type` text NOT NULL,
+	`title` text NOT NULL,
+	`notes` text NOT NULL,
+	`date` text NOT NULL,
+	`started_at` text NOT NULL,
+	`duration_sec` integer NOT NULL,
+	`distance_m` real,
+	`kcal` real,
+	`source` text NOT NULL,
+	`sets` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `workouts_date` ON `workouts` (`date`,`started_at`);--> statement-breakpoint
+CREATE INDEX `workouts_type` ON `workouts` (`type`,`date`,`started_at`);

@@ -1,0 +1,16 @@
+import { BODY_METRIC_SOURCES } from '@workout-meal-log/domain/body';
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const bodyMetrics = sqliteTable(
+  'body_metrics',
+  {
+    id: text().primaryKey(),
+    date: text().notNull(),
+    measuredAt: text().notNull(),
+    weightKg: real(),
+    waistCm: real(),
+    bodyFatPct: real(),
+    source: text({ enum: BODY_METRIC_SOURCES }).notNull(),
+  },
+  (table) => [index('body_metrics_date').on(table.date, table.measuredAt, table.id)],
+);

@@ -1,0 +1,73 @@
+import {
+  canUndoChange,
+  type Change,
+  draftUndo,
+  getRowKey,
+  inferOperation,
+  type Row,
+} from '@workout-meal-log/domain/changes';
+
+import type { SqliteDatabase } from '../services/SqliteDatabase';
+import { deleteChange, isChangeUndone, type StoredChange } from './changeLog';
+import { commitChanges } from './commitChanges';
+import type { Log } from './Log';
+import { readRow } from './rows';
+
+/** Both lists are in the order of the input. */
+export interface UndoPlan {
+  undoableChanges: StoredChange[];
+  /** The changes whose row was changed again later. */
+  blockedChanges: StoredChange[];
+}
+
+function planUndo(database: SqliteDatabase, changes: StoredChange[]): UndoPlan {
+  const undoableChanges: StoredChange[] = [];
+  const blockedChanges: StoredChange[] = [];
+  // A batch can change one row twice, so each check sees the row as the preceding undo leaves it.
+  const restoredRows = new Map<string, Row | null>();
+
+  for (const change of [...changes].reverse()) {
+    if (change.status === 'rejected' || isChangeUndone(database, change.id)) continue;
+
+    let row = restoredRows.get(getRowKey(change));
+    if (row === undefined) row = readRow(database, change.entity, change.entityId);
+
+    if (canUndoChange(change, row)) {
+      undoableChanges.push(change);
+      restoredRows.set(getRowKey(change), change.before);
+    } else {
+      blockedChanges.push(change);
+    }
+  }
+  return { undoableChanges: undoableChanges.reverse(), blockedChanges: blockedChanges.reverse() };
+}
+
+/** Undoes `changes` in reverse order as a new batch. Writes nothing when any of them is blocked. */
+export function undoChanges(log: Log, changes: StoredChange[]): UndoPlan {
+  const plan = planUndo(log.database, changes);
+  if (plan.blockedChanges.length === 0) {
+    commitChanges(log, plan.undoableChanges.map(draftUndo).reverse());
+  }
+  return plan;
+}
+
+/** Sets the row to the `after` of an undone or rejected change, as a new change by the user. */
+export function reapplyChange(log: Log, change: StoredChange): Change[] {
+  const { entity, entityId, after } = change;
+  const rows = { before: readRow(log.database, entity, entityId), after };
+  const draft = {
+    entity,
+    entityId,
+    ...rows,
+    operation: inferOperation(rows),
+    undoesChangeId: null,
+  };
+  const newChanges = commitChanges(log, [draft]);
+  if (change.status === 'rejected') dismissRejectedChange(log, change.id);
+  return newChanges;
+}
+
+export function dismissRejectedChange(log: Log, changeId: string): void {
+  deleteChange(log.database, changeId);
+  log.onWrite([]);
+}

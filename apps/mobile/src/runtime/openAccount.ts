@@ -1,0 +1,38 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Session } from '@workout-meal-log/domain/api';
+
+import type { Account } from '../account/Account';
+import { invalidateLogQueries } from '../account/logQueryCache';
+import { createApiClient } from '../api/createApiClient';
+import type { Log } from '../database/Log';
+import { migrateDatabase } from '../database/migrateDatabase';
+import type { CoreServices } from '../services/CoreServices';
+import { createSyncScheduler } from '../sync/createSyncScheduler';
+import { COMMIT_HANDLERS } from './commitHandlers';
+
+/** Opens and migrates the account's database, and starts syncing it. */
+export async function openAccount(session: Session, services: CoreServices): Promise<Account> {
+  const connection = await services.openLogDatabase(session.userId);
+  migrateDatabase(connection.database);
+
+  const api = createApiClient(services, session.token);
+  const queryClient = new QueryClient();
+  const log: Log = {
+    database: connection.database,
+    clock: services.clock,
+    createId: services.createId,
+    commitHandlers: COMMIT_HANDLERS,
+    onWrite: (entities) => invalidateLogQueries(queryClient, entities),
+    onCommit: () => void sync.requestSync(),
+  };
+  const sync = createSyncScheduler(log, api, services);
+  void sync.requestSync();
+
+  async function closeAccount(): Promise<void> {
+    await sync.stop();
+    queryClient.clear();
+    await connection.close();
+  }
+
+  return { session, api, log, sync, queryClient, close: closeAccount };
+}

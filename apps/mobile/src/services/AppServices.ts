@@ -1,0 +1,8 @@
+import type { CoreServices } from './CoreServices';
+import type { FoodServices } from './FoodServices';
+import type { MapServices } from './MapServices';
+import type { PlayerServices } from './PlayerServices';
+import type { UiServices } from './UiServices';
+
+/** Everything that needs a device. An entry point passes in native adapters or fakes. */
+export type AppServices = CoreServices & UiServices & FoodServices & PlayerServices & MapServices;

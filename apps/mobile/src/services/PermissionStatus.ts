@@ -1,0 +1,2 @@
+/** `undetermined` means that the user has not been asked yet. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

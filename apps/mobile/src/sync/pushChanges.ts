@@ -1,0 +1,58 @@
+import {
+  MAX_CHANGE_SIZE_BYTES,
+  MAX_PAGE_CHANGE_COUNT,
+  measureChangeSizeBytes,
+  type PushResponse,
+  pushResponseSchema,
+  takePage,
+} from '@workout-meal-log/domain/api';
+import type { Change } from '@workout-meal-log/domain/changes';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { ApiClient } from '../api/createApiClient';
+import type { Log } from '../database/Log';
+import { changes } from '../database/tables/changes';
+import type { SqliteDatabase } from '../services/SqliteDatabase';
+import { applyRejections } from './applyServerResponse';
+
+const LOCAL_COLUMNS = ['localIndex', 'status', 'sequence', 'rejectionReason'] as const;
+
+interface PendingChange {
+  localIndex: number;
+  change: Change;
+}
+
+function readPendingPage(database: SqliteDatabase, afterLocalIndex: number): PendingChange[] {
+  const candidates = database
+    .select({
+      localIndex: changes.localIndex,
+      change: omit(getTableColumns(changes), LOCAL_COLUMNS),
+    })
+    .from(changes)
+    .where(and(eq(changes.status, 'pending'), gt(changes.localIndex, afterLocalIndex)))
+    .orderBy(changes.localIndex)
+    .limit(MAX_PAGE_CHANGE_COUNT)
+    .all();
+  return takePage(candidates, ({ change }) => measureChangeSizeBytes(change));
+}
+
+async function pushPage(api: ApiClient, page: Change[]): Promise<PushResponse> {
+  // An oversized change is alone in its page. The server would refuse the request on every retry.
+  const [firstChange] = page;
+  if (firstChange && measureChangeSizeBytes(firstChange) > MAX_CHANGE_SIZE_BYTES) {
+    return { rejections: [{ changeId: firstChange.id, reason: 'invalid' }] };
+  }
+  return api.request('POST /api/changes', pushResponseSchema, { changes: page });
+}
+
+/** Sends every pending change in order. An accepted change stays pending until it is pulled. */
+export async function pushChanges(log: Log, api: ApiClient): Promise<void> {
+  let page = readPendingPage(log.database, 0);
+  while (page.length > 0) {
+    const pageChanges = page.map(({ change }) => change);
+    const { rejections } = await pushPage(api, pageChanges);
+    applyRejections(log, rejections);
+    page = readPendingPage(log.database, Math.max(...page.map(({ localIndex }) => localIndex)));
+  }
+}

@@ -1,0 +1,50 @@
+import {
+  applyChange,
+  getRowKey,
+  type Row,
+  type RowReference,
+} from '@workout-meal-log/domain/changes';
+import { and, desc, eq } from 'drizzle-orm';
+import { isEqual, uniqBy } from 'es-toolkit';
+
+import { cachePerDatabase } from '../database/cachePerDatabase';
+import { matchesRowReference } from '../database/changeLog';
+import type { RowWrite } from '../database/Log';
+import { readRow, writeRow } from '../database/rows';
+import { changes } from '../database/tables/changes';
+import type { SqliteDatabase } from '../services/SqliteDatabase';
+
+const getStatements = cachePerDatabase((database) => ({
+  selectLastConfirmed: database
+    .select({ after: changes.after })
+    .from(changes)
+    .where(and(matchesRowReference, eq(changes.status, 'confirmed')))
+    .orderBy(desc(changes.sequence))
+    .limit(1)
+    .prepare(),
+  selectPending: database
+    .select()
+    .from(changes)
+    .where(and(matchesRowReference, eq(changes.status, 'pending')))
+    .orderBy(changes.sequence, changes.localIndex)
+    .prepare(),
+}));
+
+function computeRow(database: SqliteDatabase, { entity, entityId }: RowReference): Row | null {
+  const { selectLastConfirmed, selectPending } = getStatements(database);
+  let row = selectLastConfirmed.get({ entity, entityId })?.after ?? null;
+  for (const change of selectPending.all({ entity, entityId })) row = applyChange(row, change);
+  return row;
+}
+
+/** Sets each referenced row to its last pulled value with its pending changes applied. */
+export function rebuildRows(database: SqliteDatabase, references: RowReference[]): RowWrite[] {
+  return uniqBy(references, getRowKey).flatMap(({ entity, entityId }) => {
+    const before = readRow(database, entity, entityId);
+    const after = computeRow(database, { entity, entityId });
+    if (isEqual(before, after)) return [];
+
+    writeRow(database, { entity, entityId }, after);
+    return [{ entity, entityId, before, after }];
+  });
+}
