@@ -1,0 +1,96 @@
+import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+const DARK_BACKGROUND = '#0A0B0D';
+const LIGHT_BACKGROUND = '#F3F4F6';
+
+// A development build loads its code from `npm run dev:phone`, which supplies the addresses.
+const DEVELOPMENT_DEFAULTS = {
+  APP_BUNDLE_ID: 'com.example.workoutmeallog',
+  APP_API_URL: 'https://example.com',
+  APP_TERMS_URL: 'https://example.com/terms',
+  APP_PRIVACY_POLICY_URL: 'https://example.com/privacy',
+  // Without any key, Android's map view crashes; with an invalid one it only shows no tiles.
+  GOOGLE_MAPS_API_KEY: 'unset',
+};
+
+const httpsUrlSchema = z.url({ protocol: /^https$/ });
+
+const environmentSchema = z.object({
+  APP_BUNDLE_ID: z.string().min(1),
+  APP_API_URL: httpsUrlSchema,
+  APP_TERMS_URL: httpsUrlSchema,
+  APP_PRIVACY_POLICY_URL: httpsUrlSchema,
+  GOOGLE_MAPS_API_KEY: z.string().min(1),
+  EAS_PROJECT_ID: z.string().optional(),
+});
+
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+const { data: environment, error } = environmentSchema.safeParse({
+  ...(isDevelopmentBuild && DEVELOPMENT_DEFAULTS),
+  ...process.env,
+});
+if (error) throw new Error(`Invalid environment, see .env.example.\n${z.prettifyError(error)}`);
+
+const config: ExpoConfig = {
+  name: 'Workout Meal Log',
+  slug: 'workout-meal-log',
+  scheme: 'workoutmeallog',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: environment.APP_BUNDLE_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: environment.APP_BUNDLE_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
+    // The log is health data, and a new phone restores it from the server.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-localization',
+    'expo-sqlite',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera scans the barcodes of your food.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/adaptive-icon.png',
+        imageWidth: 220,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: new URL(environment.APP_API_URL).origin,
+    termsUrl: environment.APP_TERMS_URL,
+    privacyPolicyUrl: environment.APP_PRIVACY_POLICY_URL,
+    eas: { projectId: environment.EAS_PROJECT_ID },
+  },
+};
+
+export default config;

@@ -1,0 +1,17 @@
+import type { AppServices } from '../services/AppServices';
+import type { AppConfig } from '../services/CoreServices';
+import { createNativeCoreServices } from './core/createNativeCoreServices';
+import { createNativeFoodServices } from './food/createNativeFoodServices';
+import { createNativeMapServices } from './map/createNativeMapServices';
+import { createNativePlayerServices } from './player/createNativePlayerServices';
+import { createNativeUiServices } from './ui/createNativeUiServices';
+
+export function createNativeServices(config: AppConfig): AppServices {
+  return {
+    ...createNativeCoreServices(config),
+    ...createNativeUiServices(),
+    ...createNativeFoodServices(),
+    ...createNativePlayerServices(),
+    ...createNativeMapServices(),
+  };
+}

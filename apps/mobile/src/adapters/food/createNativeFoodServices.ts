@@ -1,0 +1,4 @@
+import type { FoodServices } from '../../services/FoodServices';
+
+// SCAFFOLD
+export const createNativeFoodServices = (): FoodServices => ({});

@@ -1,0 +1,4 @@
+import type { MapServices } from '../../services/MapServices';
+
+// SCAFFOLD
+export const createNativeMapServices = (): MapServices => ({});

@@ -1,0 +1,4 @@
+import type { PlayerServices } from '../../services/PlayerServices';
+
+// SCAFFOLD
+export const createNativePlayerServices = (): PlayerServices => ({});

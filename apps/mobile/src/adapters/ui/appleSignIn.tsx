@@ -1,0 +1,46 @@
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  signInAsync,
+} from 'expo-apple-authentication';
+import type { ReactNode } from 'react';
+
+import type { AppleSignIn } from '../../services/UiServices';
+import { size } from '../../theme/tokens';
+import { useThemeName } from '../../theme/useColors';
+
+const BUTTON_STYLES = {
+  dark: AppleAuthenticationButtonStyle.WHITE,
+  light: AppleAuthenticationButtonStyle.BLACK,
+};
+
+function AppleButton({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={BUTTON_STYLES[useThemeName()]}
+      cornerRadius={size.buttonLarge / 2}
+      style={{ height: size.buttonLarge }}
+      onPress={onPress}
+    />
+  );
+}
+
+async function requestIdentityToken(nonce: string): Promise<string | null> {
+  try {
+    const credential = await signInAsync({
+      nonce,
+      requestedScopes: [AppleAuthenticationScope.EMAIL],
+    });
+    return credential.identityToken;
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const appleSignIn: AppleSignIn = { Button: AppleButton, requestIdentityToken };

@@ -1,0 +1,3 @@
+export { readLatestTrend } from './bodyQueries';
+export { bodyRoutes } from './routes';
+export { WeightTrendCard } from './WeightTrendCard';

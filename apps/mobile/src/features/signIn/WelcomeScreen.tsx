@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/ErrorMessage';
+import { ExternalLink } from '../../components/ExternalLink';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenIntro } from '../../components/screen/ScreenIntro';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useServices } from '../../services/ServicesContext';
+import { size, spacing } from '../../theme/tokens';
+import { useSignIn } from './useSignIn';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+export function WelcomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { appleSignIn, config } = useServices();
+  const { signInWithApple, errorMessage, isBusy } = useSignIn();
+
+  return (
+    <Screen
+      header={
+        <Row gap="sm" style={styles.brand}>
+          <Logo size={26} />
+          <Text variant="headline">Workout Meal Log</Text>
+        </Row>
+      }
+      footer={
+        <Column gap="sm" style={isBusy && styles.inert}>
+          <ErrorMessage message={errorMessage} />
+          {appleSignIn && <appleSignIn.Button onPress={() => void signInWithApple(appleSignIn)} />}
+          <Button
+            variant={appleSignIn ? 'secondary' : 'primary'}
+            icon={Mail}
+            label="Continue with email"
+            onPress={() => navigation.navigate('SignInEmail')}
+          />
+          <Text variant="footnote" color="textTertiary" align="center" style={styles.legalNotice}>
+            By continuing you accept the <ExternalLink label="Terms" url={config.termsUrl} /> and{' '}
+            <ExternalLink label="Privacy Policy" url={config.privacyPolicyUrl} />.
+          </Text>
+        </Column>
+      }
+    >
+      <WelcomeIllustration />
+      <Column justify="center" style={styles.intro}>
+        <ScreenIntro
+          title={'Train, eat, sleep.\nSee how it adds up.'}
+          message="One log for workouts, meals, weight and sleep. Logging is free, with no ads."
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { minHeight: size.navigationBar, paddingHorizontal: spacing.xs, marginBottom: spacing.sm },
+  intro: { flexGrow: 1 },
+  legalNotice: { paddingTop: spacing.sm },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,2 @@
+export { FirstSyncScreen } from './FirstSyncScreen';
+export { TodayScreen } from './TodayScreen';
