@@ -1,0 +1,17 @@
+import type { AppServices } from '@workout-meal-log/mobile/src/services/AppServices';
+
+import type { FakeCoreServices } from './createFakeCoreServices';
+import { createFakeFoodServices } from './fakeFood/createFakeFoodServices';
+import { createFakeMapServices } from './fakeMap/createFakeMapServices';
+import { createFakePlayerServices } from './fakePlayer/createFakePlayerServices';
+import { createFakeUiServices } from './fakeUi/createFakeUiServices';
+
+export function createFakeServices(core: FakeCoreServices, locale: string): AppServices {
+  return {
+    ...core,
+    ...createFakeUiServices(core, locale),
+    ...createFakeFoodServices(core),
+    ...createFakePlayerServices(core),
+    ...createFakeMapServices(core),
+  };
+}

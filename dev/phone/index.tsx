@@ -1,0 +1,14 @@
+import { createDevAppConfig } from '@workout-meal-log/dev/devAppConfig';
+import { createNativeServices } from '@workout-meal-log/mobile/src/adapters/createNativeServices';
+import { App } from '@workout-meal-log/mobile/src/App';
+import { createAppRuntime } from '@workout-meal-log/mobile/src/runtime/createAppRuntime';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+// The dev server runs on the computer that serves this bundle.
+const { hostname } = new URL(`http://${String(Constants.expoConfig?.hostUri)}`);
+const config = createDevAppConfig(`http://${hostname}:${String(process.env.EXPO_PUBLIC_API_PORT)}`);
+
+const runtime = createAppRuntime(createNativeServices(config));
+
+registerRootComponent(() => <App runtime={runtime} />);

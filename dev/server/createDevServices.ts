@@ -1,0 +1,45 @@
+import type { Database } from '@workout-meal-log/server/src/database/connection';
+import type {
+  ServerConfig,
+  ServerServices,
+} from '@workout-meal-log/server/src/services/ServerServices';
+
+import { createFakeEntitlements, type FakeEntitlements } from '../fakeEntitlements';
+import { createFakeAppleIssuer, type FakeAppleIssuer } from './fakeAppleIssuer';
+import { createFakeMailer, type SentCode } from './fakeMailer';
+
+export const DEV_SERVER_CONFIG: ServerConfig = {
+  publicUrl: 'http://localhost',
+  authSecret: 'development-secret-5f1c9b7e3a0d48c6b2e7',
+  appleBundleId: 'com.example.workoutmeallog',
+  trustedProxyCount: 0,
+};
+
+export interface DevServices extends ServerServices {
+  entitlements: FakeEntitlements;
+  appleIssuer: FakeAppleIssuer;
+  /** Oldest first. */
+  sentCodes: SentCode[];
+}
+
+export async function createDevServices(
+  database: Database,
+  logger: ServerServices['logger'],
+  onCode?: (sentCode: SentCode) => void,
+): Promise<DevServices> {
+  const appleIssuer = await createFakeAppleIssuer(DEV_SERVER_CONFIG.appleBundleId);
+  const sentCodes: SentCode[] = [];
+  return {
+    config: DEV_SERVER_CONFIG,
+    database,
+    logger,
+    mailer: createFakeMailer((sentCode) => {
+      sentCodes.push(sentCode);
+      onCode?.(sentCode);
+    }),
+    appleKeys: appleIssuer.keys,
+    entitlements: createFakeEntitlements(),
+    appleIssuer,
+    sentCodes,
+  };
+}

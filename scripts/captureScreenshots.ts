@@ -1,0 +1,100 @@
+// Usage: npm run capture:screenshots -- [name prefix ...] [--small] [--imperial]
+import { readdirSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { draftSave } from '@workout-meal-log/domain/changes';
+import { buildChange } from '@workout-meal-log/test/builders/changes';
+import { buildProfile, draftOnboarding } from '@workout-meal-log/test/builders/profile';
+import { BROWSER_CLOCK, openAppPage } from '@workout-meal-log/test/support/browser/appPage';
+import type { ScreenshotScenario } from '@workout-meal-log/test/support/browser/ScreenshotScenario';
+import {
+  launchBrowser,
+  type PreviewAddresses,
+  startTestPreview,
+} from '@workout-meal-log/test/support/browser/testPreview';
+import { createTestUser, type TestUser } from '@workout-meal-log/test/support/testUser';
+import type { Browser } from 'playwright-core';
+
+const SCENARIO_DIRECTORY = new URL('../test/screenshots/', import.meta.url);
+const OUTPUT_DIRECTORY = 'screenshots';
+const THEMES = ['dark', 'light'] as const;
+const REPAINT_DELAY_MS = 700;
+
+const { values: flags, positionals: namePrefixes } = parseArgs({
+  allowPositionals: true,
+  options: { small: { type: 'boolean' }, imperial: { type: 'boolean' } },
+});
+
+async function loadScenarios(): Promise<ScreenshotScenario[]> {
+  const scenarios: ScreenshotScenario[] = [];
+  for (const fileName of readdirSync(SCENARIO_DIRECTORY)) {
+    const scenarioModule = (await import(new URL(fileName, SCENARIO_DIRECTORY).href)) as {
+      scenarios: ScreenshotScenario[];
+    };
+    scenarios.push(...scenarioModule.scenarios);
+  }
+  if (namePrefixes.length === 0) return scenarios;
+  return scenarios.filter(({ name }) => namePrefixes.some((prefix) => name.startsWith(prefix)));
+}
+
+async function createAccount(
+  apiUrl: string,
+  { account, drafts = [], now }: ScreenshotScenario,
+): Promise<TestUser> {
+  const demo = account === 'demo' ? { ...BROWSER_CLOCK, ...(now && { now }) } : undefined;
+  const user = await createTestUser(apiUrl, { demo });
+  const accountDrafts = account === 'empty' ? [...draftOnboarding(), ...drafts] : [...drafts];
+  if (flags.imperial) {
+    accountDrafts.push(draftSave('profile', buildProfile(), buildProfile({ units: 'imperial' })));
+  }
+  await user.pushChanges(accountDrafts.map((draft) => buildChange(draft)));
+  return user;
+}
+
+async function captureScenario(
+  browser: Browser,
+  addresses: PreviewAddresses,
+  scenario: ScreenshotScenario,
+): Promise<void> {
+  const user = await createAccount(addresses.apiUrl, scenario);
+  const page = await openAppPage(browser, addresses.previewUrl, {
+    ...scenario,
+    session: scenario.account === 'signedOut' ? undefined : user.session,
+    context: {
+      colorScheme: THEMES[0],
+      deviceScaleFactor: 2,
+      ...(flags.small && { viewport: { width: 360, height: 640 } }),
+      ...(flags.imperial && { locale: 'en-US' }),
+    },
+  });
+
+  try {
+    await scenario.prepare(page, user);
+    for (const colorScheme of THEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(REPAINT_DELAY_MS);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${colorScheme}.png` });
+    }
+    console.log(`Captured ${scenario.name}`);
+  } catch (error) {
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/failed/${scenario.name}.png` });
+    console.error(`Failed ${scenario.name}: ${String(error)}`);
+    process.exitCode = 1;
+  } finally {
+    const errorMessages = (await page.consoleMessages()).filter(
+      (message) => message.type() === 'error',
+    );
+    for (const message of errorMessages) console.error(`  Console error: ${message.text()}`);
+    await page.close();
+  }
+}
+
+const scenarios = await loadScenarios();
+const preview = await startTestPreview();
+const browser = await launchBrowser();
+try {
+  for (const scenario of scenarios) await captureScenario(browser, preview.addresses, scenario);
+} finally {
+  await browser.close();
+  await preview.stop();
+}
