@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FoodEntry } from '@workout-meal-log/domain/nutrition';
+
+export function buildFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
+  const { date = '2026-06-10' } = overrides;
+  return {
+    id: randomUUID(),
+    date,
+    eatenAt: `${date}T10:00:00.000Z`,
+    meal: 'lunch',
+    description: 'Lentil soup',
+    kcal: 240,
+    proteinG: 16,
+    carbsG: 34,
+    fatG: 4,
+    portionFactor: 1,
+    portionLabel: null,
+    portionWeightG: null,
+    items: [],
+    source: 'manual',
+    catalogFoodId: null,
+    barcode: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,47 @@
+import type { Browser, Locator, Page } from 'playwright-core';
+import { expect, inject, test as baseTest } from 'vitest';
+
+import { buildChange } from '../../builders/changes';
+import { draftOnboarding } from '../../builders/profile';
+import { createTestUser, type TestUser } from '../testUser';
+import { type AppPageOptions, openAppPage } from './appPage';
+import { launchBrowser } from './testPreview';
+
+interface BrowserFixtures {
+  browser: Browser;
+  /** An account that has completed onboarding. */
+  user: TestUser;
+  /** Each call opens another phone. An uncaught error in any of them fails the test. */
+  openApp: (options?: AppPageOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<BrowserFixtures>({
+  browser: [
+    async ({}, provide) => {
+      const browser = await launchBrowser();
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'file' },
+  ],
+  user: async ({}, provide) => {
+    const user = await createTestUser(inject('previewAddresses').apiUrl);
+    await user.pushChanges(draftOnboarding().map((draft) => buildChange(draft)));
+    await provide(user);
+  },
+  openApp: async ({ browser }, provide) => {
+    const pages: Page[] = [];
+    await provide(async (options = {}) => {
+      const page = await openAppPage(browser, inject('previewAddresses').previewUrl, options);
+      pages.push(page);
+      return page;
+    });
+    const pageErrors = await Promise.all(pages.map((page) => page.pageErrors()));
+    await Promise.all(pages.map((page) => page.close()));
+    expect(pageErrors.flat()).toEqual([]);
+  },
+});
+
+export async function expectVisible(locator: Locator): Promise<void> {
+  await expect.poll(() => locator.first().isVisible(), { message: locator.toString() }).toBe(true);
+}

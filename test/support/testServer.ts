@@ -1,0 +1,43 @@
+import { createDevServer } from '@workout-meal-log/dev/server/createDevServer';
+import {
+  createDevServices,
+  DEV_SERVER_CONFIG,
+  type DevServices,
+} from '@workout-meal-log/dev/server/createDevServices';
+import { createTemporaryDatabase, dropDatabase } from '@workout-meal-log/dev/server/databases';
+import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
+import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
+import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
+import { createLogger } from '@workout-meal-log/server/src/logger';
+
+export interface TestServer {
+  url: string;
+  services: DevServices;
+  logLines: string[];
+  stop: () => Promise<void>;
+}
+
+/** Starts the real server with the dev fakes, on a free loopback port and a temporary database. */
+export async function startTestServer(overrides: Partial<DevServices> = {}): Promise<TestServer> {
+  const logLines: string[] = [];
+  const logger = createLogger({ write: (line) => logLines.push(line) });
+  const databaseUrl = await createTemporaryDatabase();
+  const database = connectDatabase(databaseUrl, logger);
+  await migrateDatabase(database);
+
+  // With one trusted proxy, a test selects its client address through X-Forwarded-For.
+  const config = { ...DEV_SERVER_CONFIG, trustedProxyCount: 1 };
+  const services = { ...(await createDevServices(database, logger)), config, ...overrides };
+  const server = await startHttpServer(createDevServer(services), { host: '127.0.0.1', port: 0 });
+
+  return {
+    url: `http://127.0.0.1:${server.port}`,
+    services,
+    logLines,
+    async stop() {
+      await server.close();
+      await database.$client.end();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
