@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Nutrients, sumNutrients } from '@workout-meal-log/domain/nutrition';
+import { UNITS } from '@workout-meal-log/domain/units';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card, CardHeader } from '../../../components/Card';
+import { Metric } from '../../../components/Metric';
+import { ProgressRing } from '../../../components/progress/ProgressRing';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { motion, size, spacing } from '../../../theme/tokens';
+import { useDailyTarget } from '../../calories';
+import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
+import { MACROS, WHOLE_NUMBER } from '../nutrients/macros';
+import { useFoodEntries } from '../useFoodEntries';
+
+const MIN_REGULAR_WIDTH = 375;
+
+function MacroRings({ eaten, target }: { eaten: Nutrients; target: Nutrients }): ReactNode {
+  const { formatNumber, formatQuantity } = useFormatter();
+  return (
+    <Column gap="md" flex={1}>
+      {MACROS.map(({ field, label, tone }, index) => (
+        <Row key={field} gap="md">
+          <ProgressRing
+            {...size.progressRing.macro}
+            color={tone}
+            progress={computeProgress(eaten[field], target[field])}
+            delayMs={(index + 1) * motion.staggerMs}
+          />
+          <Column flex={1}>
+            <Text variant="footnote" color="textSecondary">
+              {label}
+            </Text>
+            <Metric
+              variant="metricSmall"
+              suffix={`/ ${formatQuantity(target[field], UNITS.gram, WHOLE_NUMBER)}`}
+            >
+              {formatNumber(eaten[field])}
+            </Metric>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function CaloriesCard(): ReactNode {
+  const navigation = useNavigation();
+  const { today, formatNumber } = useFormatter();
+  const target = useDailyTarget(today);
+  const eaten = sumNutrients(useFoodEntries(today));
+  const balance = computeEnergyBalance(eaten.kcal, target.kcal);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+
+  return (
+    <Card onPress={() => navigation.navigate('Calories')} style={styles.card}>
+      <CardHeader
+        icon={Flame}
+        tone="calories"
+        title="Calories"
+        detail={`${formatNumber(eaten.kcal)} of ${formatNumber(target.kcal)}`}
+        hasChevron
+      />
+      <Row gap={isNarrow ? 'md' : 'xxl'}>
+        <ProgressRing
+          {...size.progressRing.calories}
+          color="calories"
+          progress={computeProgress(eaten.kcal, target.kcal)}
+        >
+          <Text variant="metricMedium">{formatNumber(balance.kcal)}</Text>
+          <Text variant="footnote" color="textSecondary">
+            kcal {balance.label}
+          </Text>
+        </ProgressRing>
+        <MacroRings eaten={eaten} target={target} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });
