@@ -5,7 +5,7 @@ import { idSchema, nameSchema, textSchema } from '../fields';
 import { WORKOUT_TYPES } from '../workouts';
 import { stepSchema } from './step';
 
-const MAX_STEP_COUNT = 200;
+export const MAX_STEP_COUNT = 200;
 
 // A workout in progress is local state of one phone, so it is not a synced status.
 export const PLAN_STATUSES = ['planned', 'done', 'skipped', 'discarded'] as const;

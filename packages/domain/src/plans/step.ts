@@ -6,8 +6,8 @@ import { exerciseIdSchema, setValuesSchema } from '../workouts';
 export const STEP_KINDS = ['reps', 'time', 'distance', 'rest'] as const;
 export const EFFORTS = ['easy', 'moderate', 'hard', 'max'] as const;
 
-const MAX_SET_COUNT = 100;
-const MAX_REST_SEC = 3600;
+export const MAX_SET_COUNT = 100;
+export const MAX_REST_SEC = 3600;
 
 export const stepSchema = z.object({
   kind: z.enum(STEP_KINDS),

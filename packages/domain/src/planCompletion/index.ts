@@ -1,0 +1,2 @@
+// Separate from `plans` because it imports `changes`, which imports the schemas in `plans`.
+export * from './planCompletion';

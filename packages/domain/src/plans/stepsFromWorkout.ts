@@ -1,0 +1,55 @@
+import { chunk, groupBy, pick, uniq } from 'es-toolkit';
+
+import type { SetLog, SetValues, Workout, WorkoutType } from '../workouts';
+import { createSets, createStep, DEFAULT_REST_SEC } from './createSteps';
+import { MAX_STEP_COUNT } from './plannedWorkout';
+import { MAX_SET_COUNT, type Step } from './step';
+
+/** The built-in exercise that stands for a whole workout without sets. */
+const EXERCISE_ID_BY_TYPE: Partial<Record<WorkoutType, string>> = { run: 'run', ride: 'ride' };
+
+function inferStepKind(sets: SetValues[]): Step['kind'] {
+  if (sets.some(({ reps }) => reps)) return 'reps';
+  if (sets.some(({ distanceM }) => distanceM)) return 'distance';
+  if (sets.some(({ durationSec }) => durationSec)) return 'time';
+  return 'reps';
+}
+
+function createStepFromSets(exerciseId: string, sets: SetLog[], type: WorkoutType): Step {
+  const kind = inferStepKind(sets);
+  const isContinuous = type === 'run' || type === 'ride';
+  return createStep({
+    kind,
+    exerciseId,
+    sets: sets.map((set) => pick(set, ['kind', 'reps', 'weightKg', 'durationSec', 'distanceM'])),
+    restSec: isContinuous || type === 'yoga' ? 0 : DEFAULT_REST_SEC,
+    countIn: kind === 'time' && !isContinuous,
+  });
+}
+
+function createStepsFromTotals({ type, distanceM, durationSec }: Workout): Step[] {
+  const exerciseId = EXERCISE_ID_BY_TYPE[type];
+  if (!exerciseId) return [];
+  if (!distanceM) {
+    return [createStep({ kind: 'time', exerciseId, sets: createSets(1, { durationSec }) })];
+  }
+  return [createStep({ kind: 'distance', exerciseId, sets: createSets(1, { distanceM }) })];
+}
+
+/**
+ * Returns steps whose targets are the performed sets of `workout`, one step for each exercise.
+ * A run or a ride becomes one step of its total distance, or of its duration when it has none.
+ */
+export function createStepsFromWorkout(workout: Workout): Step[] {
+  const stepsFromTotals = createStepsFromTotals(workout);
+  if (stepsFromTotals.length > 0) return stepsFromTotals;
+
+  const performedSets = workout.sets.filter(({ done }) => done);
+  const setsByExerciseId = groupBy(performedSets, ({ exerciseId }) => exerciseId);
+  const steps = uniq(performedSets.map(({ exerciseId }) => exerciseId)).flatMap((exerciseId) =>
+    chunk(setsByExerciseId[exerciseId] ?? [], MAX_SET_COUNT).map((sets) =>
+      createStepFromSets(exerciseId, sets, workout.type),
+    ),
+  );
+  return steps.slice(0, MAX_STEP_COUNT);
+}
