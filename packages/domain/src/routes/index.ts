@@ -1,0 +1,4 @@
+export * from './downsample';
+export * from './pace';
+export * from './routeRecording';
+export * from './segments';
