@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { type Tone, TONES } from '../../theme/tones';
+import { Metric } from '../Metric';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+export interface ChartHeadlineProps {
+  tone: Tone;
+  title: string;
+  value: string;
+  detail?: { value: string; caption: string };
+}
+
+/** States the result above a screen's main chart. */
+export function ChartHeadline({ tone, title, value, detail }: ChartHeadlineProps): ReactNode {
+  return (
+    <Column accessible aria-live="polite" style={styles.container}>
+      <Text variant="footnoteStrong" color={TONES[tone].text}>
+        {title}
+      </Text>
+      <Row justify="space-between" style={styles.values}>
+        <Metric variant="metricLarge">{value}</Metric>
+        {detail && (
+          <Column align="flex-end">
+            <Metric variant="metricSmall">{detail.value}</Metric>
+            <Text variant="footnote" color="textSecondary">
+              {detail.caption}
+            </Text>
+          </Column>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.xs },
+  values: { flexWrap: 'wrap', columnGap: spacing.sm },
+});
