@@ -1,0 +1,17 @@
+import type { Nutrients } from '@workout-meal-log/domain/nutrition';
+
+import type { FoodPortion } from '../catalogFood';
+
+/** A food that is ready to be written. A branded food has a `barcode` in place of an `id`. */
+export interface SourceFood {
+  id?: string;
+  barcode?: number;
+  name: string;
+  brand?: string;
+  /** Only common foods have this property. */
+  aliases?: string[];
+  nutrientsPer100G: Nutrients;
+  portions: FoodPortion[];
+}
+
+export type ReportProgress = (message: string) => void;

@@ -1,0 +1,107 @@
+import type Database from 'better-sqlite3';
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { uniq } from 'es-toolkit';
+
+import {
+  type CatalogDatabase,
+  foodIndex,
+  foodPhrases,
+  type FoodRow,
+  foods,
+  vocabulary,
+} from '../schema';
+import { extractSearchTerms, toPhrase } from '../terms';
+import type { SourceFood } from './sourceFood';
+
+// Drizzle cannot declare virtual or WITHOUT ROWID tables. Without the prefix indexes, a
+// one-letter query would merge the document lists of thousands of terms.
+const CREATE_TABLES = `
+  CREATE TABLE foods (
+    rank INTEGER PRIMARY KEY, id TEXT, barcode INTEGER, name TEXT NOT NULL, brand TEXT,
+    kcal INTEGER NOT NULL, protein_g INTEGER NOT NULL, carbs_g INTEGER NOT NULL,
+    fat_g INTEGER NOT NULL, portions TEXT NOT NULL
+  );
+  CREATE UNIQUE INDEX foods_id ON foods (id) WHERE id IS NOT NULL;
+  CREATE UNIQUE INDEX foods_barcode ON foods (barcode) WHERE barcode IS NOT NULL;
+  CREATE VIRTUAL TABLE food_index USING fts4(terms, content="", matchinfo=fts3, prefix="1,2");
+  CREATE TABLE food_phrases (phrase TEXT PRIMARY KEY, food_rank INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE vocabulary (term TEXT PRIMARY KEY, food_count INTEGER NOT NULL) WITHOUT ROWID;
+`;
+const COMPACT_FILE = `INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM;`;
+
+// Product names hold typos of their own, so a rare term is not evidence of correct spelling.
+const MIN_BRANDED_TERM_COUNT = 20;
+
+function toFoodRow(food: SourceFood, rank: number): FoodRow {
+  return {
+    rank,
+    id: food.id ?? null,
+    barcode: food.barcode ?? null,
+    name: food.name,
+    brand: food.brand ?? null,
+    ...food.nutrientsPer100G,
+    portions: food.portions.map(({ label, weightG }) => [label, weightG]),
+  };
+}
+
+function insertFoods(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
+  const insertFood = database
+    .insert(foods)
+    .values({
+      rank: sql.placeholder('rank'),
+      id: sql.placeholder('id'),
+      barcode: sql.placeholder('barcode'),
+      name: sql.placeholder('name'),
+      brand: sql.placeholder('brand'),
+      kcal: sql.placeholder('kcal'),
+      proteinG: sql.placeholder('proteinG'),
+      carbsG: sql.placeholder('carbsG'),
+      fatG: sql.placeholder('fatG'),
+      portions: sql.placeholder('portions'),
+    })
+    .prepare();
+  for (const [rank, food] of sourceFoods.entries()) insertFood.run(toFoodRow(food, rank));
+}
+
+function insertPhrases(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
+  for (const [foodRank, { name, aliases }] of sourceFoods.entries()) {
+    if (aliases === undefined) continue;
+    const rows = uniq([name, ...aliases].map(toPhrase)).map((phrase) => ({ phrase, foodRank }));
+    database.insert(foodPhrases).values(rows).run();
+  }
+}
+
+/** Fills the FTS index and the vocabulary. */
+function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
+  const insertDocument = database
+    .insert(foodIndex)
+    .values({ docid: sql.placeholder('rank'), terms: sql.placeholder('terms') })
+    .prepare();
+  const foodCountByTerm = new Map<string, number>();
+  const vocabularyTerms = new Set<string>();
+  for (const [rank, { name, brand = '', aliases = [], barcode }] of sourceFoods.entries()) {
+    const terms = uniq(extractSearchTerms([name, brand, ...aliases].join(' ')));
+    // better-sqlite3 binds a number as a real, which a contentless table refuses as a docid.
+    insertDocument.run({ rank: BigInt(rank), terms: terms.join(' ') });
+    for (const term of terms) {
+      const foodCount = (foodCountByTerm.get(term) ?? 0) + 1;
+      foodCountByTerm.set(term, foodCount);
+      if (barcode === undefined || foodCount >= MIN_BRANDED_TERM_COUNT) vocabularyTerms.add(term);
+    }
+  }
+  for (const [term, foodCount] of foodCountByTerm) {
+    if (vocabularyTerms.has(term)) database.insert(vocabulary).values({ term, foodCount }).run();
+  }
+}
+
+/** Fills an empty database. The index of a food in `sourceFoods` becomes its search rank. */
+export function writeCatalog(client: Database.Database, sourceFoods: SourceFood[]): void {
+  client.exec(CREATE_TABLES);
+  drizzle(client, { casing: 'snake_case' }).transaction((transaction) => {
+    insertFoods(transaction, sourceFoods);
+    insertPhrases(transaction, sourceFoods);
+    insertTerms(transaction, sourceFoods);
+  });
+  client.exec(COMPACT_FILE);
+}

@@ -1,0 +1,52 @@
+import {
+  type BaseSQLiteDatabase,
+  customType,
+  integer,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+
+/** The catalog file, opened with `casing: 'snake_case'`. */
+export type CatalogDatabase = BaseSQLiteDatabase<'sync', unknown>;
+
+// A small integer takes 2 bytes and a real takes 8, which adds up over 400,000 rows.
+const hundredths = customType<{ data: number; driverData: number }>({
+  dataType: () => 'integer',
+  toDriver: (value) => Math.round(value * 100),
+  fromDriver: (value) => value / 100,
+});
+
+/** A branded food has a `barcode`, and any other food has an `id`. Nutrients are per 100 g. */
+export const foods = sqliteTable('foods', {
+  /** Rows are stored best first, so a search stops at its limit and never sorts. */
+  rank: integer().primaryKey(),
+  id: text(),
+  barcode: integer(),
+  name: text().notNull(),
+  brand: text(),
+  kcal: hundredths().notNull(),
+  proteinG: hundredths().notNull(),
+  carbsG: hundredths().notNull(),
+  fatG: hundredths().notNull(),
+  portions: text({ mode: 'json' }).$type<[label: string, weightG: number][]>().notNull(),
+});
+
+/** A contentless FTS4 index whose `docid` is `foods.rank`. */
+export const foodIndex = sqliteTable('food_index', {
+  docid: integer().notNull(),
+  terms: text().notNull(),
+});
+
+/** The names and aliases of common foods, as terms joined by spaces. */
+export const foodPhrases = sqliteTable('food_phrases', {
+  phrase: text().primaryKey(),
+  foodRank: integer().notNull(),
+});
+
+/** The terms that count as correctly spelled. */
+export const vocabulary = sqliteTable('vocabulary', {
+  term: text().primaryKey(),
+  foodCount: integer().notNull(),
+});
+
+export type FoodRow = typeof foods.$inferSelect;

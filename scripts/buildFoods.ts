@@ -1,0 +1,35 @@
+// Usage: npm run build:foods -- [--if-missing | --check-release]
+import { parseArgs } from 'node:util';
+
+import { devEnvironment } from '@workout-meal-log/dev/devEnvironment';
+import {
+  buildCatalog,
+  buildCatalogIfMissing,
+  findReleaseError,
+} from '@workout-meal-log/food-catalog/builder';
+
+const RELEASE_INSTRUCTIONS = `Unzip the full CSV download from https://fdc.nal.usda.gov/download-datasets, then run:
+  FOOD_DATA_DIRECTORY=<directory> npm run build:foods`;
+
+async function runCommand(): Promise<void> {
+  const { values: flags } = parseArgs({
+    options: { 'if-missing': { type: 'boolean' }, 'check-release': { type: 'boolean' } },
+  });
+  if (flags['check-release']) {
+    const releaseError = findReleaseError();
+    if (releaseError !== null) throw new Error(`${releaseError} ${RELEASE_INSTRUCTIONS}`);
+    return;
+  }
+  const runBuild = flags['if-missing'] ? buildCatalogIfMissing : buildCatalog;
+  await runBuild({
+    foodDataDirectory: devEnvironment.FOOD_DATA_DIRECTORY,
+    reportProgress: console.log,
+  });
+}
+
+try {
+  await runCommand();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
