@@ -1,1 +1,4 @@
+export * from './builtInExercises';
 export * from './exercise';
+export * from './exerciseCatalog';
+export * from './exerciseSearch';

@@ -1,3 +1,4 @@
 export * from './setLog';
 export * from './workout';
 export * from './workoutSamples';
+export * from './workoutSets';

@@ -31,5 +31,6 @@ export const setLogSchema = setValuesSchema.extend({
   done: z.boolean(),
 });
 
+export type SetKind = (typeof SET_KINDS)[number];
 export type SetValues = z.infer<typeof setValuesSchema>;
 export type SetLog = z.infer<typeof setLogSchema>;

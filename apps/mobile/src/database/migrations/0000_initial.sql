@@ -46,7 +46,8 @@ CREATE TABLE `custom_exercises` (
 	`load_type` text NOT NULL,
 	`measure` text NOT NULL,
 	`primary_muscles` text NOT NULL,
-	`animation_id` text
+	`animation_id` text,
+	`is_archived` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `food_entries` (

@@ -5,7 +5,7 @@ import {
   type Muscle,
 } from '@workout-meal-log/domain/exercises';
 import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const customExercises = sqliteTable('custom_exercises', {
   id: text().primaryKey(),
@@ -16,4 +16,5 @@ export const customExercises = sqliteTable('custom_exercises', {
   measure: text({ enum: EXERCISE_MEASURES }).notNull(),
   primaryMuscles: text({ mode: 'json' }).$type<Muscle[]>().notNull(),
   animationId: text(),
+  isArchived: integer({ mode: 'boolean' }).notNull(),
 });

@@ -91,6 +91,7 @@ CREATE TABLE "custom_exercises" (
 	"measure" text NOT NULL,
 	"primary_muscles" jsonb NOT NULL,
 	"animation_id" text,
+	"is_archived" boolean NOT NULL,
 	CONSTRAINT "custom_exercises_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

@@ -5,7 +5,7 @@ import {
   type Muscle,
 } from '@workout-meal-log/domain/exercises';
 import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
-import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns } from '../columns';
 
@@ -20,6 +20,7 @@ export const customExercises = pgTable(
     measure: text({ enum: EXERCISE_MEASURES }).notNull(),
     primaryMuscles: jsonb().$type<Muscle[]>().notNull(),
     animationId: text(),
+    isArchived: boolean().notNull(),
   },
   defineEntityKey,
 );

@@ -1,0 +1,55 @@
+import type { ExerciseDefinition } from '../exercise';
+
+export const CARDIO_EXERCISES: ExerciseDefinition[] = [
+  {
+    id: 'walking',
+    name: 'Walking',
+    category: 'other',
+    equipment: 'bodyweight',
+    loadType: 'bodyweight',
+    measure: 'distance',
+    primaryMuscles: ['quadriceps', 'calves'],
+    secondaryMuscles: ['glutes', 'hamstrings'],
+    tempoSec: 1.2,
+    steps: [
+      'Stand tall and look ahead.',
+      'Land on your heel and roll forward.',
+      'Push off as your other leg swings through.',
+    ],
+    aliases: ['Walk'],
+  },
+  {
+    id: 'running',
+    name: 'Running',
+    category: 'run',
+    equipment: 'bodyweight',
+    loadType: 'bodyweight',
+    measure: 'distance',
+    primaryMuscles: ['quadriceps', 'calves'],
+    secondaryMuscles: ['glutes', 'hamstrings'],
+    tempoSec: 0.8,
+    steps: [
+      'Lean slightly forward, shoulders loose.',
+      'Land with your foot under your hips.',
+      'Push off and swing your arms.',
+    ],
+    aliases: ['Run', 'Jogging', 'Treadmill', 'Running (Treadmill)', 'Running - Treadmill'],
+  },
+  {
+    id: 'cycling',
+    name: 'Cycling',
+    category: 'ride',
+    equipment: 'other',
+    loadType: 'bodyweight',
+    measure: 'distance',
+    primaryMuscles: ['quadriceps'],
+    secondaryMuscles: ['glutes', 'hamstrings', 'calves'],
+    tempoSec: 1,
+    steps: [
+      'Sit with your elbows soft and back long.',
+      'Press one pedal forward and down.',
+      'Keep the circle smooth as you switch legs.',
+    ],
+    aliases: ['Ride', 'Bike', 'Cycling (Indoor)', 'Spinning', 'Bicicleta'],
+  },
+];
