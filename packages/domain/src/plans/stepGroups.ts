@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit';
+
 import type { Step } from './step';
 
 type Linkable = Pick<Step, 'isLinkedToNext'>;
@@ -16,4 +18,44 @@ export function groupLinkedSteps<Item extends Linkable>(steps: Item[]): Item[][]
 /** A group has as many rounds as its longest step has sets. */
 export function countRounds(group: { sets: unknown[] }[]): number {
   return Math.max(0, ...group.map(({ sets }) => sets.length));
+}
+
+/** The inverse of `groupLinkedSteps`: links every step but the last of each group. */
+function flattenGroups<Item extends Linkable>(groups: Item[][]): Item[] {
+  return groups.flatMap((group) =>
+    group.map((step, index) => ({ ...step, isLinkedToNext: index < group.length - 1 })),
+  );
+}
+
+/** Returns `null` when the item has no neighbour in `direction`. */
+function moveItem<Item>(items: Item[], item: Item, direction: 1 | -1): Item[] | null {
+  const targetIndex = items.indexOf(item) + direction;
+  if (targetIndex < 0 || targetIndex >= items.length) return null;
+
+  const otherItems = without(items, item);
+  return [...otherItems.slice(0, targetIndex), item, ...otherItems.slice(targetIndex)];
+}
+
+/** Moves a step within its group. At the end of the group, the whole group moves instead. */
+export function moveLinkedStep<Item extends Linkable>(
+  steps: Item[],
+  stepIndex: number,
+  direction: 1 | -1,
+): Item[] {
+  const step = steps[stepIndex];
+  const groups = groupLinkedSteps(steps);
+  const ownGroup = step && groups.find((group) => group.includes(step));
+  if (!ownGroup) return steps;
+
+  const reorderedGroup = moveItem(ownGroup, step, direction);
+  if (reorderedGroup) {
+    return flattenGroups(groups.map((group) => (group === ownGroup ? reorderedGroup : group)));
+  }
+  return flattenGroups(moveItem(groups, ownGroup, direction) ?? groups);
+}
+
+/** Removes a step without linking the rest of its group to the following step. */
+export function removeLinkedStep<Item extends Linkable>(steps: Item[], stepIndex: number): Item[] {
+  const groups = groupLinkedSteps(steps);
+  return flattenGroups(groups.map((group) => group.filter((step) => step !== steps[stepIndex])));
 }

@@ -1,12 +1,22 @@
-import { chunk, groupBy, pick, uniq } from 'es-toolkit';
+import { chunk, pick } from 'es-toolkit';
 
-import type { SetLog, SetValues, Workout, WorkoutType } from '../workouts';
+import {
+  groupSetsByExercise,
+  isPerformedSet,
+  type SetLog,
+  type SetValues,
+  type Workout,
+  type WorkoutType,
+} from '../workouts';
 import { createSets, createStep, DEFAULT_REST_SEC } from './createSteps';
 import { MAX_STEP_COUNT } from './plannedWorkout';
 import { MAX_SET_COUNT, type Step } from './step';
 
 /** The built-in exercise that stands for a whole workout without sets. */
-const EXERCISE_ID_BY_TYPE: Partial<Record<WorkoutType, string>> = { run: 'run', ride: 'ride' };
+const EXERCISE_ID_BY_TYPE: Partial<Record<WorkoutType, string>> = {
+  run: 'running',
+  ride: 'cycling',
+};
 
 function inferStepKind(sets: SetValues[]): Step['kind'] {
   if (sets.some(({ reps }) => reps)) return 'reps';
@@ -44,11 +54,10 @@ export function createStepsFromWorkout(workout: Workout): Step[] {
   const stepsFromTotals = createStepsFromTotals(workout);
   if (stepsFromTotals.length > 0) return stepsFromTotals;
 
-  const performedSets = workout.sets.filter(({ done }) => done);
-  const setsByExerciseId = groupBy(performedSets, ({ exerciseId }) => exerciseId);
-  const steps = uniq(performedSets.map(({ exerciseId }) => exerciseId)).flatMap((exerciseId) =>
-    chunk(setsByExerciseId[exerciseId] ?? [], MAX_SET_COUNT).map((sets) =>
-      createStepFromSets(exerciseId, sets, workout.type),
+  const exerciseGroups = groupSetsByExercise(workout.sets.filter(isPerformedSet));
+  const steps = exerciseGroups.flatMap(({ exerciseId, sets }) =>
+    chunk(sets, MAX_SET_COUNT).map((stepSets) =>
+      createStepFromSets(exerciseId, stepSets, workout.type),
     ),
   );
   return steps.slice(0, MAX_STEP_COUNT);

@@ -1,0 +1,40 @@
+import { addDays, type DateRange, DAYS_PER_WEEK, listDates, type LocalDate } from '../dates';
+import type { Workout } from '../workouts';
+import type { PlannedWorkout } from './plannedWorkout';
+import { createPlannedWorkout } from './templates';
+
+/** `missed` is derived from the date, so no device has to write it at midnight. */
+export type PlanState = PlannedWorkout['status'] | 'missed';
+
+export interface CalendarDay {
+  date: LocalDate;
+  workouts: Workout[];
+  /** Excludes those that are done: their logged workouts represent them. */
+  plans: PlannedWorkout[];
+}
+
+export function getPlanState({ status, date }: PlannedWorkout, today: LocalDate): PlanState {
+  return status === 'planned' && date < today ? 'missed' : status;
+}
+
+export function buildCalendarDays(
+  range: DateRange,
+  plans: PlannedWorkout[],
+  workouts: Workout[],
+): CalendarDay[] {
+  return listDates(range).map((date) => ({
+    date,
+    workouts: workouts.filter((workout) => workout.date === date),
+    plans: plans.filter((plan) => plan.date === date && plan.status !== 'done'),
+  }));
+}
+
+/** Moving a skipped or discarded workout also reopens it. */
+export function movePlan(plan: PlannedWorkout, date: LocalDate): PlannedWorkout {
+  return { ...plan, date, status: 'planned' };
+}
+
+export function copyPlanToNextWeek(plan: PlannedWorkout, id: string): PlannedWorkout {
+  const date = addDays(plan.date, DAYS_PER_WEEK);
+  return createPlannedWorkout(plan, { id, date, routineId: plan.routineId });
+}

@@ -1,0 +1,54 @@
+import { describe, expect, test } from 'vitest';
+
+import { countRounds, groupLinkedSteps, moveLinkedStep, removeLinkedStep } from './stepGroups';
+
+const STEPS = [
+  { name: 'squat', isLinkedToNext: false },
+  { name: 'curl', isLinkedToNext: true },
+  { name: 'pushdown', isLinkedToNext: false },
+  { name: 'plank', isLinkedToNext: false },
+];
+
+function listGroupNames(steps: typeof STEPS) {
+  return groupLinkedSteps(steps).map((group) => group.map(({ name }) => name));
+}
+
+test('groups a linked step with the step after it', () => {
+  expect(listGroupNames(STEPS)).toEqual([['squat'], ['curl', 'pushdown'], ['plank']]);
+});
+
+test('ignores a link on the last step', () => {
+  expect(listGroupNames([{ name: 'curl', isLinkedToNext: true }])).toEqual([['curl']]);
+});
+
+test('counts the sets of the longest step as the rounds of a group', () => {
+  expect(countRounds([{ sets: [1, 2] }, { sets: [1, 2, 3] }])).toBe(3);
+});
+
+describe('moveLinkedStep', () => {
+  test('moves a single step past a whole superset', () => {
+    const steps = moveLinkedStep(STEPS, 0, 1);
+
+    expect(listGroupNames(steps)).toEqual([['curl', 'pushdown'], ['squat'], ['plank']]);
+  });
+
+  test('reorders the steps inside a superset', () => {
+    const steps = moveLinkedStep(STEPS, 1, 1);
+
+    expect(listGroupNames(steps)).toEqual([['squat'], ['pushdown', 'curl'], ['plank']]);
+  });
+
+  test('moves the whole superset when its first step moves up', () => {
+    const steps = moveLinkedStep(STEPS, 1, -1);
+
+    expect(listGroupNames(steps)).toEqual([['curl', 'pushdown'], ['squat'], ['plank']]);
+  });
+
+  test('keeps the order when the first step moves up', () => {
+    expect(moveLinkedStep(STEPS, 0, -1)).toEqual(STEPS);
+  });
+});
+
+test('does not link the following step when the last step of a superset is removed', () => {
+  expect(listGroupNames(removeLinkedStep(STEPS, 2))).toEqual([['squat'], ['curl'], ['plank']]);
+});

@@ -1,0 +1,50 @@
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { createStepsFromWorkout } from './stepsFromWorkout';
+
+test('makes one step of the sets of each exercise', () => {
+  const sets = [
+    buildSet({ kind: 'warmUp', weightKg: 40 }),
+    buildSet({ exerciseId: 'barbell-row', weightKg: 60 }),
+    buildSet({ weightKg: 80 }),
+  ];
+
+  expect(createStepsFromWorkout(buildWorkout({ sets }))).toMatchObject([
+    { exerciseId: 'bench-press', sets: [{ kind: 'warmUp', weightKg: 40 }, { weightKg: 80 }] },
+    { exerciseId: 'barbell-row', sets: [{ weightKg: 60 }] },
+  ]);
+});
+
+test('omits a set that was not performed', () => {
+  const workout = buildWorkout({ sets: [buildSet({ done: false })] });
+
+  expect(createStepsFromWorkout(workout)).toEqual([]);
+});
+
+test('makes a time step with a count-in of a hold', () => {
+  const sets = [buildSet({ exerciseId: 'plank', reps: null, weightKg: null, durationSec: 45 })];
+
+  expect(createStepsFromWorkout(buildWorkout({ sets }))).toMatchObject([
+    { kind: 'time', countIn: true, sets: [{ durationSec: 45 }] },
+  ]);
+});
+
+test('makes one distance step of a run', () => {
+  expect(createStepsFromWorkout(buildWorkout({ type: 'run', distanceM: 5000 }))).toMatchObject([
+    { kind: 'distance', exerciseId: 'running', sets: [{ distanceM: 5000 }] },
+  ]);
+});
+
+test('makes one time step of a ride without a distance', () => {
+  expect(createStepsFromWorkout(buildWorkout({ type: 'ride', durationSec: 1800 }))).toMatchObject([
+    { kind: 'time', exerciseId: 'cycling', sets: [{ durationSec: 1800 }] },
+  ]);
+});
+
+test('splits more sets than a step can hold', () => {
+  const steps = createStepsFromWorkout(buildWorkout({ sets: range(101).map(() => buildSet()) }));
+
+  expect(steps.map(({ sets }) => sets.length)).toEqual([100, 1]);
+});
