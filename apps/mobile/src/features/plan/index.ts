@@ -1,4 +1,4 @@
 // SCAFFOLD: replace with the exports of the feature.
-export const planRoutes = {};
+export { planRoutes } from './routes';
 export const PlanScreen = (): null => null;
 export const TodayTrainingCard = (): null => null;
