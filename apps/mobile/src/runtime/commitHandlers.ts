@@ -1,4 +1,5 @@
 import type { CommitHandler } from '../database/Log';
+import { updateRecordTables } from '../features/records';
 
 /** Run in this order in every transaction that writes log rows. */
-export const COMMIT_HANDLERS: CommitHandler[] = [];
+export const COMMIT_HANDLERS: CommitHandler[] = [updateRecordTables];

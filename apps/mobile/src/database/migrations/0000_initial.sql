@@ -122,6 +122,48 @@ CREATE TABLE `profiles` (
 	`time_zone` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `exercise_results` (
+	`workout_id` text NOT NULL,
+	`exercise_id` text NOT NULL,
+	`date` text NOT NULL,
+	`started_at` text NOT NULL,
+	`weight_kg` real,
+	`one_rep_max_kg` real,
+	`reps` integer,
+	`duration_sec` integer,
+	`distance_m` real
+);
+--> statement-breakpoint
+CREATE INDEX `exercise_results_workout` ON `exercise_results` (`workout_id`);--> statement-breakpoint
+CREATE INDEX `exercise_results_exercise` ON `exercise_results` (`exercise_id`,`date`,`started_at`);--> statement-breakpoint
+CREATE TABLE `personal_records` (
+	`category_key` text PRIMARY KEY NOT NULL,
+	`metric` text NOT NULL,
+	`exercise_id` text,
+	`workout_type` text,
+	`segment_m` real,
+	`value` real NOT NULL,
+	`workout_id` text NOT NULL,
+	`date` text NOT NULL,
+	`achieved_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `personal_records_exercise` ON `personal_records` (`exercise_id`);--> statement-breakpoint
+CREATE TABLE `record_candidates` (
+	`category_key` text NOT NULL,
+	`sort_value` real NOT NULL,
+	`metric` text NOT NULL,
+	`exercise_id` text,
+	`workout_type` text,
+	`segment_m` real,
+	`value` real NOT NULL,
+	`workout_id` text NOT NULL,
+	`date` text NOT NULL,
+	`achieved_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `record_candidates_workout` ON `record_candidates` (`workout_id`);--> statement-breakpoint
+CREATE INDEX `record_candidates_rank` ON `record_candidates` (`category_key`,`sort_value`,`achieved_at`);--> statement-breakpoint
 CREATE TABLE `sleep_nights` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

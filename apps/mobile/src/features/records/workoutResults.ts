@@ -1,0 +1,91 @@
+import { findBuiltInExercise } from '@workout-meal-log/domain/exercises';
+import {
+  computeExerciseResult,
+  type ExerciseTraits,
+  getCategoryKey,
+  listExerciseCandidates,
+  listWorkoutCandidates,
+  type RecordCandidate,
+  toSortValue,
+} from '@workout-meal-log/domain/records';
+import {
+  groupSetsByExercise,
+  isPerformedSet,
+  type Workout,
+} from '@workout-meal-log/domain/workouts';
+import { eq, sql } from 'drizzle-orm';
+
+import { cachePerDatabase } from '../../database/cachePerDatabase';
+import { prepareInsert, readRow } from '../../database/rows';
+import { exerciseResults, recordCandidates } from '../../database/tables/records';
+import type { SqliteDatabase } from '../../services/SqliteDatabase';
+
+// The weight of an unknown exercise may be assistance, so it sets no record until its row arrives.
+const UNKNOWN_EXERCISE: ExerciseTraits = {
+  loadType: 'assisted',
+  measure: 'reps',
+  category: 'other',
+};
+
+const getStatements = cachePerDatabase((database) => {
+  const workoutId = sql.placeholder('workoutId');
+  const matchesCandidate = eq(recordCandidates.workoutId, workoutId);
+  const matchesResult = eq(exerciseResults.workoutId, workoutId);
+  return {
+    selectCategoryKeys: database
+      .select({ categoryKey: recordCandidates.categoryKey })
+      .from(recordCandidates)
+      .where(matchesCandidate)
+      .prepare(),
+    deleteCandidates: database.delete(recordCandidates).where(matchesCandidate).prepare(),
+    deleteResults: database.delete(exerciseResults).where(matchesResult).prepare(),
+    insertCandidate: prepareInsert(database, recordCandidates),
+    insertResult: prepareInsert(database, exerciseResults),
+  };
+});
+
+function readExerciseTraits(database: SqliteDatabase, id: string): ExerciseTraits {
+  return findBuiltInExercise(id) ?? readRow(database, 'customExercise', id) ?? UNKNOWN_EXERCISE;
+}
+
+/** Returns the category key of the inserted row. */
+function insertCandidate(
+  database: SqliteDatabase,
+  workout: Workout,
+  candidate: RecordCandidate,
+): string {
+  const categoryKey = getCategoryKey(candidate);
+  getStatements(database).insertCandidate({
+    categoryKey,
+    sortValue: toSortValue(candidate.metric, candidate.value),
+    workoutId: workout.id,
+    date: workout.date,
+    achievedAt: workout.startedAt,
+    ...candidate,
+  });
+  return categoryKey;
+}
+
+/** Inserts the exercise results and record candidates of `workout`; returns their category keys. */
+export function insertWorkoutResults(database: SqliteDatabase, workout: Workout): string[] {
+  const { id: workoutId, date, startedAt } = workout;
+  const route = readRow(database, 'workoutSamples', workoutId)?.route ?? [];
+  const candidates = listWorkoutCandidates(workout, route);
+
+  for (const { exerciseId, sets } of groupSetsByExercise(workout.sets.filter(isPerformedSet))) {
+    const exercise = readExerciseTraits(database, exerciseId);
+    const result = computeExerciseResult(sets, exercise);
+    getStatements(database).insertResult({ workoutId, exerciseId, date, startedAt, ...result });
+    candidates.push(...listExerciseCandidates(sets, exercise));
+  }
+  return candidates.map((candidate) => insertCandidate(database, workout, candidate));
+}
+
+/** Deletes what `insertWorkoutResults` inserted; returns the category keys of the deleted rows. */
+export function deleteWorkoutResults(database: SqliteDatabase, workoutId: string): string[] {
+  const { selectCategoryKeys, deleteCandidates, deleteResults } = getStatements(database);
+  const candidates = selectCategoryKeys.all({ workoutId });
+  deleteCandidates.run({ workoutId });
+  deleteResults.run({ workoutId });
+  return candidates.map(({ categoryKey }) => categoryKey);
+}

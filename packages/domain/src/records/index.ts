@@ -1,0 +1,5 @@
+export * from './exerciseRecords';
+export * from './exerciseResult';
+export * from './oneRepMax';
+export * from './personalRecord';
+export * from './workoutRecords';
