@@ -1,0 +1,90 @@
+import type { Step } from '../plans';
+import type { SetValues } from '../workouts';
+import { getTimerNowMs, type PlayerSet, type PlayerState } from './playerState';
+import { advanceTimers, completeSet, reopenSet, selectSet, skipSet } from './setProgress';
+import { addSet, addSteps, moveStep, removeSet, removeStep, swapStep } from './stepEditing';
+import { adjustRest, pauseWorkout, playWorkout, skipRest } from './timers';
+import { type LocationFix, recordFix } from './tracking';
+import { updateSets, updateStep } from './updateSteps';
+
+type SetChanges = Partial<SetValues & Pick<PlayerSet, 'rpe'>>;
+type StepChanges = Partial<Pick<Step, 'notes' | 'restSec' | 'isLinkedToNext'>>;
+type WorkoutChanges = Partial<Pick<PlayerState, 'title' | 'notes' | 'isMuted' | 'manualDistanceM'>>;
+
+export type PlayerAction =
+  | { type: 'tick' }
+  | { type: 'play' }
+  | { type: 'pause' }
+  | { type: 'completeSet'; setId: number }
+  | { type: 'reopenSet'; setId: number }
+  | { type: 'selectSet'; setId: number }
+  | { type: 'skipSet' }
+  | { type: 'adjustRest'; deltaSec: number }
+  | { type: 'skipRest' }
+  | { type: 'recordFix'; fix: LocationFix }
+  | { type: 'setLocationMode'; locationMode: PlayerState['locationMode'] }
+  | { type: 'editSet'; setId: number; changes: SetChanges }
+  | { type: 'addSet'; stepId: number }
+  | { type: 'removeSet'; setId: number }
+  | { type: 'editStep'; stepId: number; changes: StepChanges }
+  | { type: 'addSteps'; steps: Step[] }
+  | { type: 'removeStep'; stepId: number }
+  | { type: 'swapStep'; stepId: number; replacement: Step }
+  | { type: 'moveStep'; stepId: number; offset: 1 | -1 }
+  | { type: 'editWorkout'; changes: WorkoutChanges };
+
+/**
+ * The player's state machine: ends the timers that ran out before `nowMs`, then applies `action`.
+ * A `tick` that ends no timer returns `previousState` itself.
+ */
+export function applyPlayerAction(
+  previousState: PlayerState,
+  action: PlayerAction,
+  nowMs: number,
+): PlayerState {
+  const timerNowMs = getTimerNowMs(previousState, nowMs);
+  const state = advanceTimers(previousState, timerNowMs);
+
+  switch (action.type) {
+    case 'tick':
+      return state;
+    case 'play':
+      return playWorkout(state, nowMs);
+    case 'pause':
+      return pauseWorkout(state, nowMs);
+    case 'completeSet':
+      return completeSet(state, action.setId, timerNowMs);
+    case 'reopenSet':
+      return reopenSet(state, action.setId);
+    case 'selectSet':
+      return selectSet(state, action.setId);
+    case 'skipSet':
+      return skipSet(state, timerNowMs);
+    case 'adjustRest':
+      return adjustRest(state, action.deltaSec, timerNowMs);
+    case 'skipRest':
+      return skipRest(state, timerNowMs);
+    case 'recordFix':
+      return recordFix(state, action.fix, timerNowMs);
+    case 'setLocationMode':
+      return { ...state, locationMode: action.locationMode, isRouteInterrupted: true };
+    case 'editSet':
+      return updateSets(state, [action.setId], action.changes);
+    case 'addSet':
+      return addSet(state, action.stepId);
+    case 'removeSet':
+      return removeSet(state, action.setId);
+    case 'editStep':
+      return updateStep(state, action.stepId, action.changes);
+    case 'addSteps':
+      return addSteps(state, action.steps);
+    case 'removeStep':
+      return removeStep(state, action.stepId);
+    case 'swapStep':
+      return swapStep(state, action.stepId, action.replacement);
+    case 'moveStep':
+      return moveStep(state, action.stepId, action.offset);
+    case 'editWorkout':
+      return { ...state, ...action.changes };
+  }
+}

@@ -1,0 +1,10 @@
+export * from './applyPlayerAction';
+export * from './createPlayerState';
+export * from './cues';
+export * from './plates';
+export * from './playerState';
+export * from './prefill';
+export * from './results';
+export * from './setOrder';
+export { readTimer, type TimerReading } from './timers';
+export { getSetDistance, getTotalDistance, isLocationNeeded, type LocationFix } from './tracking';

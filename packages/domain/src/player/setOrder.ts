@@ -1,0 +1,57 @@
+import { range } from 'es-toolkit';
+
+import { countRounds, groupLinkedSteps } from '../plans';
+import { isEnduranceType, type PlayerSet, type PlayerState, type PlayerStep } from './playerState';
+
+/** A set with the step that holds it. */
+export interface SetEntry {
+  step: PlayerStep;
+  set: PlayerSet;
+  setIndex: number;
+}
+
+function listGroupEntries(group: PlayerStep[]): SetEntry[] {
+  return range(countRounds(group)).flatMap((setIndex) =>
+    group.flatMap((step) => {
+      const set = step.sets[setIndex];
+      return set ? [{ step, set, setIndex }] : [];
+    }),
+  );
+}
+
+/** Returns every set in the order of performance. Linked steps alternate set by set. */
+export function listSetEntries(steps: PlayerStep[]): SetEntry[] {
+  return groupLinkedSteps(steps).flatMap(listGroupEntries);
+}
+
+export function findSetEntry(state: PlayerState, setId: number | null): SetEntry | null {
+  return listSetEntries(state.steps).find(({ set }) => set.id === setId) ?? null;
+}
+
+export function getCurrentEntry(state: PlayerState): SetEntry | null {
+  return findSetEntry(state, state.currentSetId);
+}
+
+/** Returns the pending sets of the current group, then of later groups, then of earlier ones. */
+export function listPendingEntries(state: PlayerState): SetEntry[] {
+  const groups = groupLinkedSteps(state.steps).map(listGroupEntries);
+  const currentGroupIndex = groups.findIndex((entries) =>
+    entries.some(({ set }) => set.id === state.currentSetId),
+  );
+  const firstGroupIndex = Math.max(currentGroupIndex, 0);
+  return [...groups.slice(firstGroupIndex), ...groups.slice(0, firstGroupIndex)]
+    .flat()
+    .filter(({ set }) => set.status === 'pending');
+}
+
+/** Counts the sets of exercises; rest steps are left out. */
+export function countSets(state: PlayerState, status: PlayerSet['status']): number {
+  return listSetEntries(state.steps).filter(
+    ({ step, set }) => step.kind !== 'rest' && set.status === status,
+  ).length;
+}
+
+/** A timed step is measured by the timer or GPS. The values of any other step are typed. */
+export function isTimedStep(state: PlayerState, step: PlayerStep): boolean {
+  return step.kind === 'time' || (step.kind === 'distance' && isEnduranceType(state.type));
+}

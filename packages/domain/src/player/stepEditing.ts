@@ -1,0 +1,114 @@
+import { MAX_SET_COUNT, MAX_STEP_COUNT, type Step } from '../plans';
+import type { SetValues } from '../workouts';
+import type { PlayerSet, PlayerState, PlayerStep } from './playerState';
+import { findSetEntry, getCurrentEntry, listPendingEntries } from './setOrder';
+import { selectSet } from './setProgress';
+import { updateStep } from './updateSteps';
+
+function getNextId(items: { id: number }[]): number {
+  return items.reduce((maxId, { id }) => Math.max(maxId, id), 0) + 1;
+}
+
+function getNextSetId(steps: PlayerStep[]): number {
+  return getNextId(steps.flatMap(({ sets }) => sets));
+}
+
+function createPlayerSet(values: SetValues, id: number): PlayerSet {
+  const prefilledWeightKg = values.weightKg;
+  return { ...values, id, status: 'pending', rpe: null, prefilledWeightKg, measured: null };
+}
+
+/** Gives `step` and its sets ids that `existingSteps` do not use. */
+function createPlayerStep(step: Step, existingSteps: PlayerStep[]): PlayerStep {
+  const firstSetId = getNextSetId(existingSteps);
+  const sets = step.sets.map((values, index) => createPlayerSet(values, firstSetId + index));
+  return { ...step, id: getNextId(existingSteps), sets };
+}
+
+/** Selects the next pending set of an exercise, other than `excludedSets`. */
+function selectPendingSet(state: PlayerState, excludedSets: PlayerSet[] = []): PlayerState {
+  const nextEntry = listPendingEntries(state).find(
+    ({ step, set }) => step.kind !== 'rest' && !excludedSets.includes(set),
+  );
+  return selectSet(state, nextEntry?.set.id ?? null);
+}
+
+function deselectSets(state: PlayerState, sets: PlayerSet[]): PlayerState {
+  return sets.some(({ id }) => id === state.currentSetId) ? selectPendingSet(state, sets) : state;
+}
+
+export function addSteps(state: PlayerState, addedSteps: Step[]): PlayerState {
+  const steps = [...state.steps];
+  for (const step of addedSteps) steps.push(createPlayerStep(step, steps));
+  const nextState = { ...state, steps: steps.slice(0, MAX_STEP_COUNT) };
+  return state.currentSetId === null ? selectPendingSet(nextState) : nextState;
+}
+
+/** Removes the step at `index`. Its group stays closed when the step was the last in it. */
+function omitStep(steps: PlayerStep[], index: number): PlayerStep[] {
+  const isLastInGroup = !steps[index]?.isLinkedToNext;
+  return steps
+    .map((step, stepIndex) =>
+      stepIndex === index - 1 && isLastInGroup ? { ...step, isLinkedToNext: false } : step,
+    )
+    .filter((_, stepIndex) => stepIndex !== index);
+}
+
+export function removeStep(state: PlayerState, stepId: number): PlayerState {
+  const index = state.steps.findIndex(({ id }) => id === stepId);
+  const step = state.steps[index];
+  if (!step) return state;
+  return { ...deselectSets(state, step.sets), steps: omitStep(state.steps, index) };
+}
+
+/** Exchanges a step with its neighbour. Links belong to positions, so groups keep their size. */
+export function moveStep(state: PlayerState, stepId: number, offset: 1 | -1): PlayerState {
+  const index = state.steps.findIndex(({ id }) => id === stepId);
+  const step = state.steps[index];
+  const neighbour = state.steps[index + offset];
+  if (!step || !neighbour) return state;
+
+  const steps = [...state.steps];
+  steps[index] = { ...neighbour, isLinkedToNext: step.isLinkedToNext };
+  steps[index + offset] = { ...step, isLinkedToNext: neighbour.isLinkedToNext };
+  return { ...state, steps };
+}
+
+/** Puts `replacement` in the position of a step. Sets that are done stay with their exercise. */
+export function swapStep(state: PlayerState, stepId: number, replacement: Step): PlayerState {
+  const oldStep = state.steps.find(({ id }) => id === stepId);
+  if (!oldStep) return state;
+
+  const { isLinkedToNext } = oldStep;
+  const newStep = createPlayerStep({ ...replacement, isLinkedToNext }, state.steps);
+  const doneSets = oldStep.sets.filter(({ status }) => status === 'done');
+  const newSteps = doneSets.length > 0 ? [{ ...oldStep, sets: doneSets }, newStep] : [newStep];
+  const steps = state.steps.flatMap((step) => (step === oldStep ? newSteps : [step]));
+
+  const currentStep = getCurrentEntry(state)?.step ?? oldStep;
+  if (currentStep !== oldStep) return { ...state, steps };
+  return selectSet({ ...state, steps }, newStep.sets[0]?.id ?? null);
+}
+
+/** Appends a copy of the step's last set. */
+export function addSet(state: PlayerState, stepId: number): PlayerState {
+  const step = state.steps.find(({ id }) => id === stepId);
+  const lastSet = step?.sets.at(-1);
+  if (!step || !lastSet || step.sets.length >= MAX_SET_COUNT) return state;
+
+  const set = createPlayerSet({ ...lastSet, kind: 'normal' }, getNextSetId(state.steps));
+  const nextState = updateStep(state, stepId, { sets: [...step.sets, set] });
+  const hasPendingSelection = getCurrentEntry(state)?.set.status === 'pending';
+  return hasPendingSelection ? nextState : selectSet(nextState, set.id);
+}
+
+/** Removing the only set of a step removes the step. */
+export function removeSet(state: PlayerState, setId: number): PlayerState {
+  const entry = findSetEntry(state, setId);
+  if (!entry) return state;
+  const { step, set } = entry;
+  if (step.sets.length === 1) return removeStep(state, step.id);
+
+  const sets = step.sets.filter(({ id }) => id !== setId);
+  return updateStep(deselectSets(state, [set]), step.id, { sets });
+}
