@@ -65,12 +65,36 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-localization',
     'expo-sqlite',
+    'expo-widgets',
     [
       'expo-camera',
       {
         cameraPermission: 'The camera scans the barcodes of your food.',
         microphonePermission: false,
         recordAudioAndroid: false,
+      },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location gives the route, distance and pace of a run or ride while you record it.',
+        // Recording starts in the foreground, so it continues without the "always" permission.
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/adaptive-icon.png',
+      },
+    ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [{ name: 'notification_icon', path: './assets/adaptive-icon.png', type: 'small' }],
+        },
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],

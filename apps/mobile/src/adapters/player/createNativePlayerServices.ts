@@ -1,4 +1,14 @@
 import type { PlayerServices } from '../../services/PlayerServices';
+import { createCuePlayer } from './cuePlayer';
+import { keepScreenAwake } from './keepScreenAwake';
+import { locationTracker } from './locationTracker';
+import { createRestTimerNotifier } from './restTimerNotifier';
 
-// SCAFFOLD
-export const createNativePlayerServices = (): PlayerServices => ({});
+export function createNativePlayerServices(): PlayerServices {
+  return {
+    restTimerNotifier: createRestTimerNotifier(),
+    cuePlayer: createCuePlayer(),
+    locationTracker,
+    keepScreenAwake,
+  };
+}
