@@ -107,6 +107,18 @@ CREATE TABLE `routines` (
 	`steps` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `active_route_points` (
+	`offset_sec` real PRIMARY KEY NOT NULL,
+	`latitude` real NOT NULL,
+	`longitude` real NOT NULL,
+	`distance_m` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `active_workout` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`units` text NOT NULL,

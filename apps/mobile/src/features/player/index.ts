@@ -1,2 +1,3 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const playerRoutes = {};
+export { usePlannedIdInProgress } from './hooks/usePlayerState';
+export { playerRoutes } from './routes';
+export { useStartWorkout } from './start/useStartWorkout';

@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../../services/ServicesContext';
+import { getNowMs } from '../store/playerStore';
+
+const REFRESH_INTERVAL_MS = 250;
+
+/** Renders its component several times a second, so call it in the smallest one that shows time. */
+export function useNowMs(): number {
+  const { clock, appLifecycle } = useServices();
+  const [nowMs, setNowMs] = useState(() => getNowMs(clock));
+
+  useEffect(() => {
+    const interval = setInterval(() => {
+      if (appLifecycle.isInForeground()) setNowMs(getNowMs(clock));
+    }, REFRESH_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [clock, appLifecycle]);
+
+  return nowMs;
+}

@@ -1,0 +1,10 @@
+import { SHEET_ROUTE, TASK_ROUTE } from '../../components/screen/routePresentation';
+import { PlayerScreen } from './screen/PlayerScreen';
+import { WorkoutInProgressSheet } from './start/WorkoutInProgressSheet';
+import { WorkoutSummaryScreen } from './summary/WorkoutSummaryScreen';
+
+export const playerRoutes = {
+  Player: { screen: PlayerScreen, ...TASK_ROUTE },
+  WorkoutInProgress: { screen: WorkoutInProgressSheet, ...SHEET_ROUTE },
+  WorkoutSummary: { screen: WorkoutSummaryScreen, ...TASK_ROUTE },
+};

@@ -1,0 +1,50 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { StartRequest } from '@workout-meal-log/domain/player';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { useCloseScreen } from '../../../components/screen/useCloseScreen';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
+import { usePlayerWrite } from '../hooks/usePlayerDispatch';
+import { usePlayerState } from '../hooks/usePlayerState';
+import { discardWorkout } from '../store/endWorkout';
+import { useOpenPlayer, useStartWorkout } from './useStartWorkout';
+
+type WorkoutInProgressSheetProps = StaticScreenProps<{ request: StartRequest }>;
+
+export function WorkoutInProgressSheet({ route }: WorkoutInProgressSheetProps): ReactNode {
+  const { request } = route.params;
+  const state = usePlayerState();
+  const closeSheet = useCloseScreen();
+  const runWrite = usePlayerWrite();
+  const openPlayer = useOpenPlayer();
+  const startWorkout = useStartWorkout();
+
+  function replaceWorkout(): void {
+    if (runWrite(discardWorkout)) startWorkout(request);
+    else closeSheet();
+  }
+
+  return (
+    <Sheet
+      title="A workout is in progress"
+      onClose={closeSheet}
+      footer={
+        <>
+          <Button variant="destructive" label="Discard it and start" onPress={replaceWorkout} />
+          <Button variant="training" label="Resume workout" onPress={openPlayer} />
+        </>
+      }
+    >
+      <Text color="textSecondary" style={styles.message}>
+        Finish “{state?.title}” before you start “{request.title}”. If you discard it, it won’t be
+        saved.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });

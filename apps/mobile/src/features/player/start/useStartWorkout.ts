@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlayerState, StartRequest } from '@workout-meal-log/domain/player';
+
+import { useAccount } from '../../../account/AccountContext';
+import { usePlayerWrite } from '../hooks/usePlayerDispatch';
+import { getPlayerStore } from '../store/playerStore';
+import { startWorkout } from '../store/startWorkout';
+
+function isSameWorkout(state: PlayerState, request: StartRequest): boolean {
+  const { plannedId = null, routineId = null, title } = request;
+  if (plannedId !== null || state.plannedId !== null) return plannedId === state.plannedId;
+  return routineId === state.routineId && title === state.title;
+}
+
+/** Opens the player directly over the tabs, where its resume bar is, and so closes any sheet. */
+export function useOpenPlayer(): () => void {
+  const navigation = useNavigation();
+  return function openPlayer() {
+    navigation.navigate('Tabs', undefined, { pop: true });
+    navigation.navigate('Player');
+  };
+}
+
+/**
+ * Returns a function that starts a workout and opens the player. It resumes the same workout if
+ * that is in progress, and asks the user if another one is.
+ */
+export function useStartWorkout(): (request: StartRequest) => void {
+  const navigation = useNavigation();
+  const store = getPlayerStore(useAccount().log.database);
+  const runWrite = usePlayerWrite();
+  const openPlayer = useOpenPlayer();
+
+  return function startOrResumeWorkout(request) {
+    const state = store.getState();
+    if (state && !isSameWorkout(state, request)) {
+      navigation.navigate('WorkoutInProgress', { request });
+    } else if (runWrite((log) => startWorkout(log, request))) {
+      openPlayer();
+    }
+  };
+}

@@ -1,0 +1,58 @@
+import { type ChangeDraft, draftCreate, draftSave } from '@workout-meal-log/domain/changes';
+import { draftWorkoutCreation } from '@workout-meal-log/domain/planCompletion';
+import {
+  createFinishedWorkout,
+  createRoutineSteps,
+  type PlayerState,
+} from '@workout-meal-log/domain/player';
+import { downsampleSeries } from '@workout-meal-log/domain/routes';
+
+import { commitChanges } from '../../../database/commitChanges';
+import type { Log } from '../../../database/Log';
+import { readRow } from '../../../database/rows';
+import type { SqliteDatabase } from '../../../services/SqliteDatabase';
+import { deleteActiveWorkout, readActiveRoute, readCandidatePlans } from './activeWorkoutQueries';
+import { getNowMs, getPlayerStore } from './playerStore';
+
+const MIN_ROUTE_POINT_COUNT = 2;
+
+/** One transaction commits `drafts` and deletes the workout in progress. */
+function endWorkout(log: Log, drafts: ChangeDraft[]): void {
+  commitChanges({ ...log, commitHandlers: [...log.commitHandlers, deleteActiveWorkout] }, drafts);
+  getPlayerStore(log.database).setState(null, true);
+}
+
+function draftSamples(database: SqliteDatabase, { workoutId }: PlayerState): ChangeDraft[] {
+  const route = downsampleSeries(readActiveRoute(database));
+  if (route.length < MIN_ROUTE_POINT_COUNT) return [];
+  return [draftCreate('workoutSamples', { id: workoutId, route, heartRates: [] })];
+}
+
+function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): ChangeDraft[] {
+  const routine = state.routineId && readRow(database, 'routine', state.routineId);
+  if (!routine) return [];
+  return [draftSave('routine', routine, { ...routine, steps: createRoutineSteps(state) })];
+}
+
+/** Logs the workout in progress. Does nothing when there is none, as after a second tap. */
+export function finishWorkout(log: Log, { updatesRoutine = false } = {}): void {
+  const { database, clock } = log;
+  const state = getPlayerStore(database).getState();
+  if (!state) return;
+
+  const workout = createFinishedWorkout(state, getNowMs(clock));
+  endWorkout(log, [
+    ...draftWorkoutCreation(workout, readCandidatePlans(database, state)),
+    ...draftSamples(database, state),
+    ...(updatesRoutine ? draftRoutineUpdate(database, state) : []),
+  ]);
+}
+
+/** Ends the workout in progress without logging it, and marks its planned workout as discarded. */
+export function discardWorkout(log: Log): void {
+  const plannedId = getPlayerStore(log.database).getState()?.plannedId;
+  const plan = plannedId && readRow(log.database, 'plannedWorkout', plannedId);
+  // Another workout may have completed the plan in the meantime.
+  if (!plan || plan.status === 'done') endWorkout(log, []);
+  else endWorkout(log, [draftSave('plannedWorkout', plan, { ...plan, status: 'discarded' })]);
+}
