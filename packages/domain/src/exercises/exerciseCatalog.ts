@@ -12,7 +12,7 @@ export interface ExerciseCatalog {
 
 const DEFAULT_TEMPO_SEC = 3;
 
-export function convertCustomExercise(customExercise: CustomExercise): Exercise {
+function convertCustomExercise(customExercise: CustomExercise): Exercise {
   const { id, name, category, equipment, loadType, measure, primaryMuscles, animationId } =
     customExercise;
   const animatedExercise = animationId === null ? undefined : findBuiltInExercise(animationId);
@@ -51,6 +51,12 @@ function createUnknownExercise(id: string): Exercise {
   };
 }
 
+/** Returns the exercise `id`, given the custom exercise row with that id, if there is one. */
+export function resolveExercise(id: string, customExercise: CustomExercise | null): Exercise {
+  if (customExercise) return convertCustomExercise(customExercise);
+  return findBuiltInExercise(id) ?? createUnknownExercise(id);
+}
+
 /** Combines the built-in exercises with one user's `customExercises`. */
 export function createExerciseCatalog(customExercises: readonly CustomExercise[]): ExerciseCatalog {
   const customExercisesById = new Map(
@@ -58,7 +64,7 @@ export function createExerciseCatalog(customExercises: readonly CustomExercise[]
   );
 
   function getExercise(id: string): Exercise {
-    return findBuiltInExercise(id) ?? customExercisesById.get(id) ?? createUnknownExercise(id);
+    return customExercisesById.get(id) ?? resolveExercise(id, null);
   }
 
   const activeCustomExercises = customExercises

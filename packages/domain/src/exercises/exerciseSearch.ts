@@ -4,6 +4,7 @@ import type { Equipment, Exercise, Muscle } from './exercise';
 
 export interface ExerciseFilters {
   query?: string;
+  category?: Exercise['category'] | null;
   /** Matches primary muscles only. */
   muscle?: Muscle | null;
   equipment?: Equipment | null;
@@ -72,9 +73,10 @@ function rankMatch(exercise: Exercise, normalizedQuery: string, terms: readonly 
 /** Returns the best matches first; equal matches keep the order of `exercises`. */
 export function searchExercises(
   exercises: readonly Exercise[],
-  { query = '', muscle = null, equipment = null }: ExerciseFilters,
+  { query = '', category = null, muscle = null, equipment = null }: ExerciseFilters,
 ): Exercise[] {
   const candidates = exercises
+    .filter((exercise) => category === null || exercise.category === category)
     .filter((exercise) => muscle === null || exercise.primaryMuscles.includes(muscle))
     .filter((exercise) => equipment === null || exercise.equipment === equipment);
   const normalizedQuery = normalizeExerciseName(query);

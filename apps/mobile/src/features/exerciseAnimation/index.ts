@@ -1,2 +1,3 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const exerciseAnimationRoutes = {};
+export { ExerciseAnimation } from './ExerciseAnimation';
+export { ExerciseThumbnail } from './ExerciseThumbnail';
+export { exerciseAnimationRoutes } from './routes';

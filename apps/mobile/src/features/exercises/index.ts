@@ -1,2 +1,4 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const exerciseRoutes = { ExerciseLookup: (): null => null };
+export { ExercisePicker } from './ExercisePicker';
+export { ExerciseRow } from './list/ExerciseRow';
+export { exerciseRoutes } from './routes';
+export { useExercises } from './useExercises';

@@ -1,0 +1,25 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { SurfaceContext } from '../SurfaceContext';
+
+/** Presents a `Screen` or `ListScreen` while it is mounted, for a choice that returns to its opener. */
+export function FullScreenModal({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactNode {
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {/* Context crosses a Modal, but the opener's tab bar and card are not behind its content. */}
+      <TabBarLayoutContext value={undefined}>
+        <SurfaceContext value={false}>{children}</SurfaceContext>
+      </TabBarLayoutContext>
+    </Modal>
+  );
+}

@@ -1,0 +1,6 @@
+import { TASK_ROUTE } from '../../components/screen/routePresentation';
+import { ExerciseGuideScreen } from './ExerciseGuideScreen';
+
+export const exerciseAnimationRoutes = {
+  ExerciseGuide: { screen: ExerciseGuideScreen, ...TASK_ROUTE },
+};

@@ -1,0 +1,6 @@
+import { TASK_ROUTE } from '../../components/screen/routePresentation';
+import { LogWorkoutScreen } from './form/LogWorkoutScreen';
+
+export const workoutRoutes = {
+  LogWorkout: { screen: LogWorkoutScreen, ...TASK_ROUTE },
+};
