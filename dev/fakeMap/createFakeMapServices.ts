@@ -1,6 +1,8 @@
 import type { MapServices } from '@workout-meal-log/mobile/src/services/MapServices';
 
 import type { FakeCoreServices } from '../createFakeCoreServices';
+import { FakeRouteMap } from './FakeRouteMap';
 
-// SCAFFOLD
-export const createFakeMapServices: (core: FakeCoreServices) => MapServices = () => ({});
+export const createFakeMapServices: (core: FakeCoreServices) => MapServices = () => ({
+  RouteMap: FakeRouteMap,
+});

@@ -1,4 +1,6 @@
 import type { MapServices } from '../../services/MapServices';
+import { NativeRouteMap } from './NativeRouteMap';
 
-// SCAFFOLD
-export const createNativeMapServices = (): MapServices => ({});
+export function createNativeMapServices(): MapServices {
+  return { RouteMap: NativeRouteMap };
+}
