@@ -1,3 +1,2 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const progressRoutes = {};
-export const ProgressScreen = (): null => null;
+export { ProgressScreen } from './overview/ProgressScreen';
+export { progressRoutes } from './routes';

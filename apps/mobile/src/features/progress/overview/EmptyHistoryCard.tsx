@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+
+export function EmptyHistoryCard({ isFiltered }: { isFiltered: boolean }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      {isFiltered ? (
+        <EmptyState title="None of this type yet" message="Log one, or choose another type." />
+      ) : (
+        <EmptyState
+          title="No workouts yet"
+          message="Your history and records start with your first workout."
+        />
+      )}
+      <Button label="Log a workout" onPress={() => navigation.navigate('LogWorkout')} />
+    </Card>
+  );
+}

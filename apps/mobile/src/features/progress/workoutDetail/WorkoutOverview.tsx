@@ -1,0 +1,83 @@
+import type { NewRecord } from '@workout-meal-log/domain/records';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { compact } from 'es-toolkit';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Metric } from '../../../components/Metric';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { spacing } from '../../../theme/tokens';
+import { useExercises } from '../../exercises';
+import { listWorkoutStats, type WorkoutStat } from './workoutStats';
+
+// A workout syncs between phones, so this phone's platform does not tell which health store it is from.
+const SOURCE_LABELS: Record<Workout['source'], string | null> = {
+  app: null,
+  health: 'Health',
+  watch: 'Watch',
+  import: 'Imported',
+  assistant: 'Assistant',
+};
+
+function StatItem({ label, value, isRecord }: WorkoutStat & { isRecord: boolean }): ReactNode {
+  return (
+    <Column
+      accessible
+      aria-label={compact([label, value, isRecord && 'record']).join(', ')}
+      style={styles.stat}
+    >
+      <Row gap="xs">
+        <Text variant="footnote" color="textSecondary">
+          {label}
+        </Text>
+        {isRecord && <Icon glyph={Trophy} size="small" color="record" />}
+      </Row>
+      <Metric>{value}</Metric>
+    </Column>
+  );
+}
+
+interface WorkoutOverviewProps {
+  workout: Workout;
+  newRecords: NewRecord[];
+}
+
+export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): ReactNode {
+  const formatter = useFormatter();
+  const stats = listWorkoutStats(workout, useExercises(), formatter);
+  const typeRecords = newRecords.filter(({ workoutType }) => workoutType !== null);
+  const date = formatter.formatRelativeDate(workout.date);
+  const start = `${date}, ${formatter.formatTime(workout.startedAt)}`;
+
+  return (
+    <Column gap="lg" style={styles.overview}>
+      <Column>
+        <Text role="heading" variant="title">
+          {workout.title}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {compact([start, SOURCE_LABELS[workout.source]]).join(' · ')}
+        </Text>
+      </Column>
+      <Row gap="md" style={styles.stats}>
+        {stats.map((stat) => (
+          <StatItem
+            key={stat.label}
+            {...stat}
+            isRecord={typeRecords.some(({ metric }) => stat.recordMetrics?.includes(metric))}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  stats: { flexWrap: 'wrap' },
+  stat: { minWidth: '30%' },
+});

@@ -1,0 +1,25 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRow } from '../../../account/useLogQuery';
+import { NavigationBar } from '../../../components/screen/NavigationBar';
+import { Column } from '../../../components/Stack';
+import { DeletedWorkoutScreen } from './DeletedWorkoutScreen';
+import { FloatingHeader } from './FloatingHeader';
+import { WorkoutMap } from './WorkoutMap';
+
+export function WorkoutRouteScreen({ route }: StaticScreenProps<{ workoutId: string }>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const samples = useRow('workoutSamples', route.params.workoutId);
+  if (!samples) return <DeletedWorkoutScreen />;
+
+  return (
+    <Column flex={1}>
+      <FloatingHeader>
+        <NavigationBar dismissIcon="close" />
+      </FloatingHeader>
+      <WorkoutMap route={samples.route} topInset={insets.top} isInteractive />
+    </Column>
+  );
+}

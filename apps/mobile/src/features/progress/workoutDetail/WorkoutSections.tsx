@@ -1,0 +1,72 @@
+import { getCategoryKey, type NewRecord } from '@workout-meal-log/domain/records';
+import {
+  groupSetsByExercise,
+  type Workout,
+  type WorkoutSamples,
+} from '@workout-meal-log/domain/workouts';
+import { upperFirst } from 'es-toolkit';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+
+import { Card, CardHeader } from '../../../components/Card';
+import { ListCard } from '../../../components/list/ListCard';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { useExercises } from '../../exercises';
+import { describeRecordCategory, describeRecordGain } from '../../records';
+import { RecordRow } from '../RecordRow';
+import { useNewRecords } from '../useRecords';
+import { ExerciseSetsCard } from './ExerciseSetsCard';
+import { HeartRateCard } from './HeartRateCard';
+import { SplitsCard } from './SplitsCard';
+import { WorkoutOverview } from './WorkoutOverview';
+
+function NotesCard({ notes }: { notes: string }): ReactNode {
+  return (
+    <Card>
+      <Column gap="sm">
+        <CardHeader icon={NotebookPen} title="Notes" />
+        <Text selectable>{notes}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+function NewRecordsCard({ records }: { records: NewRecord[] }): ReactNode {
+  const formatter = useFormatter();
+  const { getExercise } = useExercises();
+  return (
+    <ListCard>
+      {records.map((record) => (
+        <RecordRow
+          key={getCategoryKey(record)}
+          record={record}
+          title={describeRecordCategory(record, getExercise)}
+          subtitle={upperFirst(describeRecordGain(record, formatter))}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+interface WorkoutSectionsProps {
+  workout: Workout;
+  samples: WorkoutSamples | null;
+}
+
+export function WorkoutSections({ workout, samples }: WorkoutSectionsProps): ReactNode {
+  const newRecords = useNewRecords(workout.id);
+  return (
+    <>
+      <WorkoutOverview workout={workout} newRecords={newRecords} />
+      {workout.notes !== '' && <NotesCard notes={workout.notes} />}
+      {samples && samples.heartRates.length > 0 && <HeartRateCard samples={samples.heartRates} />}
+      {samples && <SplitsCard route={samples.route} workoutType={workout.type} />}
+      {newRecords.length > 0 && <NewRecordsCard records={newRecords} />}
+      {groupSetsByExercise(workout.sets).map((group) => (
+        <ExerciseSetsCard key={group.exerciseId} {...group} newRecords={newRecords} />
+      ))}
+    </>
+  );
+}
