@@ -1,1 +1,3 @@
+export * from './manualNight';
+export * from './nightSelection';
 export * from './sleepNight';

@@ -35,3 +35,7 @@ export function deriveSleepNightId(date: LocalDate, source: SleepNight['source']
 export function computeAsleepMin(night: SleepNight): number {
   return night.deepMin + night.lightMin + night.remMin + night.unstagedMin;
 }
+
+export function hasSleepStages(night: SleepNight): boolean {
+  return night.deepMin + night.lightMin + night.remMin > 0;
+}

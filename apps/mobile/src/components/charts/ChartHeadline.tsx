@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { type Tone, TONES } from '../../theme/tones';
+import { typography } from '../../theme/typography';
 import { Metric } from '../Metric';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
-export interface ChartHeadlineProps {
+interface ChartHeadlineProps {
   tone: Tone;
   title: string;
-  value: string;
+  /** `undefined` when nothing is logged. */
+  value: string | undefined;
   detail?: { value: string; caption: string };
 }
 
@@ -22,7 +24,13 @@ export function ChartHeadline({ tone, title, value, detail }: ChartHeadlineProps
         {title}
       </Text>
       <Row justify="space-between" style={styles.values}>
-        <Metric variant="metricLarge">{value}</Metric>
+        {value === undefined ? (
+          <Text variant="largeTitle" color="textSecondary">
+            Not logged
+          </Text>
+        ) : (
+          <Metric variant="metricLarge">{value}</Metric>
+        )}
         {detail && (
           <Column align="flex-end">
             <Metric variant="metricSmall">{detail.value}</Metric>
@@ -38,5 +46,5 @@ export function ChartHeadline({ tone, title, value, detail }: ChartHeadlineProps
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xs },
-  values: { flexWrap: 'wrap', columnGap: spacing.sm },
+  values: { minHeight: typography.metricLarge.lineHeight, flexWrap: 'wrap', columnGap: spacing.sm },
 });

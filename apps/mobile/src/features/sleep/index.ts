@@ -1,3 +1,2 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const sleepRoutes = { Sleep: (): null => null };
-export const LastNightCard = (): null => null;
+export { LastNightCard } from './LastNightCard';
+export { sleepRoutes } from './routes';

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LocalDate } from '@workout-meal-log/domain/dates';
+import { hasSleepStages } from '@workout-meal-log/domain/sleep';
+import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { useLogQuery } from '../../account/useLogQuery';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { NavigationBar } from '../../components/screen/NavigationBar';
+import { Screen } from '../../components/screen/Screen';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { AdjacentDays } from './AdjacentDays';
+import { NightCard } from './NightCard';
+import { NightPickerButton } from './NightPickerButton';
+import { EmptySleepChart, SleepChart } from './SleepChart';
+import { SleepHeadline } from './SleepHeadline';
+import { readNightsInRange } from './sleepQueries';
+import { SleepStages } from './SleepStages';
+import { getSleepWeek } from './sleepWeek';
+import { SleepWeekPager } from './SleepWeekPager';
+import { useLatestNight, useNight } from './useNight';
+
+function AddNightButton({ date }: { date: LocalDate }): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useFormatter();
+  return (
+    <Button
+      icon={Plus}
+      label={date === today ? 'Add last night' : 'Add this night'}
+      onPress={() => navigation.navigate('SleepEntry', { date })}
+    />
+  );
+}
+
+function EmptySleepScreen(): ReactNode {
+  const { today } = useFormatter();
+  return (
+    <Screen header={<NavigationBar title="Sleep" />} footer={<AddNightButton date={today} />}>
+      <Card>
+        <EmptySleepChart week={getSleepWeek(today, today)} />
+      </Card>
+      <EmptyState
+        icon={Moon}
+        tone="sleep"
+        title="See sleep beside your training"
+        message="Add when you went to bed and woke up. Each night appears with the workouts and meals around it."
+      />
+    </Screen>
+  );
+}
+
+export function SleepScreen(): ReactNode {
+  const { today } = useFormatter();
+  const latestNight = useLatestNight();
+  const lastNight = useNight(today);
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
+  const selectedDate = pickedDate ?? latestNight?.date ?? today;
+  const week = getSleepWeek(selectedDate, today);
+  const nights = useLogQuery({
+    key: ['nights', week],
+    dependsOn: ['sleepNight'],
+    read: (database) => readNightsInRange(database, week),
+  });
+  if (!latestNight) return <EmptySleepScreen />;
+
+  const night = nights.find(({ date }) => date === selectedDate);
+  const selection = { week, selectedDate, onSelectDate: setPickedDate };
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          title="Sleep"
+          trailing={<NightPickerButton value={selectedDate} onChange={setPickedDate} />}
+        />
+      }
+      footer={
+        night && lastNight ? undefined : <AddNightButton date={night ? today : selectedDate} />
+      }
+    >
+      <SleepHeadline wakeDate={selectedDate} night={night} weekNights={nights} />
+      <Card>
+        <SleepWeekPager {...selection} />
+        <SleepChart {...selection} nights={nights} />
+        {night && hasSleepStages(night) && <SleepStages night={night} />}
+      </Card>
+      {night && <NightCard night={night} />}
+      {night && <AdjacentDays night={night} />}
+    </Screen>
+  );
+}

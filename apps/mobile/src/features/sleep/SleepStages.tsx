@@ -1,0 +1,34 @@
+import type { SleepNight } from '@workout-meal-log/domain/sleep';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LegendItem } from '../../components/charts/ChartLegend';
+import { Metric } from '../../components/Metric';
+import { Column, Row } from '../../components/Stack';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { formatMinutes, listSleepStages } from './describeNight';
+
+export function SleepStages({ night }: { night: SleepNight }): ReactNode {
+  const colors = useColors();
+  const formatter = useFormatter();
+  return (
+    <Row
+      gap="sm"
+      justify="space-between"
+      style={[styles.stages, { borderColor: colors.separator }]}
+    >
+      {listSleepStages(night).map(({ label, color, durationMin }) => (
+        <Column key={label} accessible gap="xxs">
+          <LegendItem kind="points" variant="footnote" label={label} color={color} />
+          <Metric variant="bodyStrong">{formatMinutes(durationMin, formatter)}</Metric>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: { flexWrap: 'wrap', borderTopWidth: 1, marginTop: spacing.md, paddingTop: spacing.md },
+});
