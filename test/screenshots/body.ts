@@ -1,5 +1,12 @@
-import { fillField, pressButton } from '../support/browser/appPage';
+import type { Page } from 'playwright-core';
+
+import { draftWeighIns } from '../builders/body';
+import { fillField, openTab, pressButton, selectOption } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+function openBody(page: Page): Promise<void> {
+  return pressButton(page, /Weight trend/);
+}
 
 export const scenarios: ScreenshotScenario[] = [
   {
@@ -31,6 +38,43 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'weigh-in-history.filled',
     account: 'demo',
-    prepare: (page) => pressButton(page, /Weight trend/),
+    async prepare(page) {
+      await openBody(page);
+      await pressButton(page, 'All weigh-ins');
+    },
+  },
+  { name: 'body.filled', account: 'demo', prepare: openBody },
+  {
+    name: 'body.scrubbing',
+    account: 'demo',
+    async prepare(page) {
+      await openBody(page);
+      await selectOption(page, 'All');
+      await page.getByRole('img', { name: /Weight trend chart/ }).hover();
+      await page.mouse.down();
+      await page.mouse.move(120, 360, { steps: 6 });
+    },
+  },
+  {
+    name: 'body.insufficient-data',
+    account: 'empty',
+    drafts: draftWeighIns({ '2026-10-15': 80 }),
+    prepare: openBody,
+  },
+  {
+    name: 'body.empty',
+    account: 'empty',
+    async prepare(page) {
+      await openTab(page, 'Progress');
+      await pressButton(page, 'Body');
+    },
+  },
+  {
+    name: 'body.waist',
+    account: 'demo',
+    async prepare(page) {
+      await openBody(page);
+      await pressButton(page, /^Waist/);
+    },
   },
 ];

@@ -9,8 +9,9 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import type { CoreServices } from '../services/CoreServices';
 import { createSyncScheduler } from '../sync/createSyncScheduler';
 import { COMMIT_HANDLERS } from './commitHandlers';
+import { startWeeklyAdjustments } from './weeklyAdjustments';
 
-/** Opens and migrates the account's database, and starts syncing it. */
+/** Opens and migrates the account's database, and starts its sync and weekly adjustments. */
 export async function openAccount(session: Session, services: CoreServices): Promise<Account> {
   const connection = await services.openLogDatabase(session.userId);
   migrateDatabase(connection.database);
@@ -27,8 +28,10 @@ export async function openAccount(session: Session, services: CoreServices): Pro
   };
   const sync = createSyncScheduler(log, api, services);
   void sync.requestSync();
+  const stopWeeklyAdjustments = startWeeklyAdjustments(log, sync, services);
 
   async function closeAccount(): Promise<void> {
+    stopWeeklyAdjustments();
     await sync.stop();
     queryClient.clear();
     await connection.close();

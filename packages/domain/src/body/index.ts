@@ -1,3 +1,5 @@
 export * from './bodyMetric';
 export * from './linearFit';
+export * from './trendProjection';
+export * from './weighInCoverage';
 export * from './weightTrend';

@@ -3,8 +3,8 @@ import { computeSlope } from './linearFit';
 
 const SMOOTHING_FACTOR = 0.1;
 const MAX_GAP_DAYS = 28;
-const RATE_WINDOW_DAYS = 28;
-const MIN_RATE_SPAN_DAYS = 7;
+export const RATE_WINDOW_DAYS = 28;
+export const MIN_RATE_SPAN_DAYS = 7;
 
 /**
  * The number of earlier weigh-ins that determine a trend value. Anything older has a weight of
@@ -21,10 +21,13 @@ export interface TrendPoint extends WeighIn {
   trendKg: number;
 }
 
+/** After a gap, `weighIn` seeds the trend again. */
+export function isTrendGap(previous: WeighIn, weighIn: WeighIn): boolean {
+  return countDaysBetween(previous.date, weighIn.date) > MAX_GAP_DAYS;
+}
+
 function computeNextTrendKg(previous: TrendPoint | undefined, weighIn: WeighIn): number {
-  if (!previous || countDaysBetween(previous.date, weighIn.date) > MAX_GAP_DAYS) {
-    return weighIn.weightKg;
-  }
+  if (!previous || isTrendGap(previous, weighIn)) return weighIn.weightKg;
   return previous.trendKg + SMOOTHING_FACTOR * (weighIn.weightKg - previous.trendKg);
 }
 

@@ -2,8 +2,9 @@ import { DAYS_PER_WEEK, type LocalDate } from '../dates';
 import { KCAL_PER_GRAM, type Nutrients } from '../nutrition';
 import type { Profile } from '../profile';
 
-const KCAL_PER_KG = 7700;
-const CALORIE_FLOOR_KCAL = { male: 1500, female: 1200 };
+export const KCAL_PER_KG = 7700;
+export const CALORIE_FLOOR_KCAL = { male: 1500, female: 1200 };
+
 const ACTIVITY_FACTORS = {
   sedentary: 1.2,
   light: 1.375,
@@ -30,11 +31,21 @@ function computeAgeYears({ profile, date }: TargetInputs): number {
   return new Date(date).getUTCFullYear() - profile.birthYear;
 }
 
+/** Returns the weight below which no calorie deficit is computed. */
+export function computeMinDeficitWeightKg(heightCm: number): number {
+  return MIN_DEFICIT_BMI * (heightCm / CM_PER_M) ** 2;
+}
+
+/** Returns the daily energy that changes weight by `rateKgPerWeek`. Both are signed. */
+export function convertRateToDailyKcal(rateKgPerWeek: number): number {
+  return (rateKgPerWeek * KCAL_PER_KG) / DAYS_PER_WEEK;
+}
+
 /** Returns the reason why no calorie deficit is computed, if there is one. */
 export function findDeficitRestriction(inputs: TargetInputs): DeficitRestriction | null {
   if (computeAgeYears(inputs) < MIN_DEFICIT_AGE_YEARS) return 'underage';
-  const bmi = inputs.weightKg / (inputs.profile.heightCm / CM_PER_M) ** 2;
-  return bmi < MIN_DEFICIT_BMI ? 'underweight' : null;
+  const minWeightKg = computeMinDeficitWeightKg(inputs.profile.heightCm);
+  return inputs.weightKg < minWeightKg ? 'underweight' : null;
 }
 
 /** Returns the pace that targets aim for. A loss is negative. */
@@ -72,7 +83,7 @@ export function computeDefaultMacros(kcal: number, weightKg: number): Nutrients 
 }
 
 export function computeFormulaTarget(inputs: TargetInputs): Nutrients {
-  const paceKcal = (computeSignedPaceKgPerWeek(inputs) * KCAL_PER_KG) / DAYS_PER_WEEK;
+  const paceKcal = convertRateToDailyKcal(computeSignedPaceKgPerWeek(inputs));
   const formulaKcal = Math.round(computeMaintenanceKcal(inputs) + paceKcal);
   const kcal = Math.max(formulaKcal, CALORIE_FLOOR_KCAL[inputs.profile.sex]);
   return computeDefaultMacros(kcal, inputs.weightKg);

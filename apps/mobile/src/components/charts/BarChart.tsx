@@ -90,6 +90,7 @@ export function BarChart({
   ...frameProps
 }: BarChartProps): ReactNode {
   const hasPanel = selectedIndex !== null && selectedColor === undefined;
+  const targets = bars.map((_, index) => ({ index, x: index }));
   const xLabels = bars.flatMap(({ label }, index) =>
     label === undefined ? [] : { x: index, text: label, isStrong: index === selectedIndex },
   );
@@ -99,7 +100,7 @@ export function BarChart({
       xInterval={{ min: -0.5, max: bars.length - 0.5 }}
       xLabels={xLabels}
       yAxis={yAxis}
-      selection={onSelect && { xValues: [...bars.keys()], selectedIndex, onSelect }}
+      selection={onSelect && { targets, selectedIndex, onSelect }}
       renderBackground={(layout) =>
         hasPanel && <SelectionPanel index={selectedIndex} layout={layout} />
       }

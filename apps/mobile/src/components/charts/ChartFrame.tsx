@@ -58,7 +58,7 @@ export function ChartFrame({
           <ChartReveal width={width}>{renderMarks(layout)}</ChartReveal>
         </View>
       )}
-      {selection && selection.xValues.length > 0 ? (
+      {selection && selection.targets.length > 0 ? (
         <ChartTouchArea {...selection} accessibilityLabel={accessibilityLabel} layout={layout} />
       ) : (
         <View

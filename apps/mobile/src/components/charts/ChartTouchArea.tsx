@@ -1,4 +1,4 @@
-import { clamp, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -15,8 +15,8 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 export interface ChartSelection {
-  /** The selectable x values, ascending. */
-  xValues: number[];
+  /** The selectable items, in ascending order of `x`. */
+  targets: { index: number; x: number }[];
   selectedIndex: number | null;
   onSelect: (index: number) => void;
   /** Called when the selected value is pressed again. */
@@ -31,7 +31,7 @@ interface ChartTouchAreaProps extends ChartSelection {
 export function ChartTouchArea({
   accessibilityLabel,
   layout,
-  xValues,
+  targets,
   selectedIndex,
   onSelect,
   onDeselect,
@@ -39,8 +39,7 @@ export function ChartTouchArea({
   const { playHaptic } = useServices();
 
   function findNearestIndex(touchX: number): number {
-    const nearest = minBy([...xValues.entries()], ([, x]) => Math.abs(layout.scaleX(x) - touchX));
-    return nearest?.[0] ?? 0;
+    return minBy(targets, ({ x }) => Math.abs(layout.scaleX(x) - touchX))?.index ?? 0;
   }
 
   function selectIndex(index: number): void {
@@ -55,8 +54,11 @@ export function ChartTouchArea({
   }
 
   function selectAdjacentIndex({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'next' ? 1 : -1;
-    selectIndex(clamp((selectedIndex ?? xValues.length) + step, 0, xValues.length - 1));
+    const target =
+      nativeEvent.actionName === 'next'
+        ? targets.find(({ index }) => index > (selectedIndex ?? -1))
+        : targets.findLast(({ index }) => index < (selectedIndex ?? Infinity));
+    if (target) selectIndex(target.index);
   }
 
   const drag = Gesture.Pan()

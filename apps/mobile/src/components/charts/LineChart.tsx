@@ -54,7 +54,8 @@ export function LineChart({
   const [mainSeries] = series;
   const allPoints = series.flatMap(({ points }) => points);
   const selectedPoint = selectedIndex === null ? undefined : mainSeries?.points[selectedIndex];
-  const xValues = mainSeries?.points.map(({ x }) => x) ?? [];
+  const targets =
+    mainSeries?.points.flatMap(({ x, y }, index) => (y === null ? [] : { index, x })) ?? [];
 
   function renderBackground(layout: ChartLayout): ReactNode {
     return (
@@ -88,7 +89,7 @@ export function LineChart({
       xInterval={xInterval ?? computeInterval(allPoints.map(({ x }) => x))}
       xInset={pointLabels ? POINT_LABEL_INSET : MARKER_INSET}
       yAxis={yAxis ?? computeValueAxis(allPoints.flatMap(({ y }) => y ?? []))}
-      selection={onSelect && { xValues, selectedIndex, onSelect, onDeselect: () => onSelect(null) }}
+      selection={onSelect && { targets, selectedIndex, onSelect, onDeselect: () => onSelect(null) }}
       renderBackground={renderBackground}
       renderMarks={renderMarks}
     />

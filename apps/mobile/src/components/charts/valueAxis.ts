@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 const STEP_MULTIPLIERS = [1, 2, 5, 10, 20];
 const DEFAULT_MAX_TICK_COUNT = 6;
+const UNLABELLED_MARGIN_RATIO = 0.22;
 // Removes the binary rounding error of a product such as 3 × 0.1.
 const TICK_PRECISION = 12;
 
@@ -57,4 +58,11 @@ export function computeValueAxis(
   );
   const ticks = candidates.find(({ length }) => length <= maxTickCount) ?? [];
   return { ...computeInterval(ticks), ticks };
+}
+
+/** Returns an axis without ticks, with room for a label above each of `values`. */
+export function computeUnlabelledAxis(values: number[], minSpan: number): ValueAxis {
+  const { min, max } = widenInterval(computeInterval(values), minSpan);
+  const margin = (max - min) * UNLABELLED_MARGIN_RATIO;
+  return { min: min - margin, max: max + margin, ticks: [] };
 }

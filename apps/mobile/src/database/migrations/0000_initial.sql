@@ -9,6 +9,8 @@ CREATE TABLE `body_metrics` (
 );
 --> statement-breakpoint
 CREATE INDEX `body_metrics_date` ON `body_metrics` (`date`,`measured_at`,`id`);--> statement-breakpoint
+CREATE INDEX `body_metrics_waist` ON `body_metrics` (`date`,`measured_at`,`id`) WHERE "body_metrics"."waist_cm" is not null;--> statement-breakpoint
+CREATE INDEX `body_metrics_body_fat` ON `body_metrics` (`date`,`measured_at`,`id`) WHERE "body_metrics"."body_fat_pct" is not null;--> statement-breakpoint
 CREATE TABLE `changes` (
 	`local_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

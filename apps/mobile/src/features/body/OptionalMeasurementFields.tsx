@@ -1,4 +1,3 @@
-import { type Unit, UNITS } from '@workout-meal-log/domain/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -7,19 +6,23 @@ import { Button } from '../../components/Button';
 import { FormNumberField } from '../../components/form/FormFields';
 import { Column, Row } from '../../components/Stack';
 import { useFormatter } from '../../formatting/FormatterContext';
+import { getMeasurementType, type MeasurementName } from './measurements';
 import type { WeighInControl } from './useWeighInForm';
 
-interface OptionalFieldProps {
+interface OptionalMeasurementFieldsProps {
   control: WeighInControl;
-  name: 'waist' | 'bodyFat';
-  label: string;
-  unit: Unit;
+  focusedField?: MeasurementName;
 }
 
-/** A button that turns into a field. A field that has a saved value starts open. */
-function OptionalField({ control, name, label, unit }: OptionalFieldProps): ReactNode {
+interface OptionalFieldProps extends OptionalMeasurementFieldsProps {
+  name: MeasurementName;
+}
+
+/** A button that turns into a field. A field that has a saved value or the focus starts open. */
+function OptionalField({ control, name, focusedField }: OptionalFieldProps): ReactNode {
+  const { label, unit } = getMeasurementType(name, useFormatter().units);
   const hasSavedValue = Boolean(useFormState({ control }).defaultValues?.[name]);
-  const [isAdded, setIsAdded] = useState(false);
+  const [isAdded, setIsAdded] = useState(name === focusedField);
 
   if (!hasSavedValue && !isAdded) {
     return (
@@ -46,12 +49,11 @@ function OptionalField({ control, name, label, unit }: OptionalFieldProps): Reac
   );
 }
 
-export function OptionalMeasurementFields({ control }: { control: WeighInControl }): ReactNode {
-  const { units } = useFormatter();
+export function OptionalMeasurementFields(props: OptionalMeasurementFieldsProps): ReactNode {
   return (
     <Row gap="sm" align="flex-end" justify="center">
-      <OptionalField control={control} name="waist" label="Waist" unit={units.length} />
-      <OptionalField control={control} name="bodyFat" label="Body fat" unit={UNITS.percent} />
+      <OptionalField {...props} name="waist" />
+      <OptionalField {...props} name="bodyFat" />
     </Row>
   );
 }

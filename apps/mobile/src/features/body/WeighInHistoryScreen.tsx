@@ -14,7 +14,7 @@ import { ListScreen } from '../../components/screen/ListScreen';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { readBodyMetricPage } from './bodyQueries';
-import { describeOptionalMeasurements } from './describeBodyMetric';
+import { describeOptionalMeasurements, formatBodyWeight } from './describeBodyMetric';
 
 function BodyMetricRow({ metric }: { metric: BodyMetric }): ReactNode {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ function BodyMetricRow({ metric }: { metric: BodyMetric }): ReactNode {
       subtitle={details.join(' · ')}
       trailing={
         metric.weightKg !== null && (
-          <Metric variant="bodyStrong">{formatter.formatWeight(metric.weightKg)}</Metric>
+          <Metric variant="bodyStrong">{formatBodyWeight(metric.weightKg, formatter)}</Metric>
         )
       }
       onPress={() => navigation.navigate('WeighIn', { metricId: metric.id })}

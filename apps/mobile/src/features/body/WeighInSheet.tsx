@@ -6,15 +6,24 @@ import { DateButton } from '../../components/form/DateButton';
 import { FormActions } from '../../components/form/FormActions';
 import { useCloseScreen } from '../../components/screen/useCloseScreen';
 import { Sheet } from '../../components/sheet/Sheet';
+import type { MeasurementName } from './measurements';
 import { OptionalMeasurementFields } from './OptionalMeasurementFields';
 import { useWeighInForm } from './useWeighInForm';
 import { WeightField } from './WeightField';
 
-type WeighInSheetProps = StaticScreenProps<{ metricId: string } | undefined>;
+type WeighInParams = {
+  /** The weigh-in to edit. */
+  metricId?: string;
+  /** The field that gets the focus instead of the weight. */
+  focusedField?: MeasurementName;
+};
+
+type WeighInSheetProps = StaticScreenProps<WeighInParams | undefined>;
 
 export function WeighInSheet({ route }: WeighInSheetProps): ReactNode {
   const closeSheet = useCloseScreen();
-  const { control, isNew, actions } = useWeighInForm(route.params?.metricId, closeSheet);
+  const { metricId, focusedField } = route.params ?? {};
+  const { control, isNew, actions } = useWeighInForm(metricId, closeSheet);
   return (
     <Sheet
       title="Weigh-in"
@@ -28,8 +37,13 @@ export function WeighInSheet({ route }: WeighInSheetProps): ReactNode {
       }
       footer={<FormActions {...actions} />}
     >
-      <WeightField control={control} isNew={isNew} onSubmit={actions.onSave} />
-      <OptionalMeasurementFields control={control} />
+      <WeightField
+        control={control}
+        isNew={isNew}
+        autoFocus={isNew && !focusedField}
+        onSubmit={actions.onSave}
+      />
+      <OptionalMeasurementFields control={control} focusedField={focusedField} />
     </Sheet>
   );
 }

@@ -1,27 +1,24 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useLogQuery } from '../../account/useLogQuery';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { InlineNumberInput } from '../../components/form/InlineNumberInput';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { useColors } from '../../theme/useColors';
-import { readLatestWeighIns } from './bodyQueries';
+import { formatBodyWeight } from './describeBodyMetric';
+import { useLatestTrend } from './useLatestTrend';
 import type { WeighInControl } from './useWeighInForm';
 
 function LastWeighInHint(): ReactNode {
-  const { today, formatRelativeDate, formatWeight } = useFormatter();
-  const [lastWeighIn] = useLogQuery({
-    key: ['lastWeighIn', today],
-    dependsOn: ['bodyMetric'],
-    read: (database) => readLatestWeighIns(database, today, 1),
-  });
+  const formatter = useFormatter();
+  const lastWeighIn = useLatestTrend().at(-1);
   if (!lastWeighIn) return null;
   return (
     <Text variant="footnote" color="textSecondary">
-      {formatRelativeDate(lastWeighIn.date)} {formatWeight(lastWeighIn.weightKg)}
+      {formatter.formatRelativeDate(lastWeighIn.date)}{' '}
+      {formatBodyWeight(lastWeighIn.weightKg, formatter)}
     </Text>
   );
 }
@@ -29,10 +26,11 @@ function LastWeighInHint(): ReactNode {
 interface WeightFieldProps {
   control: WeighInControl;
   isNew: boolean;
+  autoFocus: boolean;
   onSubmit: () => void;
 }
 
-export function WeightField({ control, isNew, onSubmit }: WeightFieldProps): ReactNode {
+export function WeightField({ control, isNew, autoFocus, onSubmit }: WeightFieldProps): ReactNode {
   const colors = useColors();
   const { units } = useFormatter();
   const { field, fieldState } = useController({ control, name: 'weight' });
@@ -46,7 +44,7 @@ export function WeightField({ control, isNew, onSubmit }: WeightFieldProps): Rea
           onChangeText={field.onChange}
           onSubmitEditing={() => onSubmit()}
           selectionColor={colors.body}
-          autoFocus={isNew}
+          autoFocus={autoFocus}
         />
         <Text variant="headline" color="textSecondary">
           {units.weight.symbol}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { computeTrendRateKgPerWeek } from '@workout-meal-log/domain/body';
+import { summarizeTrend } from '@workout-meal-log/domain/body';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 
-import { useLogQuery } from '../../account/useLogQuery';
 import { Sparkline } from '../../components/progress/Sparkline';
 import { SummaryCard } from '../../components/SummaryCard';
 import { useFormatter } from '../../formatting/FormatterContext';
-import { readLatestTrend } from './bodyQueries';
+import { useLatestTrend } from './useLatestTrend';
 
 const SPARKLINE_POINT_COUNT = 28;
 const SPARKLINE_MIN_SPAN_KG = 1.5;
@@ -16,13 +15,9 @@ const HEADER = { icon: Weight, tone: 'body', title: 'Weight trend' } as const;
 export function WeightTrendCard(): ReactNode {
   const navigation = useNavigation();
   const { today, formatWeight, formatRelativeDate } = useFormatter();
-  const trend = useLogQuery({
-    key: ['latestTrend', today],
-    dependsOn: ['bodyMetric'],
-    read: (database) => readLatestTrend(database, today),
-  });
+  const trend = useLatestTrend();
+  const { lastPoint, rateKgPerWeek } = summarizeTrend(trend, today);
 
-  const lastPoint = trend.at(-1);
   if (!lastPoint) {
     return (
       <SummaryCard
@@ -33,7 +28,6 @@ export function WeightTrendCard(): ReactNode {
     );
   }
 
-  const rateKgPerWeek = computeTrendRateKgPerWeek(trend);
   const caption =
     rateKgPerWeek === null
       ? formatRelativeDate(lastPoint.date)
@@ -45,7 +39,7 @@ export function WeightTrendCard(): ReactNode {
       {...HEADER}
       value={formatWeight(lastPoint.trendKg, { fractionDigits: 1 })}
       caption={caption}
-      onPress={() => navigation.navigate('WeighInHistory')}
+      onPress={() => navigation.navigate('Body')}
     >
       {trend.length > 1 && (
         <Sparkline values={trendValuesKg} minSpan={SPARKLINE_MIN_SPAN_KG} color="body" />

@@ -1,8 +1,14 @@
 import type { BodyMetric } from '@workout-meal-log/domain/body';
-import { UNITS } from '@workout-meal-log/domain/units';
+import { formatNumberInput, UNITS } from '@workout-meal-log/domain/units';
 import { compact } from 'es-toolkit';
 
 import type { Formatter } from '../../formatting/FormatterContext';
+
+/** Formats a logged weight with the decimals that it has, and at least one: `80.0 kg`, `72.05 kg`. */
+export function formatBodyWeight(weightKg: number, { formatWeight, units }: Formatter): string {
+  const isWholeNumber = Number.isInteger(Number(formatNumberInput(weightKg, units.weight)));
+  return formatWeight(weightKg, isWholeNumber ? { fractionDigits: 1 } : undefined);
+}
 
 /** Returns the measurements other than the weight, such as `Waist 86.5 cm`. */
 export function describeOptionalMeasurements(

@@ -1,3 +1,6 @@
 export { readLatestTrend } from './bodyQueries';
+export { MIN_WEIGHT_AXIS_SPAN_KG } from './chart/weightChartData';
+export { NeedMoreWeighInsCard } from './NeedMoreWeighInsCard';
 export { bodyRoutes } from './routes';
+export { useLatestTrend } from './useLatestTrend';
 export { WeightTrendCard } from './WeightTrendCard';

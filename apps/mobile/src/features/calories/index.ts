@@ -1,4 +1,3 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const calorieRoutes = { Calories: (): null => null };
+export { calorieRoutes } from './routes';
 export { readDailyTarget } from './targetQueries';
 export { useDailyTarget } from './useDailyTarget';

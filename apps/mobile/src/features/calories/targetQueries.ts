@@ -1,18 +1,39 @@
 import type { LocalDate } from '@workout-meal-log/domain/dates';
-import type { DailyTarget } from '@workout-meal-log/domain/targets';
-import { desc, lte } from 'drizzle-orm';
+import type { Adjustment, DailyTarget } from '@workout-meal-log/domain/targets';
+import { and, desc, eq, lte, ne, type SQL } from 'drizzle-orm';
 
 import { dailyTargets } from '../../database/tables/targets';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
-/** Returns the target in effect on `date`, or `null` when `date` is before the first target. */
-export function readDailyTarget(database: SqliteDatabase, date: LocalDate): DailyTarget | null {
-  const target = database
+export type AdjustedTarget = DailyTarget & { adjustment: Adjustment };
+
+function readLatestTargets(
+  database: SqliteDatabase,
+  conditions: SQL[],
+  limit: number,
+): DailyTarget[] {
+  return database
     .select()
     .from(dailyTargets)
-    .where(lte(dailyTargets.date, date))
+    .where(and(...conditions))
     .orderBy(desc(dailyTargets.date), desc(dailyTargets.setAt), desc(dailyTargets.id))
-    .limit(1)
-    .get();
-  return target ?? null;
+    .limit(limit)
+    .all();
+}
+
+/** Returns the target in effect on `date`, or `null` when `date` is before the first target. */
+export function readDailyTarget(database: SqliteDatabase, date: LocalDate): DailyTarget | null {
+  return readLatestTargets(database, [lte(dailyTargets.date, date)], 1)[0] ?? null;
+}
+
+/** Returns the latest target up to `date` that is not a weekly adjustment. */
+export function readBaseTarget(database: SqliteDatabase, date: LocalDate): DailyTarget | null {
+  const conditions = [lte(dailyTargets.date, date), ne(dailyTargets.reason, 'weeklyAdjust')];
+  return readLatestTargets(database, conditions, 1)[0] ?? null;
+}
+
+/** Returns the last `limit` weekly adjustments, newest first. */
+export function readAdjustedTargets(database: SqliteDatabase, limit: number): AdjustedTarget[] {
+  const targets = readLatestTargets(database, [eq(dailyTargets.reason, 'weeklyAdjust')], limit);
+  return targets.filter((target): target is AdjustedTarget => target.adjustment !== null);
 }

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+
+import { useLogQuery } from '../../account/useLogQuery';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { describeObservedRate } from './describeAdjustment';
+import { type AdjustedTarget, readAdjustedTargets } from './targetQueries';
+
+const INITIAL_ROW_COUNT = 4;
+const ROW_COUNT_STEP = 12;
+
+interface AdjustmentRowProps {
+  target: AdjustedTarget;
+  onPress: () => void;
+}
+
+function AdjustmentRow({ target, onPress }: AdjustmentRowProps): ReactNode {
+  const formatter = useFormatter();
+  const changeKcal = target.kcal - target.adjustment.previousKcal;
+  return (
+    <ListRow
+      title={formatter.formatRelativeDate(target.date)}
+      subtitle={describeObservedRate(target.adjustment.observedKgPerWeek, formatter)}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="bodyStrong">{formatter.formatNumber(target.kcal)}</Text>
+          <Text variant="footnote" color="caloriesText">
+            {changeKcal === 0 ? 'No change' : formatter.formatKcal(changeKcal, { isSigned: true })}
+          </Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function AdjustmentHistory(): ReactNode {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [openTarget, setOpenTarget] = useState<AdjustedTarget | null>(null);
+  const targets = useLogQuery({
+    key: ['adjustedTargets', rowCount],
+    dependsOn: ['dailyTarget'],
+    // The extra row tells whether there are earlier ones.
+    read: (database) => readAdjustedTargets(database, rowCount + 1),
+  });
+  if (targets.length === 0) return null;
+
+  return (
+    <>
+      <ListCard>
+        {targets.slice(0, rowCount).map((target) => (
+          <AdjustmentRow key={target.id} target={target} onPress={() => setOpenTarget(target)} />
+        ))}
+      </ListCard>
+      {targets.length > rowCount && (
+        <Button
+          variant="text"
+          size="medium"
+          label="Show earlier weeks"
+          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+        />
+      )}
+      {openTarget && <AdjustmentSheet target={openTarget} onClose={() => setOpenTarget(null)} />}
+    </>
+  );
+}

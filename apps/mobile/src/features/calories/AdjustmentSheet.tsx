@@ -1,0 +1,61 @@
+import { computeCorrectionKcal, convertRateToDailyKcal } from '@workout-meal-log/domain/targets';
+import { toStoredValue } from '@workout-meal-log/domain/units';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { List } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { Metric } from '../../components/Metric';
+import { SectionFootnote } from '../../components/SectionHeader';
+import { ModalSheet } from '../../components/sheet/ModalSheet';
+import { Column } from '../../components/Stack';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { spacing } from '../../theme/tokens';
+import { LIMIT_EXPLANATIONS } from './describeAdjustment';
+import type { AdjustedTarget } from './targetQueries';
+
+interface AdjustmentSheetProps {
+  target: AdjustedTarget;
+  onClose: () => void;
+}
+
+/** Shows the arithmetic of one weekly adjustment. */
+export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): ReactNode {
+  const { units, formatDate, formatKcal, formatWeight } = useFormatter();
+  const { previousKcal, paceKgPerWeek, observedKgPerWeek, limit } = target.adjustment;
+  const correctionKcal = computeCorrectionKcal(target.adjustment);
+  const limitKcal = target.kcal - previousKcal - correctionKcal;
+  const unitWeightKg = toStoredValue(1, units.weight);
+
+  function formatRate(rateKgPerWeek: number): string {
+    return `${formatWeight(rateKgPerWeek, { fractionDigits: 2, isSigned: true })} a week`;
+  }
+
+  return (
+    <ModalSheet title={formatDate(target.date, 'long')} onClose={onClose}>
+      <Column style={{ paddingHorizontal: spacing.xs }}>
+        <List>
+          <ListRow title="Your pace" value={formatRate(paceKgPerWeek)} />
+          <ListRow title="Your weigh-ins" value={formatRate(observedKgPerWeek)} />
+          <ListRow title="Difference" value={formatRate(paceKgPerWeek - observedKgPerWeek)} />
+          <ListRow title="Previous target" value={formatKcal(previousKcal)} />
+          <ListRow title="Correction" value={formatKcal(correctionKcal, { isSigned: true })} />
+          {limit && (
+            <ListRow title="Safety limit" value={formatKcal(limitKcal, { isSigned: true })} />
+          )}
+          <ListRow
+            title="New target"
+            trailing={<Metric variant="metricSmall">{formatKcal(target.kcal)}</Metric>}
+          />
+        </List>
+      </Column>
+      {limit && <Banner icon={ShieldCheck} title="Limited." message={LIMIT_EXPLANATIONS[limit]} />}
+      <SectionFootnote>
+        The weigh-ins are those of the two weeks before. A difference of{' '}
+        {formatWeight(unitWeightKg)} a week equals about{' '}
+        {formatKcal(convertRateToDailyKcal(unitWeightKg))} a day.
+      </SectionFootnote>
+    </ModalSheet>
+  );
+}

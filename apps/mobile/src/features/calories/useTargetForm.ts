@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { draftSave } from '@workout-meal-log/domain/changes';
+import type { Nutrients } from '@workout-meal-log/domain/nutrition';
+import { computeFormulaTarget, computeMacroSplit } from '@workout-meal-log/domain/targets';
+import { isEqual, pick } from 'es-toolkit';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+
+import { useAccount } from '../../account/AccountContext';
+import { useCommit } from '../../account/useCommit';
+import { useProfile } from '../../account/useProfile';
+import type { FormActionsProps } from '../../components/form/FormActions';
+import { MACROS } from '../../components/macros';
+import { draftTodayTarget } from './draftTodayTarget';
+import {
+  createKcalSchema,
+  createNutrientInput,
+  createTargetSchema,
+  type TargetInput,
+  type TargetValues,
+} from './targetForm';
+import { readBaseTarget } from './targetQueries';
+import { useDailyTarget } from './useDailyTarget';
+import { useTargetInputs } from './useTargetInputs';
+
+export type TargetControl = Control<TargetInput, unknown, TargetValues>;
+
+interface TargetForm {
+  control: TargetControl;
+  suggestedKcal: number;
+  applySuggestion: () => void;
+  /** Also fits the macros to the calories, until the user has typed a macro. */
+  changeKcal: (text: string) => void;
+  changeMacro: (field: keyof Nutrients, text: string) => void;
+  actions: FormActionsProps;
+}
+
+/** Edits today's target and the target mode. Calls `onDone` after a successful write. */
+export function useTargetForm(onDone: () => void): TargetForm {
+  const { log } = useAccount();
+  const { commit, commitError } = useCommit();
+  const profile = useProfile();
+  const inputs = useTargetInputs();
+  const currentTarget = useDailyTarget(inputs.date);
+  const suggestedTarget = computeFormulaTarget(inputs);
+  const [hasTypedMacro, setHasTypedMacro] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { isSubmitted },
+  } = useForm({
+    resolver: zodResolver(createTargetSchema(profile.sex)),
+    defaultValues: { ...createNutrientInput(currentTarget), targetMode: profile.targetMode },
+  });
+
+  function setField(field: keyof Nutrients, text: string): void {
+    setValue(field, text, { shouldValidate: isSubmitted });
+  }
+
+  function setMacros(target: Nutrients): void {
+    const input = createNutrientInput(target);
+    for (const { field } of MACROS) setField(field, input[field]);
+  }
+
+  function changeKcal(text: string): void {
+    setField('kcal', text);
+    const { data: kcal } = createKcalSchema(profile.sex).safeParse(text);
+    if (kcal === undefined || hasTypedMacro) return;
+    setMacros(computeMacroSplit(kcal, inputs.weightKg, readBaseTarget(log.database, inputs.date)));
+  }
+
+  function changeMacro(field: keyof Nutrients, text: string): void {
+    setField(field, text);
+    setHasTypedMacro(true);
+  }
+
+  function applySuggestion(): void {
+    setField('kcal', createNutrientInput(suggestedTarget).kcal);
+    setMacros(suggestedTarget);
+    setHasTypedMacro(false);
+  }
+
+  function saveTarget({ targetMode, ...nutrients }: TargetValues): void {
+    const drafts = [draftSave('profile', profile, { ...profile, targetMode })];
+    if (!isEqual(nutrients, pick(currentTarget, ['kcal', 'proteinG', 'carbsG', 'fatG']))) {
+      const reason = isEqual(nutrients, suggestedTarget) ? 'formula' : 'manual';
+      drafts.unshift(draftTodayTarget(log, nutrients, reason));
+    }
+    if (commit(drafts, { confirmation: 'Target saved' })) onDone();
+  }
+
+  return {
+    control,
+    suggestedKcal: suggestedTarget.kcal,
+    applySuggestion,
+    changeKcal,
+    changeMacro,
+    actions: { onSave: handleSubmit(saveTarget), errorMessage: commitError },
+  };
+}

@@ -1,0 +1,58 @@
+import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
+import type { Profile } from '@workout-meal-log/domain/profile';
+import type { Page } from 'playwright-core';
+
+import { draftWeighIns } from '../builders/body';
+import { buildProfile } from '../builders/profile';
+import { fillField, pressButton } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+function draftProfileChange(change: Partial<Profile>): ChangeDraft {
+  return draftSave('profile', buildProfile(), buildProfile(change));
+}
+
+function openCalories(page: Page): Promise<void> {
+  return pressButton(page, /^Calories/);
+}
+
+async function openTargetSheet(page: Page): Promise<void> {
+  await openCalories(page);
+  await pressButton(page, 'Edit target');
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'calories.filled', account: 'demo', prepare: openCalories },
+  {
+    name: 'calories.adjustment',
+    account: 'demo',
+    async prepare(page) {
+      await openCalories(page);
+      await pressButton(page, /^Mon 12 Oct/);
+    },
+  },
+  {
+    name: 'calories.insufficient-data',
+    account: 'empty',
+    drafts: [
+      draftProfileChange({ targetMode: 'followWeight' }),
+      ...draftWeighIns({ '2026-10-15': 80 }),
+    ],
+    prepare: openCalories,
+  },
+  {
+    name: 'calories.underage',
+    account: 'empty',
+    drafts: [draftProfileChange({ birthYear: 2010 })],
+    prepare: openCalories,
+  },
+  { name: 'calorie-target.filled', account: 'empty', prepare: openTargetSheet },
+  {
+    name: 'calorie-target.error',
+    account: 'empty',
+    async prepare(page) {
+      await openTargetSheet(page);
+      await fillField(page, 'Calories', '900');
+      await pressButton(page, 'Save');
+    },
+  },
+];
