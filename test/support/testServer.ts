@@ -5,10 +5,15 @@ import {
   type DevServices,
 } from '@workout-meal-log/dev/server/createDevServices';
 import { createTemporaryDatabase, dropDatabase } from '@workout-meal-log/dev/server/databases';
+import { type EntityName, ROW_SCHEMAS, type RowByEntity } from '@workout-meal-log/domain/changes';
 import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
+import { ENTITY_TABLES } from '@workout-meal-log/server/src/database/entityTables';
 import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
 import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { createLogger } from '@workout-meal-log/server/src/logger';
+import { eq } from 'drizzle-orm';
+
+import type { TestUser } from './testUser';
 
 export interface TestServer {
   url: string;
@@ -40,4 +45,19 @@ export async function startTestServer(overrides: Partial<DevServices> = {}): Pro
       await dropDatabase(databaseUrl);
     },
   };
+}
+
+/** Reads the user's rows from the entity's PostgreSQL table, ordered by id. */
+export async function readServerRows<Entity extends EntityName>(
+  { services }: TestServer,
+  { session }: TestUser,
+  entity: Entity,
+) {
+  const table = ENTITY_TABLES[entity];
+  const rows = await services.database
+    .select()
+    .from(table)
+    .where(eq(table.userId, session.userId))
+    .orderBy(table.id);
+  return rows.map((row) => ROW_SCHEMAS[entity].parse(row) as RowByEntity[Entity]);
 }

@@ -1,11 +1,11 @@
 import {
   canUndoChange,
-  type Change,
   draftUndo,
   getRowKey,
   inferOperation,
   type Row,
 } from '@workout-meal-log/domain/changes';
+import { isEqual, uniqBy } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { deleteChange, isChangeUndone, type StoredChange } from './changeLog';
@@ -51,23 +51,26 @@ export function undoChanges(log: Log, changes: StoredChange[]): UndoPlan {
   return plan;
 }
 
-/** Sets the row to the `after` of an undone or rejected change, as a new change by the user. */
-export function reapplyChange(log: Log, change: StoredChange): Change[] {
-  const { entity, entityId, after } = change;
-  const rows = { before: readRow(log.database, entity, entityId), after };
-  const draft = {
-    entity,
-    entityId,
-    ...rows,
-    operation: inferOperation(rows),
-    undoesChangeId: null,
-  };
-  const newChanges = commitChanges(log, [draft]);
-  if (change.status === 'rejected') dismissRejectedChange(log, change.id);
-  return newChanges;
+/** Commits undone changes again. Writes nothing and returns `false` when a row has changed since. */
+export function redoChanges(log: Log, changes: StoredChange[]): boolean {
+  const appliedChanges = changes.filter(({ status }) => status !== 'rejected');
+  const areRowsUnchanged = uniqBy(appliedChanges, getRowKey).every(({ entity, entityId, before }) =>
+    isEqual(readRow(log.database, entity, entityId), before),
+  );
+  if (areRowsUnchanged) commitChanges(log, appliedChanges);
+  return areRowsUnchanged;
 }
 
-export function dismissRejectedChange(log: Log, changeId: string): void {
-  deleteChange(log.database, changeId);
+export function dismissRejectedChange(log: Log, change: StoredChange): void {
+  deleteChange(log.database, change.id);
   log.onWrite([]);
+}
+
+/** Sets the row to the `after` of a rejected change, as a new change by the user. */
+export function retryRejectedChange(log: Log, change: StoredChange): void {
+  const { entity, entityId, after } = change;
+  const rows = { before: readRow(log.database, entity, entityId), after };
+  const operation = inferOperation(rows);
+  commitChanges(log, [{ entity, entityId, operation, ...rows, undoesChangeId: null }]);
+  dismissRejectedChange(log, change);
 }

@@ -1,5 +1,5 @@
 import { ACTORS, type EntityName, OPERATIONS, type Row } from '@workout-meal-log/domain/changes';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** The Activity log, the undo history and the offline queue. */
@@ -27,8 +27,14 @@ export const changes = sqliteTable(
   (table) => [
     index('changes_status').on(table.status),
     index('changes_row').on(table.entityId, table.entity, table.status, table.sequence),
-    index('changes_batch').on(table.batchId, table.status),
-    index('changes_created_at').on(table.createdAt, table.batchId),
+    index('changes_batch').on(table.batchId),
+    // These two cover the pages of the Activity log, with and without an actor filter.
+    index('changes_created_at')
+      .on(table.createdAt, table.batchId, table.status)
+      .where(isNull(table.undoesChangeId)),
+    index('changes_actor')
+      .on(table.actor, table.createdAt, table.batchId, table.status)
+      .where(isNull(table.undoesChangeId)),
     index('changes_undoes').on(table.undoesChangeId).where(isNotNull(table.undoesChangeId)),
   ],
 );

@@ -1,0 +1,72 @@
+import { createTestLog } from '@workout-meal-log/test/support/testLog';
+import { createTestServices } from '@workout-meal-log/test/support/testServices';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createApiClient } from '../api/createApiClient';
+import { createSyncScheduler } from './createSyncScheduler';
+
+beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
+afterEach(() => vi.useRealTimers());
+
+function createScheduler(status = 200) {
+  const fetch = vi.fn(async () => Response.json({ changes: [], lastSequence: 0 }, { status }));
+  const services = createTestServices({ fetch });
+  const scheduler = createSyncScheduler(createTestLog(), createApiClient(services), services);
+  return { scheduler, fetch, device: services.device };
+}
+
+test('polls every 10 s in the foreground', async () => {
+  const { scheduler, fetch } = createScheduler();
+  await scheduler.requestSync();
+
+  await vi.advanceTimersByTimeAsync(30_000);
+
+  expect(fetch).toHaveBeenCalledTimes(4);
+});
+
+test('syncs once on entering the background and then stops polling', async () => {
+  const { device, fetch } = createScheduler();
+
+  device.setState({ isInForeground: false });
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('doubles the delay after each failure', async () => {
+  const { scheduler, fetch } = createScheduler(502);
+  await scheduler.requestSync();
+
+  await vi.advanceTimersByTimeAsync(20_000 + 40_000 + 79_000);
+
+  expect(fetch).toHaveBeenCalledTimes(3);
+});
+
+test('sends nothing while offline', async () => {
+  const { scheduler, device, fetch } = createScheduler();
+  device.setState({ isOnline: false });
+
+  await scheduler.requestSync();
+
+  expect(fetch).not.toHaveBeenCalled();
+  expect(scheduler.status.getState().problem).toBe('offline');
+});
+
+test('syncs on reconnect', async () => {
+  const { scheduler, device, fetch } = createScheduler();
+  device.setState({ isOnline: false });
+  await scheduler.requestSync();
+
+  device.setState({ isOnline: true });
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('combines simultaneous requests into one attempt', async () => {
+  const { scheduler, fetch } = createScheduler();
+
+  await Promise.all([scheduler.requestSync(), scheduler.requestSync(), scheduler.requestSync()]);
+
+  expect(fetch).toHaveBeenCalledTimes(1);
+});

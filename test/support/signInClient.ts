@@ -1,0 +1,30 @@
+import { randomInt } from 'node:crypto';
+
+import { invariant } from 'es-toolkit';
+
+import type { TestServer } from './testServer';
+
+/** Returns an address in a random /64 of the IPv6 documentation range, for use in a header. */
+export function createClientAddress(): string {
+  return `2001:db8:${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}::1`;
+}
+
+/** Calls the sign-in routes as a client whose own address is counted by the rate limits. */
+export function createSignInClient(server: TestServer, forwardedFor = createClientAddress()) {
+  function postRequest(route: string, body?: unknown): Promise<Response> {
+    return fetch(`${server.url}/api/sign-in/${route}`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': forwardedFor },
+      body: JSON.stringify(body),
+    });
+  }
+
+  async function requestCode(email: string): Promise<string> {
+    await postRequest('email-code', { email });
+    const sentCode = server.services.sentCodes.findLast((candidate) => candidate.email === email);
+    invariant(sentCode, `No code was sent to ${email}`);
+    return sentCode.code;
+  }
+
+  return { postRequest, requestCode };
+}

@@ -1,0 +1,122 @@
+import {
+  type Change,
+  type ChangeDraft,
+  draftCreate,
+  draftDelete,
+  draftSave,
+} from '@workout-meal-log/domain/changes';
+import { addDays } from '@workout-meal-log/domain/dates';
+import { deriveId } from '@workout-meal-log/domain/fields';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { readBatchChanges } from '@workout-meal-log/mobile/src/database/changeLog';
+import { readRow } from '@workout-meal-log/mobile/src/database/rows';
+import { undoChanges } from '@workout-meal-log/mobile/src/database/undoChanges';
+import { commitChanges } from '@workout-meal-log/server/src/database/commitChanges';
+import { invariant } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { buildChange } from '../builders/changes';
+import { buildFoodEntry } from '../builders/food';
+import { buildSleepNight } from '../builders/sleep';
+import { buildWorkout } from '../builders/workouts';
+import { readAllChanges, readAllRows } from '../support/testLog';
+import type { NetworkFault, TestPhone } from '../support/testPhone';
+import { readServerRows, type TestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
+
+export const PHONE_COUNT = 3;
+
+export interface Simulation {
+  server: TestServer;
+  user: TestUser;
+  phones: TestPhone[];
+  /** Every change that a phone committed, other than undos. */
+  committedChanges: Change[];
+}
+
+const ACTION_KINDS = [
+  'addMeals',
+  'addWorkout',
+  'editWorkout',
+  'deleteWorkout',
+  'saveNight',
+  'undo',
+  'assistantEdit',
+  'restart',
+  'sync',
+] as const;
+
+interface Action {
+  kind: (typeof ACTION_KINDS)[number];
+  phoneIndex: number;
+  /** Selects the affected row and supplies its new value. */
+  value: number;
+  fault: NetworkFault;
+}
+
+export const actionArbitrary: fc.Arbitrary<Action> = fc.record({
+  kind: fc.oneof(
+    { arbitrary: fc.constantFrom(...ACTION_KINDS), weight: 3 },
+    { arbitrary: fc.constant('sync'), weight: 1 },
+  ),
+  phoneIndex: fc.nat(PHONE_COUNT - 1),
+  value: fc.nat(1000),
+  fault: fc.constantFrom('none', 'none', 'requestLost', 'pushResponseLost', 'pullResponseLost'),
+});
+
+function selectItem<Item>(items: Item[], value: number): Item | undefined {
+  return items[value % items.length];
+}
+
+function draftWorkoutEdit(workouts: Workout[], value: number): ChangeDraft[] {
+  const workout = selectItem(workouts, value);
+  const edit = value % 3 === 0 ? { notes: `Note ${value % 2}` } : { durationSec: value % 4 };
+  return workout ? [draftSave('workout', workout, { ...workout, ...edit })] : [];
+}
+
+function draftAction({ log }: TestPhone, { kind, value }: Action): ChangeDraft[] {
+  const workouts = readAllRows(log, 'workout');
+  switch (kind) {
+    case 'addMeals':
+      return [buildFoodEntry(), buildFoodEntry()].map((entry) => draftCreate('foodEntry', entry));
+    case 'addWorkout':
+      return [draftCreate('workout', buildWorkout({ id: deriveId('workout', String(value)) }))];
+    case 'editWorkout':
+      return draftWorkoutEdit(workouts, value);
+    case 'deleteWorkout': {
+      const workout = selectItem(workouts, value);
+      return workout ? [draftDelete('workout', workout)] : [];
+    }
+    default: {
+      // With only two dates, phones often create the same derived id.
+      const night = buildSleepNight({ date: addDays('2026-06-10', value % 2), unstagedMin: value });
+      return [draftSave('sleepNight', readRow(log.database, 'sleepNight', night.id), night)];
+    }
+  }
+}
+
+/** Meals are never undone, so every meal that was added must exist at the end. */
+function undoBatch({ log }: TestPhone, value: number): void {
+  const candidates = readAllChanges(log).filter(
+    ({ entity, undoesChangeId }) => entity !== 'foodEntry' && undoesChangeId === null,
+  );
+  const change = selectItem(candidates.slice(-3), value);
+  if (change) undoChanges(log, readBatchChanges(log.database, change.batchId));
+}
+
+async function editAsAssistant({ server, user }: Simulation, value: number): Promise<void> {
+  const drafts = draftWorkoutEdit(await readServerRows(server, user, 'workout'), value);
+  const changes = drafts.map((draft) => buildChange(draft, { actor: 'assistant' }));
+  await commitChanges(server.services.database, user.session.userId, changes);
+}
+
+export async function runAction(simulation: Simulation, action: Action): Promise<void> {
+  const phone = simulation.phones[action.phoneIndex];
+  invariant(phone, `No phone has the index ${action.phoneIndex}`);
+
+  if (action.kind === 'sync') await phone.synchronize(action.fault);
+  else if (action.kind === 'restart') await phone.restart();
+  else if (action.kind === 'assistantEdit') await editAsAssistant(simulation, action.value);
+  else if (action.kind === 'undo') undoBatch(phone, action.value);
+  else simulation.committedChanges.push(...phone.commit(...draftAction(phone, action)));
+}
