@@ -9,6 +9,7 @@ import { launchBrowser } from './testPreview';
 
 interface BrowserFixtures {
   browser: Browser;
+  apiUrl: string;
   /** An account that has completed onboarding. */
   user: TestUser;
   /** Each call opens another phone. An uncaught error in any of them fails the test. */
@@ -24,8 +25,9 @@ export const test = baseTest.extend<BrowserFixtures>({
     },
     { scope: 'file' },
   ],
-  user: async ({}, provide) => {
-    const user = await createTestUser(inject('previewAddresses').apiUrl);
+  apiUrl: inject('previewAddresses').apiUrl,
+  user: async ({ apiUrl }, provide) => {
+    const user = await createTestUser(apiUrl);
     await user.pushChanges(draftOnboarding().map((draft) => buildChange(draft)));
     await provide(user);
   },

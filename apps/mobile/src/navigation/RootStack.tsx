@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createContext, type ReactNode, use, useMemo } from 'react';
 
 import { ToastProvider } from '../components/toast/ToastContext';
-import { onboardingRoutes } from '../features/onboarding';
+import { OnboardingScreen } from '../features/onboarding';
 import { signInRoutes } from '../features/signIn';
 import { FirstSyncScreen } from '../features/today';
 import { useColors, useThemeName } from '../theme/useColors';
@@ -29,7 +29,7 @@ const rootStack = createNativeStackNavigator({
   groups: {
     SignIn: { if: createStageHook('signIn'), screens: signInRoutes },
     FirstSync: { if: createStageHook('firstSync'), screens: { FirstSync: FirstSyncScreen } },
-    Onboarding: { if: createStageHook('onboarding'), screens: onboardingRoutes },
+    Onboarding: { if: createStageHook('onboarding'), screens: { Onboarding: OnboardingScreen } },
     Main: { if: createStageHook('main'), screens: mainRoutes },
   },
 });

@@ -1,3 +1,5 @@
+const INCHES_PER_FOOT = 12;
+
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
@@ -20,6 +22,7 @@ export const UNITS = {
   pound: { symbol: 'lb', storedValuePerUnit: 0.45359237, maxFractionDigits: 1 },
   centimetre: { symbol: 'cm', storedValuePerUnit: 1, maxFractionDigits: 1 },
   inch: { symbol: 'in', storedValuePerUnit: 2.54, maxFractionDigits: 2 },
+  foot: { symbol: 'ft', storedValuePerUnit: 30.48, maxFractionDigits: 0 },
   metre: { symbol: 'm', storedValuePerUnit: 1, maxFractionDigits: 0 },
   kilometre: { symbol: 'km', storedValuePerUnit: 1000, maxFractionDigits: 2 },
   mile: { symbol: 'mi', storedValuePerUnit: 1609.344, maxFractionDigits: 2 },
@@ -47,4 +50,10 @@ export function toStoredValue(displayValue: number, unit: Unit): number {
 
 export function toDisplayValue(storedValue: number, unit: Unit): number {
   return storedValue / unit.storedValuePerUnit;
+}
+
+/** Rounds to the nearest inch. */
+export function toFeetAndInches(lengthCm: number): { feet: number; inches: number } {
+  const totalInches = Math.round(toDisplayValue(lengthCm, UNITS.inch));
+  return { feet: Math.floor(totalInches / INCHES_PER_FOOT), inches: totalInches % INCHES_PER_FOOT };
 }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
-import { Text } from '../Text';
 import { ModalSheet } from './ModalSheet';
+import { SheetMessage } from './Sheet';
 
 interface ConfirmationSheetProps {
   title: string;
@@ -28,11 +26,7 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactNode {
         </>
       }
     >
-      <Text color="textSecondary" style={styles.message}>
-        {props.message}
-      </Text>
+      <SheetMessage>{props.message}</SheetMessage>
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });

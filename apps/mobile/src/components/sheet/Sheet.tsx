@@ -56,11 +56,20 @@ export function Sheet({ title, onClose, trailing, footer, children }: SheetProps
   );
 }
 
+export function SheetMessage({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text color="textSecondary" style={styles.message}>
+      {children}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   sheet: { paddingVertical: spacing.sm },
   handle: { width: 36, height: 5, borderRadius: radius.full, alignSelf: 'center' },
   header: { padding: spacing.screenMargin },
   title: { flex: 1, paddingLeft: spacing.xs },
   content: { paddingHorizontal: spacing.screenMargin, gap: spacing.lg },
+  message: { paddingHorizontal: spacing.xs },
   footer: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xl },
 });

@@ -11,7 +11,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { motion } from '../../theme/tokens';
 
-interface Toast {
+export interface Toast {
   message: string;
   isError?: boolean;
   onUndo?: () => void;

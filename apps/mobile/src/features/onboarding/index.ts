@@ -1,2 +1,1 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const onboardingRoutes = { Onboarding: (): null => null };
+export { OnboardingScreen } from './OnboardingScreen';

@@ -1,3 +1,17 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const profileRoutes = {};
-export const ProfileButton = (): null => null;
+export { AboutYouFields } from './AboutYouFields';
+export type { AboutYou } from './aboutYouForm';
+export { ActivityOptions } from './ActivityOptions';
+export { ProfileButton } from './Avatar';
+export { draftFormulaTarget } from './draftFormulaTarget';
+export { GoalFields } from './GoalFields';
+export {
+  ACTIVITY_LABELS,
+  describeGoal,
+  FIGURE_LABELS,
+  formatHeight,
+  SEX_LABELS,
+  TARGET_MODE_LABELS,
+  UNIT_SYSTEM_LABELS,
+} from './profileText';
+export { profileRoutes } from './routes';
+export { useAboutYouForm } from './useAboutYouForm';

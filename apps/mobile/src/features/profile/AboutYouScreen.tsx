@@ -1,0 +1,52 @@
+import { draftSave, hasEffect } from '@workout-meal-log/domain/changes';
+import type { ReactNode } from 'react';
+
+import { useAccount } from '../../account/AccountContext';
+import { useCommit } from '../../account/useCommit';
+import { useProfile } from '../../account/useProfile';
+import { FormActions } from '../../components/form/FormActions';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { NavigationBar } from '../../components/screen/NavigationBar';
+import { Screen } from '../../components/screen/Screen';
+import { SectionFootnote } from '../../components/SectionHeader';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { readDailyTarget } from '../calories';
+import { AboutYouFields } from './AboutYouFields';
+import type { AboutYou } from './aboutYouForm';
+import { draftFormulaTarget } from './draftFormulaTarget';
+import { useAboutYouForm } from './useAboutYouForm';
+import { useTrendWeightKg } from './useTrendWeightKg';
+
+export function AboutYouScreen(): ReactNode {
+  const { log } = useAccount();
+  const profile = useProfile();
+  const { today } = useFormatter();
+  const trendWeightKg = useTrendWeightKg();
+  const { commit, commitError } = useCommit();
+  const { control, handleSubmit, formState } = useAboutYouForm(profile);
+  const { discardPrompt, closeForm } = useDiscardGuard(formState.isDirty);
+
+  function saveProfile(aboutYou: AboutYou): void {
+    const newProfile = { ...profile, ...aboutYou };
+    const drafts = [draftSave('profile', profile, newProfile)];
+    const hasManualTarget = readDailyTarget(log.database, today)?.reason === 'manual';
+    if (drafts.some(hasEffect) && !hasManualTarget) {
+      const weightKg = trendWeightKg ?? newProfile.startWeightKg;
+      drafts.push(draftFormulaTarget(log, { profile: newProfile, weightKg, date: today }));
+    }
+    if (commit(drafts, { confirmation: 'Profile saved' })) closeForm();
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar title="About you" />}
+      footer={<FormActions onSave={handleSubmit(saveProfile)} errorMessage={commitError} />}
+    >
+      <AboutYouFields control={control} weightLabel="Starting weight" />
+      <SectionFootnote>
+        A change here updates your calorie target from today, unless you set the target yourself.
+      </SectionFootnote>
+      {discardPrompt}
+    </Screen>
+  );
+}

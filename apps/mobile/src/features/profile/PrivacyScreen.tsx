@@ -1,0 +1,58 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+
+import { IconBadge } from '../../components/IconBadge';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { NavigationBar } from '../../components/screen/NavigationBar';
+import { Screen } from '../../components/screen/Screen';
+import { useServices } from '../../services/ServicesContext';
+import { SettingsRow } from './SettingsRow';
+
+const PRIVACY_FACTS = [
+  {
+    icon: Smartphone,
+    title: 'On this phone',
+    text: 'Your whole log, so that it works offline. It stays here after you sign out, until you remove the app.',
+  },
+  {
+    icon: Server,
+    title: 'On our server',
+    text: 'Your email address, your profile and a copy of your log, including workout routes and the history of every change.',
+  },
+  {
+    icon: KeyRound,
+    title: 'Who can read it',
+    text: 'You, on any phone that you sign in to, and the people who run the server. No other user can.',
+  },
+  {
+    icon: EyeOff,
+    title: 'No ads, no tracking',
+    text: 'The app contains no advertising, analytics or crash reporting.',
+  },
+];
+
+export function PrivacyScreen(): ReactNode {
+  const { config, openUrl } = useServices();
+  return (
+    <Screen header={<NavigationBar title="Privacy" />}>
+      <ListCard>
+        {PRIVACY_FACTS.map(({ icon, title, text }) => (
+          <ListRow key={title} leading={<IconBadge icon={icon} />} title={title} subtitle={text} />
+        ))}
+      </ListCard>
+      <ListCard>
+        <SettingsRow
+          icon={FileText}
+          title="Privacy Policy"
+          onPress={() => openUrl(config.privacyPolicyUrl)}
+        />
+        <SettingsRow icon={FileText} title="Terms" onPress={() => openUrl(config.termsUrl)} />
+      </ListCard>
+    </Screen>
+  );
+}

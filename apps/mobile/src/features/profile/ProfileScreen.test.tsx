@@ -1,0 +1,76 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { readAllRows } from '@workout-meal-log/test/support/testLog';
+
+import { countChanges } from '../../database/changeLog';
+import { readDailyTarget } from '../calories';
+
+async function renderProfile(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await pressButton('Profile');
+  return app;
+}
+
+test('applies a new goal from today and keeps earlier targets', async () => {
+  const { log } = await renderProfile();
+  await pressButton('Goal');
+  await selectOption('Gain');
+
+  await pressButton('Save');
+
+  expect(readDailyTarget(log.database, '2026-06-10')?.kcal).toBe(2977);
+  expect(readDailyTarget(log.database, '2026-06-09')?.kcal).toBe(2200);
+});
+
+test('changes the figure without changing the sex or the target', async () => {
+  const { log } = await renderProfile();
+
+  await selectOption('Woman');
+
+  expect(readAllRows(log, 'profile')).toMatchObject([{ figure: 'female', sex: 'male' }]);
+  expect(readAllRows(log, 'dailyTarget')).toHaveLength(1);
+});
+
+test('keeps the exact height when only the birth year is edited in imperial units', async () => {
+  const { log } = await renderProfile({ profile: { units: 'imperial', heightCm: 180 } });
+  await pressButton('About you');
+  await fillField('Birth year', '1990');
+
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'profile')).toMatchObject([{ birthYear: 1990, heightCm: 180 }]);
+});
+
+test('asks before going back discards typed input', async () => {
+  await renderProfile();
+  await pressButton('About you');
+  await fillField('Birth year', '1990');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('erases the token and shows Welcome at sign-out', async () => {
+  const { services } = await renderProfile();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
+  expect(await services.tokenStore.read()).toBeNull();
+});
+
+test('keeps the unsynced changes at sign-out', async () => {
+  const { log } = await renderProfile();
+  await selectOption('Imperial');
+
+  await pressButton('Sign out');
+
+  expect(countChanges(log.database, 'pending')).toBe(1);
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAccount } from '../../account/AccountContext';
+import { useSignOut } from '../../account/useSignOut';
+import { useSyncStatus } from '../../account/useSyncStatus';
+import { ListCard } from '../../components/list/ListCard';
+import { NavigationBar } from '../../components/screen/NavigationBar';
+import { Screen } from '../../components/screen/Screen';
+import { SectionFootnote } from '../../components/SectionHeader';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { spacing } from '../../theme/tokens';
+import { TierCard } from '../subscriptions';
+import { Avatar } from './Avatar';
+import { PreferencesCard } from './PreferencesCard';
+import { SettingsRow } from './SettingsRow';
+
+const SIGN_IN_METHOD_LABELS = { email: 'Signed in with email', apple: 'Signed in with Apple' };
+
+function AccountSummary(): ReactNode {
+  const { email, signInMethod } = useAccount().session;
+  return (
+    <Row gap="lg" style={styles.account}>
+      <Avatar isLarge />
+      <Column flex={1}>
+        <Text variant="headline" numberOfLines={2}>
+          {email ?? 'Your account'}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {SIGN_IN_METHOD_LABELS[signInMethod]}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  const { formatCount } = useFormatter();
+  const { pendingCount, problem } = useSyncStatus();
+
+  return (
+    <Screen header={<NavigationBar title="Profile" />}>
+      <AccountSummary />
+      <TierCard />
+      <PreferencesCard />
+      <ListCard>
+        <SettingsRow
+          icon={History}
+          title="Activity log"
+          onPress={() => navigation.navigate('ActivityLog')}
+        />
+        <SettingsRow icon={Shield} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </ListCard>
+      <ListCard>
+        <SettingsRow icon={LogOut} title="Sign out" hasChevron={false} onPress={signOut} />
+      </ListCard>
+      {problem !== null && pendingCount > 0 && (
+        <SectionFootnote>
+          {formatCount(pendingCount, 'change')} not synced yet. If you sign out, this phone keeps
+          them until you sign in again.
+        </SectionFootnote>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+});

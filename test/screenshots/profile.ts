@@ -1,0 +1,42 @@
+import type { Page } from 'playwright-core';
+
+import { pressButton, selectOption } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+import { advanceOnboarding } from '../support/browser/signUp';
+
+async function openSetting(page: Page, name: RegExp): Promise<void> {
+  await pressButton(page, 'Profile');
+  await pressButton(page, name);
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'onboarding.units', account: 'new', prepare: (page) => advanceOnboarding(page, 1) },
+  {
+    name: 'onboarding.about-you-error',
+    account: 'new',
+    async prepare(page) {
+      await selectOption(page, /Imperial/);
+      await advanceOnboarding(page, 2);
+      await selectOption(page, 'Female');
+      await pressButton(page, 'Continue');
+    },
+  },
+  { name: 'onboarding.activity', account: 'new', prepare: (page) => advanceOnboarding(page, 3) },
+  {
+    name: 'onboarding.goal',
+    account: 'new',
+    async prepare(page) {
+      await advanceOnboarding(page, 4);
+      await selectOption(page, 'Lose');
+    },
+  },
+  { name: 'onboarding.targets', account: 'new', prepare: (page) => advanceOnboarding(page, 5) },
+  { name: 'profile.filled', account: 'empty', prepare: (page) => pressButton(page, 'Profile') },
+  { name: 'goal.filled', account: 'empty', prepare: (page) => openSetting(page, /^Goal/) },
+  {
+    name: 'about-you.filled',
+    account: 'empty',
+    prepare: (page) => openSetting(page, /^About you/),
+  },
+  { name: 'privacy.default', account: 'empty', prepare: (page) => openSetting(page, /^Privacy/) },
+];

@@ -1,0 +1,37 @@
+import type { SentCode } from '@workout-meal-log/dev/server/fakeMailer';
+import type { Page } from 'playwright-core';
+
+import { fillField, findVisibleText, pressButton, selectOption } from './appPage';
+
+const ONBOARDING_STEP_COUNT = 5;
+const ABOUT_YOU_STEP_NUMBER = 2;
+
+export async function signInWithEmail(page: Page, apiUrl: string, email: string): Promise<void> {
+  await pressButton(page, 'Continue with email');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  await findVisibleText(page, 'Check your email').waitFor();
+
+  const sentCodes = (await (await fetch(`${apiUrl}/dev/sent-codes`)).json()) as SentCode[];
+  const code = sentCodes.findLast((sentCode) => sentCode.email === email)?.code;
+  await fillField(page, 'Sign-in code', String(code));
+}
+
+/** Answers as a man of 180 cm and 80 kg who was born in 1993. */
+export async function advanceOnboarding(page: Page, targetStepNumber: number): Promise<void> {
+  for (let stepNumber = 1; stepNumber < targetStepNumber; stepNumber++) {
+    if (stepNumber === ABOUT_YOU_STEP_NUMBER) {
+      await selectOption(page, 'Male');
+      await fillField(page, 'Birth year', '1993');
+      await fillField(page, 'Height', '180');
+      await fillField(page, 'Current weight', '80');
+    }
+    await pressButton(page, 'Continue');
+  }
+  await findVisibleText(page, `${targetStepNumber} of ${ONBOARDING_STEP_COUNT}`).waitFor();
+}
+
+export async function completeOnboarding(page: Page): Promise<void> {
+  await advanceOnboarding(page, ONBOARDING_STEP_COUNT);
+  await pressButton(page, 'Start logging');
+}
