@@ -1,7 +1,7 @@
 import type { Actor, ChangeDraft } from '@workout-meal-log/domain/changes';
 import { useState } from 'react';
 
-import { useShowToast } from '../components/toast/ToastContext';
+import { type Toast, useShowToast } from '../components/toast/ToastContext';
 import { readBatchChanges } from '../database/changeLog';
 import { commitChanges, RowDeletedError } from '../database/commitChanges';
 import { undoChanges } from '../database/undoChanges';
@@ -27,22 +27,35 @@ export function describeWriteError(error: unknown): string {
     : 'This could not be saved. Check that your phone has free storage, then try again.';
 }
 
+/** Runs a write that has no form, and shows the toast that it returns or the reason it failed. */
+export function useLogAction(): (write: () => Toast | null) => void {
+  const { reportError } = useServices();
+  const showToast = useShowToast();
+  return (write) => {
+    try {
+      const toast = write();
+      if (toast) showToast(toast);
+    } catch (error) {
+      reportError(error);
+      showToast({ message: describeWriteError(error), isError: true });
+    }
+  };
+}
+
 /** How a screen writes: commits, then confirms with a haptic and a toast that offers Undo. */
 export function useCommit(): Committer {
   const { log } = useAccount();
   const { playHaptic, reportError } = useServices();
   const showToast = useShowToast();
+  const runLogAction = useLogAction();
   const [commitError, setCommitError] = useState<string | null>(null);
 
   function undoBatch(batchId: string): void {
-    try {
+    runLogAction(() => {
       const { blockedChanges } = undoChanges(log, readBatchChanges(log.database, batchId));
-      if (blockedChanges.length === 0) showToast({ message: 'Undone' });
-      else showToast({ message: 'This was changed again, so it can’t be undone', isError: true });
-    } catch (error) {
-      reportError(error);
-      showToast({ message: describeWriteError(error), isError: true });
-    }
+      if (blockedChanges.length === 0) return { message: 'Undone' };
+      return { message: 'This was changed again, so it can’t be undone', isError: true };
+    });
   }
 
   function commitDrafts(drafts: ChangeDraft[], options: CommitOptions = {}): boolean {

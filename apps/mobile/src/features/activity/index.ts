@@ -1,2 +1,1 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const activityRoutes = { ActivityLog: (): null => null };
+export { activityRoutes } from './routes';

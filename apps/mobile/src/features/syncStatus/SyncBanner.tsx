@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
@@ -9,33 +11,54 @@ import { useSyncStatus } from '../../account/useSyncStatus';
 import { Banner } from '../../components/Banner';
 import { useFormatter } from '../../formatting/FormatterContext';
 
-/** Renders nothing while sync needs no attention. */
-export function SyncBanner(): ReactNode {
-  const navigation = useNavigation();
+/** Always states how far the log is synced. */
+export function SyncStatusBanner(): ReactNode {
   const { sync } = useAccount();
   const signOut = useSignOut();
-  const { formatCount } = useFormatter();
-  const { problem, pendingCount, rejectedCount } = useSyncStatus();
-  const queueMessage =
+  const { formatCount, formatTime } = useFormatter();
+  const { problem, pendingCount, lastSyncedAt } = useSyncStatus();
+  const message =
     pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} saved and waiting to sync.`
       : 'You can keep logging.';
 
+  if (problem === 'offline') return <Banner icon={CloudOff} title="Offline." message={message} />;
   if (problem === 'unauthorized') {
     const action = { label: 'Sign in', onPress: signOut };
-    return <Banner icon={CloudOff} title="Signed out." message={queueMessage} action={action} />;
+    return <Banner icon={CloudOff} title="Signed out." message={message} action={action} />;
   }
-  if (rejectedCount > 0) {
-    const action = { label: 'Review', onPress: () => navigation.navigate('ActivityLog') };
-    const message = `${formatCount(rejectedCount, 'change')} could not be applied.`;
-    return <Banner icon={CircleAlert} title="Not synced." message={message} action={action} />;
+  if (problem === 'failed') {
+    const action = { label: 'Sync now', onPress: sync.requestSync };
+    return <Banner icon={CloudOff} title="Can’t sync." message={message} action={action} />;
   }
-  if (problem === 'offline') {
-    return <Banner icon={CloudOff} title="Offline." message={queueMessage} />;
+  if (pendingCount > 0 || lastSyncedAt === null) {
+    return <Banner icon={CloudUpload} title="Syncing." message={message} />;
   }
-  if (problem === 'failed' && pendingCount > 0) {
-    const action = { label: 'Retry', onPress: sync.requestSync };
-    return <Banner icon={CloudOff} title="Can’t sync." message={queueMessage} action={action} />;
-  }
-  return null;
+  return (
+    <Banner
+      icon={CloudCheck}
+      title="Synced."
+      message={`Last checked at ${formatTime(lastSyncedAt)}.`}
+    />
+  );
+}
+
+/** Renders nothing while sync needs no attention. */
+export function SyncBanner(): ReactNode {
+  const navigation = useNavigation();
+  const { formatCount } = useFormatter();
+  const { problem, pendingCount, rejectedCount } = useSyncStatus();
+
+  // A failed poll with nothing to send is retried without interrupting the user.
+  const isFailedPoll = problem === 'failed' && pendingCount === 0;
+  if (problem !== null && !isFailedPoll) return <SyncStatusBanner />;
+  if (rejectedCount === 0) return null;
+  return (
+    <Banner
+      icon={CircleAlert}
+      title="Not synced."
+      message={`${formatCount(rejectedCount, 'change')} could not be applied.`}
+      action={{ label: 'Review', onPress: () => navigation.navigate('ActivityLog') }}
+    />
+  );
 }

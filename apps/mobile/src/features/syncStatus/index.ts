@@ -1,1 +1,1 @@
-export { SyncBanner } from './SyncBanner';
+export { SyncBanner, SyncStatusBanner } from './SyncBanner';

@@ -1,0 +1,113 @@
+import { expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import {
+  type Actor,
+  type ChangeDraft,
+  draftCreate,
+  draftSave,
+} from '@workout-meal-log/domain/changes';
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+import { commitChanges } from '../../database/commitChanges';
+import { applyRejections } from '../../sync/applyServerResponse';
+
+const soup = buildFoodEntry({ description: 'Soup', kcal: 240 });
+const soupCreation = draftCreate('foodEntry', soup);
+const soupUpdate = draftSave('foodEntry', soup, { ...soup, kcal: 300 });
+const breadCreation = draftCreate('foodEntry', buildFoodEntry({ description: 'Bread' }));
+
+async function renderActivityLog(batches: ChangeDraft[][], actor: Actor = 'user') {
+  const app = await renderApp();
+  await act(async () => {
+    for (const drafts of batches) commitChanges(app.log, drafts, actor);
+  });
+  await openRoute('ActivityLog');
+  return app;
+}
+
+test('shows who made a change', async () => {
+  await renderActivityLog([[soupCreation]], 'coach');
+
+  expect(screen.getByRole('button', { name: 'Added Soup' })).toHaveTextContent(/Coach/);
+});
+
+test('shows the values before and after an edit', async () => {
+  await renderActivityLog([[soupCreation], [soupUpdate]]);
+
+  await pressButton('Changed Soup');
+
+  expect(screen.getByText('240 kcal')).toBeOnTheScreen();
+  expect(screen.getByText('300 kcal')).toBeOnTheScreen();
+});
+
+test('undoes a change', async () => {
+  const { log } = await renderActivityLog([[soupCreation], [soupUpdate]]);
+
+  await pressButton('Undo: Changed Soup');
+
+  expect(readAllRows(log, 'foodEntry')).toEqual([soup]);
+});
+
+test('undoes a whole batch', async () => {
+  const { log } = await renderActivityLog([[soupCreation, breadCreation]]);
+
+  await pressButton('Undo all 2');
+
+  expect(readAllRows(log, 'foodEntry')).toEqual([]);
+});
+
+test('undoes one change of a batch', async () => {
+  const { log } = await renderActivityLog([[soupCreation, breadCreation]]);
+  await pressButton('Show changes');
+
+  await pressButton('Undo: Added Bread');
+
+  expect(readAllRows(log, 'foodEntry')).toEqual([soup]);
+});
+
+test('names the entry whose later edit blocks a batch undo', async () => {
+  await renderActivityLog([[soupCreation, breadCreation], [soupUpdate]]);
+
+  await pressButton('Undo all 2');
+
+  expect(screen.getByText(/can’t be undone for Soup,/)).toBeOnTheScreen();
+});
+
+test('undoes the rest of a blocked batch', async () => {
+  const { log } = await renderActivityLog([[soupCreation, breadCreation], [soupUpdate]]);
+  await pressButton('Undo all 2');
+
+  await pressButton('Undo the rest');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Soup', kcal: 300 }]);
+});
+
+test('hides the changes of other actors when filtered', async () => {
+  await renderActivityLog([[soupCreation]], 'coach');
+
+  await pressButton('Filter');
+  await selectOption('You');
+
+  expect(screen.queryByText('Added Soup')).toBeNull();
+});
+
+test('counts the queued changes while offline', async () => {
+  const { device } = await renderActivityLog([[soupCreation], [breadCreation]]);
+
+  await act(async () => device.setState({ isOnline: false }));
+
+  expect(screen.getByText('Offline. 2 changes saved and waiting to sync.')).toBeOnTheScreen();
+});
+
+test('restores the values of a rejected change on Retry', async () => {
+  const { log } = await renderActivityLog([[soupCreation]]);
+  const changeId = String(readAllChanges(log).at(-1)?.id);
+  await act(async () => applyRejections(log, [{ changeId, reason: 'invalid' }]));
+
+  await pressButton('Retry');
+
+  expect(readAllRows(log, 'foodEntry')).toEqual([soup]);
+});

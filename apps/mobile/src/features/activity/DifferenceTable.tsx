@@ -1,0 +1,69 @@
+import type { Operation } from '@workout-meal-log/domain/changes';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import type { FieldDifference } from './descriptions/describeChange';
+
+const SIDES_BY_OPERATION = {
+  create: ['after'],
+  update: ['before', 'after'],
+  delete: ['before'],
+} as const;
+const SIDE_TITLES = { before: 'Before', after: 'After' };
+const SIDE_TEXT_PROPS = {
+  before: { variant: 'body', color: 'textSecondary' },
+  after: { variant: 'bodyStrong', color: 'textPrimary' },
+} as const;
+
+interface DifferenceTableProps {
+  operation: Operation;
+  differences: FieldDifference[];
+}
+
+export function DifferenceTable({ operation, differences }: DifferenceTableProps): ReactNode {
+  const borderColor = useColors().separator;
+  const sides = SIDES_BY_OPERATION[operation];
+  if (differences.length === 0) return null;
+
+  return (
+    <Column gap="sm" style={[styles.table, { borderColor }]}>
+      {operation === 'update' && (
+        <Row gap="sm">
+          <Column flex={1} />
+          {sides.map((side) => (
+            <Text
+              key={side}
+              variant="caption"
+              color="textTertiary"
+              align="right"
+              style={styles.cell}
+            >
+              {SIDE_TITLES[side]}
+            </Text>
+          ))}
+        </Row>
+      )}
+      {differences.map((difference) => (
+        <Row key={difference.label} accessible gap="sm" align="flex-start">
+          <Text color="textSecondary" style={styles.cell}>
+            {difference.label}
+          </Text>
+          {sides.map((side) => (
+            <Text key={side} {...SIDE_TEXT_PROPS[side]} align="right" style={styles.cell}>
+              {difference[side] === '' ? 'None' : difference[side]}
+            </Text>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { borderTopWidth: 1, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,7 @@
+import { ActivityLogScreen } from './ActivityLogScreen';
+import { BatchScreen } from './BatchScreen';
+
+export const activityRoutes = {
+  ActivityLog: ActivityLogScreen,
+  ActivityBatch: BatchScreen,
+};

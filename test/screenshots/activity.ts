@@ -1,0 +1,77 @@
+import { draftCreate, draftSave } from '@workout-meal-log/domain/changes';
+import type { Page } from 'playwright-core';
+
+import { buildChange } from '../builders/changes';
+import { buildFoodEntry } from '../builders/food';
+import { buildSleepNight } from '../builders/sleep';
+import { pressButton, selectOption, setDeviceState } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+const entry = buildFoodEntry({ portionWeightG: 350 });
+const editedEntry = {
+  ...entry,
+  meal: 'dinner' as const,
+  portionFactor: 1.5,
+  kcal: 360,
+  proteinG: 24,
+};
+const EDIT_DRAFTS = [draftCreate('foodEntry', entry), draftSave('foodEntry', entry, editedEntry)];
+
+async function openActivityLog(page: Page): Promise<void> {
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Activity log');
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  {
+    name: 'activity-log.filled',
+    account: 'demo',
+    async prepare(page) {
+      await openActivityLog(page);
+      await page
+        .getByRole('button', { name: /^Undo:/ })
+        .first()
+        .click();
+    },
+  },
+  {
+    name: 'activity-log.empty',
+    account: 'empty',
+    async prepare(page) {
+      await openActivityLog(page);
+      await pressButton(page, 'Filter');
+      await selectOption(page, 'Assistant');
+    },
+  },
+  {
+    name: 'activity-log.blocked-undo',
+    account: 'empty',
+    drafts: EDIT_DRAFTS,
+    async prepare(page) {
+      await openActivityLog(page);
+      await pressButton(page, 'Undo: Added Lentil soup');
+    },
+  },
+  {
+    name: 'activity-log.rejected',
+    account: 'empty',
+    async prepare(page, user) {
+      await pressButton(page, /Add last night/);
+      await setDeviceState(page, { isOnline: false });
+      await pressButton(page, /^Save/);
+      const otherNight = buildSleepNight({ date: '2026-10-15', unstagedMin: 400 });
+      await user.pushChanges([buildChange(draftCreate('sleepNight', otherNight))]);
+      await setDeviceState(page, { isOnline: true });
+      await pressButton(page, 'Review');
+    },
+  },
+  {
+    name: 'activity-change.update',
+    account: 'empty',
+    drafts: EDIT_DRAFTS,
+    async prepare(page) {
+      await openActivityLog(page);
+      await pressButton(page, /^Changed Lentil soup/);
+    },
+  },
+];
