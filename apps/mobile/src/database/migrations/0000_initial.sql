@@ -31,8 +31,9 @@ CREATE TABLE `changes` (
 CREATE UNIQUE INDEX `changes_id_unique` ON `changes` (`id`);--> statement-breakpoint
 CREATE INDEX `changes_status` ON `changes` (`status`);--> statement-breakpoint
 CREATE INDEX `changes_row` ON `changes` (`entity_id`,`entity`,`status`,`sequence`);--> statement-breakpoint
-CREATE INDEX `changes_batch` ON `changes` (`batch_id`,`status`);--> statement-breakpoint
-CREATE INDEX `changes_created_at` ON `changes` (`created_at`,`batch_id`);--> statement-breakpoint
+CREATE INDEX `changes_batch` ON `changes` (`batch_id`);--> statement-breakpoint
+CREATE INDEX `changes_created_at` ON `changes` (`created_at`,`batch_id`,`status`) WHERE "changes"."undoes_change_id" is null;--> statement-breakpoint
+CREATE INDEX `changes_actor` ON `changes` (`actor`,`created_at`,`batch_id`,`status`) WHERE "changes"."undoes_change_id" is null;--> statement-breakpoint
 CREATE INDEX `changes_undoes` ON `changes` (`undoes_change_id`) WHERE "changes"."undoes_change_id" is not null;--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
