@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import Moon from 'lucide-react-native/icons/moon';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import { Row } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
 
 const TRENDS = [
+  { routeName: 'Body', icon: Weight, iconColor: 'body' },
   { routeName: 'Sleep', icon: Moon, iconColor: 'sleep' },
   { routeName: 'Calories', icon: Flame, iconColor: 'calories' },
 ] as const;
