@@ -5,7 +5,6 @@ import {
   createHoldStep,
   createPlannedWorkout,
   createRepsStep,
-  createRoutine,
   createSets,
   createStep,
   type PlannedWorkout,
@@ -21,10 +20,10 @@ function buildRoutine(title: string, type: Routine['type'], steps: Step[]): Rout
   return { id: deriveId('demoRoutine', title), title, type, notes: '', steps };
 }
 
-function copyStarterRoutine(title: string): Routine {
+function getStarterRoutine(title: string): Routine {
   const routine = STARTER_ROUTINES.find((starterRoutine) => starterRoutine.title === title);
   invariant(routine, `No starter routine has the title ${title}`);
-  return createRoutine(routine, deriveId('demoRoutine', title));
+  return routine;
 }
 
 const UPPER_BODY = buildRoutine('Upper body', 'strength', [
@@ -55,8 +54,8 @@ const LOWER_BODY = buildRoutine('Lower body', 'strength', [
   createRepsStep('seated-calf-raise', { setCount: 3, reps: 15, weightKg: 45, restSec: 90 }),
 ]);
 
-const HIPS_AND_BACK = copyStarterRoutine('Hips and back');
-const TRACK_INTERVALS = copyStarterRoutine('Track intervals');
+const HIPS_AND_BACK = getStarterRoutine('Hips and back');
+const TRACK_INTERVALS = getStarterRoutine('Track intervals');
 
 interface DemoPlan extends Pick<PlannedWorkout, 'createdBy'> {
   /** Days after today. */

@@ -32,10 +32,15 @@ test('reopens a skipped workout when it is moved', () => {
 test('copies a completed plan to the same weekday as an open plan of the user', () => {
   const plan = buildPlannedWorkout({ status: 'done', createdBy: 'coach' });
 
-  expect(copyPlanToNextWeek(plan, 'copy-id')).toMatchObject({
-    id: 'copy-id',
+  expect(copyPlanToNextWeek(plan)).toMatchObject({
     date: '2026-06-17',
     status: 'planned',
     createdBy: 'user',
   });
+});
+
+test('gives two copies of one plan the same id', () => {
+  const plan = buildPlannedWorkout();
+
+  expect(copyPlanToNextWeek(plan).id).toBe(copyPlanToNextWeek(plan).id);
 });

@@ -1,4 +1,5 @@
 import { addDays, type DateRange, DAYS_PER_WEEK, listDates, type LocalDate } from '../dates';
+import { deriveId } from '../fields';
 import type { Workout } from '../workouts';
 import type { PlannedWorkout } from './plannedWorkout';
 import { createPlannedWorkout } from './templates';
@@ -29,12 +30,18 @@ export function buildCalendarDays(
   }));
 }
 
-/** Moving a skipped or discarded workout also reopens it. */
-export function movePlan(plan: PlannedWorkout, date: LocalDate): PlannedWorkout {
-  return { ...plan, date, status: 'planned' };
+export function isEmptyDay({ workouts, plans }: CalendarDay): boolean {
+  return workouts.length === 0 && plans.length === 0;
 }
 
-export function copyPlanToNextWeek(plan: PlannedWorkout, id: string): PlannedWorkout {
+/** Moving a skipped or discarded workout also reopens it. */
+export function movePlan(plan: PlannedWorkout, date: LocalDate): PlannedWorkout {
+  return { ...plan, date, status: plan.status === 'done' ? 'done' : 'planned' };
+}
+
+/** The id of the copy is derived, so a double tap or a second device creates it once. */
+export function copyPlanToNextWeek(plan: PlannedWorkout): PlannedWorkout {
   const date = addDays(plan.date, DAYS_PER_WEEK);
+  const id = deriveId('planCopy', plan.id, date);
   return createPlannedWorkout(plan, { id, date, routineId: plan.routineId });
 }

@@ -6,6 +6,7 @@ export * from './plannedWorkout';
 export * from './starterRoutines/starterRoutines';
 export * from './starterRoutines/stepFactories';
 export * from './step';
+export * from './stepEdits';
 export * from './stepGroups';
 export * from './stepsFromWorkout';
 export * from './templates';

@@ -24,7 +24,7 @@ export const plannedWorkoutSchema = routineSchema.extend({
   date: localDateSchema,
   status: z.enum(PLAN_STATUSES),
   createdBy: z.enum(PLAN_AUTHORS),
-  /** The routine from which the steps were copied. */
+  /** The routine from which the steps were copied. A starter or deleted routine has no row. */
   routineId: idSchema.nullable(),
 });
 

@@ -12,8 +12,8 @@ import { createSets, createStep, DEFAULT_REST_SEC } from './createSteps';
 import { MAX_STEP_COUNT } from './plannedWorkout';
 import { MAX_SET_COUNT, type Step } from './step';
 
-/** The built-in exercise that stands for a whole workout without sets. */
-const EXERCISE_ID_BY_TYPE: Partial<Record<WorkoutType, string>> = {
+/** The built-in exercise of which a run or a ride consists. */
+export const MAIN_EXERCISE_IDS: Partial<Record<WorkoutType, string>> = {
   run: 'running',
   ride: 'cycling',
 };
@@ -38,7 +38,7 @@ function createStepFromSets(exerciseId: string, sets: SetLog[], type: WorkoutTyp
 }
 
 function createStepsFromTotals({ type, distanceM, durationSec }: Workout): Step[] {
-  const exerciseId = EXERCISE_ID_BY_TYPE[type];
+  const exerciseId = MAIN_EXERCISE_IDS[type];
   if (!exerciseId) return [];
   if (!distanceM) {
     return [createStep({ kind: 'time', exerciseId, sets: createSets(1, { durationSec }) })];

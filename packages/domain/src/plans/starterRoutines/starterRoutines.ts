@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import { deriveId } from '../../fields';
 import type { Routine } from '../plannedWorkout';
 import { createRoutine } from '../templates';
@@ -5,7 +7,7 @@ import { ENDURANCE_TEMPLATES } from './endurance';
 import { STRENGTH_TEMPLATES } from './strength';
 import { YOGA_TEMPLATES } from './yoga';
 
-/** Part of the app, not rows of the log. A user edits a saved copy. */
+/** Part of the app, not rows of the log. A routine row with the same id replaces one. */
 export const STARTER_ROUTINES: Routine[] = [
   ...STRENGTH_TEMPLATES,
   ...ENDURANCE_TEMPLATES,
@@ -16,7 +18,7 @@ export function findStarterRoutine(routineId: string): Routine | undefined {
   return STARTER_ROUTINES.find(({ id }) => id === routineId);
 }
 
-/** The `routineId` of a workout that is made from `routine`. A starter routine has no row. */
-export function getRoutineRowId({ id }: Routine): string | null {
-  return findStarterRoutine(id) ? null : id;
+/** Returns the starter routines that are not among the user's `savedRoutines`. */
+export function listStarterRoutines(savedRoutines: Routine[]): Routine[] {
+  return differenceBy(STARTER_ROUTINES, savedRoutines, ({ id }) => id);
 }
