@@ -1,4 +1,3 @@
-// SCAFFOLD: replace with the exports of the feature.
 export { planRoutes } from './routes';
-export const PlanScreen = (): null => null;
-export const TodayTrainingCard = (): null => null;
+export { TodayTrainingCard } from './today/TodayTrainingCard';
+export { PlanScreen } from './week/PlanScreen';

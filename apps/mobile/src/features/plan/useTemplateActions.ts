@@ -12,7 +12,10 @@ import { useFormatter } from '../../formatting/FormatterContext';
 import { useServices } from '../../services/ServicesContext';
 
 interface TemplateActions {
-  planTemplate: (template: WorkoutTemplate, plan: Pick<PlannedWorkout, 'date' | 'routineId'>) => void;
+  planTemplate: (
+    template: WorkoutTemplate,
+    plan: Pick<PlannedWorkout, 'date' | 'routineId'>,
+  ) => void;
   saveAsRoutine: (template: WorkoutTemplate) => void;
   commitError: string | null;
 }

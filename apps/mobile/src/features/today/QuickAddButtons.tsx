@@ -10,7 +10,7 @@ import { spacing } from '../../theme/tokens';
 const QUICK_ADD_ACTIONS = [
   { label: 'Meal', routeName: 'AddFood' },
   { label: 'Weigh-in', routeName: 'WeighIn' },
-  { label: 'Workout', routeName: 'LogWorkout' },
+  { label: 'Workout', routeName: 'NewWorkout' },
 ] as const;
 
 export function QuickAddButtons(): ReactNode {

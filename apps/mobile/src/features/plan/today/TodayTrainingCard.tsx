@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, CardHeader } from '../../../components/Card';
+import { List, ListCard } from '../../../components/list/ListCard';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
+import { WorkoutRow } from '../../workouts';
+import { TemplateRow } from '../TemplateRow';
+import { NextPlanRow } from './NextPlanRow';
+import { PlannedTodayCard } from './PlannedTodayCard';
+import { useTodayTraining } from './useTodayTraining';
+
+function RestDayCard(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <CardHeader icon={Dumbbell} tone="training" title="Training" />
+      <Text variant="title" style={styles.title}>
+        Rest day
+      </Text>
+      <NextPlanRow />
+    </Card>
+  );
+}
+
+export function TodayTrainingCard(): ReactNode {
+  const navigation = useNavigation();
+  const { openPlans, workouts } = useTodayTraining();
+  const [firstPlan, ...laterPlans] = openPlans;
+  if (!firstPlan && workouts.length === 0) return <RestDayCard />;
+
+  return (
+    <>
+      {firstPlan && <PlannedTodayCard plan={firstPlan} />}
+      {laterPlans.length > 0 && (
+        <ListCard>
+          {laterPlans.map((plan) => (
+            <TemplateRow
+              key={plan.id}
+              template={plan}
+              onPress={() => navigation.navigate('PlannedWorkout', { plannedId: plan.id })}
+            />
+          ))}
+        </ListCard>
+      )}
+      {workouts.length > 0 && (
+        <Card style={styles.card}>
+          <CardHeader icon={CircleCheck} tone="training" title="Done today" />
+          <List>
+            {workouts.map((workout) => (
+              <WorkoutRow key={workout.id} workout={workout} startFormat="time" />
+            ))}
+            {!firstPlan && <NextPlanRow />}
+          </List>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  title: { marginTop: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import type { LocalDate } from '@workout-meal-log/domain/dates';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { maxFontSizeMultiplier } from '../../../theme/typography';
+
+export const DATE_COLUMN_WIDTH = 36;
+
+export function DateLabel({ date }: { date: LocalDate }): ReactNode {
+  const { today, formatDate } = useFormatter();
+  const isToday = date === today;
+  return (
+    <Column align="center" style={styles.label}>
+      <Text
+        variant="caption"
+        color={isToday ? 'trainingText' : 'textTertiary'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
+      >
+        {isToday ? 'Today' : formatDate(date, 'weekdayShort')}
+      </Text>
+      <Text variant="metricSmall" color={isToday ? 'trainingText' : 'textPrimary'}>
+        {formatDate(date, 'day')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ label: { minWidth: DATE_COLUMN_WIDTH } });

@@ -1,0 +1,124 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { type PlannedWorkout, STARTER_ROUTINES } from '@workout-meal-log/domain/plans';
+import type { Page } from 'playwright-core';
+
+import { buildPlannedWorkout } from '../builders/plans';
+import { buildWorkout } from '../builders/workouts';
+import { fillField, findVisibleText, openTab, pressButton } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+function draftPlan(starterTitle: string, overrides: Partial<PlannedWorkout>) {
+  const routine = STARTER_ROUTINES.find(({ title }) => title === starterTitle);
+  return draftCreate('plannedWorkout', buildPlannedWorkout({ ...routine, ...overrides }));
+}
+
+function draftRun(date: string, durationSec: number) {
+  const run = buildWorkout({
+    title: 'Riverside 5K',
+    type: 'run',
+    date,
+    distanceM: 5000,
+    durationSec,
+  });
+  return draftCreate('workout', run);
+}
+
+// Today is Thursday 2026-10-15.
+const MIXED_WEEK_DRAFTS = [
+  draftRun('2026-10-06', 1600),
+  draftRun('2026-10-13', 1540),
+  draftPlan('Legs', { date: '2026-10-12' }),
+  draftPlan('Morning flow', { date: '2026-10-13', status: 'skipped' }),
+  draftPlan('Pull', {
+    date: '2026-10-14',
+    status: 'discarded',
+    title: 'Back, biceps and rear shoulders with Alexandra',
+  }),
+  draftPlan('Track intervals', { date: '2026-10-17', createdBy: 'assistant' }),
+];
+
+/** Returns a `prepare` function that presses `buttonNames` in order, starting on the Plan tab. */
+function pressFromPlanTab(...buttonNames: (string | RegExp)[]) {
+  return async (page: Page) => {
+    await openTab(page, 'Plan');
+    for (const name of buttonNames) await pressButton(page, name);
+  };
+}
+
+const MIXED_WEEK = { account: 'empty', drafts: MIXED_WEEK_DRAFTS } as const;
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'plan.filled', account: 'demo', prepare: pressFromPlanTab() },
+  { name: 'plan.empty', account: 'empty', prepare: pressFromPlanTab() },
+  { name: 'plan.states', ...MIXED_WEEK, prepare: pressFromPlanTab() },
+  { name: 'plan.next-week', ...MIXED_WEEK, prepare: pressFromPlanTab('Next week') },
+  { name: 'plan.add', account: 'empty', prepare: pressFromPlanTab('Add to plan') },
+  { name: 'planned-workout.strength', account: 'demo', prepare: pressFromPlanTab('View steps') },
+  {
+    name: 'planned-workout.intervals',
+    ...MIXED_WEEK,
+    prepare: pressFromPlanTab(/Track intervals/),
+  },
+  {
+    name: 'planned-workout.menu',
+    ...MIXED_WEEK,
+    prepare: pressFromPlanTab(/Legs/, 'Options for Legs'),
+  },
+  {
+    name: 'planned-workout.move',
+    ...MIXED_WEEK,
+    prepare: pressFromPlanTab(/Legs/, 'Options for Legs', 'Move to another day'),
+  },
+  {
+    name: 'plan-editor.empty',
+    account: 'empty',
+    prepare: pressFromPlanTab('Add to plan', 'Build a new workout'),
+  },
+  {
+    name: 'plan-editor.sets',
+    account: 'demo',
+    prepare: pressFromPlanTab('View steps', 'Edit workout', /Bench press/),
+  },
+  {
+    name: 'plan-editor.intervals',
+    ...MIXED_WEEK,
+    prepare: pressFromPlanTab(/Track intervals/, 'Edit workout'),
+  },
+  {
+    name: 'plan-editor.error',
+    ...MIXED_WEEK,
+    async prepare(page) {
+      await pressFromPlanTab(/Track intervals/, 'Edit workout', /Warm up/)(page);
+      await fillField(page, 'Set 1 time', '');
+      await fillField(page, 'Target pace', '615');
+      await pressButton(page, 'Save workout');
+      await page
+        .getByRole('button', { name: /Warm up/ })
+        .last()
+        .evaluate((row) => row.scrollIntoView());
+    },
+  },
+  { name: 'routines.empty', account: 'empty', prepare: pressFromPlanTab('See all routines') },
+  { name: 'routines.filled', account: 'demo', prepare: pressFromPlanTab('See all routines') },
+  {
+    name: 'routine.starter',
+    account: 'empty',
+    prepare: pressFromPlanTab('See all routines', /^Push/),
+  },
+  {
+    name: 'new-workout.filled',
+    account: 'demo',
+    prepare: (page) => pressButton(page, 'Add workout'),
+  },
+  {
+    name: 'today.rest-day',
+    ...MIXED_WEEK,
+    prepare: (page) => findVisibleText(page, 'Rest day').waitFor(),
+  },
+  {
+    name: 'today.workout-done',
+    account: 'empty',
+    drafts: [...MIXED_WEEK_DRAFTS, draftRun('2026-10-15', 1580)],
+    prepare: (page) => findVisibleText(page, 'Done today').waitFor(),
+  },
+];
