@@ -1,4 +1,4 @@
-import { deburr, sortBy } from 'es-toolkit';
+import { deburr, memoize, sortBy } from 'es-toolkit';
 
 import type { Equipment, Exercise, Muscle } from './exercise';
 
@@ -21,12 +21,15 @@ export function normalizeExerciseName(name: string): string {
     .trim();
 }
 
+// Every keystroke compares every name and alias. Queries are not cached, so the catalog bounds this.
+const normalizeCatalogText = memoize(normalizeExerciseName);
+
 function hasName(exercise: Exercise, normalizedName: string): boolean {
-  return normalizeExerciseName(exercise.name) === normalizedName;
+  return normalizeCatalogText(exercise.name) === normalizedName;
 }
 
 function hasAlias(exercise: Exercise, normalizedName: string): boolean {
-  return exercise.aliases.some((alias) => normalizeExerciseName(alias) === normalizedName);
+  return exercise.aliases.some((alias) => normalizeCatalogText(alias) === normalizedName);
 }
 
 /** Returns the exercise whose name, or else one of whose aliases, equals `name`. */
@@ -47,12 +50,13 @@ function splitSearchTerms(normalizedQuery: string): string[] {
 }
 
 function matchesTerms(text: string, terms: readonly string[]): boolean {
-  const words = normalizeExerciseName(text).split(' ');
+  const words = normalizeCatalogText(text).split(' ');
   return terms.every((term) => words.some((word) => word.startsWith(term)));
 }
 
 function rankMatch(exercise: Exercise, normalizedQuery: string, terms: readonly string[]): number {
-  if (hasName(exercise, normalizedQuery) || hasAlias(exercise, normalizedQuery)) {
+  const exactNames = [normalizedQuery, terms.join(' ')];
+  if (exactNames.some((name) => hasName(exercise, name) || hasAlias(exercise, name))) {
     return MATCH_RANKS.exact;
   }
   if (matchesTerms(exercise.name, terms)) {

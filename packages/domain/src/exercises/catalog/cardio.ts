@@ -33,7 +33,7 @@ export const CARDIO_EXERCISES: ExerciseDefinition[] = [
       'Land with your foot under your hips.',
       'Push off and swing your arms.',
     ],
-    aliases: ['Run', 'Jogging', 'Treadmill', 'Running (Treadmill)', 'Running - Treadmill'],
+    aliases: ['Run', 'Jogging', 'Treadmill', 'Running (Treadmill)'],
   },
   {
     id: 'cycling',

@@ -29,7 +29,7 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
     secondaryMuscles: ['hamstrings'],
     tempoSec: 3.5,
     steps: [
-      'Sit upright with your knees bent, feet on the plate.',
+      'Sit with your knees bent, feet on the plate.',
       'Press until your legs are nearly straight.',
       'Bend your knees slowly to return.',
     ],

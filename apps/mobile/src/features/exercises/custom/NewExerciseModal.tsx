@@ -52,7 +52,7 @@ export function NewExerciseModal({
   return (
     <FullScreenModal onClose={requestClose}>
       <Screen
-        header={<NavigationBar title="New exercise" dismissIcon="close" onDismiss={requestClose} />}
+        header={<NavigationBar title="New exercise" onDismiss={requestClose} />}
         footer={footer}
         footerVariant={isConfirmingDiscard ? 'panel' : 'plain'}
       >
