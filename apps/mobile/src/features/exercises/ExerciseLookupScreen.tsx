@@ -32,7 +32,7 @@ export function ExerciseLookupScreen(): ReactNode {
       renderRow={(exercise) => (
         <ExerciseRow
           exercise={exercise}
-          onPress={() => navigation.navigate('ExerciseGuide', { exerciseId: exercise.id })}
+          onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         />
       )}
     />

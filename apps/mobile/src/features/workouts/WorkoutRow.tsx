@@ -29,7 +29,7 @@ export function WorkoutRow({ workout, startFormat = 'date' }: WorkoutRowProps): 
       title={workout.title}
       subtitle={`${start} · ${formatter.formatDuration(workout.durationSec)}`}
       value={describeWorkoutTotal(workout, getExercise, formatter)}
-      onPress={() => navigation.navigate('LogWorkout', { workoutId: workout.id })}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
     />
   );
 }
