@@ -1,0 +1,26 @@
+// The vocabulary of animation definitions, described in docs/exercise-animation.md.
+export * from '../equipment/barbells';
+export * from '../equipment/bars';
+export * from '../equipment/benches';
+export * from '../equipment/bike';
+export * from '../equipment/cableAttachments';
+export * from '../equipment/cableTower';
+export * from '../equipment/dumbbells';
+export type * from '../equipment/Equipment';
+export * from '../equipment/grips';
+export * from '../equipment/kettlebells';
+export * from '../equipment/mat';
+export * from '../equipment/primitives/blocks';
+export * from '../equipment/primitives/cylinders';
+export * from '../equipment/primitives/machineParts';
+export * from '../equipment/primitives/tubes';
+export * from '../equipment/weightTower';
+export type { PoseContext } from '../figure/FigureContext';
+export * from '../figure/limbOrders';
+export * from '../math/transform';
+export * from '../math/vector';
+export type * from '../motion/Motion';
+export * from '../motion/motions';
+export type * from '../pose/Pose';
+export type * from '../scene/AnimationDefinition';
+export * from './basePoses';

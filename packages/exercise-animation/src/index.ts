@@ -1,0 +1,11 @@
+export type { Figure } from './anatomy/bodies';
+export { ANIMATIONS, DEFINITIONS_BY_GROUP, findAnimation } from './animations/registry';
+export { createPalette, type Palette } from './drawing/palette';
+export type { Bounds, Shape } from './drawing/Shape';
+export { VOLUME_SHADER_SOURCE } from './drawing/volumeShader';
+export { getStepIndex, listStepIntervals, type StepInterval } from './motion/steps';
+export type { ExerciseAnimation } from './scene/AnimationDefinition';
+export { buildFrame } from './scene/buildFrame';
+export { measureLoopBounds, measureStillBounds } from './scene/measureBounds';
+export { createScene, type Scene } from './scene/scene';
+export { createFrameRenderer, type FrameRenderer } from './skia/createFrameRenderer';

@@ -1,0 +1,24 @@
+import type { Motion } from './Motion';
+
+export interface StepInterval {
+  stepIndex: number;
+  startPhase: number;
+  endPhase: number;
+}
+
+/** Returns consecutive intervals that cover the loop. An alternation repeats steps 1 and 2. */
+export function listStepIntervals({ keyframes }: Motion): StepInterval[] {
+  const stepStarts = keyframes.filter(
+    (keyframe, index) => keyframe.stepIndex !== keyframes[index - 1]?.stepIndex,
+  );
+  return stepStarts.map(({ stepIndex, phase }, index) => ({
+    stepIndex,
+    startPhase: phase,
+    endPhase: stepStarts[index + 1]?.phase ?? 1,
+  }));
+}
+
+/** Returns the index of the catalog step that describes the movement at `phase`. */
+export function getStepIndex({ keyframes }: Motion, phase: number): number {
+  return keyframes.findLast((keyframe) => keyframe.phase <= phase % 1)?.stepIndex ?? 0;
+}

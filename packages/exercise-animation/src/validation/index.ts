@@ -1,0 +1,2 @@
+export { describeJoints } from './describeJoints';
+export { findViolations } from './findViolations';
