@@ -6,11 +6,15 @@ import { createFakeMapServices } from './fakeMap/createFakeMapServices';
 import { createFakePlayerServices } from './fakePlayer/createFakePlayerServices';
 import { createFakeUiServices } from './fakeUi/createFakeUiServices';
 
-export function createFakeServices(core: FakeCoreServices, locale: string): AppServices {
+export function createFakeServices(
+  core: FakeCoreServices,
+  locale: string,
+  openFoodCatalog: AppServices['openFoodCatalog'],
+): AppServices {
   return {
     ...core,
     ...createFakeUiServices(core, locale),
-    ...createFakeFoodServices(core),
+    ...createFakeFoodServices(core, openFoodCatalog),
     ...createFakePlayerServices(core),
     ...createFakeMapServices(core),
   };

@@ -13,6 +13,7 @@ const PREVIEW_ASSETS = [
   'sql.js/dist/sql-wasm.js',
   'sql.js/dist/sql-wasm.wasm',
   '@workout-meal-log/mobile/assets/icon.png',
+  '@workout-meal-log/mobile/assets/generated/food-catalog.db',
 ];
 
 // Without all four, the Expo CLI contacts other hosts or advertises itself over mDNS.

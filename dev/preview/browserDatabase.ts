@@ -1,6 +1,7 @@
 import {
   DRIZZLE_CONFIG,
   type SqliteConnection,
+  type SqliteDatabase,
 } from '@workout-meal-log/mobile/src/services/SqliteDatabase';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { get as readFromIndexedDb, set as writeToIndexedDb } from 'idb-keyval';
@@ -9,9 +10,22 @@ import type { SqlJsStatic } from 'sql.js';
 // Defined by a script element in public/index.html.
 declare const initSqlJs: (config: { locateFile: (name: string) => string }) => Promise<SqlJsStatic>;
 
+const CATALOG_URL = '/generated/food-catalog.db';
+
+function loadSqlJs(): Promise<SqlJsStatic> {
+  return initSqlJs({ locateFile: (fileName) => `/generated/${fileName}` });
+}
+
+export async function loadBrowserCatalog(): Promise<SqliteDatabase> {
+  const [sqlJs, response] = await Promise.all([loadSqlJs(), fetch(CATALOG_URL)]);
+  if (!response.ok) throw new Error(`GET ${CATALOG_URL} returned status ${response.status}`);
+  const client = new sqlJs.Database(new Uint8Array(await response.arrayBuffer()));
+  return drizzle(client, DRIZZLE_CONFIG);
+}
+
 /** Opens an in-memory SQLite database that is saved to IndexedDB after each write. */
 export async function openBrowserDatabase(name: string): Promise<SqliteConnection> {
-  const sqlJs = await initSqlJs({ locateFile: (fileName) => `/generated/${fileName}` });
+  const sqlJs = await loadSqlJs();
   const client = new sqlJs.Database(await readFromIndexedDb<Uint8Array>(name));
   let lastSave = Promise.resolve();
   let isSaveQueued = false;

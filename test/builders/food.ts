@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FoodEntry } from '@workout-meal-log/domain/nutrition';
+import type { FoodEntry, SavedFood } from '@workout-meal-log/domain/nutrition';
 
 export function buildFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
   const { date = '2026-06-10' } = overrides;
@@ -19,6 +19,24 @@ export function buildFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
     portionWeightG: null,
     items: [],
     source: 'manual',
+    catalogFoodId: null,
+    barcode: null,
+    ...overrides,
+  };
+}
+
+export function buildSavedFood(overrides: Partial<SavedFood> = {}): SavedFood {
+  return {
+    id: randomUUID(),
+    kind: 'custom',
+    name: 'Banana bread',
+    kcal: 200,
+    proteinG: 3,
+    carbsG: 33,
+    fatG: 6,
+    portionLabel: '1 slice',
+    portionWeightG: 60,
+    items: [],
     catalogFoodId: null,
     barcode: null,
     ...overrides,

@@ -20,6 +20,7 @@ import { buildChange } from '../../builders/changes';
 import { draftOnboarding } from '../../builders/profile';
 import { createTestLog } from '../testLog';
 import { createTestServices, type TestServiceOptions, type TestServices } from '../testServices';
+import { openTestCatalog } from './testCatalog';
 
 export const TEST_SESSION: Session = {
   token: 'test-token',
@@ -49,7 +50,7 @@ afterEach(async () => {
 
 async function startApp(testServices: TestServices, options: RenderOptions): Promise<AppRuntime> {
   const runtime = createAppRuntime({
-    ...createFakeServices(testServices, options.locale ?? 'en-GB'),
+    ...createFakeServices(testServices, options.locale ?? 'en-GB', openTestCatalog),
     ...options.services,
   });
   runtimes.push(runtime);

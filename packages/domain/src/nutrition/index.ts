@@ -1,3 +1,7 @@
 export * from './foodEntry';
 export * from './nutrients';
+export * from './portionedFood';
+export * from './portionLabel';
+export * from './portions';
 export * from './savedFood';
+export * from './suggestMeal';

@@ -16,6 +16,10 @@ export const nutrientsSchema = z.object({
 
 export type Nutrients = z.infer<typeof nutrientsSchema>;
 
+export function pickNutrients({ kcal, proteinG, carbsG, fatG }: Nutrients): Nutrients {
+  return { kcal, proteinG, carbsG, fatG };
+}
+
 export function sumNutrients(items: Nutrients[]): Nutrients {
   return {
     kcal: sumBy(items, (item) => item.kcal),

@@ -1,5 +1,9 @@
-import type { LocalDate } from '@workout-meal-log/domain/dates';
-import type { Meal } from '@workout-meal-log/domain/nutrition';
+import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
+import { type LocalDate, moveToDate } from '@workout-meal-log/domain/dates';
+import { type Meal, type PortionedFood, suggestMeal } from '@workout-meal-log/domain/nutrition';
+
+import type { Log } from '../../database/Log';
+import { type Clock, getLocalNow } from '../../services/Clock';
 
 export const MEAL_LABELS: Record<Meal, string> = {
   breakfast: 'Breakfast',
@@ -8,8 +12,28 @@ export const MEAL_LABELS: Record<Meal, string> = {
   snack: 'Snacks',
 };
 
-/** One meal of one day. */
+/** Where food is logged. Without a `date`, it is logged on the date on which it is saved. */
 export interface MealSlot {
-  date: LocalDate;
+  date?: LocalDate;
   meal: Meal;
+}
+
+/** Returns the label for use inside a sentence, as in "Add to dinner". */
+export function getMealName(meal: Meal): string {
+  return MEAL_LABELS[meal].toLowerCase();
+}
+
+export function getCurrentMeal(clock: Clock): Meal {
+  return suggestMeal(getLocalNow(clock).time);
+}
+
+export function draftFoodEntries(
+  { clock, createId }: Pick<Log, 'clock' | 'createId'>,
+  foods: PortionedFood[],
+  { meal, date = getLocalNow(clock).date }: MealSlot,
+): ChangeDraft[] {
+  const eatenAt = moveToDate(clock.getNow(), date, clock.getTimeZone());
+  return foods.map((food) =>
+    draftCreate('foodEntry', { ...food, id: createId(), date, eatenAt, meal }),
+  );
 }

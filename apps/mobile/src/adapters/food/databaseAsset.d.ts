@@ -1,0 +1,5 @@
+// Metro resolves an imported asset to its numeric module id.
+declare module '*.db' {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -1,0 +1,49 @@
+import { MAX_MEAL_TEXT_LENGTH } from '@workout-meal-log/food-catalog';
+import { clamp } from 'es-toolkit';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactNode } from 'react';
+
+import { ErrorMessage } from '../../../components/ErrorMessage';
+import { SearchField } from '../../../components/form/SearchField';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/Stack';
+import { useFormatter } from '../../../formatting/FormatterContext';
+
+const CHARACTERS_PER_LINE = 30;
+const MAX_LINE_COUNT = 4;
+
+interface FoodTextFieldProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onScan: () => void;
+}
+
+export function FoodTextField({ text, onChangeText, onScan }: FoodTextFieldProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  return (
+    <>
+      <Row gap="sm">
+        <Column flex={1}>
+          <SearchField
+            placeholder="Search or describe"
+            value={text}
+            onChangeText={onChangeText}
+            maxLength={MAX_MEAL_TEXT_LENGTH}
+            autoFocus
+            multiline
+            numberOfLines={clamp(Math.ceil(text.length / CHARACTERS_PER_LINE), 1, MAX_LINE_COUNT)}
+            submitBehavior="blurAndSubmit"
+          />
+        </Column>
+        {text === '' && (
+          <IconButton icon={ScanBarcode} accessibilityLabel="Scan barcode" onPress={onScan} />
+        )}
+      </Row>
+      {text.length >= MAX_MEAL_TEXT_LENGTH && (
+        <ErrorMessage
+          message={`Only the first ${formatNumber(MAX_MEAL_TEXT_LENGTH)} characters are read.`}
+        />
+      )}
+    </>
+  );
+}

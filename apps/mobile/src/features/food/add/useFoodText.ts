@@ -1,0 +1,43 @@
+import { useMemo, useState } from 'react';
+
+import {
+  type Interpretation,
+  interpretFoodText,
+  searchAllFoods,
+} from '../search/interpretFoodText';
+import { useFoodSources } from '../search/useFoodSources';
+import { type Estimate, useEstimate } from '../sentence/useEstimate';
+
+export interface FoodText {
+  text: string;
+  setText: (text: string) => void;
+  interpretation: Interpretation;
+  /** Set while the text is a sentence. */
+  estimate: Estimate | null;
+  /** Treats the text as a search until it changes. */
+  forceSearch: () => void;
+}
+
+export function useFoodText(): FoodText {
+  const sources = useFoodSources();
+  const [{ text, isSearchForced }, setInput] = useState({ text: '', isSearchForced: false });
+  const interpretation = useMemo<Interpretation>(
+    () =>
+      isSearchForced
+        ? { kind: 'search', results: searchAllFoods(sources, text) }
+        : interpretFoodText(sources, text),
+    [sources, text, isSearchForced],
+  );
+  const estimate = useEstimate(
+    text,
+    interpretation.kind === 'sentence' ? interpretation.sentence : null,
+  );
+
+  return {
+    text,
+    interpretation,
+    estimate,
+    setText: (typedText) => setInput({ text: typedText, isSearchForced: false }),
+    forceSearch: () => setInput({ text, isSearchForced: true }),
+  };
+}

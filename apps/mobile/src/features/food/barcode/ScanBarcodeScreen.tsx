@@ -1,0 +1,81 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton';
+import { NavigationBar } from '../../../components/screen/NavigationBar';
+import { ScreenFrame } from '../../../components/screen/ScreenFrame';
+import { Text } from '../../../components/Text';
+import type { BarcodeScan } from '../../../services/FoodServices';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme/tokens';
+import type { ScanDestination } from './FoundFoodPanel';
+import { ScannerUnavailable } from './ScannerUnavailable';
+import { ScanResult } from './ScanResult';
+import { TypeInsteadButton } from './TypeInsteadButton';
+import { useCameraPermission } from './useCameraPermission';
+import { Viewfinder } from './Viewfinder';
+
+function Scanner({ destination }: { destination: ScanDestination }): ReactNode {
+  const { barcodeCamera, playHaptic } = useServices();
+  const permission = useCameraPermission();
+  const [scan, setScan] = useState<BarcodeScan | null>(null);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  if (permission === 'denied')
+    return <ScannerUnavailable reason="denied" slot={destination.slot} />;
+  if (hasCameraFailed) return <ScannerUnavailable reason="failed" slot={destination.slot} />;
+
+  function acceptScan(newScan: BarcodeScan): void {
+    playHaptic('lightImpact');
+    setScan(newScan);
+  }
+
+  const torchButton = (
+    <IconButton
+      icon={isTorchOn ? FlashlightOff : Flashlight}
+      accessibilityLabel={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+  const footer = scan ? (
+    <ScanResult scan={scan} destination={destination} onScanAgain={() => setScan(null)} />
+  ) : (
+    <>
+      <Text variant="headline" align="center" style={styles.hint}>
+        Point the camera at a barcode
+      </Text>
+      <TypeInsteadButton slot={destination.slot} />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      header={<NavigationBar title="Scan barcode" dismissIcon="close" trailing={torchButton} />}
+      footer={footer}
+      footerVariant="panel"
+    >
+      <Viewfinder>
+        {permission === 'granted' && (
+          <barcodeCamera.View
+            isTorchOn={isTorchOn}
+            onScan={scan ? undefined : acceptScan}
+            onFailure={() => setHasCameraFailed(true)}
+          />
+        )}
+      </Viewfinder>
+    </ScreenFrame>
+  );
+}
+
+export function ScanBarcodeScreen({ route }: StaticScreenProps<ScanDestination>): ReactNode {
+  const { networkStatus } = useServices();
+  const isOnline = useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
+  if (!isOnline) return <ScannerUnavailable reason="offline" slot={route.params.slot} />;
+  return <Scanner destination={route.params} />;
+}
+
+const styles = StyleSheet.create({ hint: { paddingBottom: spacing.sm } });

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LocalDate } from '@workout-meal-log/domain/dates';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Stack';
+import { useServices } from '../../../services/ServicesContext';
+import { getCurrentMeal, getMealName } from '../meals';
+
+export function AddFoodButtons({ pastDate }: { pastDate: LocalDate | undefined }): ReactNode {
+  const navigation = useNavigation();
+  const { clock, appLifecycle } = useServices();
+  // Read again when the app returns to the foreground, which may be hours later.
+  const meal = useSyncExternalStore(appLifecycle.subscribe, () => getCurrentMeal(clock));
+  const slot = { date: pastDate, meal };
+  return (
+    <Row gap="sm">
+      <Button
+        icon={Plus}
+        label={pastDate === undefined ? `Add ${getMealName(meal)}` : 'Add food'}
+        onPress={() => navigation.navigate('AddFood', slot)}
+        style={styles.addButton}
+      />
+      <IconButton
+        size="large"
+        icon={ScanBarcode}
+        accessibilityLabel="Scan barcode"
+        onPress={() => navigation.navigate('ScanBarcode', { slot })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ addButton: { flex: 1 } });

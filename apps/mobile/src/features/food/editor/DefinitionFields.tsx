@@ -1,0 +1,38 @@
+import { UNITS } from '@workout-meal-log/domain/units';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { FormNumberField, FormTextField } from '../../../components/form/FormFields';
+import { Column, Row } from '../../../components/Stack';
+import { CaloriesField, MacroFields } from './NutrientFields';
+import type { DefinitionForm } from './useDefinitionForm';
+
+export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode {
+  const { control } = form;
+  return (
+    <FormProvider {...form}>
+      <FormTextField control={control} name="description" label="Name" placeholder="What is it?" />
+      <CaloriesField />
+      <MacroFields />
+      <Row gap="sm" align="flex-start">
+        <Column flex={1}>
+          <FormTextField
+            control={control}
+            name="portionLabel"
+            label="Portion (optional)"
+            placeholder="1 bowl"
+            autoCapitalize="none"
+          />
+        </Column>
+        <Column flex={1}>
+          <FormNumberField
+            control={control}
+            name="portionWeightG"
+            label="Weight (optional)"
+            unit={UNITS.gram}
+          />
+        </Column>
+      </Row>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,63 @@
+import { UNITS } from '@workout-meal-log/domain/units';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { ErrorMessage } from '../../../components/ErrorMessage';
+import { FormNumberField } from '../../../components/form/FormFields';
+import { InlineNumberInput } from '../../../components/form/InlineNumberInput';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
+import { TONES } from '../../../theme/tones';
+import { MACROS } from '../nutrients/macros';
+import type { NutrientInput } from './nutrientInput';
+
+/** Needs a `FormProvider`. `children` appear at the end of the row. */
+export function CaloriesField({ children }: PropsWithChildren): ReactNode {
+  const { field, fieldState } = useController<NutrientInput>({ name: 'kcal' });
+  return (
+    <Column gap="xxs">
+      <Text variant="footnoteStrong" color="caloriesText" style={styles.label}>
+        Calories
+      </Text>
+      <Row gap="md" justify="space-between">
+        <Row align="baseline">
+          <InlineNumberInput
+            aria-label="Calories"
+            variant="metricLarge"
+            inputMode="numeric"
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+          <Text color="textSecondary">{UNITS.kilocalorie.symbol}</Text>
+        </Row>
+        {children}
+      </Row>
+      <ErrorMessage message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+/** Needs a `FormProvider`. */
+export function MacroFields(): ReactNode {
+  const { control } = useFormContext<NutrientInput>();
+  return (
+    <Row gap="sm" align="flex-start">
+      {MACROS.map(({ field, label, tone }) => (
+        <Column key={field} flex={1}>
+          <FormNumberField
+            control={control}
+            name={field}
+            label={label}
+            labelColor={TONES[tone].text}
+            placeholder="0"
+            unit={UNITS.gram}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { paddingHorizontal: spacing.xs } });

@@ -1,0 +1,49 @@
+import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Metric } from '../../../components/Metric';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { spacing } from '../../../theme/tokens';
+import { useColors } from '../../../theme/useColors';
+import { MacroLine } from '../nutrients/MacroLine';
+import { AmountStepper } from './AmountStepper';
+import { ItemSheet } from './ItemSheet';
+
+/** One food of a sentence or a saved meal. */
+export interface EditableItem {
+  food: PortionedFood;
+  /** `null` removes the item. */
+  onChange: (food: PortionedFood | null) => void;
+}
+
+export function ItemRow({ food, onChange }: EditableItem): ReactNode {
+  const colors = useColors();
+  const { formatKcal } = useFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Row gap="sm" style={[styles.row, { borderColor: colors.separator }]}>
+        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {food.description}
+          </Text>
+          <Metric variant="metricSmall">{formatKcal(food.kcal)}</Metric>
+          <MacroLine nutrients={food} />
+        </Touchable>
+        <AmountStepper food={food} onChange={onChange} />
+      </Row>
+      {isSheetOpen && (
+        <ItemSheet food={food} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1 },
+  summary: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+});

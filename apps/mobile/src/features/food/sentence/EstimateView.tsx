@@ -1,0 +1,47 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { SectionFootnote, SectionHeader } from '../../../components/SectionHeader';
+import { Column, Row } from '../../../components/Stack';
+import { TextButton } from '../../../components/TextButton';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { spacing } from '../../../theme/tokens';
+import { ItemsCard } from '../items/ItemsCard';
+import { UnmatchedWordsCard } from './UnmatchedWordsCard';
+import type { Estimate } from './useEstimate';
+
+interface EstimateViewProps {
+  estimate: Estimate;
+  onSearchInstead: () => void;
+}
+
+export function EstimateView({ estimate, onSearchInstead }: EstimateViewProps): ReactNode {
+  const { formatCount } = useFormatter();
+  const { items, unmatchedWords, addFood } = estimate;
+  return (
+    <Column gap="cardGap">
+      {/* First, so that the keyboard never hides what the total leaves out. */}
+      {unmatchedWords.length > 0 && (
+        <UnmatchedWordsCard
+          words={unmatchedWords}
+          onResolve={(food) => addFood(food, unmatchedWords)}
+        />
+      )}
+      <SectionHeader
+        title={`${formatCount(items.length, 'food')} found`}
+        trailing={<Badge icon={Sparkles} label="Estimate" />}
+      />
+      <ItemsCard items={items} onAdd={addFood} />
+      <Row gap="sm" style={styles.hint}>
+        <Column flex={1}>
+          <SectionFootnote>Tap a food to correct or swap it.</SectionFootnote>
+        </Column>
+        <TextButton label="Search instead" onPress={onSearchInstead} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingRight: spacing.xs, paddingBottom: spacing.md } });

@@ -1,0 +1,14 @@
+import type { LocalTime } from '../dates';
+import type { Meal } from './foodEntry';
+
+const MEAL_START_TIMES: { meal: Meal; startTime: LocalTime }[] = [
+  { meal: 'breakfast', startTime: '04:00' },
+  { meal: 'lunch', startTime: '11:00' },
+  { meal: 'snack', startTime: '15:00' },
+  { meal: 'dinner', startTime: '17:00' },
+  { meal: 'snack', startTime: '22:00' },
+];
+
+export function suggestMeal(time: LocalTime): Meal {
+  return MEAL_START_TIMES.findLast(({ startTime }) => startTime <= time)?.meal ?? 'snack';
+}

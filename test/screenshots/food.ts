@@ -1,0 +1,201 @@
+import { MENUS } from '@workout-meal-log/dev/demo/foodMenus';
+import { DEFAULT_DEVICE_STATE } from '@workout-meal-log/dev/fakeDevice';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import {
+  combineFoods,
+  createSavedFood,
+  type Meal,
+  MEALS,
+} from '@workout-meal-log/domain/nutrition';
+import type { Page } from 'playwright-core';
+
+import { buildFoodEntry, buildSavedFood } from '../builders/food';
+import {
+  fillField,
+  findVisibleText,
+  openTab,
+  pressButton,
+  selectOption,
+  setDeviceState,
+} from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+const SENTENCE = 'a third of a margherita pizza, side salad and half a glass of milk';
+
+function draftMeals(date: string, meals: readonly Meal[], menuIndex = 0) {
+  return meals.flatMap((meal) =>
+    (MENUS[meal][menuIndex] ?? []).map((food) =>
+      draftCreate('foodEntry', buildFoodEntry({ ...food, date, meal })),
+    ),
+  );
+}
+
+const savedMeal = combineFoods(MENUS.breakfast[0] ?? [], {
+  description: 'Weekday breakfast',
+  source: 'manual',
+});
+const drafts = [
+  ...draftMeals('2026-10-13', MEALS, 1),
+  ...draftMeals('2026-10-14', MEALS),
+  ...draftMeals('2026-10-15', ['breakfast', 'lunch', 'snack']),
+  draftCreate('savedFood', buildSavedFood()),
+  draftCreate(
+    'savedFood',
+    buildSavedFood({ name: 'Grandma’s walnut and apple strudel with vanilla sauce', kcal: 410 }),
+  ),
+  draftCreate('savedFood', createSavedFood(savedMeal, buildSavedFood({ kind: 'meal' }))),
+];
+const loggedAccount = { account: 'empty', drafts } as const;
+
+async function openFoodTab(page: Page, ...buttonNames: (string | RegExp)[]) {
+  await openTab(page, 'Food');
+  for (const name of buttonNames) await pressButton(page, name);
+}
+
+async function typeFoodText(page: Page, text: string, ...buttonNames: (string | RegExp)[]) {
+  await pressButton(page, 'Add meal');
+  await fillField(page, 'Search or describe', text);
+  for (const name of buttonNames) await pressButton(page, name);
+}
+
+async function openCollection(page: Page, collection: string, ...buttonNames: string[]) {
+  await pressButton(page, 'Add meal');
+  await selectOption(page, collection);
+  for (const name of buttonNames) await pressButton(page, name);
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'food.filled', ...loggedAccount, prepare: (page) => openFoodTab(page) },
+  {
+    name: 'food.empty',
+    account: 'empty',
+    drafts: draftMeals('2026-10-14', MEALS),
+    prepare: (page) => openFoodTab(page),
+  },
+  {
+    name: 'food.offline',
+    ...loggedAccount,
+    async prepare(page) {
+      await openFoodTab(page, 'Previous day');
+      await setDeviceState(page, { isOnline: false });
+    },
+  },
+  {
+    name: 'food.meal-actions',
+    ...loggedAccount,
+    prepare: (page) => openFoodTab(page, 'Previous day', /^Lunch/),
+  },
+  {
+    name: 'food.copy-day',
+    ...loggedAccount,
+    prepare: (page) => openFoodTab(page, 'Previous day', 'Copy this day'),
+  },
+  {
+    name: 'food-entry.filled',
+    ...loggedAccount,
+    prepare: (page) => openFoodTab(page, /^Chicken rice bowl/),
+  },
+  {
+    name: 'food-rings.over-target',
+    account: 'empty',
+    drafts: draftMeals('2026-10-15', [...MEALS, 'snack']),
+    prepare: (page) => findVisibleText(page, 'kcal over').waitFor(),
+  },
+  { name: 'add-food.empty', account: 'empty', prepare: (page) => pressButton(page, 'Add meal') },
+  {
+    name: 'add-food.recents',
+    ...loggedAccount,
+    async prepare(page) {
+      await pressButton(page, 'Add meal');
+      await page.getByRole('checkbox', { name: 'Salmon fillet' }).click();
+      await page.getByRole('checkbox', { name: 'Roast potatoes' }).click();
+    },
+  },
+  { name: 'add-food.search', ...loggedAccount, prepare: (page) => typeFoodText(page, 'banana') },
+  {
+    name: 'add-food.no-results',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, 'zwetschgendatschi'),
+  },
+  {
+    name: 'add-food.portion',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, 'banana', /^Banana\s*1\s/),
+  },
+  { name: 'add-food.sentence', ...loggedAccount, prepare: (page) => typeFoodText(page, SENTENCE) },
+  {
+    name: 'add-food.unmatched',
+    ...loggedAccount,
+    prepare: (page) => typeFoodText(page, 'two eggs, toast and zwetschgendatschi'),
+  },
+  {
+    name: 'add-food.item',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, 'two eggs and toast', /^Egg/),
+  },
+  {
+    name: 'add-food.swap',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, 'two eggs and toast', /^Egg/, 'Swap'),
+  },
+  { name: 'add-food.quick-add', ...loggedAccount, prepare: (page) => typeFoodText(page, '450') },
+  {
+    name: 'add-food.manual',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, 'plum cake', 'Manual', 'Add to plate'),
+  },
+  {
+    name: 'add-food.meal-and-day',
+    account: 'empty',
+    prepare: (page) => typeFoodText(page, '', /^Meal:/),
+  },
+  {
+    name: 'saved-food.list',
+    ...loggedAccount,
+    prepare: (page) => openCollection(page, 'My foods'),
+  },
+  {
+    name: 'saved-food.edit',
+    ...loggedAccount,
+    prepare: (page) => openCollection(page, 'My foods', 'Edit Banana bread'),
+  },
+  {
+    name: 'saved-food.meal',
+    ...loggedAccount,
+    prepare: (page) => openCollection(page, 'Meals', 'Edit Weekday breakfast'),
+  },
+  {
+    name: 'barcode.scanning',
+    account: 'empty',
+    prepare: (page) => openFoodTab(page, 'Scan barcode'),
+  },
+  {
+    name: 'barcode.match',
+    account: 'empty',
+    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan known sample'),
+  },
+  {
+    name: 'barcode.suspect',
+    account: 'empty',
+    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan suspect sample'),
+  },
+  {
+    name: 'barcode.no-match',
+    account: 'empty',
+    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan unknown sample'),
+  },
+  {
+    name: 'barcode.denied',
+    account: 'empty',
+    device: { permissions: { ...DEFAULT_DEVICE_STATE.permissions, camera: 'denied' } },
+    prepare: (page) => openFoodTab(page, 'Scan barcode'),
+  },
+  {
+    name: 'barcode.offline',
+    account: 'empty',
+    async prepare(page) {
+      await openFoodTab(page, 'Scan barcode');
+      await setDeviceState(page, { isOnline: false });
+    },
+  },
+];
