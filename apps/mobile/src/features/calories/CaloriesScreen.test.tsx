@@ -1,0 +1,40 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { draftWeighIns } from '@workout-meal-log/test/builders/body';
+import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+
+test('projects the weight week by week at the target', async () => {
+  await renderApp();
+
+  await openRoute('Calories');
+
+  expect(screen.getByRole('img', { name: /Today 80\.0 kg, 17 Jun 79\.8 kg, 24 Jun 79\.6 kg/ })).toBeOnTheScreen();
+});
+
+test('asks for more weigh-ins when the target follows the weight', async () => {
+  await renderApp({ profile: { targetMode: 'followWeight' } });
+
+  await openRoute('Calories');
+
+  expect(screen.getByRole('heading', { name: 'Need more weigh-ins' })).toBeOnTheScreen();
+});
+
+test('explains an adjustment that the weekly limit reduced', async () => {
+  const drafts = draftWeighIns({ '2026-05-28': 80, '2026-06-01': 80, '2026-06-04': 80, '2026-06-07': 80 });
+  await renderApp({ profile: { targetMode: 'followWeight' }, drafts });
+  await openRoute('Calories');
+
+  await pressButton(/Weight held steady/);
+
+  expect(screen.getByText('−550 kcal')).toBeOnTheScreen();
+  expect(screen.getByText(/moves at most 150 kcal a week/)).toBeOnTheScreen();
+});
+
+test('says why no deficit is planned under the age of 18', async () => {
+  await renderApp({ profile: { birthYear: 2010 } });
+
+  await openRoute('Calories');
+
+  expect(screen.getByText(/Under 18 your body is still growing/)).toBeOnTheScreen();
+});
