@@ -9,7 +9,10 @@ const WEIGH_INS = [
   { weight: '80', expectedTrend: /Weight trend\s80\.2\skg/ },
 ];
 
-test('moves the trend by less than 0.5 kg for each of 80, 82 and 80 kg', async ({ openApp, user }) => {
+test('moves the trend by less than 0.5 kg for each of 80, 82 and 80 kg', async ({
+  openApp,
+  user,
+}) => {
   const page = await openApp({ session: user.session });
 
   for (const [index, { weight, expectedTrend }] of WEIGH_INS.entries()) {

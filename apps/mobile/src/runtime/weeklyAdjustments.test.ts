@@ -8,7 +8,10 @@ import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { draftOnboarding } from '@workout-meal-log/test/builders/profile';
 import { buildDailyTarget } from '@workout-meal-log/test/builders/targets';
 import { createTestLog, readAllChanges } from '@workout-meal-log/test/support/testLog';
-import { createTestServices, type TestServiceOptions } from '@workout-meal-log/test/support/testServices';
+import {
+  createTestServices,
+  type TestServiceOptions,
+} from '@workout-meal-log/test/support/testServices';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import type { Log } from '../database/Log';
@@ -17,11 +20,21 @@ import { readAdjustedTargets } from '../features/calories/targetQueries';
 import { applyPullResponse } from '../sync/applyServerResponse';
 import { openAccount } from './openAccount';
 
-const SESSION = { token: 'test-token', userId: randomUUID(), email: 'user@example.com', signInMethod: 'email' } as const;
+const SESSION = {
+  token: 'test-token',
+  userId: randomUUID(),
+  email: 'user@example.com',
+  signInMethod: 'email',
+} as const;
 const SUNDAY_NOON = '2026-06-07T10:00:00.000Z';
 
 // A loss of 0.42 kg a week against a pace of 0.5, which lowers 2200 kcal by 88 on 2026-06-08.
-const WEIGHTS_KG = { '2026-05-28': 80.6, '2026-06-02': 80.3, '2026-06-04': 80.18, '2026-06-07': 80 };
+const WEIGHTS_KG = {
+  '2026-05-28': 80.6,
+  '2026-06-02': 80.3,
+  '2026-06-04': 80.18,
+  '2026-06-07': 80,
+};
 
 interface AccountOptions extends TestServiceOptions {
   targetMode?: Profile['targetMode'];
@@ -30,11 +43,19 @@ interface AccountOptions extends TestServiceOptions {
 }
 
 /** Opens an account whose server is unreachable, and waits for the first sync attempt. */
-async function openTestAccount({ targetMode = 'followWeight', drafts = [], unpulledChangeCount = 0, ...options }: AccountOptions = {}) {
+async function openTestAccount({
+  targetMode = 'followWeight',
+  drafts = [],
+  unpulledChangeCount = 0,
+  ...options
+}: AccountOptions = {}) {
   const services = createTestServices(options);
   const { database } = await services.openLogDatabase(SESSION.userId);
   const allDrafts = [...draftOnboarding({ targetMode }), ...draftWeighIns(WEIGHTS_KG), ...drafts];
-  const changes = allDrafts.map((draft, index) => ({ sequence: index + 1, change: buildChange(draft) }));
+  const changes = allDrafts.map((draft, index) => ({
+    sequence: index + 1,
+    change: buildChange(draft),
+  }));
   const lastSequence = changes.length + unpulledChangeCount;
   applyPullResponse(createTestLog({ database }), { changes, lastSequence });
 
@@ -65,11 +86,17 @@ afterEach(() => {
 test('applies the adjustment of the latest Monday at start, as the coach', async () => {
   const { log } = await openTestAccount();
 
-  expect(readAllChanges(log).at(-1)).toMatchObject({ actor: 'coach', after: { date: '2026-06-08', kcal: 2112 } });
+  expect(readAllChanges(log).at(-1)).toMatchObject({
+    actor: 'coach',
+    after: { date: '2026-06-08', kcal: 2112 },
+  });
 });
 
 test('adjusts once when it is Monday in Auckland and still Sunday in UTC', async () => {
-  const { log, resumeApp } = await openTestAccount({ now: '2026-06-07T12:30:00.000Z', timeZone: 'Pacific/Auckland' });
+  const { log, resumeApp } = await openTestAccount({
+    now: '2026-06-07T12:30:00.000Z',
+    timeZone: 'Pacific/Auckland',
+  });
 
   await resumeApp();
 
@@ -103,7 +130,10 @@ test('skips the earlier Mondays of an absence', async () => {
 
 test('does not apply an undone adjustment again', async () => {
   const { log, resumeApp } = await openTestAccount();
-  undoChanges(log, readAllChanges(log).filter(({ actor }) => actor === 'coach'));
+  undoChanges(
+    log,
+    readAllChanges(log).filter(({ actor }) => actor === 'coach'),
+  );
 
   await resumeApp();
 

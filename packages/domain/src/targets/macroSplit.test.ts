@@ -8,9 +8,20 @@ test('takes protein from the weight after a formula target', () => {
 });
 
 test('keeps the protein and the ratio of carbs to fat of a manual target', () => {
-  const baseTarget = buildDailyTarget({ reason: 'manual', kcal: 2100, proteinG: 200, carbsG: 100, fatG: 100 });
+  const baseTarget = buildDailyTarget({
+    reason: 'manual',
+    kcal: 2100,
+    proteinG: 200,
+    carbsG: 100,
+    fatG: 100,
+  });
 
-  expect(computeMacroSplit(1970, 80, baseTarget)).toEqual({ kcal: 1970, proteinG: 200, carbsG: 90, fatG: 90 });
+  expect(computeMacroSplit(1970, 80, baseTarget)).toEqual({
+    kcal: 1970,
+    proteinG: 200,
+    carbsG: 90,
+    fatG: 90,
+  });
 });
 
 test('uses the default split when the manual protein exceeds the calories', () => {

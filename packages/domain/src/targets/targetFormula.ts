@@ -2,9 +2,9 @@ import { DAYS_PER_WEEK, type LocalDate } from '../dates';
 import { KCAL_PER_GRAM, type Nutrients } from '../nutrition';
 import type { Profile } from '../profile';
 
-export const KCAL_PER_KG = 7700;
 export const CALORIE_FLOOR_KCAL = { male: 1500, female: 1200 };
 
+const KCAL_PER_KG = 7700;
 const ACTIVITY_FACTORS = {
   sedentary: 1.2,
   light: 1.375,

@@ -27,7 +27,10 @@ test('prefers the rate that an adjustment observed to the formula', () => {
 });
 
 test('levels off at a BMI of 18.5', () => {
-  const projection = projectWeightAtTarget({ ...INPUTS, weightKg: 61 }, { kcal: 1500, adjustment: null });
+  const projection = projectWeightAtTarget(
+    { ...INPUTS, weightKg: 61 },
+    { kcal: 1500, adjustment: null },
+  );
 
   expect(projection.weights[6]?.weightKg).toBeCloseTo(59.94);
   expect(projection.restriction).toBe('underweight');

@@ -10,24 +10,37 @@ const MONDAY = '2026-06-08';
 /** Builds weigh-ins on a straight line that reaches `weightKg` on `MONDAY`. */
 function buildTrend({ rateKgPerWeek = -0.4, weightKg = 80, dayOffsets = [-14, -10, -5, -1] } = {}) {
   return computeWeightTrend(
-    dayOffsets.map((offset) => ({ date: addDays(MONDAY, offset), weightKg: weightKg + (rateKgPerWeek * offset) / 7 })),
+    dayOffsets.map((offset) => ({
+      date: addDays(MONDAY, offset),
+      weightKg: weightKg + (rateKgPerWeek * offset) / 7,
+    })),
   );
 }
 
 /** The profile's pace is a loss of 0.5 kg a week. */
 function buildInputs(overrides: Partial<AdjustmentInputs> = {}): AdjustmentInputs {
-  return { monday: MONDAY, profile: buildProfile(), trend: buildTrend(), previousKcal: 2200, baseTarget: null, ...overrides };
+  return {
+    monday: MONDAY,
+    profile: buildProfile(),
+    trend: buildTrend(),
+    previousKcal: 2200,
+    baseTarget: null,
+    ...overrides,
+  };
 }
 
 test.each([
   { rateKgPerWeek: -0.4, expectedKcal: 2090 },
   { rateKgPerWeek: -0.5, expectedKcal: 2200 },
   { rateKgPerWeek: -0.6, expectedKcal: 2310 },
-])('corrects 2200 kcal to $expectedKcal at $rateKgPerWeek kg a week', ({ rateKgPerWeek, expectedKcal }) => {
-  const target = computeWeeklyAdjustment(buildInputs({ trend: buildTrend({ rateKgPerWeek }) }));
+])(
+  'corrects 2200 kcal to $expectedKcal at $rateKgPerWeek kg a week',
+  ({ rateKgPerWeek, expectedKcal }) => {
+    const target = computeWeeklyAdjustment(buildInputs({ trend: buildTrend({ rateKgPerWeek }) }));
 
-  expect(target?.kcal).toBe(expectedKcal);
-});
+    expect(target?.kcal).toBe(expectedKcal);
+  },
+);
 
 test.each([
   { rateKgPerWeek: -0.2, expectedKcal: 2050 },
@@ -39,7 +52,10 @@ test.each([
 });
 
 test('raises the target when a gain is too slow', () => {
-  const inputs = buildInputs({ profile: buildProfile({ goal: 'gain' }), trend: buildTrend({ rateKgPerWeek: 0.4 }) });
+  const inputs = buildInputs({
+    profile: buildProfile({ goal: 'gain' }),
+    trend: buildTrend({ rateKgPerWeek: 0.4 }),
+  });
 
   expect(computeWeeklyAdjustment(inputs)?.kcal).toBe(2310);
 });
@@ -60,7 +76,10 @@ test.each([
 ] as const)('stops at the $sex floor of $floorKcal kcal', ({ sex, floorKcal }) => {
   const inputs = buildInputs({ profile: buildProfile({ sex }), previousKcal: floorKcal + 50 });
 
-  expect(computeWeeklyAdjustment(inputs)).toMatchObject({ kcal: floorKcal, adjustment: { limit: 'floor' } });
+  expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+    kcal: floorKcal,
+    adjustment: { limit: 'floor' },
+  });
 });
 
 test('stops 750 kcal below the formula value of 2208 kcal', () => {
@@ -70,7 +89,10 @@ test('stops 750 kcal below the formula value of 2208 kcal', () => {
     previousKcal: 1500,
   });
 
-  expect(computeWeeklyAdjustment(inputs)).toMatchObject({ kcal: 1458, adjustment: { limit: 'formulaRange' } });
+  expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+    kcal: 1458,
+    adjustment: { limit: 'formulaRange' },
+  });
 });
 
 test('moves a manual target far above the formula value by the usual step', () => {
@@ -78,13 +100,25 @@ test('moves a manual target far above the formula value by the usual step', () =
 });
 
 test('raises a deficit to maintenance under the age of 18', () => {
-  const inputs = buildInputs({ profile: buildProfile({ birthYear: 2010 }), trend: buildTrend({ rateKgPerWeek: 0 }) });
+  const inputs = buildInputs({
+    profile: buildProfile({ birthYear: 2010 }),
+    trend: buildTrend({ rateKgPerWeek: 0 }),
+  });
 
-  expect(computeWeeklyAdjustment(inputs)).toMatchObject({ kcal: 2544, adjustment: { paceKgPerWeek: 0, limit: 'underage' } });
+  expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+    kcal: 2544,
+    adjustment: { paceKgPerWeek: 0, limit: 'underage' },
+  });
 });
 
 test('raises a deficit to maintenance below a BMI of 18.5', () => {
-  const inputs = buildInputs({ trend: buildTrend({ rateKgPerWeek: 0, weightKg: 58 }), previousKcal: 1600 });
+  const inputs = buildInputs({
+    trend: buildTrend({ rateKgPerWeek: 0, weightKg: 58 }),
+    previousKcal: 1600,
+  });
 
-  expect(computeWeeklyAdjustment(inputs)).toMatchObject({ kcal: 2124, adjustment: { paceKgPerWeek: 0, limit: 'underweight' } });
+  expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+    kcal: 2124,
+    adjustment: { paceKgPerWeek: 0, limit: 'underweight' },
+  });
 });

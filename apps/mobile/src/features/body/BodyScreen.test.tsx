@@ -2,7 +2,11 @@ import { expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric, draftWeighIns } from '@workout-meal-log/test/builders/body';
-import { fillField, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -16,7 +20,14 @@ test('asks for more weigh-ins after the first one', async () => {
 });
 
 test('projects the weight from four weigh-ins that span a week', async () => {
-  await renderApp({ drafts: draftWeighIns({ '2026-06-03': 80, '2026-06-05': 80, '2026-06-08': 80, '2026-06-10': 80 }) });
+  await renderApp({
+    drafts: draftWeighIns({
+      '2026-06-03': 80,
+      '2026-06-05': 80,
+      '2026-06-08': 80,
+      '2026-06-10': 80,
+    }),
+  });
 
   await openRoute('Body');
 
@@ -54,7 +65,10 @@ test('saves a waist measurement without a weight', async () => {
 });
 
 test('shows the change of body fat over the range', async () => {
-  const metrics = [buildBodyMetric({ date: '2026-05-11', bodyFatPct: 21 }), buildBodyMetric({ bodyFatPct: 19.5 })];
+  const metrics = [
+    buildBodyMetric({ date: '2026-05-11', bodyFatPct: 21 }),
+    buildBodyMetric({ bodyFatPct: 19.5 }),
+  ];
   await renderApp({ drafts: metrics.map((metric) => draftCreate('bodyMetric', metric)) });
   await openRoute('Body');
 

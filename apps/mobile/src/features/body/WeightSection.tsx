@@ -17,7 +17,7 @@ import { WeightHeadline } from './WeightHeadline';
 
 const CHART_HEIGHT = 256;
 // Leaves room on the screen for the card that asks for more weigh-ins.
-const COMPACT_CHART_HEIGHT = 160;
+const COMPACT_CHART_HEIGHT = 156;
 
 const HISTORY_LEGEND = [
   { kind: 'points', label: 'Weigh-in', color: 'chartReference' },
@@ -81,7 +81,7 @@ export function WeightSection({ summary, lastPoint }: WeightSectionProps): React
       {!hasProjection && (
         <NeedMoreWeighInsCard
           coverage={summary.coverage}
-          message="Weigh in on four days over a week or more to see your weekly rate and where your weight is heading."
+          message="Weigh in on four days over a week or more to see where your weight is heading."
         />
       )}
     </>

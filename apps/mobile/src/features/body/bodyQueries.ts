@@ -28,7 +28,7 @@ export interface Measurement {
 }
 
 /** Returns the last `limit` weigh-ins up to `lastDate`, oldest first. */
-export function readLatestWeighIns(
+function readLatestWeighIns(
   database: SqliteDatabase,
   lastDate: LocalDate,
   limit: number,

@@ -2,7 +2,11 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildDailyTarget } from '@workout-meal-log/test/builders/targets';
-import { fillField, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -21,7 +25,12 @@ test('fits the macros to the typed calories', async () => {
 
   await saveCalories('2400');
 
-  expect(readDailyTarget(log.database, TODAY)).toMatchObject({ kcal: 2400, proteinG: 144, carbsG: 276, fatG: 80 });
+  expect(readDailyTarget(log.database, TODAY)).toMatchObject({
+    kcal: 2400,
+    proteinG: 144,
+    carbsG: 276,
+    fatG: 80,
+  });
 });
 
 test('keeps the target of earlier days', async () => {

@@ -9,7 +9,9 @@ test('projects the weight week by week at the target', async () => {
 
   await openRoute('Calories');
 
-  expect(screen.getByRole('img', { name: /Today 80\.0 kg, 17 Jun 79\.8 kg, 24 Jun 79\.6 kg/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('img', { name: /Today 80\.0 kg, 17 Jun 79\.8 kg, 24 Jun 79\.6 kg/ }),
+  ).toBeOnTheScreen();
 });
 
 test('asks for more weigh-ins when the target follows the weight', async () => {
@@ -21,7 +23,12 @@ test('asks for more weigh-ins when the target follows the weight', async () => {
 });
 
 test('explains an adjustment that the weekly limit reduced', async () => {
-  const drafts = draftWeighIns({ '2026-05-28': 80, '2026-06-01': 80, '2026-06-04': 80, '2026-06-07': 80 });
+  const drafts = draftWeighIns({
+    '2026-05-28': 80,
+    '2026-06-01': 80,
+    '2026-06-04': 80,
+    '2026-06-07': 80,
+  });
   await renderApp({ profile: { targetMode: 'followWeight' }, drafts });
   await openRoute('Calories');
 

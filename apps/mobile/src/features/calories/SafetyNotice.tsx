@@ -1,6 +1,7 @@
 import {
   CALORIE_FLOOR_KCAL,
   findDeficitRestriction,
+  predictRateKgPerWeek,
   type TargetInputs,
   type TargetProjection,
 } from '@workout-meal-log/domain/targets';
@@ -10,43 +11,47 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { RESTRICTION_EXPLANATIONS } from './describeAdjustment';
 
+// A smaller predicted loss results from rounding or from the daily movement of the trend.
+const DEFICIT_RATE_KG_PER_WEEK = -0.05;
+
 interface SafetyNoticeProps {
   inputs: TargetInputs;
   targetKcal: number;
   projection: TargetProjection;
 }
 
-/** Explains the safety rule that overrides the user's pace or ends the projection, if one does. */
-export function SafetyNotice({ inputs, targetKcal, projection }: SafetyNoticeProps): ReactNode {
-  const { goal, sex } = inputs.profile;
-  const paceRestriction = goal === 'lose' ? findDeficitRestriction(inputs) : null;
+interface Notice {
+  title: string;
+  message: string;
+}
 
-  if (paceRestriction) {
-    return (
-      <Banner
-        icon={ShieldCheck}
-        title="Weight loss is paused."
-        message={RESTRICTION_EXPLANATIONS[paceRestriction]}
-      />
-    );
+function findNotice({ inputs, targetKcal, projection }: SafetyNoticeProps): Notice | null {
+  const { goal, sex } = inputs.profile;
+  const restriction = findDeficitRestriction(inputs);
+
+  if (restriction && predictRateKgPerWeek(inputs, targetKcal) < DEFICIT_RATE_KG_PER_WEEK) {
+    const message = `${RESTRICTION_EXPLANATIONS[restriction]} Tap Edit for the suggested target.`;
+    return { title: 'This target is low for you.', message };
   }
-  if (projection.restriction) {
-    return (
-      <Banner
-        icon={ShieldCheck}
-        title="The projection levels off."
-        message={RESTRICTION_EXPLANATIONS[projection.restriction]}
-      />
-    );
+  if (restriction && goal === 'lose') {
+    return { title: 'Weight loss is paused.', message: RESTRICTION_EXPLANATIONS[restriction] };
   }
-  if (targetKcal <= CALORIE_FLOOR_KCAL[sex]) {
-    return (
-      <Banner
-        icon={ShieldCheck}
-        title="This is your lowest target."
-        message="The app never goes below it, so you may lose weight more slowly than your pace."
-      />
-    );
+  if (projection.restriction && !restriction) {
+    return {
+      title: 'The projection levels off.',
+      message: RESTRICTION_EXPLANATIONS[projection.restriction],
+    };
+  }
+  if (goal === 'lose' && targetKcal <= CALORIE_FLOOR_KCAL[sex]) {
+    const message =
+      'The app never goes below it, so you may lose weight more slowly than your pace.';
+    return { title: 'This is your lowest target.', message };
   }
   return null;
+}
+
+/** Explains the safety rule that overrides the user's pace or ends the projection, if one does. */
+export function SafetyNotice(props: SafetyNoticeProps): ReactNode {
+  const notice = findNotice(props);
+  return notice && <Banner icon={ShieldCheck} {...notice} />;
 }

@@ -26,7 +26,7 @@ function FixedTargetCard(): ReactNode {
       <ListRow
         leading={<IconBadge icon={Pin} />}
         title="Your target is fixed"
-        subtitle="Let it follow your weight to keep your pace"
+        subtitle="Let it follow your weight instead"
         onPress={() => navigation.navigate('CalorieTarget')}
       />
     </ListCard>

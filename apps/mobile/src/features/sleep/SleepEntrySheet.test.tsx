@@ -9,7 +9,12 @@ import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
 import { readNight } from './sleepQueries';
 
-const RECORDED_NIGHT = buildSleepNight({ source: 'health', lightMin: 380, deepMin: 70, unstagedMin: 0 });
+const RECORDED_NIGHT = buildSleepNight({
+  source: 'health',
+  lightMin: 380,
+  deepMin: 70,
+  unstagedMin: 0,
+});
 
 async function openNight(night: SleepNight, otherNights: SleepNight[] = []) {
   const drafts = [night, ...otherNights].map((row) => draftCreate('sleepNight', row));
@@ -45,20 +50,25 @@ test('puts a bedtime after midnight on the wake date', async () => {
   await pickBedtime('01:30');
   await pressButton('Save');
 
-  expect(readAllRows(log, 'sleepNight')).toMatchObject([{ start: '2026-06-09T23:30:00.000Z', unstagedMin: 330 }]);
+  expect(readAllRows(log, 'sleepNight')).toMatchObject([
+    { start: '2026-06-09T23:30:00.000Z', unstagedMin: 330 },
+  ]);
 });
 
 test.each([
   { timeZone: 'Europe/Berlin', date: '2026-03-29', expectedMin: 420 },
   { timeZone: 'America/New_York', date: '2026-11-01', expectedMin: 540 },
-])('counts $expectedMin min from 23:00 to 07:00 across the clock change in $timeZone', async ({ timeZone, date, expectedMin }) => {
-  const { log } = await renderApp({ timeZone, now: `${date}T15:00:00.000Z` });
-  await openRoute('SleepEntry');
+])(
+  'counts $expectedMin min from 23:00 to 07:00 across the clock change in $timeZone',
+  async ({ timeZone, date, expectedMin }) => {
+    const { log } = await renderApp({ timeZone, now: `${date}T15:00:00.000Z` });
+    await openRoute('SleepEntry');
 
-  await pressButton('Save');
+    await pressButton('Save');
 
-  expect(readAllRows(log, 'sleepNight')).toMatchObject([{ date, unstagedMin: expectedMin }]);
-});
+    expect(readAllRows(log, 'sleepNight')).toMatchObject([{ date, unstagedMin: expectedMin }]);
+  },
+);
 
 test('refuses a bedtime that equals the wake time', async () => {
   await openNight(buildSleepNight());
@@ -87,7 +97,9 @@ test('warns when the chosen date already has a night', async () => {
 });
 
 test('replaces the manual night of the date that it moves to', async () => {
-  const log = await openNight(buildSleepNight(), [buildSleepNight({ date: '2026-06-08', unstagedMin: 300 })]);
+  const log = await openNight(buildSleepNight(), [
+    buildSleepNight({ date: '2026-06-08', unstagedMin: 300 }),
+  ]);
 
   await pickWakeDate('2026-06-08');
   await pressButton('Save');
@@ -109,7 +121,10 @@ test('prefers edited times to the recorded night', async () => {
   await pickBedtime('22:00');
   await pressButton('Save');
 
-  expect(readNight(log.database, '2026-06-10')).toMatchObject({ source: 'manual', unstagedMin: 540 });
+  expect(readNight(log.database, '2026-06-10')).toMatchObject({
+    source: 'manual',
+    unstagedMin: 540,
+  });
 });
 
 test('deletes a night', async () => {

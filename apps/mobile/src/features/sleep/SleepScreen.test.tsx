@@ -27,7 +27,10 @@ test('offers a manual entry when no night is logged', async () => {
 });
 
 test('leaves missing nights out of the average', async () => {
-  await renderSleepScreen([draftNight({ unstagedMin: 480 }), draftNight({ date: '2026-06-06', unstagedMin: 420 })]);
+  await renderSleepScreen([
+    draftNight({ unstagedMin: 480 }),
+    draftNight({ date: '2026-06-06', unstagedMin: 420 }),
+  ]);
 
   expect(screen.getByText('7 h 30 min')).toBeOnTheScreen();
 });

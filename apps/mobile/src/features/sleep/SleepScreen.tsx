@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '@workout-meal-log/domain/dates';
-import { hasSleepStages } from '@workout-meal-log/domain/sleep';
+import { hasSleepStages, type SleepNight } from '@workout-meal-log/domain/sleep';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -52,6 +52,25 @@ function EmptySleepScreen(): ReactNode {
   );
 }
 
+function NightDetails({ night }: { night: SleepNight | undefined }): ReactNode {
+  if (!night) {
+    return (
+      <EmptyState
+        icon={Moon}
+        tone="sleep"
+        title="Remember this night?"
+        message="Add when you went to bed and woke up. Until then it is left out of your average."
+      />
+    );
+  }
+  return (
+    <>
+      <NightCard night={night} />
+      <AdjacentDays night={night} />
+    </>
+  );
+}
+
 export function SleepScreen(): ReactNode {
   const { today } = useFormatter();
   const latestNight = useLatestNight();
@@ -86,8 +105,7 @@ export function SleepScreen(): ReactNode {
         <SleepChart {...selection} nights={nights} />
         {night && hasSleepStages(night) && <SleepStages night={night} />}
       </Card>
-      {night && <NightCard night={night} />}
-      {night && <AdjacentDays night={night} />}
+      <NightDetails night={night} />
     </Screen>
   );
 }

@@ -24,5 +24,8 @@ test('merges workouts and meals in time order', () => {
   const breakfast = buildFoodEntry({ eatenAt: '2026-06-10T05:30:00.000Z' });
   const workout = buildWorkout({ startedAt: '2026-06-10T07:00:00.000Z' });
 
-  expect(selectAdjacentEntries(buildSleepNight(), [workout], [breakfast]).after).toEqual([breakfast, workout]);
+  expect(selectAdjacentEntries(buildSleepNight(), [workout], [breakfast]).after).toEqual([
+    breakfast,
+    workout,
+  ]);
 });

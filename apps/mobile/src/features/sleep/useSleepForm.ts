@@ -60,7 +60,7 @@ export function useSleepForm({ nightId, date }: SleepEntryParams, onDone: () => 
       : createManualNight({ wakeDate, bedtime, wakeTime }, timeZone);
 
   function saveNight(): void {
-    const drafts = draftManualNight(database, initialRow, night);
+    const drafts = night === initialRow ? [] : draftManualNight(database, initialRow, night);
     if (commit(drafts, { confirmation: 'Sleep saved' })) onDone();
   }
 

@@ -25,11 +25,16 @@ test('continues the trend from the weigh-ins before the range', () => {
 test('starts a new segment after more than 28 days without a weigh-in', () => {
   const database = createDatabase({ '2026-04-01': 90, '2026-06-09': 80 });
 
-  expect(readTrendSegments(database, THREE_YEARS)).toMatchObject([[{ trendKg: 90 }], [{ trendKg: 80 }]]);
+  expect(readTrendSegments(database, THREE_YEARS)).toMatchObject([
+    [{ trendKg: 90 }],
+    [{ trendKg: 80 }],
+  ]);
 });
 
 test('downsamples a long history and keeps its last weigh-in', () => {
-  const database = createDatabase(Object.fromEntries(listDates(THREE_YEARS).map((date) => [date, 80])));
+  const database = createDatabase(
+    Object.fromEntries(listDates(THREE_YEARS).map((date) => [date, 80])),
+  );
 
   const points = readTrendSegments(database, THREE_YEARS).flat();
 
