@@ -1,17 +1,11 @@
 import { type Actor, draftCreate } from '@workout-meal-log/domain/changes';
-import type { LocalDate, LocalTime } from '@workout-meal-log/domain/dates';
+import type { LocalDate } from '@workout-meal-log/domain/dates';
 import { deriveId } from '@workout-meal-log/domain/fields';
-import { type Meal, MEALS, type PortionedFood } from '@workout-meal-log/domain/nutrition';
+import { type Meal, MEALS, type PortionedFood, TYPICAL_MEAL_TIMES } from '@workout-meal-log/domain/nutrition';
 
 import type { DemoBatch, DemoContext } from './DemoContext';
 import { MENUS } from './foodMenus';
 
-const MEAL_TIMES: Record<Meal, LocalTime> = {
-  breakfast: '08:10',
-  lunch: '12:45',
-  snack: '16:05',
-  dinner: '19:45',
-};
 const JITTER_MIN = 20;
 const MEALS_PER_ASSISTANT_MEAL = 20;
 
@@ -23,7 +17,7 @@ function chooseActor({ getRandomInteger }: DemoContext, foods: PortionedFood[]):
 function buildMeal(context: DemoContext, date: LocalDate, meal: Meal): DemoBatch {
   const menus = MENUS[meal];
   const foods = menus[context.getRandomInteger(0, menus.length - 1)] ?? [];
-  const eatenAt = context.getInstantNear(date, MEAL_TIMES[meal], JITTER_MIN);
+  const eatenAt = context.getInstantNear(date, TYPICAL_MEAL_TIMES[meal], JITTER_MIN);
   const drafts = foods.map((food) => {
     const id = deriveId('demoFood', date, meal, food.description);
     return draftCreate('foodEntry', { ...food, id, date, meal, eatenAt });

@@ -7,7 +7,7 @@ import {
   type Meal,
   MEALS,
 } from '@workout-meal-log/domain/nutrition';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { buildFoodEntry, buildSavedFood } from '../builders/food';
 import {
@@ -56,6 +56,15 @@ async function typeFoodText(page: Page, text: string, ...buttonNames: (string | 
   await pressButton(page, 'Add meal');
   await fillField(page, 'Search or describe', text);
   for (const name of buttonNames) await pressButton(page, name);
+}
+
+/** Restarts the app and returns its unanswered request for the catalog. */
+async function searchWithPendingCatalog(page: Page) {
+  await openTab(page, 'Today');
+  const catalogRoute = new Promise<Route>((resolve) => void page.route('**/*.db', resolve));
+  await page.reload();
+  await typeFoodText(page, 'banana');
+  return catalogRoute;
 }
 
 async function openCollection(page: Page, collection: string, ...buttonNames: string[]) {
@@ -116,6 +125,22 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'add-food.no-results',
     account: 'empty',
     prepare: (page) => typeFoodText(page, 'zwetschgendatschi'),
+  },
+  {
+    name: 'add-food.loading',
+    ...loggedAccount,
+    async prepare(page) {
+ await searchWithPendingCatalog(page);
+ },
+  },
+  {
+    name: 'add-food.catalog-failed',
+    ...loggedAccount,
+    async prepare(page) {
+      const catalogRoute = await searchWithPendingCatalog(page);
+      await catalogRoute.abort('aborted');
+      await findVisibleText(page, 'Try again').waitFor();
+    },
   },
   {
     name: 'add-food.portion',

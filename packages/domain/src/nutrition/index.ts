@@ -4,4 +4,4 @@ export * from './portionedFood';
 export * from './portionLabel';
 export * from './portions';
 export * from './savedFood';
-export * from './suggestMeal';
+export * from './mealTimes';

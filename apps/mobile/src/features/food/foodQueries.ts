@@ -23,7 +23,7 @@ export function readRecentEntries(database: SqliteDatabase): FoodEntry[] {
   return database
     .select()
     .from(foodEntries)
-    .orderBy(desc(foodEntries.date), desc(foodEntries.eatenAt))
+    .orderBy(desc(foodEntries.date), desc(foodEntries.eatenAt), desc(foodEntries.kcal))
     .limit(RECENT_ENTRY_COUNT)
     .all();
 }

@@ -1,6 +1,6 @@
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
-import { type LocalDate, moveToDate } from '@workout-meal-log/domain/dates';
-import { type Meal, type PortionedFood, suggestMeal } from '@workout-meal-log/domain/nutrition';
+import { type LocalDate, toInstant } from '@workout-meal-log/domain/dates';
+import { type Meal, type PortionedFood, suggestMeal, TYPICAL_MEAL_TIMES } from '@workout-meal-log/domain/nutrition';
 
 import type { Log } from '../../database/Log';
 import { type Clock, getLocalNow } from '../../services/Clock';
@@ -27,12 +27,15 @@ export function getCurrentMeal(clock: Clock): Meal {
   return suggestMeal(getLocalNow(clock).time);
 }
 
+/** Food for today is eaten now; food for another day, at the typical time of its meal. */
 export function draftFoodEntries(
   { clock, createId }: Pick<Log, 'clock' | 'createId'>,
   foods: PortionedFood[],
-  { meal, date = getLocalNow(clock).date }: MealSlot,
+  slot: MealSlot,
 ): ChangeDraft[] {
-  const eatenAt = moveToDate(clock.getNow(), date, clock.getTimeZone());
+  const today = getLocalNow(clock).date;
+  const { meal, date = today } = slot;
+  const eatenAt = date === today ? clock.getNow() : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, clock.getTimeZone());
   return foods.map((food) =>
     draftCreate('foodEntry', { ...food, id: createId(), date, eatenAt, meal }),
   );

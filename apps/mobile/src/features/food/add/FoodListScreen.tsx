@@ -14,7 +14,8 @@ import { EstimateView } from '../sentence/EstimateView';
 import { CollectionFooter } from './CollectionFooter';
 import { CollectionHeader } from './CollectionHeader';
 import { FoodRow, type ListedFood } from './FoodRow';
-import { PortionSheet } from './PortionSheet';
+import { PortionSheet } from '../editor/PortionSheet';
+import { ScrollReset } from './ScrollReset';
 import { QuickAddCard } from './QuickAddCard';
 import { type Collection, useCollection } from './useCollection';
 import type { FoodText } from './useFoodText';
@@ -61,6 +62,7 @@ export function FoodListScreen({
         )}
         ListHeaderComponent={
           <>
+            <ScrollReset resetKey={foodText.text} />
             {interpretation.kind === 'empty' && (
               <CollectionHeader
                 collection={collection}
@@ -97,7 +99,7 @@ export function FoodListScreen({
         }
       />
       {adjustedFood && (
-        <PortionSheet food={adjustedFood} plate={plate} onClose={() => setAdjustedFood(null)} />
+        <PortionSheet food={adjustedFood} submitLabel={plate.findFood(adjustedFood) ? 'Update plate' : 'Add to plate'} onSubmit={plate.putFood} onClose={() => setAdjustedFood(null)} />
       )}
     </>
   );

@@ -16,7 +16,7 @@ export function QuickAddCard({ kcal }: { kcal: number }): ReactNode {
       <CardHeader icon={Zap} tone="calories" title={QUICK_ADD_DESCRIPTION} />
       <Metric variant="metricLarge">{formatKcal(kcal)}</Metric>
       <Text variant="footnote" color="textSecondary">
-        Calories only. If this is an amount, keep typing, like “150 g rice”.
+        For an amount, keep typing: “150 g rice”.
       </Text>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type PortionedFood, setPortionFactor } from '@workout-meal-log/domain/nutrition';
+import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +13,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
+import { PortionSheet } from '../editor/PortionSheet';
 import { AmountStepper } from '../items/AmountStepper';
 import { getMealName, type MealSlot } from '../meals';
 import { MacroLine } from '../nutrients/MacroLine';
@@ -35,13 +36,15 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
   const { formatKcal } = useFormatter();
   const { slot, addsToPlate } = destination;
   const { logFoods, commitError } = useLogFoods(slot);
-  const [portionFactor, setFactor] = useState(1);
-  const food: PortionedFood = { ...setPortionFactor(match.food, portionFactor), source: 'barcode' };
+  const [food, setFood] = useState<PortionedFood>({ ...match.food, source: 'barcode' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function addFood(): void {
-    if (addsToPlate)
-      navigation.dispatch(StackActions.popTo('AddFood', { ...slot, scannedFood: food }));
-    else if (logFoods([food])) navigation.dispatch(StackActions.popToTop());
+    if (addsToPlate) {
+ navigation.dispatch(StackActions.popTo('AddFood', { ...slot, scannedFood: food }));
+ } else if (logFoods([food])) {
+ navigation.dispatch(StackActions.popToTop());
+ }
   }
 
   return (
@@ -60,10 +63,7 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
             <Metric variant="metricMedium">{formatKcal(food.kcal)}</Metric>
             <MacroLine nutrients={food} />
           </Column>
-          <AmountStepper
-            food={food}
-            onChange={(steppedFood) => setFactor(steppedFood.portionFactor)}
-          />
+          <AmountStepper food={food} onChange={setFood} onPressAmount={() => setIsSheetOpen(true)} />
         </Row>
       </Column>
       {match.status === 'suspect' && (
@@ -78,6 +78,7 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
         onSave={addFood}
         errorMessage={commitError}
       />
+      {isSheetOpen && <PortionSheet food={food} submitLabel="Done" onSubmit={setFood} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useCommit } from '../../../account/useCommit';
 import { FormActions } from '../../../components/form/FormActions';
-import { SectionFootnote } from '../../../components/SectionHeader';
+import { SheetMessage } from '../../../components/sheet/Sheet';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
 import { DefinitionFields } from '../editor/DefinitionFields';
 import { useDefinitionForm } from '../editor/useDefinitionForm';
@@ -35,10 +35,8 @@ export function LabelSheet({
   function submitLabel(food: PortionedFood): void {
     if (barcode !== null) {
       const id = customFood?.id ?? deriveId('barcodeFood', barcode);
-      if (
-        !commit([draftSave('savedFood', customFood, createSavedFood(food, { id, kind: 'custom' }))])
-      )
-        return;
+      const savedFood = createSavedFood(food, { id, kind: 'custom' });
+      if (!commit([draftSave('savedFood', customFood, savedFood)])) return;
     }
     onSubmit(food);
   }
@@ -55,11 +53,11 @@ export function LabelSheet({
         />
       }
     >
-      <SectionFootnote>
+      <SheetMessage>
         {barcode === null
           ? 'This barcode isn’t valid. Scan it again, or enter one serving from the label.'
           : 'Enter one serving from the label. It will be remembered for this barcode.'}
-      </SectionFootnote>
+      </SheetMessage>
       <DefinitionFields form={form} />
     </ModalSheet>
   );

@@ -18,16 +18,20 @@ import { TypeInsteadButton } from './TypeInsteadButton';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';
 
-function Scanner({ destination }: { destination: ScanDestination }): ReactNode {
-  const { barcodeCamera, playHaptic } = useServices();
+export function ScanBarcodeScreen({ route }: StaticScreenProps<ScanDestination>): ReactNode {
+  const destination = route.params;
+  const { barcodeCamera, networkStatus, playHaptic } = useServices();
+  const isOnline = useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
   const permission = useCameraPermission();
   const [scan, setScan] = useState<BarcodeScan | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  if (permission === 'denied')
-    return <ScannerUnavailable reason="denied" slot={destination.slot} />;
-  if (hasCameraFailed) return <ScannerUnavailable reason="failed" slot={destination.slot} />;
+  const { slot } = destination;
+  // A product that was already scanned, and any text typed for it, outlasts the connection.
+  if (!isOnline && !scan) return <ScannerUnavailable reason="offline" slot={slot} />;
+  if (permission === 'denied') return <ScannerUnavailable reason="denied" slot={slot} />;
+  if (hasCameraFailed) return <ScannerUnavailable reason="failed" slot={slot} />;
 
   function acceptScan(newScan: BarcodeScan): void {
     playHaptic('lightImpact');
@@ -48,7 +52,7 @@ function Scanner({ destination }: { destination: ScanDestination }): ReactNode {
       <Text variant="headline" align="center" style={styles.hint}>
         Point the camera at a barcode
       </Text>
-      <TypeInsteadButton slot={destination.slot} />
+      <TypeInsteadButton slot={slot} />
     </>
   );
 
@@ -69,13 +73,6 @@ function Scanner({ destination }: { destination: ScanDestination }): ReactNode {
       </Viewfinder>
     </ScreenFrame>
   );
-}
-
-export function ScanBarcodeScreen({ route }: StaticScreenProps<ScanDestination>): ReactNode {
-  const { networkStatus } = useServices();
-  const isOnline = useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
-  if (!isOnline) return <ScannerUnavailable reason="offline" slot={route.params.slot} />;
-  return <Scanner destination={route.params} />;
 }
 
 const styles = StyleSheet.create({ hint: { paddingBottom: spacing.sm } });

@@ -10,6 +10,7 @@ import type { BarcodeScan } from '../../../services/FoodServices';
 import { spacing } from '../../../theme/tokens';
 import { FoundFoodPanel, type ScanDestination } from './FoundFoodPanel';
 import { LabelSheet } from './LabelSheet';
+import { NoMatchPanel } from './NoMatchPanel';
 import { useBarcodeMatch } from './useBarcodeMatch';
 
 interface ScanResultProps {
@@ -46,10 +47,13 @@ export function ScanResult({ scan, destination, onScanAgain }: ScanResultProps):
     );
   }
 
-  const labelProps = { barcode, initialFood: match.food, onSubmit: acceptLabel };
   if (match.food === null) {
     const title = match.status === 'failed' ? 'The lookup failed' : 'No match found';
-    return <LabelSheet {...labelProps} title={title} onCancel={onScanAgain} />;
+    return <NoMatchPanel title={title} barcode={barcode} onSubmit={acceptLabel} onScanAgain={onScanAgain} />;
+  }
+  // The sheet replaces the panel, so the panel starts again from the edited serving.
+  if (isEditing) {
+ return <LabelSheet title="Label values" barcode={barcode} initialFood={match.food} onSubmit={acceptLabel} onCancel={() => setIsEditing(false)} />;
   }
   return (
     <>
@@ -63,9 +67,6 @@ export function ScanResult({ scan, destination, onScanAgain }: ScanResultProps):
         />
         <Button variant="text" size="medium" label="Scan again" onPress={onScanAgain} />
       </Row>
-      {isEditing && (
-        <LabelSheet {...labelProps} title="Label values" onCancel={() => setIsEditing(false)} />
-      )}
     </>
   );
 }

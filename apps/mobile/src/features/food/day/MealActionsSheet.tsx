@@ -12,6 +12,7 @@ import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { MealPicker } from '../MealPicker';
 import { getMealName, MEAL_LABELS, type MealSlot } from '../meals';
@@ -55,7 +56,7 @@ export function MealActionsSheet({ route }: StaticScreenProps<Required<MealSlot>
         />
       }
     >
-      <View>
+      <Column gap="xs"><View>
         <List>
           <CopySummary date={source.date} entries={entries} />
           <ListRow
@@ -73,9 +74,9 @@ export function MealActionsSheet({ route }: StaticScreenProps<Required<MealSlot>
             leading={<Icon glyph={Copy} color="textSecondary" />}
             trailing={<DateButton label="Copy to" value={date} onChange={setDate} />}
           />
-        </List>
+        </List></View>
         <MealPicker value={meal} onChange={setMeal} />
-      </View>
+      </Column>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { FormNumberField, FormTextField } from '../../../components/form/FormFields';
 import { Column, Row } from '../../../components/Stack';
-import { CaloriesField, MacroFields } from './NutrientFields';
+import { MacroFields } from './NutrientFields';
 import type { DefinitionForm } from './useDefinitionForm';
 
 export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode {
@@ -12,7 +12,7 @@ export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode 
   return (
     <FormProvider {...form}>
       <FormTextField control={control} name="description" label="Name" placeholder="What is it?" />
-      <CaloriesField />
+      <FormNumberField control={control} name="kcal" label="Calories" labelColor="caloriesText" unit={UNITS.kilocalorie} />
       <MacroFields />
       <Row gap="sm" align="flex-start">
         <Column flex={1}>

@@ -5,21 +5,18 @@ import {
   truncateToName,
 } from '@workout-meal-log/domain/nutrition';
 import { upperFirst } from 'es-toolkit';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCommit } from '../../../account/useCommit';
 import { useEditedRow } from '../../../account/useLogQuery';
 import { FormActions } from '../../../components/form/FormActions';
-import { Selectable } from '../../../components/form/Selectable';
-import { Icon } from '../../../components/Icon';
+import { Toggle } from '../../../components/form/Toggle';
+import { ListRow } from '../../../components/list/ListRow';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
-import { Text } from '../../../components/Text';
-import { size, spacing } from '../../../theme/tokens';
 import { DefinitionFields } from './DefinitionFields';
 import { useDefinitionForm } from './useDefinitionForm';
+
+const SAVE_LABEL = 'Save to my foods';
 
 interface ManualFoodSheetProps {
   initialName: string;
@@ -60,28 +57,7 @@ export function ManualFoodSheet({
       }
     >
       <DefinitionFields form={form} />
-      <Selectable
-        role="checkbox"
-        isSelected={savesCustomFood}
-        onPress={() => setSavesCustomFood(!savesCustomFood)}
-        style={styles.checkbox}
-      >
-        <Icon
-          glyph={savesCustomFood ? SquareCheck : Square}
-          size="large"
-          color={savesCustomFood ? 'textPrimary' : 'textTertiary'}
-        />
-        <Text>Save to my foods</Text>
-      </Selectable>
+      <ListRow title={SAVE_LABEL} trailing={<Toggle accessibilityLabel={SAVE_LABEL} isOn={savesCustomFood} onChange={setSavesCustomFood} />} />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: size.minTouchTarget,
-  },
-});

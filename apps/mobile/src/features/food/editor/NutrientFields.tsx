@@ -10,7 +10,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
-import { MACROS } from '../nutrients/macros';
+import { MACROS } from '../../../components/macros';
 import type { NutrientInput } from './nutrientInput';
 
 /** Needs a `FormProvider`. `children` appear at the end of the row. */

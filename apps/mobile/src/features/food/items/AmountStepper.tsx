@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Stepper } from '../../../components/form/Stepper';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { size } from '../../../theme/tokens';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { NO_BREAK_SPACE } from '../../../formatting/quantityFormatter';
 import { maxFontSizeMultiplier } from '../../../theme/typography';
@@ -12,27 +14,30 @@ import { describeAmount } from '../nutrients/describePortion';
 interface AmountStepperProps {
   food: PortionedFood;
   onChange: (food: PortionedFood) => void;
+  /** Opens a sheet in which the amount is typed. */
+  onPressAmount: () => void;
 }
 
-export function AmountStepper({ food, onChange }: AmountStepperProps): ReactNode {
-  const formatter = useFormatter();
+export function AmountStepper({ food, onChange, onPressAmount }: AmountStepperProps): ReactNode {
+  // A long unit wraps below its number.
+  const amountText = describeAmount(food, useFormatter()).replace(NO_BREAK_SPACE, ' ');
   return (
     <Stepper
       valueName={food.description}
       canDecrease={stepAmount(food, -1) !== null}
       onStep={(direction) => onChange(stepAmount(food, direction) ?? food)}
     >
-      <Text
+      <Touchable aria-label={`Amount: ${amountText}`} onPress={() => onPressAmount()} style={styles.amount}>
+<Text
         variant="bodyStrong"
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        style={styles.amount}
       >
-        {describeAmount(food, formatter).replace(NO_BREAK_SPACE, ' ')}
-      </Text>
+        {amountText}
+      </Text></Touchable>
     </Stepper>
   );
 }
 
-const styles = StyleSheet.create({ amount: { width: 76 } });
+const styles = StyleSheet.create({ amount: { width: 76, minHeight: size.minTouchTarget, justifyContent: 'center' } });

@@ -1,6 +1,6 @@
 import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Metric } from '../../../components/Metric';
 import { Row } from '../../../components/Stack';
@@ -24,17 +24,23 @@ export function ItemRow({ food, onChange }: EditableItem): ReactNode {
   const colors = useColors();
   const { formatKcal } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   return (
     <>
       <Row gap="sm" style={[styles.row, { borderColor: colors.separator }]}>
-        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
+        <Touchable onPress={openSheet} style={styles.summary}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {food.description}
           </Text>
           <Metric variant="metricSmall">{formatKcal(food.kcal)}</Metric>
           <MacroLine nutrients={food} />
         </Touchable>
-        <AmountStepper food={food} onChange={onChange} />
+        <AmountStepper food={food} onChange={onChange} onPressAmount={openSheet} />
       </Row>
       {isSheetOpen && (
         <ItemSheet food={food} onChange={onChange} onClose={() => setIsSheetOpen(false)} />

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
-import { MACROS } from './macros';
+import { MACROS } from '../../../components/macros';
 
 interface MacroLineProps {
   nutrients: Nutrients;

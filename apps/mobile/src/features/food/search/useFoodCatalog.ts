@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { CatalogDatabase } from '@workout-meal-log/food-catalog';
-import { useEffect } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
 
@@ -13,9 +12,12 @@ interface FoodCatalogState {
 
 export function useFoodCatalog(): FoodCatalogState {
   const { openFoodCatalog, reportError } = useServices();
-  const { data, error, refetch } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['foodCatalog'],
-    queryFn: () => openFoodCatalog(),
+    queryFn: () => openFoodCatalog().catch((error: unknown) => {
+ reportError(error);
+ throw error;
+ }),
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,
@@ -24,9 +26,5 @@ export function useFoodCatalog(): FoodCatalogState {
     retryOnMount: false,
   });
 
-  useEffect(() => {
-    if (error) reportError(error);
-  }, [error, reportError]);
-
-  return { catalog: data ?? null, hasFailed: error !== null, retryOpening: () => void refetch() };
+  return { catalog: data ?? null, hasFailed: isError, retryOpening: () => void refetch() };
 }

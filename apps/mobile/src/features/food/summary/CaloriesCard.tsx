@@ -14,7 +14,7 @@ import { useFormatter } from '../../../formatting/FormatterContext';
 import { motion, size, spacing } from '../../../theme/tokens';
 import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
-import { MACROS, WHOLE_NUMBER } from '../nutrients/macros';
+import { MACROS } from '../../../components/macros';
 import { useFoodEntries } from '../useFoodEntries';
 
 const MIN_REGULAR_WIDTH = 375;
@@ -37,7 +37,7 @@ function MacroRings({ eaten, target }: { eaten: Nutrients; target: Nutrients }):
             </Text>
             <Metric
               variant="metricSmall"
-              suffix={`/ ${formatQuantity(target[field], UNITS.gram, WHOLE_NUMBER)}`}
+              suffix={`/ ${formatQuantity(target[field], UNITS.gram, { fractionDigits: 0 })}`}
             >
               {formatNumber(eaten[field])}
             </Metric>

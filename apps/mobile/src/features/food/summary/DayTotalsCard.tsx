@@ -15,7 +15,7 @@ import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
 import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
-import { MACROS, WHOLE_NUMBER } from '../nutrients/macros';
+import { MACROS } from '../../../components/macros';
 
 function MacroBars({ eaten, target }: { eaten: Nutrients; target: Nutrients }): ReactNode {
   const { formatNumber, formatQuantity } = useFormatter();
@@ -29,7 +29,7 @@ function MacroBars({ eaten, target }: { eaten: Nutrients; target: Nutrients }): 
             </Text>
             <Metric
               variant="bodyStrong"
-              suffix={`/ ${formatQuantity(target[field], UNITS.gram, WHOLE_NUMBER)}`}
+              suffix={`/ ${formatQuantity(target[field], UNITS.gram, { fractionDigits: 0 })}`}
             >
               {formatNumber(eaten[field])}
             </Metric>

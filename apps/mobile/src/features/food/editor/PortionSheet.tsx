@@ -4,24 +4,25 @@ import type { ReactNode } from 'react';
 import { useCommit } from '../../../account/useCommit';
 import { FormActions } from '../../../components/form/FormActions';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
-import { PortionFields } from '../editor/PortionFields';
-import { usePortionForm } from '../editor/usePortionForm';
 import { FavoriteButton } from '../saved/FavoriteButton';
-import type { Plate } from './usePlate';
+import { PortionFields } from './PortionFields';
+import { usePortionForm } from './usePortionForm';
 
 interface PortionSheetProps {
   food: PortionedFood;
-  plate: Plate;
+  submitLabel: string;
+  onSubmit: (food: PortionedFood) => void;
+  /** Also called after `onSubmit`. */
   onClose: () => void;
 }
 
-/** Chooses how much of `food` goes on the plate. */
-export function PortionSheet({ food, plate, onClose }: PortionSheetProps): ReactNode {
+/** Chooses the amount of a food that is not logged yet. */
+export function PortionSheet({ food, submitLabel, onSubmit, onClose }: PortionSheetProps): ReactNode {
   const form = usePortionForm(food);
   const { commit, commitError } = useCommit();
 
   function submitFood(adjustedFood: PortionedFood): void {
-    plate.putFood(adjustedFood);
+    onSubmit(adjustedFood);
     onClose();
   }
 
@@ -30,13 +31,7 @@ export function PortionSheet({ food, plate, onClose }: PortionSheetProps): React
       title={food.description}
       onClose={onClose}
       trailing={<FavoriteButton form={form} onToggle={commit} />}
-      footer={
-        <FormActions
-          saveLabel={plate.findFood(food) ? 'Update plate' : 'Add to plate'}
-          onSave={form.methods.handleSubmit(submitFood)}
-          errorMessage={commitError}
-        />
-      }
+      footer={<FormActions saveLabel={submitLabel} onSave={form.methods.handleSubmit(submitFood)} errorMessage={commitError} />}
     >
       <PortionFields form={form} />
     </ModalSheet>

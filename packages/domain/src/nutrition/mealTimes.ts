@@ -1,6 +1,13 @@
 import type { LocalTime } from '../dates';
 import type { Meal } from './foodEntry';
 
+export const TYPICAL_MEAL_TIMES: Record<Meal, LocalTime> = {
+  breakfast: '08:00',
+  lunch: '12:30',
+  snack: '16:00',
+  dinner: '19:00',
+};
+
 const MEAL_START_TIMES: { meal: Meal; startTime: LocalTime }[] = [
   { meal: 'breakfast', startTime: '04:00' },
   { meal: 'lunch', startTime: '11:00' },

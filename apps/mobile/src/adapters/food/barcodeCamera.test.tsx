@@ -1,0 +1,21 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { barcodeCamera } from './barcodeCamera';
+
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+
+test('looks for the four retail formats', () => {
+  render(<barcodeCamera.View isTorchOn={false} onFailure={jest.fn()} />);
+
+  expect(screen.getByLabelText('Camera')).toHaveProp('barcodeScannerSettings', { barcodeTypes: ['upc_a', 'upc_e', 'ean8', 'ean13'] });
+});
+
+test('reports the format with the digits', () => {
+  const onScan = jest.fn();
+  render(<barcodeCamera.View isTorchOn={false} onScan={onScan} onFailure={jest.fn()} />);
+
+  fireEvent(screen.getByLabelText('Camera'), 'barcodeScanned', { type: 'ean8', data: '96385074' });
+
+  expect(onScan).toHaveBeenCalledWith({ text: '96385074', format: 'ean8' });
+});

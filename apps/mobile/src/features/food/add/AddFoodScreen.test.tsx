@@ -1,0 +1,139 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
+import { buildSavedFood } from '@workout-meal-log/test/builders/food';
+import { toggleCheckbox, typeFoodText } from '@workout-meal-log/test/support/screens/foodInteractions';
+import { fillField, openTab, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
+import { disableWrites, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+test('logs a searched food with the actor user', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('banana');
+
+  await toggleCheckbox('Banana');
+  await pressButton('Add to lunch');
+
+  expect(readAllChanges(log).at(-1)).toMatchObject({ actor: 'user', after: { description: 'Banana', source: 'search' } });
+});
+
+test('lists own foods before catalog foods', async () => {
+  await renderApp({ drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Mum’s banana loaf' }))] });
+
+  await typeFoodText('banana');
+  await screen.findByRole('checkbox', { name: 'Banana' });
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Mum’s banana loaf');
+});
+
+test('logs a searched food by weight', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('banana');
+  await pressButton('Banana');
+
+  await pressButton(/^Unit:/);
+  await selectOption('Grams');
+  await fillField('Amount', '200');
+  await pressButton('Add to plate');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')[0]?.kcal).toBeCloseTo(178);
+});
+
+test('logs a manual entry with empty macros as 0', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('plum cake');
+
+  await pressButton('Manual');
+  await fillField('Calories', '310');
+  await fillField('Fat', '12,5');
+  await pressButton('Add to plate');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Plum cake', kcal: 310, proteinG: 0, fatG: 12.5 }]);
+});
+
+test('dates an entry by the local day, not the UTC day', async () => {
+  const { log } = await renderApp({ now: '2026-06-11T03:30:00.000Z', timeZone: 'America/Los_Angeles' });
+  await typeFoodText('450');
+
+  await pressButton('Add to dinner');
+  await openTab('Food');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-10' }]);
+  expect(screen.getByText(/Wednesday,? 10 June/)).toBeOnTheScreen();
+  expect(screen.getByText('Quick add')).toBeOnTheScreen();
+});
+
+test('uses the new date after the app resumes on the next morning', async () => {
+  const { log, device } = await renderApp({ now: '2026-06-10T21:50:00.000Z' });
+  await act(async () => device.setState({ isInForeground: false }));
+  await act(async () => device.setState({ isInForeground: true, clockOffsetMs: 430 * MS_PER_MINUTE }));
+
+  await typeFoodText('450');
+  await pressButton('Add to breakfast');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-11' }]);
+});
+
+test('backdates food to another day and meal', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('450');
+
+  await pressButton('Meal: Lunch, Today');
+  await pressButton('Date: Today');
+  await pressButton('2026-06-08');
+  await selectOption('Dinner');
+  await pressButton('Add to dinner');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-08', meal: 'dinner', eatenAt: '2026-06-08T17:00:00.000Z' }]);
+});
+
+test('refuses more calories than an entry can hold', async () => {
+  await renderApp();
+
+  await typeFoodText('50001');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/more than one entry can hold/);
+  expect(screen.getByRole('button', { name: 'Add to lunch' })).toBeDisabled();
+});
+
+test('keeps the input and shows a message when the write fails', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('450');
+  disableWrites(log);
+
+  await pressButton('Add to lunch');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  expect(screen.getByLabelText('Search or describe')).toHaveDisplayValue('450');
+});
+
+test('asks before it discards the plate', async () => {
+  await renderApp();
+  await typeFoodText('450');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('shows that it is loading while the catalog opens', async () => {
+  await renderApp({ services: { openFoodCatalog: () => new Promise(jest.fn()) } });
+
+  await typeFoodText('banana');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading foods' })).toBeOnTheScreen();
+});
+
+test('opens the catalog again after a failure', async () => {
+  const openFoodCatalog = jest.fn(openTestCatalog).mockRejectedValueOnce(new Error('ENOSPC'));
+  await renderApp({ services: { openFoodCatalog } });
+  await typeFoodText('banana');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('checkbox', { name: 'Banana' })).toBeOnTheScreen();
+});

@@ -1,0 +1,62 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { toggleCheckbox } from '@workout-meal-log/test/support/screens/foodInteractions';
+import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { readAllRows } from '@workout-meal-log/test/support/testLog';
+
+// Every test starts at Today. Each awaited line of its middle block is one action.
+
+test('logs a whole meal by sentence in three actions', async () => {
+  const { log } = await renderApp();
+
+  await pressButton('Add meal');
+  await fillField('Search or describe', 'two eggs and toast');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Two eggs and toast' }]);
+});
+
+test('logs two recent foods in four actions', async () => {
+  const entries = ['Salmon', 'Rice'].map((description) => buildFoodEntry({ description, date: '2026-06-09' }));
+  const { log } = await renderApp({ drafts: entries.map((entry) => draftCreate('foodEntry', entry)) });
+
+  await pressButton('Add meal');
+  await toggleCheckbox('Salmon');
+  await toggleCheckbox('Rice');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry').filter(({ date }) => date === '2026-06-10')).toHaveLength(2);
+});
+
+test('logs a barcode in four actions', async () => {
+  const { log } = await renderApp();
+
+  await pressButton('Add meal');
+  await pressButton('Scan barcode');
+  await pressButton('Scan known sample');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Greek yogurt, plain', source: 'barcode' }]);
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('logs calories only in three actions', async () => {
+  const { log } = await renderApp();
+
+  await pressButton('Add meal');
+  await fillField('Search or describe', '450');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Quick add', kcal: 450, proteinG: 0 }]);
+});
+
+test('focuses the field, so that typing needs no tap', async () => {
+  await renderApp();
+
+  await pressButton('Add meal');
+
+  expect(screen.getByLabelText('Search or describe')).toHaveProp('autoFocus', true);
+});

@@ -1,0 +1,151 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { setPermission } from '@workout-meal-log/dev/fakeDevice';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { toggleCheckbox } from '@workout-meal-log/test/support/screens/foodInteractions';
+import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+async function openScanner() {
+  await pressButton('Add meal');
+  await pressButton('Scan barcode');
+}
+
+async function scanCode(code: string) {
+  await openScanner();
+  await fillField('Barcode digits', code);
+  await fireEventAsync(screen.getByLabelText('Barcode digits'), 'submitEditing');
+}
+
+test.each([
+  ['UPC-A', '012345678905', 'Greek yogurt, plain'],
+  ['EAN-13', '0012345678905', 'Greek yogurt, plain'],
+  ['UPC-E', '01234565', 'Toasted oat cereal'],
+])('finds a product by its %s code', async (_format, code, expectedName) => {
+  await renderApp();
+
+  await scanCode(code);
+
+  expect(await screen.findByRole('heading', { name: expectedName })).toBeOnTheScreen();
+});
+
+test('remembers the values that were entered for an unknown EAN-8 code', async () => {
+  await renderApp();
+  await scanCode('96385074');
+  await fillField('Name', 'Oat bar');
+  await fillField('Calories', '190');
+  await pressButton('Use these values');
+  await pressButton('Add to lunch');
+
+  await scanCode('96385074');
+
+  expect(await screen.findByRole('heading', { name: 'Oat bar' })).toBeOnTheScreen();
+});
+
+test('offers manual entry for a wrong check digit', async () => {
+  await renderApp();
+
+  await scanCode('012345678906');
+
+  expect(await screen.findByText(/This barcode isn’t valid/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Calories')).toHaveDisplayValue('');
+});
+
+test('stays paused after manual entry is closed', async () => {
+  await renderApp();
+  await scanCode('96385074');
+  await screen.findByText('No match found');
+
+  await fireEventAsync(screen.getByText('No match found'), 'requestClose');
+
+  expect(screen.getByRole('button', { name: 'Scan again' })).toBeOnTheScreen();
+});
+
+test('logs a typed weight of a scanned food', async () => {
+  const { log } = await renderApp();
+  await scanCode('012345678905');
+
+  await pressButton('Amount: 100 g');
+  await fillField('Amount', '250');
+  await pressButton('Done');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 185, proteinG: 25 }]);
+});
+
+test('offers manual entry when the lookup fails', async () => {
+  await renderApp({ services: { foodLookup: { findFood: () => Promise.reject(new Error('ENOSPC')) } } });
+
+  await scanCode('012345678905');
+
+  expect(await screen.findByRole('heading', { name: 'The lookup failed' })).toBeOnTheScreen();
+});
+
+test('asks to check a label whose calories contradict its macros', async () => {
+  await renderApp();
+  await openScanner();
+
+  await pressButton('Scan suspect sample');
+
+  expect(await screen.findByText('Check the label.')).toBeOnTheScreen();
+});
+
+test('logs the corrected values of a label', async () => {
+  const { log } = await renderApp();
+  await openScanner();
+  await pressButton('Scan suspect sample');
+
+  await pressButton('Edit values');
+  await fillField('Calories', '120');
+  await pressButton('Use these values');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Toasted oat cereal', kcal: 120 }]);
+});
+
+test('adds a scanned food to a plate that already has food', async () => {
+  const { log } = await renderApp({ drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))] });
+  await pressButton('Add meal');
+  await toggleCheckbox('Lentil soup');
+
+  await pressButton('Scan barcode');
+  await pressButton('Scan known sample');
+  await pressButton('Add to plate');
+  await pressButton('Add to lunch');
+
+  expect(readAllChanges(log).slice(-2)).toMatchObject([{ after: { description: 'Lentil soup' } }, { after: { description: 'Greek yogurt, plain' } }]);
+});
+
+test('links to Settings when the camera is denied', async () => {
+  const openSettings = jest.fn();
+  const { device } = await renderApp({ services: { openSettings } });
+  setPermission(device, 'camera', 'denied');
+  await openScanner();
+
+  await pressButton('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('starts scanning on return from Settings with the camera allowed', async () => {
+  const { device } = await renderApp();
+  setPermission(device, 'camera', 'denied');
+  await openScanner();
+
+  await act(async () => device.setState({ isInForeground: false }));
+  setPermission(device, 'camera', 'granted');
+  await act(async () => device.setState({ isInForeground: true }));
+
+  expect(await screen.findByLabelText('Barcode digits')).toBeOnTheScreen();
+});
+
+test('needs a connection', async () => {
+  const { device } = await renderApp();
+  await act(async () => device.setState({ isOnline: false }));
+
+  await openScanner();
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});

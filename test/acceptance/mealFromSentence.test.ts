@@ -1,0 +1,28 @@
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+
+import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
+import { expectVisible, test } from '../support/browser/browserTest';
+
+async function describeMeal(page: Page) {
+  await pressButton(page, 'Add meal');
+  await fillField(page, 'Search or describe', 'two eggs and toast');
+}
+
+test('shows the calories and macros of each food in a sentence', async ({ openApp, user }) => {
+  const page = await openApp({ session: user.session });
+
+  await describeMeal(page);
+
+  await expectVisible(page.getByRole('button', { name: /egg.*143\skcal.*Protein 13 grams/i }));
+  await expectVisible(page.getByRole('button', { name: /toast.*\d+\skcal.*Carbs \d+ grams/i }));
+});
+
+test('accepting a sentence adds one entry by the coach', async ({ openApp, user }) => {
+  const page = await openApp({ session: user.session });
+  await describeMeal(page);
+
+  await pressButton(page, 'Add to dinner');
+
+  await expect.poll(() => user.pullChangesOf('foodEntry')).toMatchObject([{ actor: 'coach', after: { description: 'Two eggs and toast' } }]);
+});
