@@ -1,7 +1,12 @@
 import { type Actor, draftCreate } from '@workout-meal-log/domain/changes';
 import type { LocalDate } from '@workout-meal-log/domain/dates';
 import { deriveId } from '@workout-meal-log/domain/fields';
-import { type Meal, MEALS, type PortionedFood, TYPICAL_MEAL_TIMES } from '@workout-meal-log/domain/nutrition';
+import {
+  type Meal,
+  MEALS,
+  type PortionedFood,
+  TYPICAL_MEAL_TIMES,
+} from '@workout-meal-log/domain/nutrition';
 
 import type { DemoBatch, DemoContext } from './DemoContext';
 import { MENUS } from './foodMenus';

@@ -11,7 +11,19 @@ test('scanning a known UPC adds an entry with the label values', async ({ openAp
   await pressButton(page, 'Scan known sample');
   await pressButton(page, 'Add to dinner');
 
-  await expect.poll(() => user.pullChangesOf('foodEntry')).toMatchObject([
-    { after: { description: 'Greek yogurt, plain', source: 'barcode', barcode: '00012345678905', kcal: 74, proteinG: 10, carbsG: 4, fatG: 2 } },
-  ]);
+  await expect
+    .poll(() => user.pullChangesOf('foodEntry'))
+    .toMatchObject([
+      {
+        after: {
+          description: 'Greek yogurt, plain',
+          source: 'barcode',
+          barcode: '00012345678905',
+          kcal: 74,
+          proteinG: 10,
+          carbsG: 4,
+          fatG: 2,
+        },
+      },
+    ]);
 });

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
+import { fillField, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 
 async function describeMeal(page: Page) {
@@ -24,5 +24,18 @@ test('accepting a sentence adds one entry by the coach', async ({ openApp, user 
 
   await pressButton(page, 'Add to dinner');
 
-  await expect.poll(() => user.pullChangesOf('foodEntry')).toMatchObject([{ actor: 'coach', after: { description: 'Two eggs and toast' } }]);
+  await expect
+    .poll(() => user.pullChangesOf('foodEntry'))
+    .toMatchObject([{ actor: 'coach', after: { description: 'Two eggs and toast' } }]);
+});
+
+test('the Activity log names the coach for an accepted sentence', async ({ openApp, user }) => {
+  const page = await openApp({ session: user.session });
+  await describeMeal(page);
+  await pressButton(page, 'Add to dinner');
+
+  await pressButton(page, 'Profile');
+  await pressButton(page, /^Activity log/);
+
+  await expectVisible(page.getByRole('button', { name: /Two eggs and toast.*Coach/i }));
 });

@@ -1,7 +1,13 @@
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { fillField, findVisibleText, openTab, pressButton, setDeviceState } from '../support/browser/appPage';
+import {
+  fillField,
+  findVisibleText,
+  openTab,
+  pressButton,
+  setDeviceState,
+} from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 
 async function logBananaOffline(page: Page) {
@@ -31,7 +37,9 @@ test('syncs a meal that was added offline once after reconnecting', async ({ ope
 
   await setDeviceState(page, { isOnline: true });
 
-  await expect.poll(() => user.pullChangesOf('foodEntry')).toMatchObject([{ after: { description: 'Banana' } }]);
+  await expect
+    .poll(() => user.pullChangesOf('foodEntry'))
+    .toMatchObject([{ after: { description: 'Banana' } }]);
   await findVisibleText(page, /waiting to sync/).waitFor({ state: 'hidden' });
   expect(await page.getByRole('button', { name: /^Banana/ }).count()).toBe(1);
 });

@@ -130,8 +130,8 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'add-food.loading',
     ...loggedAccount,
     async prepare(page) {
- await searchWithPendingCatalog(page);
- },
+      await searchWithPendingCatalog(page);
+    },
   },
   {
     name: 'add-food.catalog-failed',

@@ -4,12 +4,26 @@ import { expect, test } from 'vitest';
 import { combineFoods, createSavedFood, truncateToName } from './portionedFood';
 
 const FAVORITE = { id: 'favorite-id', kind: 'favorite' } as const;
-const twoSlices = buildFoodEntry({ kcal: 160, portionLabel: '1 slice', portionWeightG: 30, portionFactor: 2 });
+const twoSlices = buildFoodEntry({
+  kcal: 160,
+  portionLabel: '1 slice',
+  portionWeightG: 30,
+  portionFactor: 2,
+});
 
 test('stores the whole amount of each combined food in its item', () => {
-  const meal = combineFoods([twoSlices, buildFoodEntry({ kcal: 240 })], { description: 'Soup and bread', source: 'text' });
+  const meal = combineFoods([twoSlices, buildFoodEntry({ kcal: 240 })], {
+    description: 'Soup and bread',
+    source: 'text',
+  });
 
-  expect(meal).toMatchObject({ kcal: 400, items: [{ portionLabel: '2 slices', weightG: 60 }, { portionLabel: null, weightG: null }] });
+  expect(meal).toMatchObject({
+    kcal: 400,
+    items: [
+      { portionLabel: '2 slices', weightG: 60 },
+      { portionLabel: null, weightG: null },
+    ],
+  });
 });
 
 test('saves one portion of a food that is counted', () => {

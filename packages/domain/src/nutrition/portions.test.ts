@@ -13,7 +13,11 @@ test('replaces the portion factor instead of applying it twice', () => {
 test('scales the nutrients by weight when the portion changes', () => {
   const food = buildFoodEntry({ kcal: 200, portionWeightG: 50, portionFactor: 2 });
 
-  expect(setPortion(food, { label: '1 cup', weightG: 150 })).toMatchObject({ kcal: 300, portionFactor: 1, portionLabel: '1 cup' });
+  expect(setPortion(food, { label: '1 cup', weightG: 150 })).toMatchObject({
+    kcal: 300,
+    portionFactor: 1,
+    portionLabel: '1 cup',
+  });
 });
 
 test('reads an amount in the unit of the label', () => {

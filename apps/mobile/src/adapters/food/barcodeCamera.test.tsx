@@ -8,7 +8,9 @@ jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
 test('looks for the four retail formats', () => {
   render(<barcodeCamera.View isTorchOn={false} onFailure={jest.fn()} />);
 
-  expect(screen.getByLabelText('Camera')).toHaveProp('barcodeScannerSettings', { barcodeTypes: ['upc_a', 'upc_e', 'ean8', 'ean13'] });
+  expect(screen.getByLabelText('Camera')).toHaveProp('barcodeScannerSettings', {
+    barcodeTypes: ['upc_a', 'upc_e', 'ean8', 'ean13'],
+  });
 });
 
 test('reports the format with the digits', () => {

@@ -39,7 +39,9 @@ test('opens one connection to a copy that is named by the hash of the asset', as
 
   await Promise.all([openCatalog(), openCatalog()]);
 
-  expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([['first.db', {}, catalogDirectory.uri]]);
+  expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([
+    ['first.db', {}, catalogDirectory.uri],
+  ]);
 });
 
 test('does not copy the asset again on the next launch', async () => {

@@ -1,6 +1,11 @@
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
 import { type LocalDate, toInstant } from '@workout-meal-log/domain/dates';
-import { type Meal, type PortionedFood, suggestMeal, TYPICAL_MEAL_TIMES } from '@workout-meal-log/domain/nutrition';
+import {
+  type Meal,
+  type PortionedFood,
+  suggestMeal,
+  TYPICAL_MEAL_TIMES,
+} from '@workout-meal-log/domain/nutrition';
 
 import type { Log } from '../../database/Log';
 import { type Clock, getLocalNow } from '../../services/Clock';
@@ -35,7 +40,10 @@ export function draftFoodEntries(
 ): ChangeDraft[] {
   const today = getLocalNow(clock).date;
   const { meal, date = today } = slot;
-  const eatenAt = date === today ? clock.getNow() : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, clock.getTimeZone());
+  const eatenAt =
+    date === today
+      ? clock.getNow()
+      : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, clock.getTimeZone());
   return foods.map((food) =>
     draftCreate('foodEntry', { ...food, id: createId(), date, eatenAt, meal }),
   );

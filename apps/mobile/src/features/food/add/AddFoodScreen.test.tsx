@@ -3,8 +3,16 @@ import { act, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
-import { toggleCheckbox, typeFoodText } from '@workout-meal-log/test/support/screens/foodInteractions';
-import { fillField, openTab, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  toggleCheckbox,
+  typeFoodText,
+} from '@workout-meal-log/test/support/screens/foodInteractions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
 import { disableWrites, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -16,11 +24,16 @@ test('logs a searched food with the actor user', async () => {
   await toggleCheckbox('Banana');
   await pressButton('Add to lunch');
 
-  expect(readAllChanges(log).at(-1)).toMatchObject({ actor: 'user', after: { description: 'Banana', source: 'search' } });
+  expect(readAllChanges(log).at(-1)).toMatchObject({
+    actor: 'user',
+    after: { description: 'Banana', source: 'search' },
+  });
 });
 
 test('lists own foods before catalog foods', async () => {
-  await renderApp({ drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Mum’s banana loaf' }))] });
+  await renderApp({
+    drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Mum’s banana loaf' }))],
+  });
 
   await typeFoodText('banana');
   await screen.findByRole('checkbox', { name: 'Banana' });
@@ -52,11 +65,16 @@ test('logs a manual entry with empty macros as 0', async () => {
   await pressButton('Add to plate');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Plum cake', kcal: 310, proteinG: 0, fatG: 12.5 }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Plum cake', kcal: 310, proteinG: 0, fatG: 12.5 },
+  ]);
 });
 
 test('dates an entry by the local day, not the UTC day', async () => {
-  const { log } = await renderApp({ now: '2026-06-11T03:30:00.000Z', timeZone: 'America/Los_Angeles' });
+  const { log } = await renderApp({
+    now: '2026-06-11T03:30:00.000Z',
+    timeZone: 'America/Los_Angeles',
+  });
   await typeFoodText('450');
 
   await pressButton('Add to dinner');
@@ -70,7 +88,9 @@ test('dates an entry by the local day, not the UTC day', async () => {
 test('uses the new date after the app resumes on the next morning', async () => {
   const { log, device } = await renderApp({ now: '2026-06-10T21:50:00.000Z' });
   await act(async () => device.setState({ isInForeground: false }));
-  await act(async () => device.setState({ isInForeground: true, clockOffsetMs: 430 * MS_PER_MINUTE }));
+  await act(async () =>
+    device.setState({ isInForeground: true, clockOffsetMs: 430 * MS_PER_MINUTE }),
+  );
 
   await typeFoodText('450');
   await pressButton('Add to breakfast');
@@ -88,7 +108,9 @@ test('backdates food to another day and meal', async () => {
   await selectOption('Dinner');
   await pressButton('Add to dinner');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-08', meal: 'dinner', eatenAt: '2026-06-08T17:00:00.000Z' }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { date: '2026-06-08', meal: 'dinner', eatenAt: '2026-06-08T17:00:00.000Z' },
+  ]);
 });
 
 test('refuses more calories than an entry can hold', async () => {

@@ -8,15 +8,15 @@ import { ListScreen } from '../../../components/screen/ListScreen';
 import type { ScreenSlots } from '../../../components/screen/ScreenFrame';
 import { Column } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
+import { PortionSheet } from '../editor/PortionSheet';
 import type { Interpretation } from '../search/interpretFoodText';
 import { SearchStatus } from '../search/SearchStatus';
 import { EstimateView } from '../sentence/EstimateView';
 import { CollectionFooter } from './CollectionFooter';
 import { CollectionHeader } from './CollectionHeader';
 import { FoodRow, type ListedFood } from './FoodRow';
-import { PortionSheet } from '../editor/PortionSheet';
-import { ScrollReset } from './ScrollReset';
 import { QuickAddCard } from './QuickAddCard';
+import { ScrollReset } from './ScrollReset';
 import { type Collection, useCollection } from './useCollection';
 import type { FoodText } from './useFoodText';
 import type { Plate } from './usePlate';
@@ -99,7 +99,12 @@ export function FoodListScreen({
         }
       />
       {adjustedFood && (
-        <PortionSheet food={adjustedFood} submitLabel={plate.findFood(adjustedFood) ? 'Update plate' : 'Add to plate'} onSubmit={plate.putFood} onClose={() => setAdjustedFood(null)} />
+        <PortionSheet
+          food={adjustedFood}
+          submitLabel={plate.findFood(adjustedFood) ? 'Update plate' : 'Add to plate'}
+          onSubmit={plate.putFood}
+          onClose={() => setAdjustedFood(null)}
+        />
       )}
     </>
   );

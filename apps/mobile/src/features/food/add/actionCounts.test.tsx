@@ -20,8 +20,12 @@ test('logs a whole meal by sentence in three actions', async () => {
 });
 
 test('logs two recent foods in four actions', async () => {
-  const entries = ['Salmon', 'Rice'].map((description) => buildFoodEntry({ description, date: '2026-06-09' }));
-  const { log } = await renderApp({ drafts: entries.map((entry) => draftCreate('foodEntry', entry)) });
+  const entries = ['Salmon', 'Rice'].map((description) =>
+    buildFoodEntry({ description, date: '2026-06-09' }),
+  );
+  const { log } = await renderApp({
+    drafts: entries.map((entry) => draftCreate('foodEntry', entry)),
+  });
 
   await pressButton('Add meal');
   await toggleCheckbox('Salmon');
@@ -39,7 +43,9 @@ test('logs a barcode in four actions', async () => {
   await pressButton('Scan known sample');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Greek yogurt, plain', source: 'barcode' }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Greek yogurt, plain', source: 'barcode' },
+  ]);
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
@@ -50,7 +56,9 @@ test('logs calories only in three actions', async () => {
   await fillField('Search or describe', '450');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Quick add', kcal: 450, proteinG: 0 }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Quick add', kcal: 450, proteinG: 0 },
+  ]);
 });
 
 test('focuses the field, so that typing needs no tap', async () => {

@@ -41,10 +41,10 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
 
   function addFood(): void {
     if (addsToPlate) {
- navigation.dispatch(StackActions.popTo('AddFood', { ...slot, scannedFood: food }));
- } else if (logFoods([food])) {
- navigation.dispatch(StackActions.popToTop());
- }
+      navigation.dispatch(StackActions.popTo('AddFood', { ...slot, scannedFood: food }));
+    } else if (logFoods([food])) {
+      navigation.dispatch(StackActions.popToTop());
+    }
   }
 
   return (
@@ -63,7 +63,11 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
             <Metric variant="metricMedium">{formatKcal(food.kcal)}</Metric>
             <MacroLine nutrients={food} />
           </Column>
-          <AmountStepper food={food} onChange={setFood} onPressAmount={() => setIsSheetOpen(true)} />
+          <AmountStepper
+            food={food}
+            onChange={setFood}
+            onPressAmount={() => setIsSheetOpen(true)}
+          />
         </Row>
       </Column>
       {match.status === 'suspect' && (
@@ -78,7 +82,14 @@ export function FoundFoodPanel({ match, destination }: FoundFoodPanelProps): Rea
         onSave={addFood}
         errorMessage={commitError}
       />
-      {isSheetOpen && <PortionSheet food={food} submitLabel="Done" onSubmit={setFood} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <PortionSheet
+          food={food}
+          submitLabel="Done"
+          onSubmit={setFood}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 
 import { useCommit } from '../../../account/useCommit';
 import { FormActions } from '../../../components/form/FormActions';
-import { SheetMessage } from '../../../components/sheet/Sheet';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
+import { SheetMessage } from '../../../components/sheet/Sheet';
 import { DefinitionFields } from '../editor/DefinitionFields';
 import { useDefinitionForm } from '../editor/useDefinitionForm';
 import { useCustomFood } from '../saved/useSavedFoods';

@@ -76,7 +76,9 @@ test('logs a typed weight of a scanned food', async () => {
 });
 
 test('offers manual entry when the lookup fails', async () => {
-  await renderApp({ services: { foodLookup: { findFood: () => Promise.reject(new Error('ENOSPC')) } } });
+  await renderApp({
+    services: { foodLookup: { findFood: () => Promise.reject(new Error('ENOSPC')) } },
+  });
 
   await scanCode('012345678905');
 
@@ -102,11 +104,15 @@ test('logs the corrected values of a label', async () => {
   await pressButton('Use these values');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Toasted oat cereal', kcal: 120 }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Toasted oat cereal', kcal: 120 },
+  ]);
 });
 
 test('adds a scanned food to a plate that already has food', async () => {
-  const { log } = await renderApp({ drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))] });
+  const { log } = await renderApp({
+    drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
+  });
   await pressButton('Add meal');
   await toggleCheckbox('Lentil soup');
 
@@ -115,7 +121,10 @@ test('adds a scanned food to a plate that already has food', async () => {
   await pressButton('Add to plate');
   await pressButton('Add to lunch');
 
-  expect(readAllChanges(log).slice(-2)).toMatchObject([{ after: { description: 'Lentil soup' } }, { after: { description: 'Greek yogurt, plain' } }]);
+  expect(readAllChanges(log).slice(-2)).toMatchObject([
+    { after: { description: 'Lentil soup' } },
+    { after: { description: 'Greek yogurt, plain' } },
+  ]);
 });
 
 test('links to Settings when the camera is denied', async () => {

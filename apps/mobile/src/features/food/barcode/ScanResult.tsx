@@ -49,11 +49,26 @@ export function ScanResult({ scan, destination, onScanAgain }: ScanResultProps):
 
   if (match.food === null) {
     const title = match.status === 'failed' ? 'The lookup failed' : 'No match found';
-    return <NoMatchPanel title={title} barcode={barcode} onSubmit={acceptLabel} onScanAgain={onScanAgain} />;
+    return (
+      <NoMatchPanel
+        title={title}
+        barcode={barcode}
+        onSubmit={acceptLabel}
+        onScanAgain={onScanAgain}
+      />
+    );
   }
   // The sheet replaces the panel, so the panel starts again from the edited serving.
   if (isEditing) {
- return <LabelSheet title="Label values" barcode={barcode} initialFood={match.food} onSubmit={acceptLabel} onCancel={() => setIsEditing(false)} />;
+    return (
+      <LabelSheet
+        title="Label values"
+        barcode={barcode}
+        initialFood={match.food}
+        onSubmit={acceptLabel}
+        onCancel={() => setIsEditing(false)}
+      />
+    );
   }
   return (
     <>

@@ -2,7 +2,12 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
-import { fillField, openTab, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -68,7 +73,10 @@ test('keeps the meals of a copied day', async () => {
   await pressButton('Copy this day');
   await pressButton(/^Copy 2\sfoods$/);
 
-  expect(readFoodEntries(log.database, '2026-06-10')).toMatchObject([{ meal: 'breakfast' }, { meal: 'lunch' }]);
+  expect(readFoodEntries(log.database, '2026-06-10')).toMatchObject([
+    { meal: 'breakfast' },
+    { meal: 'lunch' },
+  ]);
 });
 
 test('copies one meal to another meal', async () => {
@@ -78,7 +86,9 @@ test('copies one meal to another meal', async () => {
   await selectOption('Dinner');
   await pressButton('Copy to dinner');
 
-  expect(readFoodEntries(log.database, '2026-06-10')).toMatchObject([{ meal: 'dinner', description: 'Lentil soup' }]);
+  expect(readFoodEntries(log.database, '2026-06-10')).toMatchObject([
+    { meal: 'dinner', description: 'Lentil soup' },
+  ]);
 });
 
 test('saves a logged meal under a name', async () => {
@@ -89,5 +99,7 @@ test('saves a logged meal under a name', async () => {
   await fillField('Name', 'Desk lunch');
   await pressButton('Save meal');
 
-  expect(readAllRows(log, 'savedFood')).toMatchObject([{ kind: 'meal', name: 'Desk lunch', items: [{ name: 'Lentil soup' }] }]);
+  expect(readAllRows(log, 'savedFood')).toMatchObject([
+    { kind: 'meal', name: 'Desk lunch', items: [{ name: 'Lentil soup' }] },
+  ]);
 });

@@ -56,25 +56,27 @@ export function MealActionsSheet({ route }: StaticScreenProps<Required<MealSlot>
         />
       }
     >
-      <Column gap="xs"><View>
-        <List>
-          <CopySummary date={source.date} entries={entries} />
-          <ListRow
-            title="Add more food"
-            leading={<Icon glyph={Plus} color="textSecondary" />}
-            onPress={openAddFood}
-          />
-          <ListRow
-            title="Save as a meal"
-            leading={<Icon glyph={BookmarkPlus} color="textSecondary" />}
-            onPress={openSavedMeal}
-          />
-          <ListRow
-            title="Copy to"
-            leading={<Icon glyph={Copy} color="textSecondary" />}
-            trailing={<DateButton label="Copy to" value={date} onChange={setDate} />}
-          />
-        </List></View>
+      <Column gap="xs">
+        <View>
+          <List>
+            <CopySummary date={source.date} entries={entries} />
+            <ListRow
+              title="Add more food"
+              leading={<Icon glyph={Plus} color="textSecondary" />}
+              onPress={openAddFood}
+            />
+            <ListRow
+              title="Save as a meal"
+              leading={<Icon glyph={BookmarkPlus} color="textSecondary" />}
+              onPress={openSavedMeal}
+            />
+            <ListRow
+              title="Copy to"
+              leading={<Icon glyph={Copy} color="textSecondary" />}
+              trailing={<DateButton label="Copy to" value={date} onChange={setDate} />}
+            />
+          </List>
+        </View>
         <MealPicker value={meal} onChange={setMeal} />
       </Column>
     </Sheet>

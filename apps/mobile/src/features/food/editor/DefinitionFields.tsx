@@ -12,7 +12,13 @@ export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode 
   return (
     <FormProvider {...form}>
       <FormTextField control={control} name="description" label="Name" placeholder="What is it?" />
-      <FormNumberField control={control} name="kcal" label="Calories" labelColor="caloriesText" unit={UNITS.kilocalorie} />
+      <FormNumberField
+        control={control}
+        name="kcal"
+        label="Calories"
+        labelColor="caloriesText"
+        unit={UNITS.kilocalorie}
+      />
       <MacroFields />
       <Row gap="sm" align="flex-start">
         <Column flex={1}>

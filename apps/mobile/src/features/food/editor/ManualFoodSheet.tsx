@@ -57,7 +57,16 @@ export function ManualFoodSheet({
       }
     >
       <DefinitionFields form={form} />
-      <ListRow title={SAVE_LABEL} trailing={<Toggle accessibilityLabel={SAVE_LABEL} isOn={savesCustomFood} onChange={setSavesCustomFood} />} />
+      <ListRow
+        title={SAVE_LABEL}
+        trailing={
+          <Toggle
+            accessibilityLabel={SAVE_LABEL}
+            isOn={savesCustomFood}
+            onChange={setSavesCustomFood}
+          />
+        }
+      />
     </ModalSheet>
   );
 }

@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { FormNumberField } from '../../../components/form/FormFields';
 import { InlineNumberInput } from '../../../components/form/InlineNumberInput';
+import { MACROS } from '../../../components/macros';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
-import { MACROS } from '../../../components/macros';
 import type { NutrientInput } from './nutrientInput';
 
 /** Needs a `FormProvider`. `children` appear at the end of the row. */

@@ -17,7 +17,12 @@ interface PortionSheetProps {
 }
 
 /** Chooses the amount of a food that is not logged yet. */
-export function PortionSheet({ food, submitLabel, onSubmit, onClose }: PortionSheetProps): ReactNode {
+export function PortionSheet({
+  food,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: PortionSheetProps): ReactNode {
   const form = usePortionForm(food);
   const { commit, commitError } = useCommit();
 
@@ -31,7 +36,13 @@ export function PortionSheet({ food, submitLabel, onSubmit, onClose }: PortionSh
       title={food.description}
       onClose={onClose}
       trailing={<FavoriteButton form={form} onToggle={commit} />}
-      footer={<FormActions saveLabel={submitLabel} onSave={form.methods.handleSubmit(submitFood)} errorMessage={commitError} />}
+      footer={
+        <FormActions
+          saveLabel={submitLabel}
+          onSave={form.methods.handleSubmit(submitFood)}
+          errorMessage={commitError}
+        />
+      }
     >
       <PortionFields form={form} />
     </ModalSheet>

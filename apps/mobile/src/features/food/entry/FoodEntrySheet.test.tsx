@@ -2,7 +2,11 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
-import { fillField, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -68,7 +72,9 @@ test('moves an entry to another day and meal', async () => {
   await pressButton('2026-06-08');
   await pressButton('Save');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ meal: 'dinner', date: '2026-06-08', eatenAt: '2026-06-08T10:00:00.000Z' }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { meal: 'dinner', date: '2026-06-08', eatenAt: '2026-06-08T10:00:00.000Z' },
+  ]);
 });
 
 test('renames an entry', async () => {
@@ -94,7 +100,9 @@ test('saves a favourite', async () => {
 
   await pressButton('Add to favourites');
 
-  expect(readAllRows(log, 'savedFood')).toMatchObject([{ kind: 'favorite', name: 'Lentil soup', kcal: 240 }]);
+  expect(readAllRows(log, 'savedFood')).toMatchObject([
+    { kind: 'favorite', name: 'Lentil soup', kcal: 240 },
+  ]);
 });
 
 test('removes a favourite', async () => {

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Stepper } from '../../../components/form/Stepper';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { size } from '../../../theme/tokens';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { NO_BREAK_SPACE } from '../../../formatting/quantityFormatter';
+import { size } from '../../../theme/tokens';
 import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { describeAmount } from '../nutrients/describePortion';
 
@@ -27,17 +27,24 @@ export function AmountStepper({ food, onChange, onPressAmount }: AmountStepperPr
       canDecrease={stepAmount(food, -1) !== null}
       onStep={(direction) => onChange(stepAmount(food, direction) ?? food)}
     >
-      <Touchable aria-label={`Amount: ${amountText}`} onPress={() => onPressAmount()} style={styles.amount}>
-<Text
-        variant="bodyStrong"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
+      <Touchable
+        aria-label={`Amount: ${amountText}`}
+        onPress={() => onPressAmount()}
+        style={styles.amount}
       >
-        {amountText}
-      </Text></Touchable>
+        <Text
+          variant="bodyStrong"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
+        >
+          {amountText}
+        </Text>
+      </Touchable>
     </Stepper>
   );
 }
 
-const styles = StyleSheet.create({ amount: { width: 76, minHeight: size.minTouchTarget, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  amount: { width: 76, minHeight: size.minTouchTarget, justifyContent: 'center' },
+});

@@ -2,12 +2,12 @@ import type { Nutrients } from '@workout-meal-log/domain/nutrition';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MACROS } from '../../../components/macros';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
-import { MACROS } from '../../../components/macros';
 
 interface MacroLineProps {
   nutrients: Nutrients;

@@ -2,15 +2,33 @@ import { expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
-import { toggleCheckbox, typeFoodText } from '@workout-meal-log/test/support/screens/foodInteractions';
-import { fillField, pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  toggleCheckbox,
+  typeFoodText,
+} from '@workout-meal-log/test/support/screens/foodInteractions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 
-const toast = { name: 'Toast', portionLabel: '2 slices', weightG: 60, kcal: 160, proteinG: 6, carbsG: 30, fatG: 2 };
+const toast = {
+  name: 'Toast',
+  portionLabel: '2 slices',
+  weightG: 60,
+  kcal: 160,
+  proteinG: 6,
+  carbsG: 30,
+  fatG: 2,
+};
 const drafts = [
   draftCreate('savedFood', buildSavedFood({ name: 'Banana bread' })),
-  draftCreate('savedFood', buildSavedFood({ kind: 'meal', name: 'Usual', kcal: 160, items: [toast] })),
+  draftCreate(
+    'savedFood',
+    buildSavedFood({ kind: 'meal', name: 'Usual', kcal: 160, items: [toast] }),
+  ),
 ];
 
 async function openCollection(name: string) {
@@ -29,7 +47,12 @@ test('creates a custom food', async () => {
   await fillField('Portion (optional)', 'bowl');
   await pressButton('Save');
 
-  expect(readAllChanges(log).at(-1)?.after).toMatchObject({ kind: 'custom', name: 'Chili', kcal: 420, portionLabel: '1 bowl' });
+  expect(readAllChanges(log).at(-1)?.after).toMatchObject({
+    kind: 'custom',
+    name: 'Chili',
+    kcal: 420,
+    portionLabel: '1 bowl',
+  });
 });
 
 test('saves a manual entry as a custom food on request', async () => {
@@ -73,7 +96,10 @@ test('recomputes a saved meal when an item changes', async () => {
   await pressButton('Increase Toast');
   await pressButton('Save meal');
 
-  expect(readAllChanges(log).at(-1)?.after).toMatchObject({ kcal: 240, items: [{ portionLabel: '3 slices' }] });
+  expect(readAllChanges(log).at(-1)?.after).toMatchObject({
+    kcal: 240,
+    items: [{ portionLabel: '3 slices' }],
+  });
 });
 
 test('refuses a meal without foods', async () => {

@@ -26,11 +26,14 @@ test('leaves quick adds out of the recent foods', () => {
   expect(rankRecentFoods([buildFoodEntry({ description: 'Quick add' })])).toEqual([]);
 });
 
-test.each([['brul cre', 1], ['CRÈME', 1], ['reme', 0], ['creme caramel', 0], ['%', 0]])(
-  'the query "%s" matches "Crème brûlée" %d times',
-  (query, expectedCount) => {
-    const index = indexOwnFoods([buildSavedFood({ name: 'Crème brûlée' })], []);
+test.each([
+  ['brul cre', 1],
+  ['CRÈME', 1],
+  ['reme', 0],
+  ['creme caramel', 0],
+  ['%', 0],
+])('the query "%s" matches "Crème brûlée" %d times', (query, expectedCount) => {
+  const index = indexOwnFoods([buildSavedFood({ name: 'Crème brûlée' })], []);
 
-    expect(searchOwnFoods(index, query)).toHaveLength(expectedCount);
-  },
-);
+  expect(searchOwnFoods(index, query)).toHaveLength(expectedCount);
+});

@@ -14,10 +14,11 @@ export function useFoodCatalog(): FoodCatalogState {
   const { openFoodCatalog, reportError } = useServices();
   const { data, isError, refetch } = useQuery({
     queryKey: ['foodCatalog'],
-    queryFn: () => openFoodCatalog().catch((error: unknown) => {
- reportError(error);
- throw error;
- }),
+    queryFn: () =>
+      openFoodCatalog().catch((error: unknown) => {
+        reportError(error);
+        throw error;
+      }),
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,

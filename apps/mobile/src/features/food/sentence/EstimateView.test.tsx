@@ -2,7 +2,10 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
-import { toggleCheckbox, typeFoodText } from '@workout-meal-log/test/support/screens/foodInteractions';
+import {
+  toggleCheckbox,
+  typeFoodText,
+} from '@workout-meal-log/test/support/screens/foodInteractions';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -14,7 +17,16 @@ test('writes a sentence as one entry with items and the actor coach', async () =
   await pressButton('Add to lunch');
 
   expect(readAllChanges(log).filter(({ entity }) => entity === 'foodEntry')).toMatchObject([
-    { actor: 'coach', after: { source: 'text', items: [{ name: 'Banana', weightG: 100 }, { name: 'Apple', weightG: 50 }] } },
+    {
+      actor: 'coach',
+      after: {
+        source: 'text',
+        items: [
+          { name: 'Banana', weightG: 100 },
+          { name: 'Apple', weightG: 50 },
+        ],
+      },
+    },
   ]);
 });
 
@@ -30,7 +42,9 @@ test('keeps a stepped amount while more text is typed', async () => {
 });
 
 test('names the entry by its foods after one is swapped', async () => {
-  const { log } = await renderApp({ drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Seeded rye' }))] });
+  const { log } = await renderApp({
+    drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Seeded rye' }))],
+  });
   await typeFoodText('100 g banana and 50 g apple');
 
   await pressButton('Apple');
@@ -40,7 +54,9 @@ test('names the entry by its foods after one is swapped', async () => {
   await pressButton('Done');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Banana + Seeded rye', kcal: 289 }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Banana + Seeded rye', kcal: 289 },
+  ]);
 });
 
 test('leaves a removed item out of the entry', async () => {
@@ -74,11 +90,15 @@ test('adds a manually entered unmatched food to the same entry', async () => {
   await pressButton('Add to plate');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 389, items: [{ name: 'Banana' }, { name: 'Zwetschgendatschi' }] }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { kcal: 389, items: [{ name: 'Banana' }, { name: 'Zwetschgendatschi' }] },
+  ]);
 });
 
 test('offers an own food instead of an estimate of its name', async () => {
-  await renderApp({ drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Banana and apple' }))] });
+  await renderApp({
+    drafts: [draftCreate('savedFood', buildSavedFood({ name: 'Banana and apple' }))],
+  });
   await typeFoodText('two eggs');
   await screen.findByText('Estimate');
 
@@ -95,5 +115,8 @@ test('records each actor when a plate holds a chosen food and a sentence', async
   await fillField('Search or describe', 'two eggs and toast');
   await pressButton('Add to lunch');
 
-  expect(readAllChanges(log).filter(({ entity }) => entity === 'foodEntry')).toMatchObject([{ actor: 'user' }, { actor: 'coach' }]);
+  expect(readAllChanges(log).filter(({ entity }) => entity === 'foodEntry')).toMatchObject([
+    { actor: 'user' },
+    { actor: 'coach' },
+  ]);
 });

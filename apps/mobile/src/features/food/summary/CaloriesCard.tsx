@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, CardHeader } from '../../../components/Card';
+import { MACROS } from '../../../components/macros';
 import { Metric } from '../../../components/Metric';
 import { ProgressRing } from '../../../components/progress/ProgressRing';
 import { Column, Row } from '../../../components/Stack';
@@ -14,7 +15,6 @@ import { useFormatter } from '../../../formatting/FormatterContext';
 import { motion, size, spacing } from '../../../theme/tokens';
 import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
-import { MACROS } from '../../../components/macros';
 import { useFoodEntries } from '../useFoodEntries';
 
 const MIN_REGULAR_WIDTH = 375;

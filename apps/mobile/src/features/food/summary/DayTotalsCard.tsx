@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { MACROS } from '../../../components/macros';
 import { Metric } from '../../../components/Metric';
 import { ProgressBar } from '../../../components/progress/ProgressBar';
 import { Column, Row } from '../../../components/Stack';
@@ -15,7 +16,6 @@ import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
 import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
-import { MACROS } from '../../../components/macros';
 
 function MacroBars({ eaten, target }: { eaten: Nutrients; target: Nutrients }): ReactNode {
   const { formatNumber, formatQuantity } = useFormatter();
