@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import pluralize from 'pluralize';
 
 import { UNITS } from '../units';
 import type { FoodEntry } from './foodEntry';
@@ -6,15 +7,11 @@ import type { FoodEntry } from './foodEntry';
 // A positive decimal number, then a unit that starts with a letter.
 const LABEL_PATTERN = /^(\d+(?:\.\d+)?) ?([a-z].*)$/i;
 
-// Other words, such as "large" and "tbsp", have no plural.
-const COUNTABLE_NOUNS =
-  'bag ball bar biscuit bottle bowl breast burger burrito cake can chop clove cone container cookie ' +
-  'cube cup drumstick egg fillet fruit handful head link mug pack packet piece pint pizza plate ' +
-  'portion pot rasher roll scoop serving shot skewer slice spear square stalk steak stick strip ' +
-  'tablespoon taco teaspoon thigh tin tub wedge wing wrap';
-const NOUN_PATTERN = new RegExp(`^([a-z]+ )??(${COUNTABLE_NOUNS.replaceAll(' ', '|')})s?\\b`);
-const SIBILANT_NOUN_PATTERN =
-  /^([a-z]+ )??(box|bunch|dash|dish|glass|pinch|pouch|sandwich|splash)(?:es)?\b/;
+// The words before any detail: `cup` in `cup, chopped`.
+const UNIT_NAME_PATTERN = /^[a-z]+(?: [a-z]+)?(?=$|,| \(| of )/;
+// Symbols, sizes and preparations have no plural.
+const INVARIABLE_UNIT_PATTERN =
+  /\b(?:k?g|[cdm]?l|oz|lb|tbsp|tsp)\b|(?:small|medium|large|jumbo|whole|raw|dry|ed)$/;
 
 type PortionFields = Pick<FoodEntry, 'portionFactor' | 'portionLabel' | 'portionWeightG'>;
 
@@ -24,10 +21,10 @@ export interface Measure {
 }
 
 function inflectUnit(unit: string, amount: number): string {
-  const isPlural = amount > 1;
-  return unit
-    .replace(NOUN_PATTERN, isPlural ? '$1$2s' : '$1$2')
-    .replace(SIBILANT_NOUN_PATTERN, isPlural ? '$1$2es' : '$1$2');
+  return unit.replace(UNIT_NAME_PATTERN, (name) => {
+    if (INVARIABLE_UNIT_PATTERN.test(name)) return name;
+    return amount > 1 ? pluralize.plural(name) : pluralize.singular(name);
+  });
 }
 
 function measureOnePortion({ portionLabel, portionWeightG }: PortionFields): Measure {

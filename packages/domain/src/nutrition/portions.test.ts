@@ -31,6 +31,8 @@ test.each([
   ['2 slices', 0.5, 1, 'slice'],
   ['1 large glass', 3, 3, 'large glasses'],
   ['1 cup, chopped', 2, 2, 'cups, chopped'],
+  ['1 strawberry', 5, 5, 'strawberries'],
+  ['1 fl oz', 8, 8, 'fl oz'],
   ['1 medium', 2, 2, 'medium'],
   ['355 ml', 2, 710, 'ml'],
   ['1/2 fruit', 3, 3, '× 1/2 fruit'],

@@ -48,7 +48,7 @@ function readSentence({ catalog, ownFoods }: FoodSources, text: string): Sentenc
   // The user's own numbers for "Rice and beans" win over an estimate. An earlier estimate does not.
   const namesOwnFood = searchOwnFoods(ownFoods, text).some(
     ({ description, source }) =>
-      source !== 'text' && description.toLowerCase().startsWith(text.toLowerCase()),
+      source !== 'text' && description.toLowerCase() === text.toLowerCase(),
   );
   if (!catalog || namesOwnFood || !isMealSentence(catalog, text)) return null;
 
