@@ -6,7 +6,6 @@ import { padBarcode } from './barcode';
 import { type CatalogFood, type FoodPortion, REFERENCE_WEIGHT_G } from './catalogFood';
 import { type CatalogDatabase, type FoodRow, foods } from './schema';
 
-export const COMMON_ID_PREFIX = 'common:';
 const BRANDED_ID_PREFIX = 'gtin:';
 const FALLBACK_PORTION: FoodPortion = { label: '100 g', weightG: REFERENCE_WEIGHT_G };
 const ENERGY_TOLERANCE = { ratio: 0.25, kcal: 20 };
@@ -18,9 +17,9 @@ function hasEnergyMismatch({ kcal, proteinG, carbsG, fatG }: Nutrients): boolean
   return Math.abs(kcal - macroKcal) > toleranceKcal;
 }
 
-function getFoodKind({ id }: FoodRow): CatalogFood['kind'] {
-  if (id === null) return 'branded';
-  return id.startsWith(COMMON_ID_PREFIX) ? 'common' : 'generic';
+function getFoodKind({ barcode, traits }: FoodRow): CatalogFood['kind'] {
+  if (barcode !== null) return 'branded';
+  return traits === null ? 'generic' : 'common';
 }
 
 export function toCatalogFood(row: FoodRow): CatalogFood {
@@ -41,7 +40,7 @@ export function toCatalogFood(row: FoodRow): CatalogFood {
   };
 }
 
-export function findFoodWhere(database: CatalogDatabase, condition: SQL): CatalogFood | null {
+function findFoodWhere(database: CatalogDatabase, condition: SQL): CatalogFood | null {
   const row = database.select().from(foods).where(condition).get();
   return row ? toCatalogFood(row) : null;
 }

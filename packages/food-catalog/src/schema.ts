@@ -6,6 +6,8 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
+import type { FoodTraits } from './foodTraits';
+
 /** The catalog file, opened with `casing: 'snake_case'`. */
 export type CatalogDatabase = BaseSQLiteDatabase<'sync', unknown>;
 
@@ -29,6 +31,8 @@ export const foods = sqliteTable('foods', {
   carbsG: hundredths().notNull(),
   fatG: hundredths().notNull(),
   portions: text({ mode: 'json' }).$type<[label: string, weightG: number][]>().notNull(),
+  /** Only common foods have traits. */
+  traits: text({ mode: 'json' }).$type<FoodTraits>(),
 });
 
 /** A contentless FTS4 index whose `docid` is `foods.rank`. */

@@ -4,6 +4,21 @@ import pluralize from 'pluralize';
 const MIN_PLURAL_LENGTH = 4;
 const MIN_STEMMED_LENGTH = 5;
 
+/** Spellings in the names of many foods. A pattern also matches the unfinished word. */
+const SPELLING_VARIANTS = [
+  { pattern: /^chill/, replacement: 'chil' },
+  { pattern: /^choc$/, replacement: 'chocolate' },
+  { pattern: /^doughn/, replacement: 'don' },
+  { pattern: /^omelette?$/, replacement: 'omelet' },
+  { pattern: /^pitt/, replacement: 'pit' },
+  { pattern: /^yogh/, replacement: 'yog' },
+];
+
+function unifySpelling(word: string): string {
+  const variant = SPELLING_VARIANTS.find(({ pattern }) => pattern.test(word));
+  return variant ? word.replace(variant.pattern, variant.replacement) : word;
+}
+
 /** Lowercases `text`, and removes its accents and apostrophes. */
 export function foldText(text: string): string {
   return deburr(text).toLowerCase().replace(/['’]/g, '');
@@ -15,9 +30,9 @@ export function foldText(text: string): string {
  */
 export function stemWord(word: string): string {
   const isPlural = word.length >= MIN_PLURAL_LENGTH && word.endsWith('s');
-  const singular = isPlural ? pluralize.singular(word) : word;
+  const singular = unifySpelling(isPlural ? pluralize.singular(word) : word);
   if (singular.length < MIN_STEMMED_LENGTH) return singular;
-  return singular.replace(/([^aeiou])(?:y|ie)$/, '$1i').replace(/oe$/, 'o');
+  return singular.replace(/([^aeiou])(?:y|ie)$/, '$1i').replace(/(o|ch)e$/, '$1');
 }
 
 /** A term holds only a-z and 0-9, so it is never an operator in an FTS query. */

@@ -3,12 +3,16 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import Database from 'better-sqlite3';
-import { sortBy } from 'es-toolkit';
+import { noop, sortBy } from 'es-toolkit';
 
 import { CATALOG_PATH, computeCatalogVersion, readCatalogStatus } from './catalogFile';
+import { readFoodDataCentral } from './foodDataCentral/readFoodDataCentral';
+import { resolveCommonFoods } from './resolveCommonFoods';
 import type { ReportProgress, SourceFood } from './sourceFood';
 import { readStandardReference } from './standardReference';
 import { writeCatalog } from './writeCatalog';
+
+const INFANT_FOOD_NAME = /^(?:Babyfood|Baby Toddler|Infant formula)/;
 
 interface BuildOptions {
   outputPath?: string;
@@ -33,9 +37,35 @@ function writeCatalogFile(outputPath: string, sourceFoods: SourceFood[]): void {
   }
 }
 
-export async function buildCatalog({ outputPath = CATALOG_PATH }: BuildOptions = {}): Promise<void> {
-  const genericFoods = await Promise.resolve([...readStandardReference().values()]);
-  writeCatalogFile(outputPath, sortBy(genericFoods, [(food) => food.name.length]));
+/** Among foods that match a query, the one with the shortest name is usually the plainest. */
+function sortByRelevance(sourceFoods: SourceFood[]): SourceFood[] {
+  return sortBy(sourceFoods, [
+    (food) => INFANT_FOOD_NAME.test(food.name),
+    (food) => food.name.length,
+    'name',
+    (food) => food.brand ?? '',
+    (food) => food.portions[0]?.weightG ?? 0,
+  ]);
+}
+
+export async function buildCatalog({
+  outputPath = CATALOG_PATH,
+  foodDataDirectory,
+  reportProgress = noop,
+}: BuildOptions = {}): Promise<void> {
+  const referenceFoodById = readStandardReference();
+  const commonFoods = resolveCommonFoods(referenceFoodById);
+  const { surveyFoods, brandedFoods } = foodDataDirectory
+    ? await readFoodDataCentral({ directory: foodDataDirectory, reportProgress })
+    : { surveyFoods: [], brandedFoods: [] };
+  const sourceFoods = [
+    ...commonFoods,
+    ...sortByRelevance([...surveyFoods, ...referenceFoodById.values()]),
+    ...sortByRelevance(brandedFoods),
+  ];
+  reportProgress(`Indexing ${sourceFoods.length} foods, ${brandedFoods.length} with a barcode`);
+  writeCatalogFile(outputPath, sourceFoods);
+  reportProgress(`Wrote ${outputPath}`);
 }
 
 /** Builds the catalog unless a current one exists. */

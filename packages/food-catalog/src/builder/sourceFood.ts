@@ -1,6 +1,7 @@
 import type { Nutrients } from '@workout-meal-log/domain/nutrition';
 
 import type { FoodPortion } from '../catalogFood';
+import type { FoodTraits } from '../foodTraits';
 
 /** A food that is ready to be written. A branded food has a `barcode` in place of an `id`. */
 export interface SourceFood {
@@ -9,7 +10,7 @@ export interface SourceFood {
   name: string;
   brand?: string;
   /** Only common foods have this property. */
-  aliases?: string[];
+  common?: { aliases: string[]; traits: FoodTraits };
   nutrientsPer100G: Nutrients;
   portions: FoodPortion[];
 }

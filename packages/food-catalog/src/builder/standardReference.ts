@@ -20,9 +20,18 @@ function readTable(fileName: string): string[][] {
   return lines.map((line) => line.replaceAll('~', '').split('^'));
 }
 
+function cleanPortionLabel(label: string): string {
+  return label
+    .replace(/^\./, '0.')
+    .replace(/,?\s+\(/g, ' (')
+    .replace(/,[,\s]+/g, ', ')
+    .replace('NLEA serving', 'serving')
+    .trim();
+}
+
 function readPortions(row: string[]): FoodPortion[] {
   const portions = PORTION_COLUMNS.map((columns) => ({
-    label: (row[columns.label] ?? '').replace(/^\./, '0.').replace(/,?\s+\(/g, ' (').trim(),
+    label: cleanPortionLabel(row[columns.label] ?? ''),
     weightG: Number(row[columns.weightG]),
   }));
   return portions.filter((portion) => portion.label !== '' && portion.weightG > 0);

@@ -1,7 +1,7 @@
 import type Database from 'better-sqlite3';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { uniq } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 
 import {
   type CatalogDatabase,
@@ -20,7 +20,7 @@ const CREATE_TABLES = `
   CREATE TABLE foods (
     rank INTEGER PRIMARY KEY, id TEXT, barcode INTEGER, name TEXT NOT NULL, brand TEXT,
     kcal INTEGER NOT NULL, protein_g INTEGER NOT NULL, carbs_g INTEGER NOT NULL,
-    fat_g INTEGER NOT NULL, portions TEXT NOT NULL
+    fat_g INTEGER NOT NULL, portions TEXT NOT NULL, traits TEXT
   );
   CREATE UNIQUE INDEX foods_id ON foods (id) WHERE id IS NOT NULL;
   CREATE UNIQUE INDEX foods_barcode ON foods (barcode) WHERE barcode IS NOT NULL;
@@ -33,7 +33,7 @@ const COMPACT_FILE = `INSERT INTO food_index (food_index) VALUES ('optimize'); V
 // Product names hold typos of their own, so a rare term is not evidence of correct spelling.
 const MIN_BRANDED_TERM_COUNT = 20;
 
-function toFoodRow(food: SourceFood, rank: number): FoodRow {
+function toFoodRow(food: SourceFood, rank: number): Omit<FoodRow, 'traits'> {
   return {
     rank,
     id: food.id ?? null,
@@ -64,12 +64,20 @@ function insertFoods(database: CatalogDatabase, sourceFoods: SourceFood[]): void
   for (const [rank, food] of sourceFoods.entries()) insertFood.run(toFoodRow(food, rank));
 }
 
-function insertPhrases(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
-  for (const [foodRank, { name, aliases }] of sourceFoods.entries()) {
-    if (aliases === undefined) continue;
-    const rows = uniq([name, ...aliases].map(toPhrase)).map((phrase) => ({ phrase, foodRank }));
+/** Writes the phrases and traits of the common foods. */
+function insertCommonDetails(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
+  for (const [foodRank, { name, common }] of sourceFoods.entries()) {
+    if (common === undefined) continue;
+    const phrases = uniq([name, ...common.aliases].map(toPhrase));
+    const rows = phrases.map((phrase) => ({ phrase, foodRank }));
     database.insert(foodPhrases).values(rows).run();
+    database.update(foods).set({ traits: common.traits }).where(eq(foods.rank, foodRank)).run();
   }
+}
+
+/** Pack sizes of one product differ only in their barcode, and should be one search result. */
+function isSameProduct(food: SourceFood, otherFood: SourceFood | undefined): boolean {
+  return food.name === otherFood?.name && isEqual(food, { ...otherFood, barcode: food.barcode });
 }
 
 /** Fills the FTS index and the vocabulary. */
@@ -80,7 +88,10 @@ function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void
     .prepare();
   const foodCountByTerm = new Map<string, number>();
   const vocabularyTerms = new Set<string>();
-  for (const [rank, { name, brand = '', aliases = [], barcode }] of sourceFoods.entries()) {
+  for (const [rank, food] of sourceFoods.entries()) {
+    if (isSameProduct(food, sourceFoods[rank - 1])) continue;
+    const { name, brand = '', barcode } = food;
+    const aliases = food.common?.aliases ?? [];
     const terms = uniq(extractSearchTerms([name, brand, ...aliases].join(' ')));
     // better-sqlite3 binds a number as a real, which a contentless table refuses as a docid.
     insertDocument.run({ rank: BigInt(rank), terms: terms.join(' ') });
@@ -100,7 +111,7 @@ export function writeCatalog(client: Database.Database, sourceFoods: SourceFood[
   client.exec(CREATE_TABLES);
   drizzle(client, { casing: 'snake_case' }).transaction((transaction) => {
     insertFoods(transaction, sourceFoods);
-    insertPhrases(transaction, sourceFoods);
+    insertCommonDetails(transaction, sourceFoods);
     insertTerms(transaction, sourceFoods);
   });
   client.exec(COMPACT_FILE);

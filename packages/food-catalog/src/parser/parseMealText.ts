@@ -1,28 +1,74 @@
 import type { CatalogDatabase } from '../schema';
-import { searchFoods } from '../search/searchFoods';
-import type { ParsedMeal } from './parsedMeal';
+import { applyPreparations } from './applyPreparations';
+import { assembleMeal } from './assembleMeal';
+import { joinClauses } from './joinClauses';
+import { matchGenericFood } from './genericFoods';
+import { addImpliedFood } from './impliedFoods';
+import { getLexicon, type Lexicon } from './lexicon';
+import type { MealPart } from './mention';
+import { mergeNumbers } from './mergeNumbers';
+import { MAX_MEAL_TEXT_LENGTH, type ParsedMeal } from './parsedMeal';
+import { getWeightG } from './serving';
+import { type Clause, splitClauses } from './splitClauses';
+import { tokenize } from './tokenize';
+import { filterTokens, hasToken, type Token } from './tokens';
 
-const SEPARATOR = /,|\band\b|\bwith\b/i;
-const COUNT_WORDS = ['zero', 'one', 'two', 'three', 'four'];
-const LEADING_COUNT = /^(\d+|one|two|three|four)\s+/i;
+// More than this is a mistake, such as "200 rice" with the unit left out.
+const MAX_ITEM_WEIGHT_G = 5000;
 
-export function parseMealText(database: CatalogDatabase, text: string): ParsedMeal {
-  const meal: ParsedMeal = { items: [], unmatchedWords: [] };
-  for (const sourceText of text.split(SEPARATOR).map((part) => part.trim())) {
-    const countText = LEADING_COUNT.exec(sourceText)?.[1]?.toLowerCase() ?? '1';
-    const quantity = Number(countText) || Math.max(1, COUNT_WORDS.indexOf(countText));
-    const [food] = searchFoods(database, sourceText.replace(LEADING_COUNT, ''), 1);
-    if (food) {
-      const [portion] = food.portions;
-      meal.items.push({ food, quantity, portion, weightG: quantity * portion.weightG, sourceText });
-    } else if (sourceText !== '') {
-      meal.unmatchedWords.push(...sourceText.split(/\s+/));
-    }
-  }
-  return meal;
+function readClauses(lexicon: Lexicon, text: string): Clause[] {
+  const clauses = splitClauses(mergeNumbers(tokenize(lexicon, text)))
+    .map((clause) => addImpliedFood(lexicon, clause))
+    .map((clause) => matchGenericFood(lexicon, clause));
+  return joinClauses(lexicon, clauses).map((clause) => applyPreparations(lexicon, clause));
 }
 
-/** Tells a description of a meal from a search for one food. */
-export function isMealSentence(database: CatalogDatabase, text: string): boolean {
-  return LEADING_COUNT.test(text) || parseMealText(database, text).items.length > 1;
+function hasPlausibleWeight({ serving }: MealPart): boolean {
+  const weightG = getWeightG(serving);
+  return weightG > 0 && weightG <= MAX_ITEM_WEIGHT_G;
+}
+
+function listTypedWords(text: string, tokens: Token[]): string[] {
+  return tokens.flatMap(({ start, end }) => text.slice(start, end).match(/\S+/g) ?? []);
+}
+
+function describeClause(text: string, clause: Clause, parts: MealPart[]): ParsedMeal {
+  const tokens = clause.tokens.filter(({ kind }) => kind !== 'filler');
+  const describesNothing =
+    !hasToken(tokens, 'food', 'unknown') && tokens.some(({ kind }) => kind !== 'article');
+  if (describesNothing || !parts.every(hasPlausibleWeight)) {
+    return { items: [], unmatchedWords: listTypedWords(text, tokens) };
+  }
+  const sourceText = text.slice(tokens[0]?.start, tokens.at(-1)?.end);
+  return {
+    items: parts.map(({ token, serving }) => ({
+      food: token.match.food,
+      ...serving,
+      weightG: getWeightG(serving),
+      sourceText,
+    })),
+    unmatchedWords: listTypedWords(text, filterTokens(tokens, 'unknown')),
+  };
+}
+
+/**
+ * Reads the foods and amounts of an English description of a meal.
+ *
+ * @throws RangeError when `text` is longer than `MAX_MEAL_TEXT_LENGTH`.
+ */
+export function parseMealText(database: CatalogDatabase, text: string): ParsedMeal {
+  if (text.length > MAX_MEAL_TEXT_LENGTH) {
+    throw new RangeError(
+      `text must have at most ${MAX_MEAL_TEXT_LENGTH} characters, received ${text.length}`,
+    );
+  }
+  const lexicon = getLexicon(database);
+  const clauses = readClauses(lexicon, text);
+  const results = Array.from(assembleMeal(lexicon, clauses), ([clause, parts]) =>
+    describeClause(text, clause, parts),
+  );
+  return {
+    items: results.flatMap((result) => result.items),
+    unmatchedWords: results.flatMap((result) => result.unmatchedWords),
+  };
 }

@@ -1,8 +1,11 @@
+import { MAX_TEXT_LENGTH } from '@workout-meal-log/domain/fields';
+
 import type { CatalogFood, FoodPortion } from '../catalogFood';
 
-export const MAX_MEAL_TEXT_LENGTH = 4000;
+export const MAX_MEAL_TEXT_LENGTH = MAX_TEXT_LENGTH;
 
 export interface ParsedMealItem {
+  /** A dish that the text changes ("no bun") keeps its id, with its own name and nutrients. */
   food: CatalogFood;
   /** The multiple of `portion`: `weightG` is `quantity * portion.weightG`. */
   quantity: number;

@@ -1,27 +1,16 @@
-import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { isEqual, sortBy, uniq } from 'es-toolkit';
 
 import { type CatalogFood, FOOD_KINDS } from '../catalogFood';
-import { toCatalogFood } from '../readFood';
-import { type CatalogDatabase, foodIndex, foodPhrases, foods } from '../schema';
+import { type CatalogDatabase, foodPhrases } from '../schema';
 import { extractSearchTerms, toPhrase } from '../terms';
 import { correctSearchTerm, hasPrefix } from './correctSearchTerm';
+import { matchIndex, readFoodsByRank } from './foodIndex';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 10;
 // A shorter last term is almost always unfinished, so its whole-word matches are not preferred.
 const MIN_WHOLE_WORD_LENGTH = 3;
-
-/** FTS4 returns rows in `docid` order, which is the order of rank. */
-export function matchIndex(database: CatalogDatabase, terms: string[], limit: number): number[] {
-  return database
-    .select({ rank: foodIndex.docid })
-    .from(foodIndex)
-    .where(sql`${foodIndex} match ${terms.join(' ')}`)
-    .limit(limit)
-    .all()
-    .map((row) => row.rank);
-}
 
 /** Returns ranks in this order: exact name, whole words, start of a name, starts of words. */
 function findMatchingRanks(database: CatalogDatabase, query: string, limit: number): number[] {
@@ -44,13 +33,12 @@ function findMatchingRanks(database: CatalogDatabase, query: string, limit: numb
   ];
 }
 
-export function readFoodsByRank(database: CatalogDatabase, ranks: number[]): CatalogFood[] {
-  const rows = database.select().from(foods).where(inArray(foods.rank, ranks)).all();
-  return sortBy(rows, [(row) => ranks.indexOf(row.rank)]).map(toCatalogFood);
-}
-
 /** Returns common foods, then generic foods, then branded foods. `query` may be any text. */
-export function searchFoods(database: CatalogDatabase, query: string, limit: number): CatalogFood[] {
+export function searchFoods(
+  database: CatalogDatabase,
+  query: string,
+  limit: number,
+): CatalogFood[] {
   const boundedQuery = query.slice(0, MAX_QUERY_LENGTH);
   const terms = extractSearchTerms(boundedQuery).slice(0, MAX_TERM_COUNT);
   if (terms.length === 0) return [];

@@ -1,0 +1,155 @@
+import type { CommonFood } from '../commonFood';
+
+export const ASIAN_STREET_FOOD: CommonFood[] = [
+  {
+    name: 'Tteokbokki',
+    ingredientsG: { 'Sticky rice': 280, Sriracha: 35, Sugar: 15, 'Crab sticks': 40 },
+    portionsG: { '1 serving': 370 },
+  },
+  {
+    name: 'Char kway teow',
+    aliases: [
+      'chow fun',
+      'ho fun',
+      'pancit',
+      'pad kee mao',
+      'hokkien mee',
+      'bun cha',
+      'vermicelli bowl',
+      'noodle bowl',
+    ],
+    ingredientsG: {
+      'Rice noodles': 260,
+      Pork: 70,
+      'Bean sprouts': 40,
+      'Soy sauce': 15,
+      'Vegetable oil': 18,
+    },
+    portionsG: { '1 plate': 403 },
+  },
+  {
+    name: 'Dan dan noodles',
+    aliases: ['sesame noodles', 'peanut noodles', 'jajangmyeon', 'chilli noodles'],
+    ingredientsG: { Noodles: 230, 'Ground pork': 45, Tahini: 15, 'Sesame oil': 8 },
+    portionsG: { '1 bowl': 298 },
+  },
+  {
+    name: 'Nasi lemak',
+    ingredientsG: {
+      'Coconut rice': 220,
+      'Boiled egg': 50,
+      Peanuts: 20,
+      Anchovies: 20,
+      Sriracha: 30,
+      Cucumber: 30,
+    },
+    portionsG: { '1 plate': 370 },
+  },
+  {
+    name: 'Hainanese chicken rice',
+    aliases: ['hainanese chicken'],
+    ingredientsG: { 'Rice pilaf': 230, 'Roast chicken': 130, Cucumber: 30 },
+    portionsG: { '1 plate': 390 },
+  },
+  {
+    name: 'Thai basil chicken',
+    aliases: ['pad kra pao', 'pad krapow', 'larb', 'laab', 'sisig'],
+    ingredientsG: { 'Ground chicken': 150, Onion: 25, 'Oyster sauce': 15, 'Vegetable oil': 10 },
+    portionsG: { '1 serving': 200 },
+  },
+  {
+    name: 'Okonomiyaki',
+    aliases: ['scallion pancake', 'pajeon', 'banh xeo', 'egg foo young'],
+    ingredientsG: { Cabbage: 90, Flour: 45, Egg: 50, 'Vegetable oil': 12, Water: 30 },
+    portionsG: { '1 piece': 227 },
+  },
+  {
+    name: 'Takoyaki',
+    ingredientsG: { Flour: 35, Egg: 30, Octopus: 35, Mayonnaise: 14, Water: 50 },
+    portionsG: { '6 pieces': 164 },
+  },
+  {
+    name: 'Shabu-shabu',
+    aliases: ['sukiyaki', 'chinese hot pot'],
+    ingredientsG: { Beef: 170, Tofu: 70, Cabbage: 120, Mushrooms: 50, Broth: 150 },
+    portionsG: { '1 serving': 560 },
+  },
+  {
+    name: 'Kimchi stew',
+    aliases: ['kimchi jjigae', 'jjigae', 'sundubu', 'tofu stew'],
+    ingredientsG: { Kimchi: 130, 'Pork shoulder': 60, Tofu: 90, Broth: 170 },
+    portionsG: { '1 bowl': 450 },
+  },
+  {
+    name: 'Crab rangoon',
+    aliases: ['prawn toast', 'sesame prawn toast'],
+    ingredientsG: {
+      'Wonton wrapper': 32,
+      'Cream cheese': 36,
+      'Crab sticks': 16,
+      'Vegetable oil': 12,
+    },
+    portionsG: { '4 pieces': 96 },
+  },
+  {
+    name: 'Crispy chili beef',
+    aliases: ['crispy chilli beef', 'crispy beef'],
+    ingredientsG: { Beef: 130, Cornstarch: 20, 'Sweet and sour sauce': 60, 'Vegetable oil': 20 },
+    portionsG: { '1 serving': 230 },
+  },
+  {
+    name: 'Duck pancakes',
+    aliases: ['crispy duck pancakes'],
+    ingredientsG: { Duck: 90, 'Flour tortilla': 45, 'Hoisin sauce': 25, Cucumber: 30 },
+    portionsG: { '3 pancakes': 190 },
+  },
+  {
+    name: 'Lettuce wrap',
+    aliases: ['lettuce cup'],
+    ingredientsG: { Lettuce: 25, 'Ground chicken': 60, 'Hoisin sauce': 8 },
+    portionsG: { '1 wrap': 93 },
+  },
+  {
+    name: 'Chole bhature',
+    aliases: ['chana bhatura'],
+    ingredientsG: { 'Chana masala': 230, Flour: 75, 'Vegetable oil': 20, Water: 35 },
+    portionsG: { '1 plate': 360 },
+  },
+  {
+    name: 'Vada pav',
+    ingredientsG: { 'Bread roll': 45, Potato: 65, 'Chickpea flour': 12, 'Vegetable oil': 9 },
+    portionsG: { '1 piece': 131 },
+  },
+  {
+    name: 'Pav bhaji',
+    ingredientsG: { 'Bread roll': 90, Potato: 110, 'Mixed vegetables': 90, Butter: 20 },
+    portionsG: { '1 plate': 310 },
+  },
+  {
+    name: 'Chaat',
+    aliases: ['bhel puri', 'pani puri', 'golgappa', 'papdi chaat', 'sev puri'],
+    ingredientsG: { Potato: 70, Chickpeas: 40, Crackers: 30, Chutney: 25 },
+    portionsG: { '1 plate': 165 },
+  },
+  {
+    name: 'Aloo tikki',
+    ingredientsG: { Potato: 120, Breadcrumbs: 10, 'Vegetable oil': 10 },
+    portionsG: { '2 pieces': 140 },
+  },
+  {
+    name: 'Keema',
+    aliases: ['qeema', 'nihari', 'haleem'],
+    ingredientsG: { 'Ground lamb': 130, Peas: 30, 'Curry sauce': 100 },
+    portionsG: { '1 serving': 260 },
+  },
+  {
+    name: 'Thali',
+    ingredientsG: { 'White rice': 150, Chapati: 86, Dal: 150, 'Vegetable curry': 150, Yogurt: 70 },
+    portionsG: { '1 plate': 606 },
+  },
+  {
+    name: 'Dhokla',
+    ingredientsG: { 'Chickpea flour': 45, Yogurt: 25, 'Vegetable oil': 4, Water: 46 },
+    portionsG: { '4 pieces': 120 },
+  },
+];

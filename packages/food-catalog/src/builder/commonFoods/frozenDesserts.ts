@@ -1,0 +1,80 @@
+import type { CommonFood } from '../commonFood';
+
+export const FROZEN_DESSERTS: CommonFood[] = [
+  {
+    name: 'Ice cream',
+    aliases: [
+      'vanilla ice cream',
+      'icecream',
+      'ben and jerrys',
+      'haagen dazs',
+      'gelato',
+      'kulfi',
+      'cookie dough ice cream',
+    ],
+    usdaId: '19095',
+    portionsG: { '2 scoops': 132, '1 serving': 132, '1 cup': 132, '1 bowl': 150, '1 pot': 400 },
+    hasFlavors: true,
+    isStaple: true,
+  },
+  {
+    name: 'Chocolate ice cream',
+    usdaId: '19270',
+    portionsG: { '2 scoops': 132, '1 serving': 132, '1 cup': 132, '1 bowl': 150 },
+  },
+  {
+    name: 'Light ice cream',
+    aliases: ['halo top'],
+    usdaId: '19088',
+    portionsG: { '2 scoops': 132, '1 cup': 152 },
+  },
+  {
+    name: 'Ice cream cone',
+    aliases: ['soft serve', 'cornetto'],
+    usdaId: '21028',
+    portionsG: { '1 cone': 120 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Ice cream bar',
+    aliases: ['magnum', 'choc ice'],
+    usdaId: '01237',
+    portionsG: { '1 piece': 80 },
+  },
+  { name: 'Ice cream sandwich', usdaId: '01238', portionsG: { '1 piece': 70 } },
+  {
+    name: 'Sundae',
+    aliases: ['ice cream sundae', 'banana split'],
+    usdaId: '21033',
+    portionsG: { '1 medium': 180 },
+    hasFlavors: true,
+  },
+  {
+    name: 'McFlurry',
+    aliases: ['blizzard'],
+    usdaId: '21339',
+    portionsG: { '1 medium': 285 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Frozen yogurt',
+    aliases: ['froyo', 'frozen yoghurt'],
+    usdaId: '42187',
+    portionsG: { '1 cup': 174, '1 scoop': 70 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Sorbet',
+    aliases: ['sherbet'],
+    usdaId: '19097',
+    portionsG: { '2 scoops': 130, '1 cup': 148 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Popsicle',
+    aliases: ['ice lolly', 'ice pop'],
+    usdaId: '19283',
+    portionsG: { '1 piece': 60 },
+    hasFlavors: true,
+  },
+];

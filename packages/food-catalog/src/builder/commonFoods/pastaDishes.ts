@@ -1,0 +1,123 @@
+import type { CommonFood } from '../commonFood';
+
+export const PASTA_DISHES: CommonFood[] = [
+  {
+    name: 'Spaghetti bolognese',
+    aliases: ['bolognese', 'spag bol', 'pasta bolognese', 'spaghetti bolognaise'],
+    ingredientsG: { Pasta: 220, 'Ground beef': 80, 'Tomato sauce': 130 },
+    portionsG: { '1 plate': 430, '1 cup': 250 },
+    isStaple: true,
+  },
+  {
+    name: 'Spaghetti and meatballs',
+    aliases: ['spaghetti with meatballs'],
+    ingredientsG: { Pasta: 220, Meatballs: 100, 'Tomato sauce': 125 },
+    portionsG: { '1 plate': 445, '1 cup': 250 },
+  },
+  {
+    name: 'Carbonara',
+    aliases: ['spaghetti carbonara', 'pasta carbonara'],
+    ingredientsG: { Pasta: 230, Bacon: 35, Egg: 50, Parmesan: 20 },
+    portionsG: { '1 plate': 335, '1 cup': 200 },
+  },
+  {
+    name: 'Fettuccine Alfredo',
+    aliases: ['alfredo', 'pasta alfredo', 'alfredo pasta', 'creamy pasta', 'cacio e pepe'],
+    ingredientsG: { Pasta: 230, 'Alfredo sauce': 110 },
+    portionsG: { '1 plate': 340, '1 cup': 220 },
+  },
+  {
+    name: 'Pesto pasta',
+    aliases: ['pasta pesto'],
+    ingredientsG: { Pasta: 230, Pesto: 40, Parmesan: 8 },
+    portionsG: { '1 plate': 278, '1 cup': 170 },
+  },
+  {
+    name: 'Pasta pomodoro',
+    aliases: [
+      'tomato pasta',
+      'pomodoro',
+      'arrabbiata',
+      'penne arrabbiata',
+      'spaghetti marinara',
+      'penne alla vodka',
+      'puttanesca',
+      'amatriciana',
+      'aglio e olio',
+      'pasta primavera',
+    ],
+    ingredientsG: { Pasta: 230, 'Tomato sauce': 130, 'Olive oil': 7 },
+    portionsG: { '1 plate': 367, '1 cup': 240 },
+  },
+  {
+    name: 'Macaroni and cheese',
+    aliases: ['mac and cheese', 'mac n cheese', 'macaroni cheese', 'mac cheese'],
+    usdaId: '32005',
+    portionsG: { '1 serving': 280, '1 cup': 198, '1 box': 600 },
+    isStaple: true,
+  },
+  {
+    name: 'Lasagna',
+    aliases: ['lasagne', 'beef lasagna', 'beef lasagne', 'meat lasagna', 'cannelloni'],
+    usdaId: '36041',
+    portionsG: { '1 piece': 300, '1 slice': 300, '1 cup': 250 },
+  },
+  {
+    name: 'Vegetable lasagna',
+    aliases: ['vegetable lasagne', 'veggie lasagna', 'vegetarian lasagna'],
+    usdaId: '22956',
+    portionsG: { '1 piece': 300, '1 slice': 300 },
+  },
+  {
+    name: 'Ravioli',
+    usdaId: '36055',
+    portionsG: { '1 plate': 300, '1 piece': 25, '1 cup': 200 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Tortellini',
+    usdaId: '22901',
+    portionsG: { '1 serving': 160, '1 cup': 108 },
+    hasFlavors: true,
+  },
+  {
+    name: 'Pasta bake',
+    aliases: ['baked ziti', 'baked pasta'],
+    ingredientsG: { Pasta: 200, 'Tomato sauce': 110, Mozzarella: 45 },
+    portionsG: { '1 serving': 355, '1 cup': 240 },
+  },
+  {
+    name: 'Tuna casserole',
+    aliases: ['tuna noodle casserole'],
+    ingredientsG: { Noodles: 150, Tuna: 65, 'White sauce': 90, Peas: 25 },
+    portionsG: { '1 serving': 330, '1 cup': 225 },
+  },
+  {
+    name: 'Risotto',
+    ingredientsG: { 'White rice': 230, Broth: 60, Parmesan: 18, Butter: 15 },
+    portionsG: { '1 plate': 323, '1 cup': 220 },
+  },
+  {
+    name: 'Arancini',
+    ingredientsG: { Risotto: 110, Breadcrumbs: 18, Mozzarella: 12, 'Vegetable oil': 10 },
+    portionsG: { '3 pieces': 150 },
+  },
+  {
+    name: 'Chicken parmesan',
+    aliases: ['chicken parm', 'chicken parmigiana'],
+    usdaId: '36059',
+    portionsG: { '1 piece': 280 },
+  },
+  {
+    name: 'Eggplant parmesan',
+    aliases: ['eggplant parm', 'aubergine parmigiana', 'parmigiana'],
+    ingredientsG: {
+      Eggplant: 140,
+      'Tomato sauce': 80,
+      Mozzarella: 40,
+      Breadcrumbs: 20,
+      'Olive oil': 14,
+    },
+    portionsG: { '1 serving': 294 },
+  },
+];
