@@ -206,7 +206,7 @@ CREATE TABLE `daily_targets` (
 	`adjustment` text
 );
 --> statement-breakpoint
-CREATE INDEX `daily_targets_date` ON `daily_targets` (`date`,`set_at`);--> statement-breakpoint
+CREATE INDEX `daily_targets_date` ON `daily_targets` (`date`,`set_at`,`id`);--> statement-breakpoint
 CREATE TABLE `workout_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`route` text NOT NULL,

@@ -13,5 +13,5 @@ export const dailyTargets = sqliteTable(
     reason: text({ enum: TARGET_REASONS }).notNull(),
     adjustment: text({ mode: 'json' }).$type<DailyTarget['adjustment']>(),
   },
-  (table) => [index('daily_targets_date').on(table.date, table.setAt)],
+  (table) => [index('daily_targets_date').on(table.date, table.setAt, table.id)],
 );
