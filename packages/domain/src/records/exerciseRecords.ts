@@ -4,16 +4,16 @@ import type { Exercise } from '../exercises';
 import { isWorkingSet, type SetLog } from '../workouts';
 import { isBetterValue, type RecordCandidate } from './personalRecord';
 
-export const EXERCISE_RECORD_METRICS = ['heaviest', 'longest'] as const;
+const EXERCISE_RECORD_METRICS = ['heaviest', 'longest'] as const;
 
-export type ExerciseRecordMetric = (typeof EXERCISE_RECORD_METRICS)[number];
+type ExerciseRecordMetric = (typeof EXERCISE_RECORD_METRICS)[number];
 
 /** Kilograms for `heaviest` and seconds for `longest`; `null` until a set has that value. */
 export type ExerciseBest = Record<ExerciseRecordMetric, number | null>;
 
 export type ExerciseTraits = Pick<Exercise, 'loadType' | 'measure' | 'category'>;
 
-export interface RecordSet {
+interface RecordSet {
   metric: ExerciseRecordMetric;
   set: SetLog;
 }
@@ -69,8 +69,4 @@ export function findRecordSets(
     const bestValue = best[metric];
     return bestValue !== null && isBetterValue(metric, value, bestValue);
   });
-}
-
-export function isRecordSet(set: SetLog, exercise: ExerciseTraits, best: ExerciseBest): boolean {
-  return findRecordSets([set], exercise, best).length > 0;
 }

@@ -48,7 +48,9 @@ function listFastestCandidates(workout: WorkoutTotals, route: RoutePoint[]): Rec
     .filter((segmentM) => distanceM >= segmentM * MIN_SEGMENT_COVERAGE)
     .flatMap((segmentM) => {
       const bestSegmentSec = findBestSegmentDuration(route, segmentM);
-      const averageSec = hasPlausibleDuration(workout) ? (durationSec * segmentM) / distanceM : null;
+      const averageSec = hasPlausibleDuration(workout)
+        ? (durationSec * segmentM) / distanceM
+        : null;
       const value = [bestSegmentSec, averageSec]
         .filter((timeSec) => timeSec !== null)
         .find((timeSec) => timeSec >= segmentM / rule.maxSpeedMPerSec);

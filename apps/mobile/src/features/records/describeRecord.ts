@@ -1,3 +1,4 @@
+import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import type { ExerciseCatalog } from '@workout-meal-log/domain/exercises';
 import {
   HALF_MARATHON_M,
@@ -8,7 +9,6 @@ import {
   type RecordCategory,
   type RecordMetric,
 } from '@workout-meal-log/domain/records';
-import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { toDisplayValue, UNITS } from '@workout-meal-log/domain/units';
 import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import { lowerFirst, upperFirst } from 'es-toolkit';
@@ -39,8 +39,9 @@ const SEGMENT_NAMES = new Map([
   [MARATHON_M, 'Marathon'],
 ]);
 
-// An initialism such as "EZ-bar curl" or "T-bar row" keeps its capital inside a sentence.
-const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]/;
+// A proper name, or an initialism as in "T-bar row", keeps its capital inside a sentence.
+const ALWAYS_CAPITALIZED_PATTERN =
+  /^(Arnold|Bulgarian|Copenhagen|Romanian|Russian|Smith|[A-Z][A-Z-])/;
 
 /** `Bench press`, `5 km run` or `Yoga session` */
 export function describeRecordSubject(category: RecordCategory, getExercise: GetExercise): string {
@@ -80,6 +81,8 @@ export function describeRecordGain(record: NewRecord, formatter: QuantityFormatt
 /** `Heaviest bench press` or `Fastest 5 km run` */
 export function describeRecordCategory(category: RecordCategory, getExercise: GetExercise): string {
   const subject = describeRecordSubject(category, getExercise);
-  const subjectInSentence = CAPITALIZED_WORD_PATTERN.test(subject) ? lowerFirst(subject) : subject;
+  const subjectInSentence = ALWAYS_CAPITALIZED_PATTERN.test(subject)
+    ? subject
+    : lowerFirst(subject);
   return `${RECORD_METRIC_LABELS[category.metric]} ${subjectInSentence}`;
 }

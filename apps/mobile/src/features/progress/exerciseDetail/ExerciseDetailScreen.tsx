@@ -13,6 +13,7 @@ import { ListScreen } from '../../../components/screen/ListScreen';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
@@ -35,7 +36,17 @@ function ExerciseNavigationBar({ exercise }: { exercise: Exercise }): ReactNode 
     />
   );
   const trailing = origin === 'custom' ? editButton : undefined;
-  return <NavigationBar title={name} subtitle={subtitle} trailing={trailing} />;
+  // The bar's own title has one line, and variants of an exercise differ at the end of their names.
+  return (
+    <NavigationBar trailing={trailing}>
+      <Text role="heading" variant="headline" align="center" numberOfLines={3}>
+        {name}
+      </Text>
+      <Text variant="footnote" color="textSecondary">
+        {subtitle}
+      </Text>
+    </NavigationBar>
+  );
 }
 
 export function ExerciseDetailScreen({

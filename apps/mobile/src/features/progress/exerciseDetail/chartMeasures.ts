@@ -33,7 +33,7 @@ function listWeightMeasures({ units, formatWeight }: QuantityFormatter): ChartMe
       label: 'Estimated 1-rep max',
       color: 'chartReference',
       storedValuePerUnit,
-      formatValue: (weightKg) => formatWeight(weightKg, { fractionDigits: 0 }),
+      formatValue: (weightKg) => formatWeight(weightKg, { fractionDigits: 1 }),
     },
   ];
 }

@@ -14,7 +14,9 @@ import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { listWorkoutStats, type WorkoutStat } from './workoutStats';
 
-// A workout syncs between phones, so this phone's platform does not tell which health store it is from.
+const MAX_ROW_STAT_COUNT = 3;
+
+// A workout may come from another phone, so this platform does not identify its health store.
 const SOURCE_LABELS: Record<Workout['source'], string | null> = {
   app: null,
   health: 'Health',
@@ -25,11 +27,7 @@ const SOURCE_LABELS: Record<Workout['source'], string | null> = {
 
 function StatItem({ label, value, isRecord }: WorkoutStat & { isRecord: boolean }): ReactNode {
   return (
-    <Column
-      accessible
-      aria-label={compact([label, value, isRecord && 'record']).join(', ')}
-      style={styles.stat}
-    >
+    <Column accessible aria-label={compact([label, value, isRecord && 'record']).join(', ')}>
       <Row gap="xs">
         <Text variant="footnote" color="textSecondary">
           {label}
@@ -50,6 +48,7 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
   const formatter = useFormatter();
   const stats = listWorkoutStats(workout, useExercises(), formatter);
   const typeRecords = newRecords.filter(({ workoutType }) => workoutType !== null);
+  const statStyle = stats.length > MAX_ROW_STAT_COUNT ? styles.gridStat : styles.rowStat;
   const date = formatter.formatRelativeDate(workout.date);
   const start = `${date}, ${formatter.formatTime(workout.startedAt)}`;
 
@@ -65,11 +64,12 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
       </Column>
       <Row gap="md" style={styles.stats}>
         {stats.map((stat) => (
-          <StatItem
-            key={stat.label}
-            {...stat}
-            isRecord={typeRecords.some(({ metric }) => stat.recordMetrics?.includes(metric))}
-          />
+          <Column key={stat.label} style={statStyle}>
+            <StatItem
+              {...stat}
+              isRecord={typeRecords.some(({ metric }) => stat.recordMetrics?.includes(metric))}
+            />
+          </Column>
         ))}
       </Row>
     </Column>
@@ -79,5 +79,6 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   stats: { flexWrap: 'wrap' },
-  stat: { minWidth: '30%' },
+  rowStat: { flexGrow: 1 },
+  gridStat: { minWidth: '45%' },
 });

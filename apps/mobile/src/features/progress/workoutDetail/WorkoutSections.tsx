@@ -4,7 +4,6 @@ import {
   type Workout,
   type WorkoutSamples,
 } from '@workout-meal-log/domain/workouts';
-import { upperFirst } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 
@@ -14,11 +13,12 @@ import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useExercises } from '../../exercises';
-import { describeRecordCategory, describeRecordGain } from '../../records';
+import { describeRecordGain, describeRecordSubject, RECORD_METRIC_LABELS } from '../../records';
 import { RecordRow } from '../RecordRow';
 import { useNewRecords } from '../useRecords';
 import { ExerciseSetsCard } from './ExerciseSetsCard';
 import { HeartRateCard } from './HeartRateCard';
+import { NoDetailsCard } from './NoDetailsCard';
 import { SplitsCard } from './SplitsCard';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -42,8 +42,8 @@ function NewRecordsCard({ records }: { records: NewRecord[] }): ReactNode {
         <RecordRow
           key={getCategoryKey(record)}
           record={record}
-          title={describeRecordCategory(record, getExercise)}
-          subtitle={upperFirst(describeRecordGain(record, formatter))}
+          title={describeRecordSubject(record, getExercise)}
+          subtitle={`${RECORD_METRIC_LABELS[record.metric]} · ${describeRecordGain(record, formatter)}`}
         />
       ))}
     </ListCard>
@@ -67,6 +67,7 @@ export function WorkoutSections({ workout, samples }: WorkoutSectionsProps): Rea
       {groupSetsByExercise(workout.sets).map((group) => (
         <ExerciseSetsCard key={group.exerciseId} {...group} newRecords={newRecords} />
       ))}
+      {!samples && workout.sets.length === 0 && <NoDetailsCard workoutId={workout.id} />}
     </>
   );
 }
