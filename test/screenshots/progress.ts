@@ -1,0 +1,142 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import type { Page } from 'playwright-core';
+
+import { buildCustomExercise } from '../builders/exercises';
+import { buildSet, buildWorkout } from '../builders/workouts';
+import { findVisibleText, openTab, pressButton, selectOption } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+const customExercise = buildCustomExercise({
+  name: 'Half-kneeling single-arm landmine press with pause',
+});
+const exerciseId = customExercise.id;
+
+const LONG_TEXT_DRAFTS = [
+  draftCreate('customExercise', customExercise),
+  draftCreate(
+    'workout',
+    buildWorkout({ date: '2026-10-08', sets: [buildSet({ exerciseId, weightKg: 30 })] }),
+  ),
+  draftCreate(
+    'workout',
+    buildWorkout({
+      date: '2026-10-14',
+      title: 'Shoulders and arms at the hotel gym before the flight home',
+      sets: [
+        buildSet({ exerciseId, kind: 'warmUp', weightKg: 15, reps: 12 }),
+        buildSet({ exerciseId, weightKg: 32.5, rpe: 9, notes: 'Left side was slower.' }),
+        buildSet({ exerciseId, kind: 'drop', weightKg: 20, reps: 10 }),
+        buildSet({ exerciseId, weightKg: 35, done: false }),
+      ],
+    }),
+  ),
+];
+
+/** Returns a `prepare` that opens the Progress tab and presses `buttonNames` in order. */
+function openFromProgress(...buttonNames: (string | RegExp)[]) {
+  return async (page: Page) => {
+    await openTab(page, 'Progress');
+    for (const name of buttonNames) await pressButton(page, name);
+  };
+}
+
+function lookUpExercise(name: string) {
+  return async (page: Page) => {
+    await openFromProgress('Look up an exercise')(page);
+    await page.getByRole('textbox').last().fill(name);
+    await page
+      .getByRole('button', { name: new RegExp(`^${name}`) })
+      .first()
+      .click();
+  };
+}
+
+async function scrollToText(page: Page, text: RegExp) {
+  await findVisibleText(page, text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'progress.filled', account: 'demo', prepare: openFromProgress() },
+  { name: 'progress.empty', account: 'empty', prepare: openFromProgress() },
+  {
+    name: 'progress.type-menu',
+    account: 'empty',
+    drafts: LONG_TEXT_DRAFTS,
+    prepare: openFromProgress(/^Workout type/),
+  },
+  {
+    name: 'progress.no-match',
+    account: 'empty',
+    drafts: LONG_TEXT_DRAFTS,
+    async prepare(page) {
+      await openFromProgress(/^Workout type/)(page);
+      await selectOption(page, 'Ride');
+      await scrollToText(page, /^Log a workout/);
+    },
+  },
+  { name: 'records.filled', account: 'demo', prepare: openFromProgress('See all records') },
+  {
+    name: 'workout-detail.run',
+    account: 'demo',
+    prepare: openFromProgress(/^Riverside 5K.*13 Oct/),
+  },
+  {
+    name: 'workout-detail.ride',
+    account: 'demo',
+    prepare: openFromProgress(/^River loop.*11 Oct/),
+  },
+  {
+    name: 'workout-detail.no-data',
+    account: 'empty',
+    drafts: [draftCreate('workout', buildWorkout({ type: 'yoga', title: 'Evening yoga' }))],
+    prepare: openFromProgress(/^Evening yoga/),
+  },
+  {
+    name: 'workout-detail.splits',
+    account: 'demo',
+    async prepare(page) {
+      await openFromProgress(/^River loop.*11 Oct/)(page);
+      await scrollToText(page, /^Splits/);
+    },
+  },
+  {
+    name: 'workout-detail.map',
+    account: 'demo',
+    prepare: openFromProgress(/^Riverside 5K.*13 Oct/, 'Open route map'),
+  },
+  {
+    name: 'workout-detail.strength',
+    account: 'demo',
+    prepare: openFromProgress(/^Lower body.*12 Oct/),
+  },
+  {
+    name: 'workout-detail.long-text',
+    account: 'empty',
+    drafts: LONG_TEXT_DRAFTS,
+    prepare: openFromProgress(/^Heaviest/),
+  },
+  {
+    name: 'workout-detail.menu',
+    account: 'empty',
+    drafts: LONG_TEXT_DRAFTS,
+    prepare: openFromProgress(/^Heaviest/, 'Workout options'),
+  },
+  { name: 'exercise-detail.filled', account: 'demo', prepare: lookUpExercise('Bench press') },
+  {
+    name: 'exercise-detail.hold-history',
+    account: 'demo',
+    async prepare(page) {
+      await lookUpExercise('Plank')(page);
+      await scrollToText(page, /^Abs$/);
+    },
+  },
+  { name: 'exercise-detail.empty', account: 'empty', prepare: lookUpExercise('Deadlift') },
+  {
+    name: 'exercise-detail.custom',
+    account: 'empty',
+    drafts: LONG_TEXT_DRAFTS,
+    prepare: lookUpExercise('Half-kneeling'),
+  },
+];
