@@ -1,5 +1,6 @@
 // Usage: npm run render:exercises -- [id or group ...] [--sheet | --loop | --joints] [--light]
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 
 import {
   ANIMATIONS,
@@ -11,7 +12,6 @@ import {
 import { describeJoints, findViolations } from '@workout-meal-log/exercise-animation/validation';
 import { COLORS_BY_SCHEME } from '@workout-meal-log/mobile/src/theme/colors';
 import { chunk } from 'es-toolkit';
-import { parseArgs } from 'node:util';
 
 import {
   listExerciseCells,
@@ -24,7 +24,7 @@ import { type Cell, renderGrid } from './exerciseRendering/renderGrid';
 const OUTPUT_DIRECTORY = 'screenshots/exercises';
 const EXERCISES_PER_SHEET = 12;
 const LOOP_CELL_COUNT = 18;
-const EXERCISE_LAYOUT = { columnCount: 3, cellSizePx: 480 };
+const EXERCISE_LAYOUT = { columnCount: 3, cellSizePx: 400 };
 const SHEET_LAYOUT = { columnCount: 6, cellSizePx: 260 };
 
 const { values: flags, positionals: names } = parseArgs({

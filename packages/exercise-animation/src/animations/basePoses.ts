@@ -58,12 +58,13 @@ export const SIDE_LYING_POSE: Pose = {
   position: { x: 0, y: 17 },
   pelvis: { pitchDeg: 90, twistDeg: 90 },
   spine: { sideBendDeg: 13 },
+  neck: { sideBendDeg: -30 },
   rightLeg: { hipAbductionDeg: -7, plantarFlexionDeg: 10 },
   leftLeg: { hipAbductionDeg: 2, plantarFlexionDeg: 10 },
   rightArm: {
-    hand: { x: 42, y: 3, z: 26 },
+    hand: { x: 36, y: 3, z: 32 },
     handShape: 'flat',
-    elbowDirection: { forward: 0.3, up: -1, out: 0.6 },
+    elbowDirection: { forward: 0.4, up: -1, out: 0.9 },
   },
   leftArm: { hand: { x: 119, y: 4, z: 2 }, handShape: 'open', layer: 'behindTorso' },
 };

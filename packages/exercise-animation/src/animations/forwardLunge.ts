@@ -1,4 +1,4 @@
-import { createRepetition, type Motion, type Pose } from './authoring';
+import { createRepetition, type Pose } from './authoring';
 
 export const LUNGE_BASE_POSE: Pose = {
   position: { x: 1, y: 94.2 },
@@ -6,7 +6,7 @@ export const LUNGE_BASE_POSE: Pose = {
 };
 
 /** Steps forward with the right foot and returns. The arms keep their start pose. */
-export const FORWARD_LUNGE: Motion = createRepetition(
+export const FORWARD_LUNGE = createRepetition(
   {
     position: { x: 62, y: 53 },
     pelvis: { pitchDeg: 5 },

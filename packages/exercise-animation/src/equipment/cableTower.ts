@@ -1,4 +1,4 @@
-import { addScaled, getDirection, getDistance, X_AXIS, Z_AXIS, type Vector } from '../math/vector';
+import { addScaled, getDirection, getDistance, type Vector, X_AXIS, Z_AXIS } from '../math/vector';
 import type { CableAttachment } from './cableAttachments';
 import type { Equipment, PartStyle } from './Equipment';
 import { createPulley, PULLEY_RADIUS } from './primitives/machineParts';

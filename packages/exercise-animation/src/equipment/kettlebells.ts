@@ -1,6 +1,7 @@
 import {
   addScaled,
   getDirection,
+  getDotProduct,
   getMidpoint,
   normalizeVector,
   orthogonalizeVector,
@@ -59,14 +60,12 @@ function getBellDirection({ end }: Arm, hold: KettlebellHold): Vector {
 /** A kettlebell in each of `hands`. */
 export function createKettlebells(hands: Hands, hold: KettlebellHold): Equipment {
   return (context) =>
-    listArms(context.skeleton, hands).flatMap((arm) =>
-      createKettlebellParts(
-        arm.grip,
-        arm.end.forward,
-        getBellDirection(arm, hold),
-        getGripOrder(context, arm),
-      ),
-    );
+    listArms(context.skeleton, hands).flatMap((arm) => {
+      const coversForearm =
+        hold === 'racked' && getDotProduct(arm.end.lateral, context.camera.view) > 0;
+      const order = getGripOrder(context, arm) + (coversForearm ? 1 : 0);
+      return createKettlebellParts(arm.grip, arm.end.forward, getBellDirection(arm, hold), order);
+    });
 }
 
 /** One kettlebell in both hands. A goblet hold grips the sides of the handle. */

@@ -1,11 +1,11 @@
-import { listLandmarks } from '../rig/landmarks';
-import type { Equipment, Part } from './Equipment';
 import { LAYER_ORDERS } from '../drawing/layers';
 import { createSolidPaint } from '../drawing/paints';
 import type { Material } from '../drawing/palette';
 import { createPolygon } from '../drawing/path';
 import { projectVector } from '../math/camera';
 import type { Vector } from '../math/vector';
+import { listLandmarks } from '../rig/landmarks';
+import type { Equipment, Part } from './Equipment';
 
 const MIN_LENGTH = 125;
 const MIN_WIDTH = 62;

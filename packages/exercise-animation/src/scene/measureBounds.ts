@@ -8,8 +8,8 @@ import { listEquipmentParts, type Scene, solveScene } from './scene';
 const LOOP_SAMPLE_COUNT = 12;
 /** Covers the flesh, hair and shoes around the landmarks. */
 const FIGURE_MARGIN = 7;
-/** Covers the ponytail, which hangs beside the head. */
-const HEAD_SIDE_MARGIN = 22;
+/** Covers the ponytail, which extends past the crown of a supine figure. */
+const HEAD_SIDE_MARGIN = 32;
 
 function extendBounds(
   bounds: Bounds,

@@ -1,7 +1,7 @@
 import type {
   PaintStyle,
-  Skia,
   SkColor,
+  Skia,
   SkPaint,
   SkRuntimeEffect,
   SkShader,

@@ -95,11 +95,25 @@ export const TORSO_PATCHES = {
       [
         { distance: 9, angleDeg: 172 },
         { distance: 11, angleDeg: 135 },
-        { distance: 8, angleDeg: 96 },
-        { distance: -2, angleDeg: 92 },
+        { distance: 11, angleDeg: 92 },
+        { distance: 9, angleDeg: 52 },
+        { distance: 2, angleDeg: 56 },
+        { distance: -3, angleDeg: 92 },
         { distance: -7.5, angleDeg: 130 },
         { distance: -7, angleDeg: 174 },
         { distance: 1, angleDeg: 178 },
+      ],
+    ],
+    // The thigh covers the side of the hip, so it continues the torso's patch.
+    thigh: [
+      [
+        { distance: -7, angleDeg: 70 },
+        { distance: -8, angleDeg: 120 },
+        { distance: -7, angleDeg: 175 },
+        { distance: 2, angleDeg: 190 },
+        { distance: 7, angleDeg: 160 },
+        { distance: 5, angleDeg: 110 },
+        { distance: 1, angleDeg: 66 },
       ],
     ],
   },

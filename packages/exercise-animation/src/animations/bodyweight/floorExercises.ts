@@ -31,7 +31,7 @@ export const FLOOR_EXERCISES: AnimationDefinitions = {
     ),
   },
   'side-lying-leg-raise': {
-    camera: { yawDeg: 6, pitchDeg: 14 },
+    camera: { yawDeg: 6, pitchDeg: 20 },
     equipment: [createMat()],
     basePose: SIDE_LYING_POSE,
     motion: createRepetition({ rightLeg: { hipAbductionDeg: 38 } }),

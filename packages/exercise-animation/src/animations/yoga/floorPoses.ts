@@ -35,11 +35,11 @@ export const FLOOR_YOGA_POSES: AnimationDefinitions = {
     isBarefoot: true,
     basePose: PRONE_POSE,
     startPose: {
-      spine: { flexionDeg: -10 },
+      spine: { flexionDeg: -16 },
       arms: {
         hand: { x: 42, y: 3, z: 25 },
         handShape: 'flat',
-        elbowDirection: { forward: -1, up: -1, out: 0.1 },
+        elbowDirection: { forward: -1, up: -1, out: 0.35 },
       },
     },
     motion: createRepetition({
