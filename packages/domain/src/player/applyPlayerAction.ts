@@ -1,15 +1,22 @@
 import type { Step } from '../plans';
-import type { SetValues } from '../workouts';
-import { getTimerNowMs, type PlayerSet, type PlayerState } from './playerState';
+import { getTimerNowMs, type PlayerState } from './playerState';
 import { advanceTimers, completeSet, reopenSet, selectSet, skipSet } from './setProgress';
-import { addSet, addSteps, moveStep, removeSet, removeStep, swapStep } from './stepEditing';
-import { adjustRest, pauseWorkout, playWorkout, skipRest } from './timers';
+import {
+  addSet,
+  addSteps,
+  editSet,
+  type SetChanges,
+  moveStep,
+  removeSet,
+  removeStep,
+  swapStep,
+} from './stepEditing';
+import { adjustRest, endObsoletePause, pauseWorkout, playWorkout, skipRest } from './timers';
 import { type LocationFix, recordFix } from './tracking';
-import { updateSets, updateStep } from './updateSteps';
+import { updateStep } from './updateSteps';
 
-type SetChanges = Partial<SetValues & Pick<PlayerSet, 'rpe'>>;
 type StepChanges = Partial<Pick<Step, 'notes' | 'restSec' | 'isLinkedToNext'>>;
-type WorkoutChanges = Partial<Pick<PlayerState, 'title' | 'notes' | 'isMuted' | 'manualDistanceM'>>;
+type WorkoutChanges = Partial<Pick<PlayerState, 'notes' | 'isMuted'>>;
 
 export type PlayerAction =
   | { type: 'tick' }
@@ -33,18 +40,8 @@ export type PlayerAction =
   | { type: 'moveStep'; stepId: number; offset: 1 | -1 }
   | { type: 'editWorkout'; changes: WorkoutChanges };
 
-/**
- * The player's state machine: ends the timers that ran out before `nowMs`, then applies `action`.
- * A `tick` that ends no timer returns `previousState` itself.
- */
-export function applyPlayerAction(
-  previousState: PlayerState,
-  action: PlayerAction,
-  nowMs: number,
-): PlayerState {
-  const timerNowMs = getTimerNowMs(previousState, nowMs);
-  const state = advanceTimers(previousState, timerNowMs);
-
+function applyAction(state: PlayerState, action: PlayerAction, nowMs: number): PlayerState {
+  const timerNowMs = getTimerNowMs(state, nowMs);
   switch (action.type) {
     case 'tick':
       return state;
@@ -69,7 +66,7 @@ export function applyPlayerAction(
     case 'setLocationMode':
       return { ...state, locationMode: action.locationMode, isRouteInterrupted: true };
     case 'editSet':
-      return updateSets(state, [action.setId], action.changes);
+      return editSet(state, action.setId, action.changes);
     case 'addSet':
       return addSet(state, action.stepId);
     case 'removeSet':
@@ -87,4 +84,17 @@ export function applyPlayerAction(
     case 'editWorkout':
       return { ...state, ...action.changes };
   }
+}
+
+/**
+ * The player's state machine: ends the timers that ran out before `nowMs`, then applies `action`.
+ * A `tick` that ends no timer returns `state` itself.
+ */
+export function applyPlayerAction(
+  state: PlayerState,
+  action: PlayerAction,
+  nowMs: number,
+): PlayerState {
+  const advancedState = advanceTimers(state, getTimerNowMs(state, nowMs));
+  return endObsoletePause(applyAction(advancedState, action, nowMs), nowMs);
 }

@@ -43,7 +43,6 @@ export function createPlayerState(
     isRouteInterrupted: false,
     setStartDistanceM: 0,
     locationMode: 'gps',
-    manualDistanceM: null,
   };
   return addSteps(emptyState, steps);
 }

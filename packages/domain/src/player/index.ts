@@ -6,5 +6,6 @@ export * from './playerState';
 export * from './prefill';
 export * from './results';
 export * from './setOrder';
+export type { SetChanges } from './stepEditing';
 export { readTimer, type TimerReading } from './timers';
 export { getSetDistance, getTotalDistance, isLocationNeeded, type LocationFix } from './tracking';

@@ -57,8 +57,6 @@ export interface PlayerState {
   setStartDistanceM: number;
   /** `indoor` is the user's choice; `unavailable` means that the device refuses its location. */
   locationMode: 'gps' | 'indoor' | 'unavailable';
-  /** Replaces the recorded distance. */
-  manualDistanceM: number | null;
 }
 
 /** A run or a ride: it has a route, a pace and a total distance. */
@@ -69,6 +67,11 @@ export function isEnduranceType(type: WorkoutType): boolean {
 /** A run or a ride is paused until its first Start, so that GPS can find a position. */
 export function isAwaitingStart(state: PlayerState): boolean {
   return state.pausedAtMs === state.startedAtMs && !state.isAutoAdvancing;
+}
+
+/** The current set is being counted in or timed. */
+export function isSetInProgress({ timer }: PlayerState): boolean {
+  return timer !== null && timer.phase !== 'rest';
 }
 
 /** Returns the time that timers read, which stands still during a pause. */

@@ -1,5 +1,7 @@
-import type { Step } from '../plans';
+import { createDefaultStep, MAX_SET_COUNT, type Step, type StepExercise } from '../plans';
 import type { SetValues } from '../workouts';
+import { isEnduranceType, type PlayerStep } from './playerState';
+import { pickSetValues } from './results';
 
 function isWarmUp(set: SetValues): boolean {
   return set.kind === 'warmUp';
@@ -31,4 +33,26 @@ export function prefillStep(step: Step, previousSets: SetValues[]): Step {
     };
   });
   return { ...step, sets };
+}
+
+/** The step for an exercise that is added during a workout. It repeats the previous sets. */
+export function createAddedStep(exercise: StepExercise, previousSets: SetValues[]): Step {
+  const step = createDefaultStep(exercise);
+  if (previousSets.length === 0 || isEnduranceType(exercise.category)) return step;
+  return { ...step, sets: previousSets.slice(0, MAX_SET_COUNT).map(pickSetValues) };
+}
+
+/** The step that takes over the remaining sets of `step`, with the weights of its own history. */
+export function createReplacementStep(
+  step: PlayerStep,
+  exercise: StepExercise,
+  previousSets: SetValues[],
+): Step {
+  const sets = step.sets
+    .filter(({ status }) => status !== 'done')
+    .map((set) => ({ ...pickSetValues(set), weightKg: null }));
+  if (sets.length === 0 || exercise.measure !== step.kind) {
+    return createAddedStep(exercise, previousSets);
+  }
+  return prefillStep({ ...createDefaultStep(exercise), sets, restSec: step.restSec }, previousSets);
 }

@@ -2,8 +2,8 @@ import { omit, pick } from 'es-toolkit';
 
 import type { Step } from '../plans';
 import { DURATION_RANGE_SEC, type SetLog, type SetValues, type Workout } from '../workouts';
-import { getElapsedSec, isEnduranceType, type PlayerState } from './playerState';
-import { listSetEntries, type SetEntry } from './setOrder';
+import { getElapsedSec, isAwaitingStart, isEnduranceType, type PlayerState } from './playerState';
+import { countSets, listSetEntries, type SetEntry } from './setOrder';
 import { getTotalDistance } from './tracking';
 
 export function pickSetValues(set: SetValues): SetValues {
@@ -21,6 +21,13 @@ export function createSetLog({ step, set, setIndex }: SetEntry): SetLog | null {
     notes: setIndex === 0 ? step.notes : '',
     done: set.status === 'done',
   };
+}
+
+/** A workout of sets needs one that is done. Any other can be logged for its time alone. */
+export function hasAnythingToLog(state: PlayerState): boolean {
+  if (countSets(state, 'done') > 0) return true;
+  if (isEnduranceType(state.type)) return !isAwaitingStart(state);
+  return state.steps.length === 0 && state.type !== 'strength';
 }
 
 /** Returns the workout that Finish logs at `nowMs`. */

@@ -24,8 +24,13 @@ export function listSetEntries(steps: PlayerStep[]): SetEntry[] {
   return groupLinkedSteps(steps).flatMap(listGroupEntries);
 }
 
+function listExerciseEntries(state: PlayerState): SetEntry[] {
+  return listSetEntries(state.steps).filter(({ step }) => step.kind !== 'rest');
+}
+
+/** Returns `null` for a set of a rest step, which the user neither selects nor completes. */
 export function findSetEntry(state: PlayerState, setId: number | null): SetEntry | null {
-  return listSetEntries(state.steps).find(({ set }) => set.id === setId) ?? null;
+  return listExerciseEntries(state).find(({ set }) => set.id === setId) ?? null;
 }
 
 export function getCurrentEntry(state: PlayerState): SetEntry | null {
@@ -46,12 +51,15 @@ export function listPendingEntries(state: PlayerState): SetEntry[] {
 
 /** Counts the sets of exercises; rest steps are left out. */
 export function countSets(state: PlayerState, status: PlayerSet['status']): number {
-  return listSetEntries(state.steps).filter(
-    ({ step, set }) => step.kind !== 'rest' && set.status === status,
-  ).length;
+  return listExerciseEntries(state).filter(({ set }) => set.status === status).length;
 }
 
 /** A timed step is measured by the timer or GPS. The values of any other step are typed. */
 export function isTimedStep(state: PlayerState, step: PlayerStep): boolean {
   return step.kind === 'time' || (step.kind === 'distance' && isEnduranceType(state.type));
+}
+
+/** Returns the steps other than rests. */
+export function listExerciseSteps(state: PlayerState): PlayerStep[] {
+  return state.steps.filter(({ kind }) => kind !== 'rest');
 }

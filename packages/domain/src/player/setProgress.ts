@@ -74,15 +74,17 @@ export function skipSet(state: PlayerState, nowMs: number): PlayerState {
 
 /** A rest continues; the count-in or work of another set is cancelled. */
 export function selectSet(state: PlayerState, setId: number | null): PlayerState {
-  if (setId === state.currentSetId) return state;
-  const timer = state.timer?.phase === 'rest' && setId !== null ? state.timer : null;
-  const selectedState = { ...state, currentSetId: setId, timer };
+  if (setId === null) return { ...state, currentSetId: null, timer: null };
   const set = findSetEntry(state, setId)?.set;
-  if (set?.status !== 'skipped') return selectedState;
-  return updateSets(selectedState, [set.id], { status: 'pending' });
+  if (!set || setId === state.currentSetId) return state;
+
+  const status = set.status === 'done' ? 'done' : 'pending';
+  const timer = state.timer?.phase === 'rest' ? state.timer : null;
+  return { ...updateSets(state, [setId], { status }), currentSetId: setId, timer };
 }
 
 export function reopenSet(state: PlayerState, setId: number): PlayerState {
+  if (!findSetEntry(state, setId)) return state;
   const reopenedState = updateSets(state, [setId], { status: 'pending', measured: null });
   return { ...reopenedState, currentSetId: setId, timer: null };
 }

@@ -1,9 +1,13 @@
+import { pick } from 'es-toolkit';
+
 import { MAX_SET_COUNT, MAX_STEP_COUNT, type Step } from '../plans';
 import type { SetValues } from '../workouts';
 import type { PlayerSet, PlayerState, PlayerStep } from './playerState';
 import { findSetEntry, getCurrentEntry, listPendingEntries } from './setOrder';
 import { selectSet } from './setProgress';
-import { updateStep } from './updateSteps';
+import { updateSets, updateStep } from './updateSteps';
+
+export type SetChanges = Partial<SetValues & Pick<PlayerSet, 'rpe'>>;
 
 function getNextId(items: { id: number }[]): number {
   return items.reduce((maxId, { id }) => Math.max(maxId, id), 0) + 1;
@@ -88,6 +92,17 @@ export function swapStep(state: PlayerState, stepId: number, replacement: Step):
   const currentStep = getCurrentEntry(state)?.step ?? oldStep;
   if (currentStep !== oldStep) return { ...state, steps };
   return selectSet({ ...state, steps }, newStep.sets[0]?.id ?? null);
+}
+
+/** A typed time or distance also corrects the measured one. */
+export function editSet(state: PlayerState, setId: number, changes: SetChanges): PlayerState {
+  const set = findSetEntry(state, setId)?.set;
+  if (!set) return state;
+  const measured = set.measured && {
+    ...set.measured,
+    ...pick(changes, ['durationSec', 'distanceM']),
+  };
+  return updateSets(state, [setId], { ...changes, measured });
 }
 
 /** Appends a copy of the step's last set. */

@@ -1,6 +1,13 @@
 import { MS_PER_SECOND } from '../dates';
 import { getRouteDistance } from '../routes';
-import { getTimerNowMs, isAwaitingStart, type PlayerState, type PlayerTimer } from './playerState';
+import {
+  getTimerNowMs,
+  isAwaitingStart,
+  isEnduranceType,
+  isSetInProgress,
+  type PlayerState,
+  type PlayerTimer,
+} from './playerState';
 import { getCurrentEntry, isTimedStep } from './setOrder';
 
 export const COUNT_IN_SEC = 3;
@@ -81,6 +88,11 @@ function endPause(state: PlayerState, nowMs: number): PlayerState {
   const timer = state.timer && shiftTimer(state.timer, pauseMs);
   if (isAwaitingStart(state)) return { ...state, timer, pausedAtMs: null, startedAtMs: nowMs };
   return { ...state, timer, pausedAtMs: null, pausedDurationMs: state.pausedDurationMs + pauseMs };
+}
+
+/** Outside runs and rides only a hold can be paused, so leaving the hold ends the pause. */
+export function endObsoletePause(state: PlayerState, nowMs: number): PlayerState {
+  return isEnduranceType(state.type) || isSetInProgress(state) ? state : endPause(state, nowMs);
 }
 
 /** Ends a pause, and starts the current timed set unless a timer is already running. */

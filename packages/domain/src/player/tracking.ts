@@ -24,11 +24,11 @@ export function getSetDistance(state: PlayerState): number {
   return getRouteDistance(state.recentRoute) - state.setStartDistanceM;
 }
 
-/** Returns the typed distance. Without one, the route or the completed sets, whichever is longer. */
+/** Returns the distance of the route or of the completed sets, whichever is longer. */
 export function getTotalDistance(state: PlayerState): number {
   const doneEntries = listSetEntries(state.steps).filter(({ set }) => set.status === 'done');
   const setDistanceM = sumBy(doneEntries, ({ set }) => (set.measured ?? set).distanceM ?? 0);
-  return state.manualDistanceM ?? Math.max(getRouteDistance(state.recentRoute), setDistanceM);
+  return Math.max(getRouteDistance(state.recentRoute), setDistanceM);
 }
 
 function completeCoveredSet(state: PlayerState, nowMs: number): PlayerState {

@@ -16,6 +16,13 @@ import { getNowMs, getPlayerStore } from './playerStore';
 
 const MIN_ROUTE_POINT_COUNT = 2;
 
+export interface FinishOptions {
+  /** Replaces the steps of the routine that the workout started from. */
+  updatesRoutine?: boolean;
+  /** Replaces the recorded distance. */
+  manualDistanceM?: number | null;
+}
+
 /** One transaction commits `drafts` and deletes the workout in progress. */
 function endWorkout(log: Log, drafts: ChangeDraft[]): void {
   commitChanges({ ...log, commitHandlers: [...log.commitHandlers, deleteActiveWorkout] }, drafts);
@@ -35,16 +42,17 @@ function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): Chang
 }
 
 /** Logs the workout in progress. Does nothing when there is none, as after a second tap. */
-export function finishWorkout(log: Log, { updatesRoutine = false } = {}): void {
+export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   const { database, clock } = log;
   const state = getPlayerStore(database).getState();
   if (!state) return;
 
   const workout = createFinishedWorkout(state, getNowMs(clock));
+  const distanceM = options.manualDistanceM ?? workout.distanceM;
   endWorkout(log, [
-    ...draftWorkoutCreation(workout, readCandidatePlans(database, state)),
+    ...draftWorkoutCreation({ ...workout, distanceM }, readCandidatePlans(database, state)),
     ...draftSamples(database, state),
-    ...(updatesRoutine ? draftRoutineUpdate(database, state) : []),
+    ...(options.updatesRoutine ? draftRoutineUpdate(database, state) : []),
   ]);
 }
 

@@ -1,0 +1,58 @@
+import { expect, jest, test } from '@jest/globals';
+import { noop } from 'es-toolkit';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+
+import { locationTracker } from './locationTracker';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { BestForNavigation: 6 },
+  ActivityType: { Fitness: 3 },
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  hasStartedLocationUpdatesAsync: async () => true,
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+async function runLocationTask(locations: unknown[]) {
+  const [, executeTask] = jest.mocked(defineTask).mock.calls[0] ?? [];
+  const executionInfo = { eventId: '1', taskName: 'record-route' };
+  await executeTask?.({ data: { locations }, error: null, executionInfo });
+}
+
+test('starts updates that continue with the screen locked', async () => {
+  await locationTracker.start(noop);
+
+  expect(jest.mocked(Location.startLocationUpdatesAsync).mock.lastCall?.[1]).toMatchObject({
+    pausesUpdatesAutomatically: false,
+    foregroundService: { notificationTitle: 'Recording your route' },
+  });
+});
+
+test('delivers the locations of the background task as fixes', async () => {
+  const onFix = jest.fn();
+  await locationTracker.start(onFix);
+
+  await runLocationTask([
+    { timestamp: 1000, coords: { latitude: 52.5, longitude: 13.4, accuracy: 8 } },
+  ]);
+
+  expect(onFix.mock.calls).toEqual([
+    [{ timeMs: 1000, latitude: 52.5, longitude: 13.4, accuracyM: 8 }],
+  ]);
+});
+
+test('stops the task', async () => {
+  await locationTracker.stop();
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith('record-route');
+});
+
+test('reports the permission as denied while location services are off', async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+
+  expect(await locationTracker.requestPermission()).toBe('denied');
+});

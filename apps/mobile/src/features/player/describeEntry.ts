@@ -1,0 +1,38 @@
+import type { Exercise, ExerciseCatalog } from '@workout-meal-log/domain/exercises';
+import type { PlayerStep, SetEntry } from '@workout-meal-log/domain/player';
+import { lowerFirst, upperFirst } from 'es-toolkit';
+
+import type { QuantityFormatter } from '../../formatting/quantityFormatter';
+import { describeSet } from '../workouts';
+
+/** A step without an exercise id resolves to the catalog's unknown exercise. */
+export function getStepExercise(step: PlayerStep, catalog: ExerciseCatalog): Exercise {
+  return catalog.getExercise(step.exerciseId ?? '');
+}
+
+/** `3 of 4` */
+export function describeSetIndex({ step, setIndex }: SetEntry): string {
+  return `${setIndex + 1} of ${step.sets.length}`;
+}
+
+/** `Set 3 of 4` or `Hold 2 of 3` */
+export function describeSetPosition(entry: SetEntry): string {
+  return `${entry.step.kind === 'time' ? 'Hold' : 'Set'} ${describeSetIndex(entry)}`;
+}
+
+/** `75 kg × 6 reps`. Outside a table no column names the units. */
+export function describeSetTarget(
+  { set }: SetEntry,
+  exercise: Exercise,
+  formatter: QuantityFormatter,
+): string {
+  if (!set.reps || !set.weightKg || exercise.loadType !== 'external') {
+    return describeSet(set, exercise, formatter);
+  }
+  return `${formatter.formatWeight(set.weightKg)} × ${formatter.formatCount(set.reps, 'rep')}`;
+}
+
+/** `Easy running`, or `Running` for a step without an effort. */
+export function describeInterval({ effort }: PlayerStep, { name }: Exercise): string {
+  return effort ? `${upperFirst(effort)} ${lowerFirst(name)}` : name;
+}

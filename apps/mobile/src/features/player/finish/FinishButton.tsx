@@ -1,0 +1,58 @@
+import {
+  countSets,
+  hasAnythingToLog,
+  isEnduranceType,
+  type PlayerState,
+} from '@workout-meal-log/domain/player';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { useCloseScreen } from '../../../components/screen/useCloseScreen';
+import { DiscardSheet } from './DiscardSheet';
+import { FinishSheet } from './FinishSheet';
+import { useFinishWorkout } from './useFinishWorkout';
+
+const BUTTON_PROPS = {
+  header: { variant: 'secondary', size: 'medium', label: 'Finish' },
+  footer: { variant: 'training', size: 'large', label: 'Finish workout' },
+} as const;
+
+interface FinishButtonProps {
+  state: PlayerState;
+  placement: keyof typeof BUTTON_PROPS;
+}
+
+/** Finishes at once when there is nothing to ask. */
+export function FinishButton({ state, placement }: FinishButtonProps): ReactNode {
+  const closeScreen = useCloseScreen();
+  const { changedRoutine, finishAndOpenSummary } = useFinishWorkout(state);
+  const [openSheet, setOpenSheet] = useState<'finish' | 'discard' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function requestFinish(): void {
+    const needsAnswer =
+      isEnduranceType(state.type) || changedRoutine !== null || countSets(state, 'pending') > 0;
+    Keyboard.dismiss();
+    if (!hasAnythingToLog(state)) setOpenSheet('discard');
+    else if (needsAnswer) setOpenSheet('finish');
+    else finishAndOpenSummary();
+  }
+
+  return (
+    <>
+      <Button {...BUTTON_PROPS[placement]} onPress={requestFinish} />
+      {openSheet === 'discard' && (
+        <DiscardSheet state={state} onDiscarded={closeScreen} onClose={closeSheet} />
+      )}
+      {openSheet === 'finish' && (
+        <FinishSheet
+          state={state}
+          changedRoutine={changedRoutine}
+          onFinish={finishAndOpenSummary}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

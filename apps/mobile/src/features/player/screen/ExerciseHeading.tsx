@@ -1,0 +1,62 @@
+import { groupLinkedSteps } from '@workout-meal-log/domain/plans';
+import {
+  listExerciseSteps,
+  type PlayerState,
+  type SetEntry,
+} from '@workout-meal-log/domain/player';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
+import { useExercises } from '../../exercises';
+import { describeSetPosition, getStepExercise } from '../describeEntry';
+import { OverviewButton } from './PlayerButtons';
+
+interface ExerciseHeadingProps {
+  state: PlayerState;
+  entry: SetEntry;
+  /** A badge or a button beside the name. */
+  trailing: ReactNode;
+}
+
+function describePosition(state: PlayerState, entry: SetEntry): string {
+  const steps = listExerciseSteps(state);
+  const stepNoun = state.type === 'yoga' ? 'Pose' : 'Exercise';
+  const isInSuperset = groupLinkedSteps(steps).some(
+    (group) => group.length > 1 && group.includes(entry.step),
+  );
+  return compact([
+    isInSuperset ? 'Superset' : `${stepNoun} ${steps.indexOf(entry.step) + 1} of ${steps.length}`,
+    entry.step.sets.length > 1 && describeSetPosition(entry),
+  ]).join(' · ');
+}
+
+export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps): ReactNode {
+  const exercise = getStepExercise(entry.step, useExercises());
+  return (
+    <Column gap="xs" style={styles.heading}>
+      <Row gap="sm">
+        <Column flex={1}>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {exercise.name}
+          </Text>
+          <Text variant="footnote" color="textSecondary">
+            {describePosition(state, entry)}
+          </Text>
+        </Column>
+        {trailing}
+        <OverviewButton />
+      </Row>
+      {entry.step.notes !== '' && (
+        <Text variant="footnote" numberOfLines={2}>
+          {entry.step.notes}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingLeft: spacing.xs } });

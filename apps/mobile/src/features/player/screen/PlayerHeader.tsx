@@ -1,0 +1,41 @@
+import { getElapsedSec, type PlayerState } from '@workout-meal-log/domain/player';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { NavigationBar } from '../../../components/screen/NavigationBar';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { FinishButton } from '../finish/FinishButton';
+import { useNowMs } from '../hooks/useNowMs';
+import { StepProgress } from './StepProgress';
+
+function ElapsedTime({ state }: { state: PlayerState }): ReactNode {
+  const { formatStopwatch } = useFormatter();
+  const elapsedSec = Math.floor(getElapsedSec(state, useNowMs()));
+  return (
+    <Text variant="footnote" color="textSecondary" style={styles.time}>
+      {formatStopwatch(elapsedSec)}
+    </Text>
+  );
+}
+
+/** `children` replace the progress bars. */
+export function PlayerHeader({
+  state,
+  children,
+}: PropsWithChildren<{ state: PlayerState }>): ReactNode {
+  return (
+    <>
+      <NavigationBar
+        title={state.title}
+        dismissIcon="close"
+        trailing={<FinishButton state={state} placement="header" />}
+      >
+        <ElapsedTime state={state} />
+      </NavigationBar>
+      {children ?? <StepProgress state={state} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });

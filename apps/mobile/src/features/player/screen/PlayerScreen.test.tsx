@@ -1,0 +1,95 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildRoutine } from '@workout-meal-log/test/builders/plans';
+import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { readAllRows } from '@workout-meal-log/test/support/testLog';
+
+test('keeps the screen awake', async () => {
+  const { readOutput } = await renderPlayer();
+
+  expect(readOutput().isScreenAwake).toBe(true);
+});
+
+test('lets the screen sleep after the player is closed', async () => {
+  const { readOutput } = await renderPlayer();
+
+  await pressButton('Close');
+
+  expect(readOutput().isScreenAwake).toBe(false);
+});
+
+test('keeps the completed sets after going back and reopening from the resume bar', async () => {
+  await renderPlayer();
+  await toggleCheckbox('Set 1 done');
+  await toggleCheckbox('Set 2 done');
+
+  await pressButton('Close');
+  await pressButton('Return to Upper body');
+
+  expect(screen.getAllByRole('checkbox', { name: /done/, checked: true })).toHaveLength(2);
+});
+
+test('replaces the workout in progress only after asking', async () => {
+  await renderPlayer();
+  await pressButton('Close');
+
+  await pressButton('Add workout');
+  await pressButton('Start a run');
+  await pressButton('Discard it and start');
+
+  expect(screen.getByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+});
+
+test('keeps the workout when Discard is answered with Keep going', async () => {
+  await renderPlayer();
+  await pressButton('Close');
+
+  await pressButton('Discard Upper body');
+  await pressButton('Keep going');
+
+  expect(screen.getByRole('button', { name: 'Return to Upper body' })).toBeOnTheScreen();
+});
+
+test('offers to discard at Finish when no set is completed', async () => {
+  await renderPlayer();
+
+  await pressButton('Finish');
+
+  expect(screen.getByRole('heading', { name: 'Discard this workout?' })).toBeOnTheScreen();
+});
+
+test('names the sets that are left at Finish', async () => {
+  await renderPlayer();
+  await pressButton('Complete set');
+
+  await pressButton('Finish');
+
+  expect(screen.getByText('2 remaining sets will be marked as skipped.')).toBeOnTheScreen();
+});
+
+test('updates the routine at Finish', async () => {
+  const routine = buildRoutine();
+  const { log } = await renderPlayer(
+    { routineId: routine.id, steps: routine.steps },
+    { drafts: [draftCreate('routine', routine)] },
+  );
+  await fillField('Set 1 weight', '85');
+  await pressButton('Complete set');
+
+  await pressButton('Finish');
+  await pressButton('Finish and update routine');
+
+  expect(readAllRows(log, 'routine')[0]?.steps[0]?.sets).toMatchObject([{ weightKg: 85 }]);
+});
+
+test('does not celebrate the first value of an exercise', async () => {
+  await renderPlayer();
+  await pressButton('Complete set');
+
+  await pressButton('Finish');
+  await pressButton('Finish and save');
+
+  expect(screen.getByRole('heading', { name: 'Workout saved' })).toBeOnTheScreen();
+});

@@ -1,0 +1,130 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildLiftStep } from '@workout-meal-log/test/builders/player';
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
+import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+const HISTORY = {
+  drafts: [
+    draftCreate(
+      'workout',
+      buildWorkout({ date: '2026-06-08', sets: [buildSet({ weightKg: 77.5 })] }),
+    ),
+  ],
+};
+
+test('logs a planned set in two taps from Today', async () => {
+  await renderPlayer();
+
+  await pressButton('Complete set');
+
+  expect(screen.getByRole('checkbox', { name: 'Set 1 done' })).toBeChecked();
+});
+
+test('logs a further set in one tap during the rest', async () => {
+  await renderPlayer();
+  await pressButton('Complete set');
+
+  await toggleCheckbox('Set 2 done');
+
+  expect(screen.getByRole('checkbox', { name: 'Set 2 done' })).toBeChecked();
+});
+
+test('logs the first set of an empty workout in six actions', async () => {
+  await renderApp();
+
+  await pressButton('Add workout');
+  await pressButton('Start an empty workout');
+  await pressButton('Add exercise');
+  await pressButton(/^Back squat/);
+  await fillField('Set 1 weight', '60');
+  await pressButton('Complete set');
+
+  expect(screen.getByRole('checkbox', { name: 'Set 1 done' })).toBeChecked();
+});
+
+test('shows the previous values beside a set', async () => {
+  await renderPlayer({}, HISTORY);
+
+  expect(screen.getByText('77.5 × 5')).toBeOnTheScreen();
+});
+
+test('gives a set that beats the best its trophy at once', async () => {
+  await renderPlayer({}, HISTORY);
+
+  await pressButton('Complete set');
+
+  expect(screen.getByRole('checkbox', { name: 'Set 1 done, new record' })).toBeChecked();
+});
+
+test('asks for the reps of a set that has none', async () => {
+  await renderPlayer();
+  await fillField('Set 1 reps', '');
+
+  await pressButton('Complete set');
+
+  expect(screen.getByText('Enter the reps of set 1')).toBeOnTheScreen();
+});
+
+test('logs the kind, RPE and notes of a set', async () => {
+  const { log } = await renderPlayer({ steps: [buildLiftStep(1)] });
+
+  await pressButton('Set 1: Working set');
+  await selectOption(/^To failure/);
+  await toggleCheckbox('RPE');
+  await pressButton('Set 1 RPE: Not rated');
+  await selectOption('10 · No reps left');
+  await pressButton('Edit exercise notes');
+  await fillField('Exercise notes', 'Wide grip');
+  await pressButton('Done');
+  await pressButton('Complete set');
+  await pressButton('Finish');
+
+  expect(readAllRows(log, 'workout')[0]?.sets).toMatchObject([
+    { kind: 'failure', rpe: 10, notes: 'Wide grip' },
+  ]);
+});
+
+test('shows the plates for the weight of the current set', async () => {
+  await renderPlayer();
+
+  await pressButton('Plate calculator');
+
+  expect(screen.getByLabelText('Each side: 25, 5')).toBeOnTheScreen();
+});
+
+test('rests for the duration that was chosen for the exercise', async () => {
+  await renderPlayer();
+  await pressButton('Rest timer: 1:30');
+  await selectOption('3:00');
+
+  await pressButton('Complete set');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('3:00');
+});
+
+test('does not skip the rest on a double tap of Complete set', async () => {
+  await renderPlayer();
+
+  await pressButton('Complete set');
+  await pressButton('Skip');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('1:30');
+});
+
+test('says so when a set could not be saved', async () => {
+  const { log } = await renderPlayer();
+  disableWrites(log);
+
+  await pressButton('Complete set');
+
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+});

@@ -1,0 +1,79 @@
+import type { PlayerState, SetEntry } from '@workout-meal-log/domain/player';
+import { clamp } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Column } from '../../../components/Stack';
+import { size, spacing } from '../../../theme/tokens';
+import { ExerciseAnimation } from '../../exerciseAnimation';
+import { useExercises } from '../../exercises';
+import { getStepExercise } from '../describeEntry';
+import { PlayerControls } from '../footer/PlayerControls';
+import { RestPanel } from '../footer/RestPanel';
+import { ExerciseHeading } from '../screen/ExerciseHeading';
+import { PlayerHeader } from '../screen/PlayerHeader';
+import { AutoScrollScreen } from './AutoScrollScreen';
+import { ExerciseTools } from './ExerciseTools';
+import { NotificationBanner } from './NotificationBanner';
+import { RecordBadge } from './RecordBadge';
+import { SetTable } from './SetTable';
+import { useExerciseHistory } from './useExerciseHistory';
+import { useRpePreference } from './useRpePreference';
+
+const MIN_ANIMATION_HEIGHT = 164;
+const MAX_ANIMATION_HEIGHT = 268;
+// The system bars, header, heading, tools and footer, at the default text size.
+const FIXED_CONTENT_HEIGHT = 432;
+
+interface SetTableViewProps {
+  state: PlayerState;
+  entry: SetEntry;
+}
+
+export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
+  const { step, setIndex } = entry;
+  const exercise = getStepExercise(step, useExercises());
+  const history = useExerciseHistory(step, exercise);
+  const { isRpeVisible, toggleRpe } = useRpePreference();
+  const [tableBottomY, setTableBottomY] = useState(0);
+
+  const isResting = state.timer?.phase === 'rest' && state.pausedAtMs === null;
+  const freeHeight =
+    useWindowDimensions().height - FIXED_CONTENT_HEIGHT - step.sets.length * size.setRow;
+  const animationHeight = clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT);
+  const laterRowsHeight = (step.sets.length - setIndex - 1) * size.setRow;
+
+  return (
+    <AutoScrollScreen
+      visibleOffsetY={tableBottomY - laterRowsHeight + spacing.sm}
+      header={<PlayerHeader state={state} />}
+      footerVariant={isResting ? 'panel' : 'plain'}
+      footer={
+        isResting ? <RestPanel state={state} entry={entry} /> : <PlayerControls state={state} />
+      }
+    >
+      <Column gap="md" onLayout={(event) => setTableBottomY(event.nativeEvent.layout.height)}>
+        {isResting && <NotificationBanner />}
+        <ExerciseAnimation
+          exercise={exercise}
+          height={isResting ? MIN_ANIMATION_HEIGHT : animationHeight}
+        />
+        <Column gap="sm">
+          <ExerciseHeading state={state} entry={entry} trailing={<RecordBadge {...history} />} />
+          <SetTable
+            entry={entry}
+            exercise={exercise}
+            history={history}
+            isRpeVisible={isRpeVisible}
+          />
+        </Column>
+      </Column>
+      <ExerciseTools
+        entry={entry}
+        exercise={exercise}
+        isRpeVisible={isRpeVisible}
+        onToggleRpe={toggleRpe}
+      />
+    </AutoScrollScreen>
+  );
+}

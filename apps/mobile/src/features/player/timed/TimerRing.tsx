@@ -1,0 +1,90 @@
+import {
+  getCurrentEntry,
+  isAwaitingStart,
+  type PlayerState,
+} from '@workout-meal-log/domain/player';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { ProgressRing } from '../../../components/progress/ProgressRing';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { motion, spacing } from '../../../theme/tokens';
+import { maxFontSizeMultiplier } from '../../../theme/typography';
+import { useNowMs } from '../hooks/useNowMs';
+import { describeDial } from './describeDial';
+
+const MAX_DIAMETER = 264;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
+const STROKE_WIDTH = 14;
+// The width of one character in the timer style, with its share of the ring's padding.
+const TIMER_CHARACTER_WIDTH = 50;
+
+const PULSE = {
+  animationName: { from: { transform: [{ scale: 1.2 }] } },
+  animationDuration: motion.durationMs.transition,
+};
+const SMALL_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: maxFontSizeMultiplier.numeric };
+
+interface TimerRingProps {
+  state: PlayerState;
+  /** Names the activity, such as `Hold`. */
+  label: string;
+}
+
+export function TimerRing({ state, label }: TimerRingProps): ReactNode {
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
+  const isMotionReduced = useReducedMotion();
+  const diameter = Math.min(
+    useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION,
+    MAX_DIAMETER,
+  );
+
+  const dial = describeDial(getCurrentEntry(state), { state, nowMs, formatter });
+  const isPaused = state.pausedAtMs !== null && !isAwaitingStart(state);
+  const fitsTimerStyle = dial.value.length * TIMER_CHARACTER_WIDTH <= diameter;
+
+  return (
+    <Column align="center" justify="center" style={styles.container}>
+      <ProgressRing
+        color={isPaused ? 'outline' : 'training'}
+        diameter={diameter}
+        strokeWidth={STROKE_WIDTH}
+        progress={dial.progress}
+      >
+        <Text
+          variant="footnoteStrong"
+          color={isPaused ? 'textSecondary' : 'trainingText'}
+          style={styles.label}
+          {...SMALL_TEXT}
+        >
+          {isPaused ? 'Paused' : (dial.label ?? label)}
+        </Text>
+        {/* The key restarts the pulse for each second. */}
+        <Animated.View
+          key={dial.isPulsing ? dial.value : undefined}
+          style={dial.isPulsing && !isMotionReduced && PULSE}
+        >
+          <Text
+            role="timer"
+            variant={fitsTimerStyle ? 'timer' : 'metricLarge'}
+            allowFontScaling={false}
+          >
+            {dial.value}
+          </Text>
+        </Animated.View>
+        <Text variant="footnote" color="textSecondary" {...SMALL_TEXT}>
+          {dial.caption}
+        </Text>
+      </ProgressRing>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  label: { paddingHorizontal: spacing.xxxl },
+});

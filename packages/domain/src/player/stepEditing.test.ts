@@ -1,0 +1,108 @@
+import {
+  applyActions,
+  buildLiftStep,
+  buildPlayerState,
+} from '@workout-meal-log/test/builders/player';
+import { expect, test } from 'vitest';
+
+import type { PlayerState } from './playerState';
+import { getCurrentEntry } from './setOrder';
+
+const PULL_UPS = buildLiftStep(2, { exerciseId: 'pull-up' });
+
+function listSteps(state: PlayerState) {
+  return state.steps.map(({ exerciseId, sets }) => [exerciseId, sets.length]);
+}
+
+function getCurrentExerciseId(state: PlayerState) {
+  return getCurrentEntry(state)?.step.exerciseId;
+}
+
+test('selects the first exercise that is added to an empty workout', () => {
+  const state = applyActions(buildPlayerState({ steps: [] }), [
+    0,
+    { type: 'addSteps', steps: [PULL_UPS] },
+  ]);
+
+  expect(getCurrentExerciseId(state)).toBe('pull-up');
+});
+
+test('moves on when the current exercise is removed', () => {
+  const state = buildPlayerState({ steps: [buildLiftStep(3), PULL_UPS] });
+
+  expect(getCurrentExerciseId(applyActions(state, [0, { type: 'removeStep', stepId: 1 }]))).toBe(
+    'pull-up',
+  );
+});
+
+test('does not pull the next exercise into a superset whose last step is removed', () => {
+  const steps = [buildLiftStep(3, { isLinkedToNext: true }), PULL_UPS, buildLiftStep(1)];
+
+  const state = applyActions(buildPlayerState({ steps }), [0, { type: 'removeStep', stepId: 2 }]);
+
+  expect(state.steps[0]?.isLinkedToNext).toBe(false);
+});
+
+test('moves an exercise before its neighbour', () => {
+  const steps = [buildLiftStep(3), PULL_UPS];
+
+  const state = applyActions(buildPlayerState({ steps }), [
+    0,
+    { type: 'moveStep', stepId: 2, offset: -1 },
+  ]);
+
+  expect(listSteps(state)).toEqual([
+    ['pull-up', 2],
+    ['bench-press', 3],
+  ]);
+});
+
+test('keeps the completed sets of an exercise that is swapped', () => {
+  const state = applyActions(
+    buildPlayerState(),
+    [0, { type: 'completeSet', setId: 1 }],
+    [0, { type: 'swapStep', stepId: 1, replacement: PULL_UPS }],
+  );
+
+  expect(listSteps(state)).toEqual([
+    ['bench-press', 1],
+    ['pull-up', 2],
+  ]);
+});
+
+test('continues with the replacement of the current exercise', () => {
+  const state = applyActions(buildPlayerState(), [
+    0,
+    { type: 'swapStep', stepId: 1, replacement: PULL_UPS },
+  ]);
+
+  expect(getCurrentExerciseId(state)).toBe('pull-up');
+});
+
+test('adds a pending copy of the last set to a finished exercise', () => {
+  const state = applyActions(
+    buildPlayerState({ steps: [buildLiftStep(1)] }),
+    [0, { type: 'completeSet', setId: 1 }],
+    [0, { type: 'addSet', stepId: 1 }],
+  );
+
+  expect(getCurrentEntry(state)?.set).toMatchObject({ status: 'pending', weightKg: 80, reps: 5 });
+});
+
+test('adds no set beyond the 100 that a routine can hold', () => {
+  const state = applyActions(buildPlayerState({ steps: [buildLiftStep(100)] }), [
+    0,
+    { type: 'addSet', stepId: 1 },
+  ]);
+
+  expect(listSteps(state)).toEqual([['bench-press', 100]]);
+});
+
+test('removes an exercise with its only set', () => {
+  const state = applyActions(buildPlayerState({ steps: [buildLiftStep(1)] }), [
+    0,
+    { type: 'removeSet', setId: 1 },
+  ]);
+
+  expect(state).toMatchObject({ steps: [], currentSetId: null });
+});

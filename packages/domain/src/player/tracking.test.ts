@@ -1,0 +1,58 @@
+import {
+  applyActions,
+  buildFix,
+  buildPlayerState,
+  buildRunStep,
+  toTimeMs,
+} from '@workout-meal-log/test/builders/player';
+import { expect, test } from 'vitest';
+
+import type { PlayerAction } from './applyPlayerAction';
+import { getTotalDistance } from './tracking';
+
+function startRun(steps = [buildRunStep(2)]) {
+  return applyActions(buildPlayerState({ type: 'run', steps }), [0, { type: 'play' }]);
+}
+
+function moveTo(offsetSec: number, northM: number): [number, PlayerAction] {
+  return [offsetSec, { type: 'recordFix', fix: buildFix(offsetSec, northM) }];
+}
+
+test('starts the clock of a run at its first Start', () => {
+  const state = applyActions(buildPlayerState({ type: 'run', steps: [] }), [40, { type: 'play' }]);
+
+  expect(state).toMatchObject({ startedAtMs: toTimeMs(40), pausedDurationMs: 0 });
+});
+
+test('completes a distance set when the route covers it', () => {
+  const state = applyActions(startRun(), moveTo(1, 0), moveTo(50, 200), moveTo(100, 401));
+
+  expect(state.steps[0]?.sets[0]).toMatchObject({ status: 'done', measured: { durationSec: 100 } });
+});
+
+test('measures the next distance set from where the last one ended', () => {
+  const state = applyActions(startRun(), moveTo(1, 0), moveTo(100, 401), moveTo(150, 700));
+
+  expect(state.steps[0]?.sets[1]?.status).toBe('pending');
+});
+
+test('leaves out the distance that is covered during a pause', () => {
+  const state = applyActions(
+    startRun([]),
+    moveTo(1, 0),
+    moveTo(30, 100),
+    [30, { type: 'pause' }],
+    moveTo(60, 200),
+    [90, { type: 'play' }],
+    moveTo(91, 300),
+    moveTo(120, 400),
+  );
+
+  expect(getTotalDistance(state)).toBeCloseTo(200, 0);
+});
+
+test('counts the target of a distance set that is completed without GPS', () => {
+  const state = applyActions(startRun(), [120, { type: 'completeSet', setId: 1 }]);
+
+  expect(getTotalDistance(state)).toBe(400);
+});
