@@ -15,6 +15,7 @@ import { useStore } from 'zustand';
 
 import { previewDevice } from '../previewDevice';
 import { fetchLatestCode, fetchTier, grantTier, signInToDemoAccount } from './devServerApi';
+import { LockScreenCard } from './LockScreenCard';
 import { SelectRow } from './SelectRow';
 
 const POLLING = { refetchInterval: 1500 };
@@ -70,6 +71,8 @@ export function ControlPanel(): ReactNode {
           <SelectRow label="Tier" options={TIERS} value={tier} onChange={tierChange.mutate} />
         )}
       </ListCard>
+      <SectionHeader title="Lock screen" />
+      <LockScreenCard />
       <SectionHeader title="Permissions" />
       <ListCard>
         {PERMISSION_NAMES.map((name) => (

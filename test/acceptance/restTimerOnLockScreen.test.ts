@@ -1,0 +1,39 @@
+import { expect } from 'vitest';
+
+import { buildChange } from '../builders/changes';
+import { buildLiftStep } from '../builders/player';
+import { pressButton } from '../support/browser/appPage';
+import { expectVisible, test } from '../support/browser/browserTest';
+import { draftTodaysPlan } from '../support/browser/player';
+
+const WORKBENCH_VIEWPORT = { width: 1100, height: 900 };
+
+test('completing a set runs the rest timer', async ({ user, openApp }) => {
+  await user.pushChanges([
+    buildChange(draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })),
+  ]);
+  const page = await openApp({ session: user.session });
+
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Complete set');
+
+  await expect.poll(() => page.getByRole('timer').textContent()).toMatch(/^1:\d\d$/);
+});
+
+test('the lock screen counts the rest down', async ({ user, openApp }) => {
+  await user.pushChanges([
+    buildChange(draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })),
+  ]);
+  const workbench = await openApp({
+    session: user.session,
+    context: { viewport: WORKBENCH_VIEWPORT },
+  });
+  const phone = workbench.getByTitle('Phone').contentFrame();
+
+  await phone.getByRole('button', { name: 'Start', exact: true }).click();
+  await phone.getByRole('button', { name: 'Complete set' }).click();
+
+  const lockScreen = workbench.getByRole('timer', { name: 'Lock screen countdown' });
+  await expectVisible(lockScreen.getByText('Bench press · Set 2 of 3'));
+  await expectVisible(lockScreen.getByText(/^1:\d\d$/));
+});
