@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     // The log is health data, and a new phone restores it from the server.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -1,8 +1,9 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { createSets } from '@workout-meal-log/domain/plans';
 import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
-import { buildRoutine } from '../builders/plans';
+import { buildRoutine, buildStep } from '../builders/plans';
 import { buildSetTargets, UPPER_BODY_PLAN } from '../builders/playerPlans';
 import { buildSet, buildWorkout } from '../builders/workouts';
 import { fillField, pressButton } from '../support/browser/appPage';
@@ -58,6 +59,20 @@ async function finishShortPlan(page: Page): Promise<void> {
 
 const shortPlanDraft = draftTodaysPlan({ steps: UPPER_BODY_PLAN.steps.slice(0, 2) });
 
+const longNameSet = buildSet({ exerciseId: 'incline-dumbbell-press', weightKg: 102.5, reps: 12 });
+const longNameDrafts = [
+  draftCreate('workout', buildWorkout({ sets: range(7).map(() => longNameSet) })),
+  draftTodaysPlan({
+    title: 'Chest, shoulders and triceps, heavy week',
+    steps: [
+      buildStep({
+        exerciseId: longNameSet.exerciseId,
+        sets: createSets(7, { weightKg: 102.5, reps: 12 }),
+      }),
+    ],
+  }),
+];
+
 export const scenarios: ScreenshotScenario[] = [
   createScenario('player.set', async (page) => {
     await completeSets(page, 2);
@@ -107,6 +122,20 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('workout-summary.record', finishShortPlan, {
     drafts: [historyDraft, shortPlanDraft],
   }),
+  createScenario(
+    'workout-summary.confetti',
+    async (page) => {
+      await completeShortPlan(page);
+      await page.getByRole('button', { name: 'Finish workout' }).click({ trial: true });
+      // The app reads the motion setting when it starts.
+      await page.emulateMedia({ reducedMotion: 'no-preference' });
+      await page.reload();
+      await pressButton(page, 'Resume');
+      await pressButton(page, 'Finish workout');
+    },
+    { drafts: [historyDraft, shortPlanDraft] },
+  ),
+  createScenario('player.long-names', (page) => completeSets(page, 5), { drafts: longNameDrafts }),
   createScenario('workout-summary.saved', finishShortPlan, { drafts: [shortPlanDraft] }),
   {
     name: 'player.empty',

@@ -3,6 +3,7 @@ import { createFakeServices } from '@workout-meal-log/dev/createFakeServices';
 import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOutput';
 import { createFakeRestTimerNotifier } from '@workout-meal-log/dev/fakePlayer/fakeRestTimerNotifier';
 import { buildStartRequest, toTimeMs } from '@workout-meal-log/test/builders/player';
+import { openTestCatalog } from './testCatalog';
 import { createTestLog } from '@workout-meal-log/test/support/testLog';
 import { createTestServices } from '@workout-meal-log/test/support/testServices';
 
@@ -17,7 +18,10 @@ function startRest() {
   const core = createTestServices();
   const log = createTestLog({ device: core.device });
   const notifier = createFakeRestTimerNotifier(core);
-  const services = { ...createFakeServices(core, 'en-GB'), restTimerNotifier: notifier };
+  const services = {
+    ...createFakeServices(core, 'en-GB', openTestCatalog),
+    restTimerNotifier: notifier,
+  };
   startWorkout(log, buildStartRequest());
   dispatchPlayerAction(log, { type: 'completeSet', setId: 1 });
 

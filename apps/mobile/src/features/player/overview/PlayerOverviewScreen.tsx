@@ -11,6 +11,7 @@ import { Column, Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { DiscardSheet } from '../finish/DiscardSheet';
 import { usePlayerState } from '../hooks/usePlayerState';
+import { MuteButton } from '../screen/PlayerButtons';
 import { WorkoutNotesField } from '../screen/WorkoutNotesField';
 import { AddExerciseButton } from './AddExerciseButton';
 import { StepList } from './StepList';
@@ -29,7 +30,13 @@ export function PlayerOverviewScreen(): ReactNode {
 
   return (
     <Screen
-      header={<NavigationBar title={state.title} subtitle={setCount > 0 ? progress : undefined} />}
+      header={
+        <NavigationBar
+          title={state.title}
+          subtitle={setCount > 0 ? progress : undefined}
+          trailing={<MuteButton isMuted={state.isMuted} />}
+        />
+      }
       footer={
         <Row gap="sm">
           <Button variant="destructive" label="Discard" onPress={() => setIsDiscarding(true)} />

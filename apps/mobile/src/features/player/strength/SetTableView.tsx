@@ -20,10 +20,19 @@ import { SetTable } from './SetTable';
 import { useExerciseHistory } from './useExerciseHistory';
 import { useRpePreference } from './useRpePreference';
 
-const MIN_ANIMATION_HEIGHT = 164;
+const MIN_ANIMATION_HEIGHT = 136;
 const MAX_ANIMATION_HEIGHT = 268;
 // The system bars, header, heading, tools and footer, at the default text size.
 const FIXED_CONTENT_HEIGHT = 432;
+const REST_PANEL_EXTRA_HEIGHT = 84;
+
+/** The animation takes the height that the sets leave free. */
+function useAnimationHeight(setCount: number, isResting: boolean): number {
+  const usedHeight =
+    FIXED_CONTENT_HEIGHT + setCount * size.setRow + (isResting ? REST_PANEL_EXTRA_HEIGHT : 0);
+  const freeHeight = useWindowDimensions().height - usedHeight;
+  return clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT);
+}
 
 interface SetTableViewProps {
   state: PlayerState;
@@ -38,9 +47,7 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
   const [tableBottomY, setTableBottomY] = useState(0);
 
   const isResting = state.timer?.phase === 'rest' && state.pausedAtMs === null;
-  const freeHeight =
-    useWindowDimensions().height - FIXED_CONTENT_HEIGHT - step.sets.length * size.setRow;
-  const animationHeight = clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT);
+  const animationHeight = useAnimationHeight(step.sets.length, isResting);
   const laterRowsHeight = (step.sets.length - setIndex - 1) * size.setRow;
 
   return (
@@ -54,10 +61,7 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
     >
       <Column gap="md" onLayout={(event) => setTableBottomY(event.nativeEvent.layout.height)}>
         {isResting && <NotificationBanner />}
-        <ExerciseAnimation
-          exercise={exercise}
-          height={isResting ? MIN_ANIMATION_HEIGHT : animationHeight}
-        />
+        <ExerciseAnimation exercise={exercise} height={animationHeight} />
         <Column gap="sm">
           <ExerciseHeading state={state} entry={entry} trailing={<RecordBadge {...history} />} />
           <SetTable

@@ -20,21 +20,17 @@ import { Stat } from '../screen/Stat';
 
 function PaceRow({ state, elapsedSec }: { state: PlayerState; elapsedSec: number }): ReactNode {
   const colors = useColors();
-  const formatter = useFormatter();
+  const { formatPace } = useFormatter();
   const targetPace = getCurrentEntry(state)?.step.paceSecPerKm;
   const currentPace =
     state.pausedAtMs === null ? computeCurrentPace(state.recentRoute, elapsedSec) : null;
 
-  function formatPace(paceSecPerKm: number | null): string {
-    return paceSecPerKm === null ? '–' : formatter.formatPace(paceSecPerKm);
-  }
-
   return (
     <Row style={[styles.row, styles.paceRow, { borderColor: colors.separator }]}>
-      <Stat label="Pace" value={formatPace(currentPace)} size="large" />
+      <Stat label="Pace" value={formatPace(currentPace ?? 0)} size="large" />
       <Stat
         label={targetPace ? 'Target pace' : 'Average pace'}
-        value={formatPace(targetPace ?? computePace(elapsedSec, getTotalDistance(state)))}
+        value={formatPace(targetPace ?? computePace(elapsedSec, getTotalDistance(state)) ?? 0)}
         size="large"
       />
     </Row>
