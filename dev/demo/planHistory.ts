@@ -33,7 +33,7 @@ const UPPER_BODY = buildRoutine('Upper body', 'strength', [
     restSec: 90,
     sets: [
       ...createSets(1, { kind: 'warmUp', reps: 10, weightKg: 40 }),
-      ...createSets(2, { reps: 5, weightKg: 77.5 }),
+      ...createSets(2, { reps: 5, weightKg: 75 }),
       ...createSets(1, { reps: 5, weightKg: 82.5 }),
     ],
   }),
@@ -74,7 +74,7 @@ const PLANS: DemoPlan[] = [
   { dayOffset: 1, routine: HIPS_AND_BACK, createdBy: 'user' },
   { dayOffset: 2, routine: TRACK_INTERVALS, createdBy: 'assistant' },
   { dayOffset: 4, routine: LOWER_BODY, createdBy: 'coach' },
-  { dayOffset: 5, routine: TRACK_INTERVALS, createdBy: 'assistant' },
+  { dayOffset: 5, routine: getStarterRoutine('Easy 5K'), createdBy: 'assistant' },
   { dayOffset: 7, routine: UPPER_BODY, createdBy: 'user' },
 ];
 

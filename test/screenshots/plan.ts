@@ -85,6 +85,15 @@ export const scenarios: ScreenshotScenario[] = [
     prepare: pressFromPlanTab(/Track intervals/, 'Edit workout'),
   },
   {
+    name: 'plan-editor.superset',
+    account: 'empty',
+    async prepare(page) {
+      await pressFromPlanTab(/Full body/, 'Edit routine', /Bench press/)(page);
+      await page.getByRole('switch', { name: 'Superset with next step' }).click();
+      await page.getByRole('button', { name: 'Remove step' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'plan-editor.error',
     ...MIXED_WEEK,
     async prepare(page) {
@@ -97,6 +106,11 @@ export const scenarios: ScreenshotScenario[] = [
         .last()
         .evaluate((row) => row.scrollIntoView());
     },
+  },
+  {
+    name: 'reuse-workout.menu',
+    ...MIXED_WEEK,
+    prepare: pressFromPlanTab(/Riverside 5K/, 'Workout options', 'Repeat or save as routine'),
   },
   { name: 'routines.empty', account: 'empty', prepare: pressFromPlanTab('See all routines') },
   { name: 'routines.filled', account: 'demo', prepare: pressFromPlanTab('See all routines') },

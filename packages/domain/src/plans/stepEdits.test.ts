@@ -47,3 +47,15 @@ test('reduces a rest to one set when it is unlinked', () => {
 
   expect(setStepLink(steps, 0, false).map(({ sets }) => sets.length)).toEqual([6, 1]);
 });
+
+test('rests only after the last exercise of a new superset', () => {
+  const steps = setStepLink([buildStep({ restSec: 120 }), buildStep({ restSec: 60 })], 0, true);
+
+  expect(steps.map(({ restSec }) => restSec)).toEqual([0, 60]);
+});
+
+test('gives a lift a rest when it leaves a superset', () => {
+  const steps = [buildStep({ restSec: 0, isLinkedToNext: true }), buildStep()];
+
+  expect(setStepLink(steps, 0, false)[0]?.restSec).toBe(90);
+});

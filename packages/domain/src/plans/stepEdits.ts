@@ -1,7 +1,7 @@
 import { range, takeWhile } from 'es-toolkit';
 
 import type { SetValues } from '../workouts';
-import { createDefaultStep, type StepExercise } from './createSteps';
+import { createDefaultStep, DEFAULT_REST_SEC, type StepExercise } from './createSteps';
 import type { Step } from './step';
 import { countRounds, groupLinkedSteps } from './stepGroups';
 
@@ -66,6 +66,13 @@ export function trimUnlinkedRests<Item extends Step>(steps: Item[]): Item[] {
   return setRoundCount(steps, unlinkedRests, 1);
 }
 
+/** A linked step leads straight into the next one. An unlinked lift gets a rest again. */
+function changeLink<Item extends Step>(step: Item, isLinkedToNext: boolean): Item {
+  if (isLinkedToNext) return { ...step, isLinkedToNext, restSec: 0 };
+  const needsRest = step.kind === 'reps' && step.restSec === 0;
+  return { ...step, isLinkedToNext, restSec: needsRest ? DEFAULT_REST_SEC : step.restSec };
+}
+
 /** Links or unlinks a step and the next one. Linking extends every step to the group's rounds. */
 export function setStepLink<Item extends Step>(
   steps: Item[],
@@ -75,7 +82,7 @@ export function setStepLink<Item extends Step>(
   const step = steps[stepIndex];
   if (!step) return steps;
 
-  const changedStep = { ...step, isLinkedToNext };
+  const changedStep = changeLink(step, isLinkedToNext);
   const changedSteps = steps.map((other) => (other === step ? changedStep : other));
   if (!isLinkedToNext) return trimUnlinkedRests(changedSteps);
 

@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { countRounds, groupLinkedSteps, moveLinkedStep, removeLinkedStep } from './stepGroups';
 
 const STEPS = [
-  { name: 'squat', isLinkedToNext: false },
-  { name: 'curl', isLinkedToNext: true },
-  { name: 'pushdown', isLinkedToNext: false },
-  { name: 'plank', isLinkedToNext: false },
+  { name: 'squat', isLinkedToNext: false, restSec: 90 },
+  { name: 'curl', isLinkedToNext: true, restSec: 0 },
+  { name: 'pushdown', isLinkedToNext: false, restSec: 90 },
+  { name: 'plank', isLinkedToNext: false, restSec: 90 },
 ];
 
 function listGroupNames(steps: typeof STEPS) {
@@ -18,7 +18,7 @@ test('groups a linked step with the step after it', () => {
 });
 
 test('ignores a link on the last step', () => {
-  expect(listGroupNames([{ name: 'curl', isLinkedToNext: true }])).toEqual([['curl']]);
+  expect(listGroupNames([{ name: 'curl', isLinkedToNext: true, restSec: 0 }])).toEqual([['curl']]);
 });
 
 test('counts the sets of the longest step as the rounds of a group', () => {
@@ -36,6 +36,10 @@ describe('moveLinkedStep', () => {
     const steps = moveLinkedStep(STEPS, 1, 1);
 
     expect(listGroupNames(steps)).toEqual([['squat'], ['pushdown', 'curl'], ['plank']]);
+  });
+
+  test('keeps the rest at the end of a reordered superset', () => {
+    expect(moveLinkedStep(STEPS, 1, 1).map(({ restSec }) => restSec)).toEqual([90, 0, 90, 90]);
   });
 
   test('moves the whole superset when its first step moves up', () => {

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without, zipWith } from 'es-toolkit';
 
 import type { Step } from './step';
 
@@ -37,7 +37,7 @@ function moveItem<Item>(items: Item[], item: Item, direction: 1 | -1): Item[] | 
 }
 
 /** Moves a step within its group. At the end of the group, the whole group moves instead. */
-export function moveLinkedStep<Item extends Linkable>(
+export function moveLinkedStep<Item extends Linkable & Pick<Step, 'restSec'>>(
   steps: Item[],
   stepIndex: number,
   direction: 1 | -1,
@@ -48,10 +48,11 @@ export function moveLinkedStep<Item extends Linkable>(
   if (!ownGroup) return steps;
 
   const reorderedGroup = moveItem(ownGroup, step, direction);
-  if (reorderedGroup) {
-    return flattenGroups(groups.map((group) => (group === ownGroup ? reorderedGroup : group)));
-  }
-  return flattenGroups(moveItem(groups, ownGroup, direction) ?? groups);
+  if (!reorderedGroup) return flattenGroups(moveItem(groups, ownGroup, direction) ?? groups);
+
+  // Rests keep their positions, so that a superset still rests at the end of its round.
+  const newGroup = zipWith(reorderedGroup, ownGroup, (item, { restSec }) => ({ ...item, restSec }));
+  return flattenGroups(groups.map((group) => (group === ownGroup ? newGroup : group)));
 }
 
 /** Removes a step without linking the rest of its group to the following step. */

@@ -13,17 +13,18 @@ interface TemplateRowProps {
   template: WorkoutTemplate;
   /** Replaces the chevron on a row that acts instead of opening a screen. */
   actionIcon?: LucideIcon;
+  badge?: ReactNode;
   onPress: () => void;
 }
 
-export function TemplateRow({ template, actionIcon, onPress }: TemplateRowProps): ReactNode {
+export function TemplateRow({ template, actionIcon, badge, onPress }: TemplateRowProps): ReactNode {
   const formatter = useFormatter();
   return (
     <ListRow
       leading={<IconBadge icon={WORKOUT_TYPE_ICONS[template.type]} tone="training" />}
       title={template.title}
       subtitle={describeTemplate(template, formatter)}
-      trailing={actionIcon && <Icon glyph={actionIcon} color="textSecondary" />}
+      trailing={actionIcon ? <Icon glyph={actionIcon} color="textSecondary" /> : badge}
       hasChevron={!actionIcon}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
+import { expect, test } from '@jest/globals';
 import { createSets, type Step } from '@workout-meal-log/domain/plans';
 import { buildRoutine, buildSetTarget, buildStep } from '@workout-meal-log/test/builders/plans';
-import { expect, test } from '@jest/globals';
 
 import { createQuantityFormatter, NO_BREAK_SPACE } from '../../formatting/quantityFormatter';
 import { describeStep, describeTemplate } from './describePlan';

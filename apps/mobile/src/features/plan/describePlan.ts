@@ -1,5 +1,5 @@
-import type { Exercise } from '@workout-meal-log/domain/exercises';
 import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
+import type { Exercise } from '@workout-meal-log/domain/exercises';
 import {
   estimateDurationSec,
   type Step,
@@ -73,11 +73,10 @@ export function describeMainSet(steps: Step[], formatter: QuantityFormatter): st
   return formatter.formatDistance(sumBy(sets, ({ distanceM }) => distanceM ?? 0));
 }
 
-function describeContent(
-  { type, steps }: TemplateContent,
-  formatter: QuantityFormatter,
-): string | null {
-  if (isEnduranceType(type)) return describeMainSet(steps, formatter);
+function describeContent({ type, steps }: TemplateContent, formatter: QuantityFormatter): string {
+  if (isEnduranceType(type)) {
+    return describeMainSet(steps, formatter) ?? formatter.formatCount(steps.length, 'step');
+  }
   return formatter.formatCount(
     listExerciseIds(steps).length,
     type === 'yoga' ? 'pose' : 'exercise',

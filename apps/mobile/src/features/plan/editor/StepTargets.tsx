@@ -5,6 +5,7 @@ import {
   resizeSets,
   type Step,
 } from '@workout-meal-log/domain/plans';
+import { without } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -30,6 +31,7 @@ export function StepTargets({ step, exercise, onChange }: StepTargetsProps): Rea
   const { kind, sets } = step;
   if (kind === 'rest') return null;
 
+  const offersReps = exercise.measure !== 'distance' || kind === 'reps';
   // A distance step has a pace in place of a target time.
   const columns = listSetColumns({ ...exercise, measure: kind }, formatter, initialSets).filter(
     ({ field }) => kind !== 'distance' || field !== 'durationSec',
@@ -43,7 +45,7 @@ export function StepTargets({ step, exercise, onChange }: StepTargetsProps): Rea
     <>
       <SegmentedControl
         accessibilityLabel="Counted in"
-        options={EXERCISE_MEASURES}
+        options={offersReps ? EXERCISE_MEASURES : without(EXERCISE_MEASURES, 'reps')}
         labels={STEP_KIND_LABELS}
         value={kind}
         onChange={changeMeasure}

@@ -14,7 +14,7 @@ const QUICK_STARTS = [
   {
     type: 'strength',
     title: 'Workout',
-    label: 'Empty',
+    label: 'Empty workout',
     accessibilityLabel: 'Start an empty workout',
   },
   { type: 'run', title: 'Run', label: 'Run', accessibilityLabel: 'Start a run' },
@@ -35,7 +35,7 @@ export function QuickStartButtons(): ReactNode {
           style={[styles.tile, { backgroundColor }]}
         >
           <Icon glyph={WORKOUT_TYPE_ICONS[type]} size="large" color="trainingText" />
-          <Text variant="bodyStrong" align="center">
+          <Text variant="footnoteStrong" align="center">
             {label}
           </Text>
         </Touchable>

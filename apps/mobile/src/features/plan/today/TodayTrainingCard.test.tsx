@@ -16,7 +16,7 @@ test('offers Resume while the planned workout is in progress', async () => {
   await renderToday([{ date: '2026-06-10' }]);
 
   await pressButton('Start');
-  await pressButton('MINIMIZE');
+  await pressButton('Close');
 
   expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
 });

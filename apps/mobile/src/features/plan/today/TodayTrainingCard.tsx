@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
@@ -9,28 +10,44 @@ import { List, ListCard } from '../../../components/list/ListCard';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { WorkoutRow } from '../../workouts';
+import { PlanStateBadge } from '../planned/PlanStateBadge';
 import { TemplateRow } from '../TemplateRow';
 import { NextPlanRow } from './NextPlanRow';
 import { PlannedTodayCard } from './PlannedTodayCard';
 import { useTodayTraining } from './useTodayTraining';
 
-function RestDayCard(): ReactNode {
+function TodayPlanRow({ plan }: { plan: PlannedWorkout }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <TemplateRow
+      template={plan}
+      badge={<PlanStateBadge plan={plan} />}
+      onPress={() => navigation.navigate('PlannedWorkout', { plannedId: plan.id })}
+    />
+  );
+}
+
+function RestDayCard({ cancelledPlans }: { cancelledPlans: PlannedWorkout[] }): ReactNode {
   return (
     <Card style={styles.card}>
       <CardHeader icon={Dumbbell} tone="training" title="Training" />
       <Text variant="title" style={styles.title}>
         Rest day
       </Text>
-      <NextPlanRow />
+      <List>
+        {cancelledPlans.map((plan) => (
+          <TodayPlanRow key={plan.id} plan={plan} />
+        ))}
+        <NextPlanRow />
+      </List>
     </Card>
   );
 }
 
 export function TodayTrainingCard(): ReactNode {
-  const navigation = useNavigation();
-  const { openPlans, workouts } = useTodayTraining();
+  const { openPlans, cancelledPlans, workouts } = useTodayTraining();
   const [firstPlan, ...laterPlans] = openPlans;
-  if (!firstPlan && workouts.length === 0) return <RestDayCard />;
+  if (!firstPlan && workouts.length === 0) return <RestDayCard cancelledPlans={cancelledPlans} />;
 
   return (
     <>
@@ -38,11 +55,7 @@ export function TodayTrainingCard(): ReactNode {
       {laterPlans.length > 0 && (
         <ListCard>
           {laterPlans.map((plan) => (
-            <TemplateRow
-              key={plan.id}
-              template={plan}
-              onPress={() => navigation.navigate('PlannedWorkout', { plannedId: plan.id })}
-            />
+            <TodayPlanRow key={plan.id} plan={plan} />
           ))}
         </ListCard>
       )}

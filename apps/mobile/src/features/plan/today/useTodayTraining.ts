@@ -9,6 +9,8 @@ import { useCalendarDays } from '../calendar/useCalendarDays';
 interface TodayTraining {
   /** The one that is in progress comes first, also if it had been skipped or discarded. */
   openPlans: PlannedWorkout[];
+  /** Skipped or discarded. */
+  cancelledPlans: PlannedWorkout[];
   workouts: Workout[];
 }
 
@@ -20,8 +22,13 @@ export function useTodayTraining(): TodayTraining {
     day?.plans ?? [],
     ({ id }) => id === plannedIdInProgress,
   );
+  const [pendingPlans, cancelledPlans] = partition(
+    otherPlans,
+    ({ status }) => status === 'planned',
+  );
   return {
-    openPlans: [...activePlans, ...otherPlans.filter(({ status }) => status === 'planned')],
+    openPlans: [...activePlans, ...pendingPlans],
+    cancelledPlans,
     workouts: day?.workouts ?? [],
   };
 }

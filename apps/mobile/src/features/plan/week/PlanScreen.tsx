@@ -10,6 +10,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -79,6 +80,7 @@ export function PlanScreen(): ReactNode {
             size="medium"
             label="Back to this week"
             onPress={() => selectDate(today)}
+            style={styles.currentWeekButton}
           />
         )
       }
@@ -96,3 +98,5 @@ export function PlanScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ currentWeekButton: { alignSelf: 'center' } });

@@ -19,6 +19,11 @@ import { DATE_COLUMN_WIDTH } from './DateLabel';
 import { DayCard } from './DayCard';
 import { DayListCard } from './DayListCard';
 
+const REST_DAY_CONTENT = {
+  past: { subtitle: 'No workout logged', label: 'Log a workout', routeName: 'LogWorkout' },
+  upcoming: { subtitle: 'Nothing planned', label: 'Plan a workout', routeName: 'PlanWorkout' },
+} as const;
+
 function PlanNotes({ plan }: { plan: PlannedWorkout }): ReactNode {
   const authorIcon = AUTHOR_BADGES[plan.createdBy]?.icon;
   return (
@@ -65,21 +70,16 @@ function PlanCard({ plan }: { plan: PlannedWorkout }): ReactNode {
 
 function RestDayCard({ date }: { date: LocalDate }): ReactNode {
   const navigation = useNavigation();
-  const isUpcoming = date >= useFormatter().today;
+  const { today } = useFormatter();
+  const { subtitle, label, routeName } = REST_DAY_CONTENT[date < today ? 'past' : 'upcoming'];
   return (
-    <DayCard
-      date={date}
-      title="Rest day"
-      subtitle={isUpcoming ? 'Nothing planned' : 'No workout logged'}
-    >
-      {isUpcoming && (
-        <Button
-          variant="secondary"
-          size="medium"
-          label="Plan a workout"
-          onPress={() => navigation.navigate('PlanWorkout', { date })}
-        />
-      )}
+    <DayCard date={date} title="Rest day" subtitle={subtitle}>
+      <Button
+        variant="secondary"
+        size="medium"
+        label={label}
+        onPress={() => navigation.navigate(routeName, { date })}
+      />
     </DayCard>
   );
 }
