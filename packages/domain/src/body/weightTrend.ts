@@ -35,7 +35,8 @@ function computeNextTrendKg(previous: TrendPoint | undefined, weighIn: WeighIn):
 export function computeWeightTrend(weighIns: WeighIn[]): TrendPoint[] {
   const points: TrendPoint[] = [];
   for (const weighIn of weighIns) {
-    points.push({ ...weighIn, trendKg: computeNextTrendKg(points.at(-1), weighIn) });
+    const trendKg = computeNextTrendKg(points.at(-1), weighIn);
+    points.push({ date: weighIn.date, weightKg: weighIn.weightKg, trendKg });
   }
   return points;
 }

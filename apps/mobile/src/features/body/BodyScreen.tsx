@@ -39,7 +39,7 @@ function EmptyWeightSection(): ReactNode {
         icon={Weight}
         tone="body"
         title="See your weight trend"
-        message="Weigh yourself a few mornings a week. The trend evens out the daily ups and downs."
+        message="Weigh yourself a few mornings a week. The trend evens out daily swings."
       />
     </>
   );

@@ -56,8 +56,6 @@ function NightDetails({ night }: { night: SleepNight | undefined }): ReactNode {
   if (!night) {
     return (
       <EmptyState
-        icon={Moon}
-        tone="sleep"
         title="Remember this night?"
         message="Add when you went to bed and woke up. Until then it is left out of your average."
       />

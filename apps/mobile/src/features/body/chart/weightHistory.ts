@@ -13,7 +13,9 @@ function splitAtGaps(trend: TrendPoint[]): TrendSegments {
   let segment: TrendPoint[] = [];
   for (const point of trend) {
     const previousPoint = segment.at(-1);
-    if (!previousPoint || isTrendGap(previousPoint, point)) {
+    // A seed equals its weigh-in. Testing that first avoids parsing the dates of most points.
+    const mayBeSeed = point.trendKg === point.weightKg;
+    if (!previousPoint || (mayBeSeed && isTrendGap(previousPoint, point))) {
       segment = [];
       segments.push(segment);
     }
