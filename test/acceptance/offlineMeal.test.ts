@@ -17,7 +17,9 @@ async function logBananaOffline(page: Page) {
   await fillField(page, 'Search or describe', 'banana');
   await page.getByRole('checkbox', { name: 'Banana', exact: true }).first().click();
   await pressButton(page, 'Add to dinner');
-  await findVisibleText(page, /1\schange saved and waiting to sync/).waitFor();
+  await findVisibleText(page, /1\schange saved and waiting to sync/)
+    .last()
+    .waitFor();
 }
 
 test('keeps a meal that was added offline across a restart', async ({ openApp, user }) => {
@@ -40,6 +42,8 @@ test('syncs a meal that was added offline once after reconnecting', async ({ ope
   await expect
     .poll(() => user.pullChangesOf('foodEntry'))
     .toMatchObject([{ after: { description: 'Banana' } }]);
-  await findVisibleText(page, /waiting to sync/).waitFor({ state: 'hidden' });
+  await findVisibleText(page, /waiting to sync/)
+    .last()
+    .waitFor({ state: 'hidden' });
   expect(await page.getByRole('button', { name: /^Banana/ }).count()).toBe(1);
 });

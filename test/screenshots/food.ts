@@ -74,7 +74,7 @@ async function openCollection(page: Page, collection: string, ...buttonNames: st
 }
 
 export const scenarios: ScreenshotScenario[] = [
-  { name: 'food.filled', ...loggedAccount, prepare: (page) => openFoodTab(page) },
+  { name: 'food.filled', account: 'demo', prepare: (page) => openFoodTab(page) },
   {
     name: 'food.empty',
     account: 'empty',
@@ -103,6 +103,14 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'food-entry.filled',
     ...loggedAccount,
     prepare: (page) => openFoodTab(page, /^Chicken rice bowl/),
+  },
+  {
+    name: 'food-entry.sentence',
+    account: 'empty',
+    async prepare(page) {
+      await typeFoodText(page, SENTENCE, 'Add to dinner');
+      await openFoodTab(page, /^A third of/);
+    },
   },
   {
     name: 'food-rings.over-target',

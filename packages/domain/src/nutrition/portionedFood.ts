@@ -14,7 +14,6 @@ export function createPortionedFood(
   fields: RequiredFoodFields & Partial<PortionedFood>,
 ): PortionedFood {
   return {
-    ...pickNutrients(fields),
     description: fields.description,
     source: fields.source,
     portionFactor: fields.portionFactor ?? 1,
@@ -23,6 +22,7 @@ export function createPortionedFood(
     items: fields.items ?? [],
     catalogFoodId: fields.catalogFoodId ?? null,
     barcode: fields.barcode ?? null,
+    ...pickNutrients(fields),
   };
 }
 
@@ -64,9 +64,9 @@ export function combineFoods(
   return createPortionedFood({ ...fields, ...sumNutrients(items), items });
 }
 
-export function convertSavedFood({ name, ...savedFood }: SavedFood): PortionedFood {
+export function convertSavedFood(savedFood: SavedFood): PortionedFood {
   const source = savedFood.catalogFoodId === null ? 'manual' : 'search';
-  return createPortionedFood({ ...savedFood, description: name, source });
+  return createPortionedFood({ description: savedFood.name, source, ...savedFood });
 }
 
 /** Saves one portion of `food`. For a food that is measured in grams, that is its current weight. */

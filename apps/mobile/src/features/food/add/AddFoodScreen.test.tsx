@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
@@ -131,6 +131,19 @@ test('keeps the input and shows a message when the write fails', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
   expect(screen.getByLabelText('Search or describe')).toHaveDisplayValue('450');
+});
+
+test('logs once on a double tap', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('450');
+  const addButton = screen.getByRole('button', { name: 'Add to lunch' });
+
+  await act(async () => {
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+  });
+
+  expect(readAllRows(log, 'foodEntry')).toHaveLength(1);
 });
 
 test('asks before it discards the plate', async () => {

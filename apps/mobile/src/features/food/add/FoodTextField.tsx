@@ -2,6 +2,7 @@ import { MAX_MEAL_TEXT_LENGTH } from '@workout-meal-log/food-catalog';
 import { clamp } from 'es-toolkit';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { SearchField } from '../../../components/form/SearchField';
@@ -9,8 +10,16 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 
-const CHARACTERS_PER_LINE = 30;
 const MAX_LINE_COUNT = 4;
+const AVERAGE_CHARACTER_WIDTH = 7.7;
+// The screen margins and the field's two icons.
+const HORIZONTAL_INSET = 128;
+
+function useEstimatedLineCount(text: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = text.length * AVERAGE_CHARACTER_WIDTH * fontScale;
+  return clamp(Math.ceil(textWidth / (width - HORIZONTAL_INSET)), 1, MAX_LINE_COUNT);
+}
 
 interface FoodTextFieldProps {
   text: string;
@@ -20,6 +29,7 @@ interface FoodTextFieldProps {
 
 export function FoodTextField({ text, onChangeText, onScan }: FoodTextFieldProps): ReactNode {
   const { formatNumber } = useFormatter();
+  const lineCount = useEstimatedLineCount(text);
   return (
     <>
       <Row gap="sm">
@@ -31,7 +41,7 @@ export function FoodTextField({ text, onChangeText, onScan }: FoodTextFieldProps
             maxLength={MAX_MEAL_TEXT_LENGTH}
             autoFocus
             multiline
-            numberOfLines={clamp(Math.ceil(text.length / CHARACTERS_PER_LINE), 1, MAX_LINE_COUNT)}
+            numberOfLines={lineCount}
             submitBehavior="blurAndSubmit"
           />
         </Column>

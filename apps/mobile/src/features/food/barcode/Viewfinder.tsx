@@ -16,15 +16,17 @@ export function Viewfinder({ children }: PropsWithChildren): ReactNode {
     <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
       {children}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <Svg {...FRAME_SIZE}>
-          <Path
-            d={CORNERS_PATH}
-            stroke={colors.calories}
-            strokeWidth={3.5}
-            strokeLinecap="round"
-            fill="none"
-          />
-        </Svg>
+        <View style={styles.frame}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${FRAME_SIZE.width} ${FRAME_SIZE.height}`}>
+            <Path
+              d={CORNERS_PATH}
+              stroke={colors.calories}
+              strokeWidth={3.5}
+              strokeLinecap="round"
+              fill="none"
+            />
+          </Svg>
+        </View>
       </View>
     </View>
   );
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  frame: { ...FRAME_SIZE, maxHeight: '90%' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

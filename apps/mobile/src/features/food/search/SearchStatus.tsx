@@ -23,7 +23,7 @@ export function SearchStatus({ resultCount }: { resultCount: number }): ReactNod
           icon={CircleAlert}
           tone="danger"
           title="The food list didn’t open"
-          message="Check that your phone has free storage. Your own foods and manual entry still work."
+          message="Check that your phone has free storage. Your own foods still work."
         />
         <Button size="medium" label="Try again" onPress={retryOpening} />
       </Column>
@@ -52,7 +52,7 @@ export function SearchStatus({ resultCount }: { resultCount: number }): ReactNod
     <EmptyState
       icon={SearchX}
       title="No foods found"
-      message="Try fewer words, or enter the numbers yourself."
+      message="Try fewer words, or enter it yourself."
     />
   );
 }

@@ -17,7 +17,9 @@ import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
 import { useFoodEntries } from '../useFoodEntries';
 
-const MIN_REGULAR_WIDTH = 375;
+// On a narrower screen, the full-size ring would make the macro values wrap.
+const MIN_REGULAR_WIDTH = 390;
+const NARROW_RING = { diameter: 130, strokeWidth: 12 };
 
 function MacroRings({ eaten, target }: { eaten: Nutrients; target: Nutrients }): ReactNode {
   const { formatNumber, formatQuantity } = useFormatter();
@@ -65,9 +67,9 @@ export function CaloriesCard(): ReactNode {
         detail={`${formatNumber(eaten.kcal)} of ${formatNumber(target.kcal)}`}
         hasChevron
       />
-      <Row gap={isNarrow ? 'md' : 'xxl'}>
+      <Row gap={isNarrow ? 'lg' : 'xxl'}>
         <ProgressRing
-          {...size.progressRing.calories}
+          {...(isNarrow ? NARROW_RING : size.progressRing.calories)}
           color="calories"
           progress={computeProgress(eaten.kcal, target.kcal)}
         >
