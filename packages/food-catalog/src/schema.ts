@@ -45,12 +45,14 @@ export const foodIndex = sqliteTable('food_index', {
 export const foodPhrases = sqliteTable('food_phrases', {
   phrase: text().primaryKey(),
   foodRank: integer().notNull(),
+  isAlias: integer({ mode: 'boolean' }).notNull(),
 });
 
 /** The terms that count as correctly spelled. */
 export const vocabulary = sqliteTable('vocabulary', {
   term: text().primaryKey(),
-  foodCount: integer().notNull(),
+  /** Lower for the terms of common foods, which a typo more likely means. */
+  bestRank: integer().notNull(),
 });
 
 export type FoodRow = typeof foods.$inferSelect;

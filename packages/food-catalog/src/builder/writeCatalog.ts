@@ -25,8 +25,10 @@ const CREATE_TABLES = `
   CREATE UNIQUE INDEX foods_id ON foods (id) WHERE id IS NOT NULL;
   CREATE UNIQUE INDEX foods_barcode ON foods (barcode) WHERE barcode IS NOT NULL;
   CREATE VIRTUAL TABLE food_index USING fts4(terms, content="", matchinfo=fts3, prefix="1,2");
-  CREATE TABLE food_phrases (phrase TEXT PRIMARY KEY, food_rank INTEGER NOT NULL) WITHOUT ROWID;
-  CREATE TABLE vocabulary (term TEXT PRIMARY KEY, food_count INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE food_phrases (
+    phrase TEXT PRIMARY KEY, food_rank INTEGER NOT NULL, is_alias INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TABLE vocabulary (term TEXT PRIMARY KEY, best_rank INTEGER NOT NULL) WITHOUT ROWID;
 `;
 const COMPACT_FILE = `INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM;`;
 
@@ -69,7 +71,7 @@ function insertCommonDetails(database: CatalogDatabase, sourceFoods: SourceFood[
   for (const [foodRank, { name, common }] of sourceFoods.entries()) {
     if (common === undefined) continue;
     const phrases = uniq([name, ...common.aliases].map(toPhrase));
-    const rows = phrases.map((phrase) => ({ phrase, foodRank }));
+    const rows = phrases.map((phrase, index) => ({ phrase, foodRank, isAlias: index > 0 }));
     database.insert(foodPhrases).values(rows).run();
     database.update(foods).set({ traits: common.traits }).where(eq(foods.rank, foodRank)).run();
   }
@@ -87,7 +89,7 @@ function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void
     .values({ docid: sql.placeholder('rank'), terms: sql.placeholder('terms') })
     .prepare();
   const foodCountByTerm = new Map<string, number>();
-  const vocabularyTerms = new Set<string>();
+  const bestRankByTerm = new Map<string, number>();
   for (const [rank, food] of sourceFoods.entries()) {
     if (isSameProduct(food, sourceFoods[rank - 1])) continue;
     const { name, brand = '', barcode } = food;
@@ -98,11 +100,12 @@ function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void
     for (const term of terms) {
       const foodCount = (foodCountByTerm.get(term) ?? 0) + 1;
       foodCountByTerm.set(term, foodCount);
-      if (barcode === undefined || foodCount >= MIN_BRANDED_TERM_COUNT) vocabularyTerms.add(term);
+      const isWellSpelled = barcode === undefined || foodCount >= MIN_BRANDED_TERM_COUNT;
+      if (isWellSpelled && !bestRankByTerm.has(term)) bestRankByTerm.set(term, rank);
     }
   }
-  for (const [term, foodCount] of foodCountByTerm) {
-    if (vocabularyTerms.has(term)) database.insert(vocabulary).values({ term, foodCount }).run();
+  for (const [term, bestRank] of bestRankByTerm) {
+    database.insert(vocabulary).values({ term, bestRank }).run();
   }
 }
 

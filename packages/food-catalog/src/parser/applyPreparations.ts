@@ -4,9 +4,10 @@ import { toPhrase } from '../terms';
 import { PLAIN_FOODS } from './categoryGroups';
 import { type FoodMatch, hasCategory, type Lexicon } from './lexicon';
 import { changeRecipe } from './recipes';
-import { filterTokens, type FoodToken } from './tokens';
 import type { Clause } from './splitClauses';
+import { filterTokens, type FoodToken, type Token } from './tokens';
 import type { Preparation } from './words/preparations';
+import { WHOLE_SIZE } from './words/sizes';
 
 const ALREADY_FRIED_NAME = /fried|fries|nuggets|tenders|schnitzel|bacon|sausage/i;
 
@@ -37,19 +38,28 @@ function mixInAdditions(
   return changeRecipe(lexicon, match, preparedName, [{ name, share }, ...additions]);
 }
 
+/** A descriptor can select a variant too: "rice, brown", "milk (whole)". */
+function readPreparation(token: Token): Preparation | undefined {
+  if (token.kind === 'preparation') return token.preparation;
+  const isWhole = token.kind === 'size' && token.size === WHOLE_SIZE;
+  return token.kind === 'descriptor' || isWhole ? { words: [token.phrase] } : undefined;
+}
+
 /** Applies each preparation to the food after it, or else to the last food of the clause. */
 export function applyPreparations(lexicon: Lexicon, clause: Clause): Clause {
   const tokens = [...clause.tokens];
   // The nearest word applies first, so "raw lean mince" finds "lean" and then "raw lean".
-  for (const token of filterTokens(clause.tokens, 'preparation').reverse()) {
+  for (const token of [...clause.tokens].reverse()) {
+    const preparation = readPreparation(token);
+    if (!preparation) continue;
     const foodTokens = filterTokens(tokens, 'food');
     const target = foodTokens.find(({ start }) => start > token.start) ?? foodTokens.at(-1);
     if (!target) break;
-    const variant = findVariant(lexicon, target, token.preparation);
-    if (!variant && token.preparation.requiresVariant) {
+    const variant = findVariant(lexicon, target, preparation);
+    if (!variant && preparation.requiresVariant) {
       tokens[tokens.indexOf(token)] = { ...token, kind: 'unknown' };
     } else {
-      const match = variant ?? mixInAdditions(lexicon, target.match, token.preparation);
+      const match = variant ?? mixInAdditions(lexicon, target.match, preparation);
       tokens[tokens.indexOf(target)] = { ...target, match };
     }
   }

@@ -68,7 +68,8 @@ function includeFood(lexicon: Lexicon, host: Entry, entry: Entry): Entry[] {
     setMatch(host, absorbingMatch);
     return [];
   }
-  const isTopping = !isStated(amount) && isToppingOf(host.mention.token.match, token);
+  const hasQuantity = isStated({ ...amount, size: undefined });
+  const isTopping = !hasQuantity && isToppingOf(host.mention.token.match, token);
   return [isTopping ? { ...entry, host } : entry];
 }
 
@@ -98,9 +99,9 @@ function toOwnPart({ mention }: Entry): MealPart {
 }
 
 function listParts(entry: Entry): MealPart[] {
-  const { token, fillings } = entry.mention;
+  const { token, amount, fillings } = entry.mention;
   const part = entry.host
-    ? { token, serving: resolveFillingServing(toOwnPart(entry.host), token.match) }
+    ? { token, serving: resolveFillingServing(toOwnPart(entry.host), token.match, amount.size) }
     : toOwnPart(entry);
   const fillingParts = fillings.map((filling) => ({
     token: filling,

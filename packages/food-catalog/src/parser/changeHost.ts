@@ -1,8 +1,7 @@
 import { PROTEINS } from './categoryGroups';
 import { resolveOwnServing } from './impliedServings';
-import type { Mention } from './mention';
-import { getWeightG } from './serving';
 import { type FoodMatch, hasCategory, type Lexicon } from './lexicon';
+import type { Mention } from './mention';
 import {
   findIngredient,
   findReplaceableIngredient,
@@ -11,6 +10,7 @@ import {
   removeIngredient,
   replaceIngredient,
 } from './recipes';
+import { getWeightG } from './serving';
 import type { FoodToken } from './tokens';
 
 /** "No bun". A food that the recipe does not list changes nothing. */

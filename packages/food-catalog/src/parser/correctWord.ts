@@ -1,8 +1,7 @@
 import { MEALS } from '@workout-meal-log/domain/nutrition';
-import { eq } from 'drizzle-orm';
 import { xor } from 'es-toolkit';
 
-import { vocabulary } from '../schema';
+import { isKnownTerm } from '../search/vocabulary';
 import { findClosestTerm } from '../spelling';
 import { stemWord } from '../terms';
 import type { Lexicon } from './lexicon';
@@ -28,10 +27,6 @@ function isSafeCorrection(spelling: string, candidate: string): boolean {
   return xor(Array.from(spelling), Array.from(candidate)).length === 0;
 }
 
-function isInVocabulary({ database }: Lexicon, term: string): boolean {
-  return database.select().from(vocabulary).where(eq(vocabulary.term, term)).all().length > 0;
-}
-
 /** Fixes a small typo. A correctly spelled word, and one that resembles nothing, is unchanged. */
 export function correctWord(lexicon: Lexicon, word: Word): Word {
   const { spelling, term } = word;
@@ -44,6 +39,6 @@ export function correctWord(lexicon: Lexicon, word: Word): Word {
     isSafeCorrection(spelling, candidate),
   );
   const correction = findClosestTerm(term, candidates) ?? findClosestTerm(spelling, candidates);
-  if (correction === undefined || isInVocabulary(lexicon, term)) return word;
+  if (correction === undefined || isKnownTerm(lexicon.database, term)) return word;
   return { ...word, spelling: correction, term: stemWord(correction) };
 }

@@ -9,6 +9,7 @@ import type { MealPart, Mention } from './mention';
 import { findPortion } from './portions';
 import { getWeightG, resolveServing, type Serving } from './serving';
 import type { FoodToken } from './tokens';
+import type { FoodSize } from './words/sizes';
 
 const IMPLIED_PLURAL_COUNT = 2;
 const MAX_IMPLIED_PLURAL_PIECE_G = 165;
@@ -55,10 +56,17 @@ function getFillingPortion(host: FoodMatch, { food, traits }: FoodMatch): FoodPo
 }
 
 /** Returns the serving of a food that is in or on every portion of `host`. */
-export function resolveFillingServing(host: MealPart, filling: FoodMatch): Serving {
+export function resolveFillingServing(
+  host: MealPart,
+  filling: FoodMatch,
+  size?: FoodSize,
+): Serving {
   const { match } = host.token;
   const hostPortionCount = getWeightG(host.serving) / match.food.portions[0].weightG;
-  return { quantity: round(hostPortionCount, 2), portion: getFillingPortion(match, filling) };
+  return {
+    quantity: round(hostPortionCount * (size?.factor ?? 1), 2),
+    portion: getFillingPortion(match, filling),
+  };
 }
 
 /** Tells "toast with butter" and "pizza with ham" from a side dish, as in "steak with chips". */

@@ -96,6 +96,10 @@ describe('amounts', () => {
     expect(parseWeightsG('coffee with milk')).toEqual([240, 30]);
   });
 
+  test('takes a little milk in coffee as half a splash', () => {
+    expect(parseWeightsG('coffee with a little milk')).toEqual([240, 15]);
+  });
+
   test('spreads butter on each slice', () => {
     expect(parseWeightsG('2 slices of toast with butter')).toEqual([54, 14]);
   });
@@ -124,6 +128,10 @@ describe('names', () => {
     ['roast chicken thigh', 'Chicken thigh'],
   ])('reads "%s" as one food', (text, expectedName) => {
     expect(parseNames(text)).toEqual([expectedName]);
+  });
+
+  test('reads a variety that follows the food', () => {
+    expect(parseNames('milk (whole) and rice, brown')).toEqual(['Whole milk', 'Brown rice']);
   });
 
   test('falls back to a generic USDA food', () => {

@@ -1,9 +1,9 @@
 import type { CatalogDatabase } from '../schema';
 import { applyPreparations } from './applyPreparations';
 import { assembleMeal } from './assembleMeal';
-import { joinClauses } from './joinClauses';
 import { matchGenericFood } from './genericFoods';
 import { addImpliedFood } from './impliedFoods';
+import { joinClauses } from './joinClauses';
 import { getLexicon, type Lexicon } from './lexicon';
 import type { MealPart } from './mention';
 import { mergeNumbers } from './mergeNumbers';

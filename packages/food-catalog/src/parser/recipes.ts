@@ -4,7 +4,7 @@ import { intersection, isSubset, round, sumBy } from 'es-toolkit';
 
 import type { FoodPortion } from '../catalogFood';
 import type { FoodCategory, Ingredient } from '../foodTraits';
-import { extractTerms, toPhrase } from '../terms';
+import { extractTerms } from '../terms';
 import { PROTEINS } from './categoryGroups';
 import { type FoodMatch, hasCategory, type Lexicon } from './lexicon';
 import type { FoodToken } from './tokens';

@@ -1,6 +1,6 @@
 import { FILLED_FOODS } from './categoryGroups';
 import { hasCategory } from './lexicon';
-import { filterTokens, hasToken, isAmountToken, type Token } from './tokens';
+import { hasToken, isAmountToken, type Token } from './tokens';
 import type { Connector } from './words/grammar';
 
 /** The words about one food, and the connector before them. */

@@ -65,7 +65,8 @@ export function tokenize(lexicon: Lexicon, text: string): Token[] {
   for (let reading = findBestReading(lexicon, words); reading; reading = reading.rest) {
     const { token } = reading;
     // Brackets after a food list its contents, as in "omelette (3 eggs, cheese)".
-    if (text[token.start - 1] === '(' && tokens.at(-1)?.kind === 'food') {
+    const opensBracket = text[token.start - 1] === '(' && tokens.at(-1)?.kind === 'food';
+    if (opensBracket && (token.kind === 'food' || token.kind === 'number')) {
       tokens.push({
         kind: 'connector',
         connector: 'with',

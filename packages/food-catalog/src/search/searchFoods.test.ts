@@ -43,6 +43,14 @@ test('finds a food by an alias', () => {
   expect(searchNames('aubergine')[0]).toBe('Eggplant');
 });
 
+test('lists matches in the name before matches in an alias', () => {
+  expect(searchNames('ch', 3)).toEqual(['Chicken', 'Cheese pizza', 'Cheeseburger']);
+});
+
+test('matches the start of every word', () => {
+  expect(searchNames('chick bre')[0]).toBe('Chicken breast');
+});
+
 test('matches words in any order', () => {
   expect(searchNames('rice brown')[0]).toBe('Brown rice');
 });

@@ -1,36 +1,57 @@
 import { desc, eq } from 'drizzle-orm';
-import { isEqual, sortBy, uniq } from 'es-toolkit';
+import { isEqual, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { type CatalogFood, FOOD_KINDS } from '../catalogFood';
 import { type CatalogDatabase, foodPhrases } from '../schema';
 import { extractSearchTerms, toPhrase } from '../terms';
-import { correctSearchTerm, hasPrefix } from './correctSearchTerm';
 import { matchIndex, readFoodsByRank } from './foodIndex';
+import { correctSearchTerm, hasPrefix, isKnownTerm } from './vocabulary';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 10;
 // A shorter last term is almost always unfinished, so its whole-word matches are not preferred.
 const MIN_WHOLE_WORD_LENGTH = 3;
+// A known word of this length or less may still abbreviate another, as "chick" does.
+const MAX_ABBREVIATION_LENGTH = 5;
 
-/** Returns ranks in this order: exact name, whole words, start of a name, starts of words. */
-function findMatchingRanks(database: CatalogDatabase, query: string, limit: number): number[] {
+/** FTS4 reads every match of a prefix before it returns the first, so finished words stay whole. */
+function toPrefixTerms(database: CatalogDatabase, terms: string[]): string[] {
+  return terms.map((term, index) => {
+    const mayBeUnfinished = index === terms.length - 1 || term.length <= MAX_ABBREVIATION_LENGTH;
+    return mayBeUnfinished || !isKnownTerm(database, term) ? `${term}*` : term;
+  });
+}
+
+/** Such a result looks unrelated ("ban" finds Sausage through "banger"), so it ranks low. */
+function matchesOnlyByAlias(food: CatalogFood, terms: string[]): boolean {
+  if (food.kind !== 'common') return false;
+  const nameTerms = extractSearchTerms(food.name);
+  return !terms.every((term) => nameTerms.some((nameTerm) => nameTerm.startsWith(term)));
+}
+
+/** The order is: exact name or alias, whole words, start of a name, starts of words. */
+function findMatches(database: CatalogDatabase, query: string, limit: number): CatalogFood[] {
   const phrase = toPhrase(query);
   const terms = uniq(extractSearchTerms(query)).slice(0, MAX_TERM_COUNT);
-  const prefixTerms = terms.map((term) => `${term}*`);
   const endsInWholeWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
   const phraseRows = database
     .select()
     .from(foodPhrases)
     .where(hasPrefix(foodPhrases.phrase, phrase))
-    .orderBy(desc(eq(foodPhrases.phrase, phrase)), foodPhrases.foodRank)
+    .orderBy(desc(eq(foodPhrases.phrase, phrase)), foodPhrases.isAlias, foodPhrases.foodRank)
     .limit(limit)
     .all();
-  return [
-    ...phraseRows.filter((row) => row.phrase === phrase).map((row) => row.foodRank),
+  const exactRanks = phraseRows.filter((row) => row.phrase === phrase).map((row) => row.foodRank);
+  const matches = readFoodsByRank(database, [
+    ...exactRanks,
     ...(endsInWholeWord ? matchIndex(database, terms, limit) : []),
     ...phraseRows.map((row) => row.foodRank),
-    ...matchIndex(database, prefixTerms, limit),
-  ];
+    ...matchIndex(database, toPrefixTerms(database, terms), limit),
+  ]);
+  const [aliasMatches, nameMatches] = partition(matches.slice(exactRanks.length), (food) =>
+    matchesOnlyByAlias(food, terms),
+  );
+  return [...matches.slice(0, exactRanks.length), ...nameMatches, ...aliasMatches];
 }
 
 /** Returns common foods, then generic foods, then branded foods. `query` may be any text. */
@@ -43,11 +64,11 @@ export function searchFoods(
   const terms = extractSearchTerms(boundedQuery).slice(0, MAX_TERM_COUNT);
   if (terms.length === 0) return [];
 
-  const ranks = findMatchingRanks(database, boundedQuery, limit);
+  const matches = findMatches(database, boundedQuery, limit);
   const correctedTerms = terms.map((term) => correctSearchTerm(database, term));
   if (!isEqual(correctedTerms, terms)) {
-    ranks.push(...findMatchingRanks(database, correctedTerms.join(' '), limit));
+    matches.push(...findMatches(database, correctedTerms.join(' '), limit));
   }
-  const matches = readFoodsByRank(database, uniq(ranks));
-  return sortBy(matches, [(food) => FOOD_KINDS.indexOf(food.kind)]).slice(0, limit);
+  const uniqueMatches = uniqBy(matches, (food) => food.id);
+  return sortBy(uniqueMatches, [(food) => FOOD_KINDS.indexOf(food.kind)]).slice(0, limit);
 }

@@ -93,7 +93,7 @@ export const ASIAN_STREET_FOOD: CommonFood[] = [
   },
   {
     name: 'Crispy chili beef',
-    aliases: ['crispy chilli beef', 'crispy beef'],
+    aliases: ['crispy beef'],
     ingredientsG: { Beef: 130, Cornstarch: 20, 'Sweet and sour sauce': 60, 'Vegetable oil': 20 },
     portionsG: { '1 serving': 230 },
   },

@@ -62,7 +62,14 @@ export const BURGERS: CommonFood[] = [
     portionsG: { '1 slider': 85 },
   },
   { name: 'Big Mac', usdaId: '21237', portionsG: { '1 burger': 219 } },
-  { name: 'McDouble', usdaId: '21344', portionsG: { '1 burger': 155 } },
+  {
+    name: 'McDouble',
+    aliases: ['mcdonalds double cheeseburger'],
+    usdaId: '21344',
+    portionsG: { '1 burger': 155 },
+  },
+  { name: "McDonald's cheeseburger", usdaId: '21233', portionsG: { '1 burger': 119 } },
+  { name: "McDonald's hamburger", usdaId: '21228', portionsG: { '1 burger': 95 } },
   {
     name: 'Quarter Pounder',
     aliases: ['quarter pounder with cheese'],
@@ -117,6 +124,6 @@ export const BURGERS: CommonFood[] = [
     ingredientsG: { 'Burger bun': 45, Frankfurter: 52 },
     portionsG: { '1 hot dog': 97 },
   },
-  { name: 'Chili dog', aliases: ['chilli dog'], usdaId: '21119', portionsG: { '1 piece': 150 } },
+  { name: 'Chili dog', usdaId: '21119', portionsG: { '1 piece': 150 } },
   { name: 'Corn dog', aliases: ['corndog'], usdaId: '22973', portionsG: { '1 piece': 78 } },
 ];

@@ -9,7 +9,6 @@ export const CONFECTIONERY: CommonFood[] = [
       'candy bar',
       'dairy milk',
       'hershey bar',
-      'choc',
       'twirl',
       'wispa',
       'aero',
@@ -40,7 +39,7 @@ export const CONFECTIONERY: CommonFood[] = [
   },
   {
     name: 'Chocolate chips',
-    aliases: ['choc chips', 'cacao nibs', 'dark chocolate chips'],
+    aliases: ['cacao nibs', 'dark chocolate chips'],
     usdaId: '19080',
     portionsG: { '1 tbsp': 11 },
   },

@@ -3,7 +3,7 @@ import type { CommonFood } from '../commonFood';
 export const COOKIES: CommonFood[] = [
   {
     name: 'Cookie',
-    aliases: ['chocolate chip cookie', 'choc chip cookie'],
+    aliases: ['chocolate chip cookie'],
     usdaId: '18159',
     portionsG: { '1 medium': 30, '1 small': 13, '1 large': 60 },
     hasFlavors: true,

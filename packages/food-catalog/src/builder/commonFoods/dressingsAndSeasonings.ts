@@ -92,14 +92,7 @@ export const DRESSINGS_AND_SEASONINGS: CommonFood[] = [
   },
   {
     name: 'Paprika',
-    aliases: [
-      'cayenne',
-      'chili powder',
-      'chilli powder',
-      'chili flakes',
-      'chilli flakes',
-      'red pepper flakes',
-    ],
+    aliases: ['cayenne', 'chili powder', 'chili flakes', 'red pepper flakes'],
     usdaId: '02028',
     portionsG: { '1 pinch': 0.5, '1 tsp': 2.3 },
   },

@@ -41,7 +41,7 @@ export const FATS_AND_SPREADS: CommonFood[] = [
   { name: 'Coconut oil', aliases: ['mct oil'], usdaId: '04047', portionsG: { '1 tbsp': 13.6 } },
   {
     name: 'Sesame oil',
-    aliases: ['chili oil', 'chilli oil', 'chili crisp', 'chilli crisp', 'truffle oil'],
+    aliases: ['chili oil', 'chili crisp', 'truffle oil'],
     usdaId: '04058',
     portionsG: { '1 tsp': 4.5 },
   },

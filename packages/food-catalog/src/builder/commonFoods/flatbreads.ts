@@ -3,7 +3,7 @@ import type { CommonFood } from '../commonFood';
 export const FLATBREADS: CommonFood[] = [
   {
     name: 'Pita bread',
-    aliases: ['pita', 'pitta', 'pitta bread', 'flatbread', 'flat bread', 'lavash'],
+    aliases: ['pita', 'flatbread', 'flat bread', 'lavash'],
     usdaId: '18041',
     portionsG: { '1 medium': 60 },
   },

@@ -58,7 +58,7 @@ export const FROZEN_DESSERTS: CommonFood[] = [
   },
   {
     name: 'Frozen yogurt',
-    aliases: ['froyo', 'frozen yoghurt'],
+    aliases: ['froyo'],
     usdaId: '42187',
     portionsG: { '1 cup': 174, '1 scoop': 70 },
     hasFlavors: true,

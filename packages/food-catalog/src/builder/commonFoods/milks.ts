@@ -35,7 +35,7 @@ export const MILKS: CommonFood[] = [
   },
   {
     name: 'Chocolate milk',
-    aliases: ['choc milk', 'strawberry milk'],
+    aliases: ['strawberry milk'],
     usdaId: '01104',
     portionsG: { '1 cup': 250 },
   },

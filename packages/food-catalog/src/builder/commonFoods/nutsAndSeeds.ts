@@ -42,6 +42,12 @@ export const NUTS_AND_SEEDS: CommonFood[] = [
   },
   { name: 'Brazil nuts', usdaId: '12078', portionsG: { '1 handful': 28, '1 nut': 5 } },
   { name: 'Pine nuts', usdaId: '12147', portionsG: { '1 tbsp': 9 } },
+  {
+    name: 'Soy nuts',
+    aliases: ['roasted soybeans'],
+    usdaId: '16111',
+    portionsG: { '1 handful': 28 },
+  },
   { name: 'Chestnuts', usdaId: '12167', portionsG: { '1 serving': 50, '1 chestnut': 8 } },
   {
     name: 'Coconut',

@@ -1,15 +1,9 @@
 import type { CommonFood } from '../commonFood';
 
 export const OMELETTES: CommonFood[] = [
-  {
-    name: 'Omelette',
-    aliases: ['omelet'],
-    ingredientsG: { Egg: 115, Butter: 6 },
-    portionsG: { '1 medium': 121 },
-  },
+  { name: 'Omelette', ingredientsG: { Egg: 115, Butter: 6 }, portionsG: { '1 medium': 121 } },
   {
     name: 'Cheese omelette',
-    aliases: ['cheese omelet'],
     ingredientsG: { Egg: 115, 'Cheddar cheese': 28, Butter: 6 },
     portionsG: { '1 medium': 149 },
   },
@@ -20,7 +14,7 @@ export const OMELETTES: CommonFood[] = [
   },
   {
     name: 'Western omelette',
-    aliases: ['denver omelette', 'western omelet', 'denver omelet'],
+    aliases: ['denver omelette'],
     ingredientsG: {
       Egg: 115,
       Ham: 30,
@@ -33,7 +27,7 @@ export const OMELETTES: CommonFood[] = [
   },
   {
     name: 'Spanish omelette',
-    aliases: ['spanish tortilla', 'tortilla espanola', 'spanish omelet'],
+    aliases: ['spanish tortilla', 'tortilla espanola'],
     ingredientsG: { Egg: 60, Potato: 70, Onion: 12, 'Olive oil': 8 },
     portionsG: { '1 slice': 150 },
   },

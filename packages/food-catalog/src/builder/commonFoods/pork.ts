@@ -74,7 +74,15 @@ export const PORK: CommonFood[] = [
   },
   {
     name: 'Sausage',
-    aliases: ['pork sausage', 'banger', 'breakfast sausage', 'chipolata', 'cumberland sausage'],
+    aliases: [
+      'pork sausage',
+      'banger',
+      'breakfast sausage',
+      'chipolata',
+      'cumberland sausage',
+      'pork and apple sausage',
+      'pork and leek sausage',
+    ],
     usdaId: '07064',
     portionsG: { '1 link': 48, '1 patty': 38, '1 slice': 8 },
     hasFlavors: true,

@@ -69,9 +69,17 @@ export const POTATOES: CommonFood[] = [
   },
   {
     name: 'Tater tots',
-    aliases: ['tots', 'potato waffle', 'croquettes'],
+    aliases: ['tots'],
     usdaId: '11399',
     portionsG: { '1 serving': 90, '1 tot': 9, '1 cup': 128 },
+  },
+  { name: 'Croquettes', usdaId: '11399', portionsG: { '3 croquettes': 105 }, hasFlavors: true },
+  { name: 'Potato waffle', usdaId: '11399', portionsG: { '1 waffle': 56 } },
+  {
+    name: 'Fritter',
+    ingredientsG: { 'Mixed vegetables': 35, Flour: 12, Egg: 8, 'Vegetable oil': 5 },
+    portionsG: { '1 piece': 60 },
+    hasFlavors: true,
   },
   {
     name: 'Potato gratin',

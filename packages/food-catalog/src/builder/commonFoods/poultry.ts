@@ -123,7 +123,14 @@ export const POULTRY: CommonFood[] = [
   },
   {
     name: 'Deli turkey',
-    aliases: ['sliced turkey', 'smoked turkey', 'deli meat', 'lunch meat', 'cold cuts'],
+    aliases: [
+      'sliced turkey',
+      'turkey slices',
+      'smoked turkey',
+      'deli meat',
+      'lunch meat',
+      'cold cuts',
+    ],
     usdaId: '07081',
     portionsG: { '3 slices': 60 },
   },

@@ -121,15 +121,7 @@ export const SALAD_VEGETABLES: CommonFood[] = [
   },
   {
     name: 'Chili pepper',
-    aliases: [
-      'red chili',
-      'green chili',
-      'red chilli',
-      'green chilli',
-      'chilli pepper',
-      'chile',
-      'hot pepper',
-    ],
+    aliases: ['red chili', 'green chili', 'chile', 'hot pepper'],
     usdaId: '11819',
     portionsG: { '1 pepper': 10 },
   },

@@ -89,6 +89,12 @@ export const SANDWICHES: CommonFood[] = [
     portionsG: { '1 sandwich': 111 },
   },
   {
+    name: 'Bacon and egg roll',
+    aliases: ['egg and bacon roll', 'sausage and egg roll'],
+    ingredientsG: { 'Bread roll': 65, Bacon: 33, 'Fried egg': 46 },
+    portionsG: { '1 roll': 144 },
+  },
+  {
     name: 'BLT',
     ingredientsG: { 'Sandwich bread': 64, Bacon: 33, Lettuce: 15, Tomato: 40, Mayonnaise: 14 },
     portionsG: { '1 sandwich': 166 },

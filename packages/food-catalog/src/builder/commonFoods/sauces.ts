@@ -37,7 +37,6 @@ export const SAUCES: CommonFood[] = [
     aliases: [
       'tabasco',
       'chili sauce',
-      'chilli sauce',
       'buffalo sauce',
       'buffalo',
       'peri peri sauce',
@@ -76,13 +75,7 @@ export const SAUCES: CommonFood[] = [
   },
   {
     name: 'Sweet and sour sauce',
-    aliases: [
-      'sweet chili sauce',
-      'sweet chilli sauce',
-      'sweet chilli',
-      'sweet chili',
-      'dipping sauce',
-    ],
+    aliases: ['sweet chili sauce', 'sweet chilli', 'dipping sauce'],
     usdaId: '27050',
     portionsG: { '2 tbsp': 35 },
   },

@@ -128,6 +128,12 @@ export const SEAFOOD: CommonFood[] = [
     ingredientsG: { Shrimp: 90, 'Thousand Island dressing': 20, Lettuce: 20 },
     portionsG: { '1 serving': 130 },
   },
+  {
+    name: 'Garlic shrimp',
+    aliases: ['shrimp scampi', 'garlic prawns', 'gambas al ajillo'],
+    ingredientsG: { Shrimp: 130, Butter: 10, 'Olive oil': 7 },
+    portionsG: { '1 serving': 147 },
+  },
   { name: 'Crab cake', usdaId: '15142', portionsG: { '1 piece': 60 } },
   {
     name: 'Crab sticks',

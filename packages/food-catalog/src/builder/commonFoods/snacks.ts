@@ -47,12 +47,7 @@ export const SNACKS: CommonFood[] = [
     usdaId: '19008',
     portionsG: { '1 bag': 28, '1 handful': 20 },
   },
-  {
-    name: 'Pita chips',
-    aliases: ['pitta chips'],
-    usdaId: '25037',
-    portionsG: { '1 serving': 28, '1 piece': 3 },
-  },
+  { name: 'Pita chips', usdaId: '25037', portionsG: { '1 serving': 28, '1 piece': 3 } },
   {
     name: 'Vegetable chips',
     aliases: ['veggie chips', 'vegetable crisps', 'veggie straws', 'kale chips'],

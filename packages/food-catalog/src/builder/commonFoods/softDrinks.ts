@@ -27,7 +27,7 @@ export const SOFT_DRINKS: CommonFood[] = [
   },
   {
     name: 'Lemon-lime soda',
-    aliases: ['sprite', '7up', 'mountain dew', 'baja blast', 'irn bru'],
+    aliases: ['sprite', '7up', 'seven up', 'mountain dew', 'baja blast', 'irn bru'],
     usdaId: '14144',
     portionsG: { '1 can': 368 },
   },

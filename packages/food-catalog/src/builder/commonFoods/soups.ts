@@ -20,6 +20,12 @@ export const SOUPS: CommonFood[] = [
     usdaId: '06018',
     portionsG: { '1 bowl': 360, '1 cup': 245, '1 can': 400 },
   },
+  {
+    name: 'Chicken and rice soup',
+    aliases: ['chicken rice soup'],
+    usdaId: '06022',
+    portionsG: { '1 bowl': 360, '1 cup': 240 },
+  },
   { name: 'Cream of chicken soup', usdaId: '06416', portionsG: { '1 bowl': 360, '1 cup': 244 } },
   {
     name: 'Mushroom soup',

@@ -3,13 +3,13 @@ import type { CommonFood } from '../commonFood';
 export const STEWS_AND_BAKES: CommonFood[] = [
   {
     name: 'Chili con carne',
-    aliases: ['chili', 'chilli', 'chilli con carne', 'beef chili'],
+    aliases: ['chili', 'beef chili'],
     ingredientsG: { 'Ground beef': 95, 'Kidney beans': 90, 'Canned tomatoes': 140, Onion: 25 },
     portionsG: { '1 bowl': 350, '1 cup': 250 },
   },
   {
     name: 'Vegetarian chili',
-    aliases: ['veggie chili', 'veggie chilli', 'bean chili', 'bean chilli'],
+    aliases: ['veggie chili', 'bean chili'],
     ingredientsG: { 'Kidney beans': 170, 'Canned tomatoes': 140, Onion: 33, 'Olive oil': 7 },
     portionsG: { '1 bowl': 350, '1 cup': 250 },
   },

@@ -3,7 +3,7 @@ import type { CommonFood } from '../commonFood';
 export const YOGURTS: CommonFood[] = [
   {
     name: 'Greek yogurt',
-    aliases: ['greek yoghurt', 'greek style yogurt', 'light greek yogurt', '2% greek yogurt'],
+    aliases: ['greek style yogurt', 'light greek yogurt', '2% greek yogurt'],
     usdaId: '01287',
     portionsG: { '1 pot': 170, '1 cup': 245, '1 bowl': 220 },
     hasFlavors: true,
@@ -35,15 +35,7 @@ export const YOGURTS: CommonFood[] = [
   },
   {
     name: 'Yogurt',
-    aliases: [
-      'yoghurt',
-      'plain yogurt',
-      'natural yogurt',
-      'curd',
-      'dahi',
-      'coconut yogurt',
-      'soy yogurt',
-    ],
+    aliases: ['plain yogurt', 'natural yogurt', 'curd', 'dahi', 'coconut yogurt', 'soy yogurt'],
     usdaId: '01116',
     portionsG: { '1 pot': 150, '1 cup': 245, '1 bowl': 220 },
     isStaple: true,
@@ -68,8 +60,6 @@ export const YOGURTS: CommonFood[] = [
       'peach yogurt',
       'blueberry yogurt',
       'cherry yogurt',
-      'fruit yoghurt',
-      'strawberry yoghurt',
       'activia',
       'yoplait',
       'muller corner',
@@ -78,12 +68,7 @@ export const YOGURTS: CommonFood[] = [
     usdaId: '01121',
     portionsG: { '1 pot': 150, '1 cup': 245 },
   },
-  {
-    name: 'Vanilla yogurt',
-    aliases: ['vanilla yoghurt'],
-    usdaId: '01119',
-    portionsG: { '1 pot': 150, '1 cup': 245 },
-  },
+  { name: 'Vanilla yogurt', usdaId: '01119', portionsG: { '1 pot': 150, '1 cup': 245 } },
   {
     name: 'Yogurt parfait',
     aliases: ['parfait'],

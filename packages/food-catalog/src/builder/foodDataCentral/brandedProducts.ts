@@ -1,4 +1,3 @@
-import type { Nutrients } from '@workout-meal-log/domain/nutrition';
 import { round } from 'es-toolkit';
 
 import { computeCheckDigit, normalizeBarcode, padBarcode } from '../../barcode';
@@ -25,13 +24,15 @@ const UPC_A_PAYLOAD_LENGTH = 11;
 
 type BrandedRow = Record<(typeof BRANDED_TABLE.columns)[number], string>;
 
-/** A branded food without its name, which is in another table. */
-export interface Product {
+interface ProductVersion {
   fdcId: number;
-  modifiedDate: string;
+  modifiedAtMs: number;
+}
+
+/** A branded food without its name and nutrients, which are in other tables. */
+export interface Product {
   barcode: number;
   brand: string;
-  nutrientsPer100G: Nutrients;
   portions: FoodPortion[];
 }
 
@@ -54,36 +55,48 @@ function parsePortions(row: BrandedRow): FoodPortion[] {
   return [{ label: cleanServingLabel(row.household_serving_fulltext) ?? '1 serving', weightG }];
 }
 
-function isNewer(row: BrandedRow, product: Product | undefined): boolean {
-  if (!product) return true;
-  if (row.modified_date === product.modifiedDate) return Number(row.fdc_id) > product.fdcId;
-  return row.modified_date > product.modifiedDate;
+function isNewer(version: ProductVersion, other: ProductVersion): boolean {
+  if (version.modifiedAtMs === other.modifiedAtMs) return version.fdcId > other.fdcId;
+  return version.modifiedAtMs > other.modifiedAtMs;
 }
 
-/** Returns the newest valid product of each barcode, by `fdc_id`. */
+/** Returns each barcode under the `fdc_id` of its newest valid row. */
+async function selectNewestVersions(
+  download: Download,
+  findNutrients: NutrientLookup,
+): Promise<Map<number, number>> {
+  const versionByBarcode = new Map<number, ProductVersion>();
+
+  await forEachRow(download, BRANDED_TABLE, (row) => {
+    const gtin14 = parseSubmittedBarcode(row.gtin_upc);
+    // Most undated rows hold values per serving in place of values per 100 g.
+    if (gtin14 === null || row.modified_date === '' || !findNutrients(row.fdc_id)) return;
+    const version = { fdcId: Number(row.fdc_id), modifiedAtMs: Date.parse(row.modified_date) };
+    const newestVersion = versionByBarcode.get(Number(gtin14));
+    if (!newestVersion) versionByBarcode.set(Number(gtin14), { ...version });
+    else if (isNewer(version, newestVersion)) Object.assign(newestVersion, version);
+  });
+
+  return new Map(Array.from(versionByBarcode, ([barcode, { fdcId }]) => [fdcId, barcode]));
+}
+
+/**
+ * Returns the newest valid product of each barcode, by `fdc_id`. The table is read twice, because
+ * building a product for each superseded version takes the process past 1 GB.
+ */
 export async function readBrandedProducts(
   download: Download,
   findNutrients: NutrientLookup,
 ): Promise<Map<number, Product>> {
   if (!hasTable(download, BRANDED_TABLE)) return new Map();
-  const productByBarcode = new Map<number, Product>();
+  const barcodeByFdcId = await selectNewestVersions(download, findNutrients);
 
+  const productByFdcId = new Map<number, Product>();
   await forEachRow(download, BRANDED_TABLE, (row) => {
-    const gtin14 = parseSubmittedBarcode(row.gtin_upc);
-    const nutrientsPer100G = findNutrients(row.fdc_id);
-    // Most undated rows hold values per serving in place of values per 100 g.
-    if (gtin14 === null || nutrientsPer100G === null || row.modified_date === '') return;
-    const barcode = Number(gtin14);
-    if (!isNewer(row, productByBarcode.get(barcode))) return;
-    productByBarcode.set(barcode, {
-      fdcId: Number(row.fdc_id),
-      modifiedDate: row.modified_date,
-      barcode,
-      brand: cleanBrand(row.brand_name || row.brand_owner),
-      nutrientsPer100G,
-      portions: parsePortions(row),
-    });
+    const barcode = barcodeByFdcId.get(Number(row.fdc_id));
+    if (barcode === undefined) return;
+    const brand = cleanBrand(row.brand_name || row.brand_owner);
+    productByFdcId.set(Number(row.fdc_id), { barcode, brand, portions: parsePortions(row) });
   });
-
-  return new Map(Array.from(productByBarcode.values(), (product) => [product.fdcId, product]));
+  return productByFdcId;
 }

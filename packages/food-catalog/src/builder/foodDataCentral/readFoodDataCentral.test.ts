@@ -68,7 +68,7 @@ const { database, filePath } = await buildTemporaryCatalog({
   'food_nutrient.csv': formatCsv([
     ['fdc_id', 'nutrient_id', 'amount'],
     ...PRODUCTS.flatMap(({ fdcId, amountByNutrientId }) =>
-      Object.entries(amountByNutrientId).map((entry) => [fdcId, ...entry]),
+      Object.entries(amountByNutrientId).map(([id, amount]) => [fdcId, id, String(amount)]),
     ),
     ...[100, 101].flatMap((fdcId) => [
       [fdcId, 208, 350],

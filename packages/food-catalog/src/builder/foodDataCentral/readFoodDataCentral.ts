@@ -1,3 +1,5 @@
+import type { Nutrients } from '@workout-meal-log/domain/nutrition';
+
 import type { SourceFood } from '../sourceFood';
 import { type Product, readBrandedProducts } from './brandedProducts';
 import { cleanProductName } from './displayText';
@@ -10,8 +12,12 @@ const FOOD_TABLE = {
   columns: ['fdc_id', 'data_type', 'description'],
 } as const;
 
-function toSourceFood(product: Product, description: string): SourceFood {
-  const { barcode, brand, nutrientsPer100G, portions } = product;
+function toSourceFood(
+  product: Product,
+  description: string,
+  nutrientsPer100G: Nutrients,
+): SourceFood {
+  const { barcode, brand, portions } = product;
   const name = cleanProductName(description, brand);
   return { barcode, name, brand: brand || undefined, nutrientsPer100G, portions };
 }
@@ -27,8 +33,9 @@ export async function readFoodDataCentral(
   await forEachRow(download, FOOD_TABLE, (row) => {
     if (row.description === '') return;
     const product = productByFdcId.get(Number(row.fdc_id));
-    if (product) {
-      brandedFoods.push(toSourceFood(product, row.description));
+    const nutrients = product && findNutrients(row.fdc_id);
+    if (nutrients) {
+      brandedFoods.push(toSourceFood(product, row.description, nutrients));
     } else if (row.data_type === 'survey_fndds_food') {
       surveyDescriptionByFdcId.set(row.fdc_id, row.description);
     }

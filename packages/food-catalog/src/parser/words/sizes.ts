@@ -9,7 +9,11 @@ export const WHOLE_SIZE: FoodSize = { name: 'whole', aliases: ['entire', 'loaf']
 
 export const FOOD_SIZES: FoodSize[] = [
   { name: 'mini', aliases: ['tiny', 'fun size', 'bite size', 'snack size'], factor: 0.4 },
-  { name: 'bit', aliases: ['little bit', 'touch', 'sliver', 'personal'], factor: 0.5 },
+  {
+    name: 'bit',
+    aliases: ['a little', 'little bit', 'a little bit', 'touch', 'sliver', 'personal'],
+    factor: 0.5,
+  },
   { name: 'small', aliases: ['little', 'kids', 'junior', 'short'], factor: 0.7 },
   { name: 'thin', aliases: ['scant'], factor: 0.75 },
   { name: 'medium', aliases: ['med', 'average', 'tall'], factor: 1 },
