@@ -5,10 +5,10 @@ import {
   addSet,
   addSteps,
   editSet,
-  type SetChanges,
   moveStep,
   removeSet,
   removeStep,
+  type SetChanges,
   swapStep,
 } from './stepEditing';
 import { adjustRest, endObsoletePause, pauseWorkout, playWorkout, skipRest } from './timers';

@@ -3,7 +3,7 @@ import { createFakeServices } from '@workout-meal-log/dev/createFakeServices';
 import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOutput';
 import { createFakeRestTimerNotifier } from '@workout-meal-log/dev/fakePlayer/fakeRestTimerNotifier';
 import { buildStartRequest, toTimeMs } from '@workout-meal-log/test/builders/player';
-import { openTestCatalog } from './testCatalog';
+import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
 import { createTestLog } from '@workout-meal-log/test/support/testLog';
 import { createTestServices } from '@workout-meal-log/test/support/testServices';
 

@@ -1,3 +1,4 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
 import { createSets } from '@workout-meal-log/domain/plans';
 import { getCurrentEntry } from '@workout-meal-log/domain/player';
 import {
@@ -8,7 +9,6 @@ import {
 } from '@workout-meal-log/test/builders/player';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { createTestLog, disableWrites } from '@workout-meal-log/test/support/testLog';
-import { draftCreate } from '@workout-meal-log/domain/changes';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 

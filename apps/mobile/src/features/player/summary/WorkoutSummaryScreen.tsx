@@ -1,4 +1,4 @@
-import { type StaticScreenProps, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useLogQuery, useRow } from '../../../account/useLogQuery';

@@ -1,3 +1,4 @@
+import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import {
   FINAL_COUNTDOWN_SEC,
   getElapsedSec,
@@ -8,7 +9,6 @@ import {
   readTimer,
   type SetEntry,
 } from '@workout-meal-log/domain/player';
-import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { toDisplayValue, UNITS } from '@workout-meal-log/domain/units';
 
 import type { QuantityFormatter } from '../../../formatting/quantityFormatter';
