@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     gap: 6,
     borderRadius: radius.card,
     paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
 });
