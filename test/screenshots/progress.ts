@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { buildCustomExercise } from '../builders/exercises';
 import { buildSet, buildWorkout } from '../builders/workouts';
-import { findVisibleText, openTab, pressButton, selectOption } from '../support/browser/appPage';
+import { findVisibleText, openTab, selectOption } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const customExercise = buildCustomExercise({
@@ -36,7 +36,10 @@ const LONG_TEXT_DRAFTS = [
 function openFromProgress(...buttonNames: (string | RegExp)[]) {
   return async (page: Page) => {
     await openTab(page, 'Progress');
-    for (const name of buttonNames) await pressButton(page, name);
+    // Of the workouts with one title, the first is the newest.
+    for (const name of buttonNames) {
+      await page.getByRole('button', { name, exact: true }).first().click();
+    }
   };
 }
 
@@ -80,12 +83,12 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'workout-detail.run',
     account: 'demo',
-    prepare: openFromProgress(/^Riverside 5K.*13 Oct/),
+    prepare: openFromProgress(/^Riverside 5K/),
   },
   {
     name: 'workout-detail.ride',
     account: 'demo',
-    prepare: openFromProgress(/^River loop.*11 Oct/),
+    prepare: openFromProgress(/^River loop/),
   },
   {
     name: 'workout-detail.no-data',
@@ -97,19 +100,19 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'workout-detail.splits',
     account: 'demo',
     async prepare(page) {
-      await openFromProgress(/^River loop.*11 Oct/)(page);
+      await openFromProgress(/^River loop/)(page);
       await scrollToText(page, /^Splits/);
     },
   },
   {
     name: 'workout-detail.map',
     account: 'demo',
-    prepare: openFromProgress(/^Riverside 5K.*13 Oct/, 'Open route map'),
+    prepare: openFromProgress(/^Riverside 5K/, 'Open route map'),
   },
   {
     name: 'workout-detail.strength',
     account: 'demo',
-    prepare: openFromProgress(/^Lower body.*12 Oct/),
+    prepare: openFromProgress(/^Lower body/),
   },
   {
     name: 'workout-detail.long-text',
