@@ -2,7 +2,7 @@ import type { CatalogDatabase } from '../schema';
 import { searchFoods } from '../search/searchFoods';
 import { getLexicon } from './lexicon';
 import { MAX_MEAL_TEXT_LENGTH } from './parsedMeal';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenizeText';
 import { filterTokens, hasToken, isAmountToken, type Token } from './tokens';
 
 /** A unit after the food may be part of a product's name, or a word that is still being typed. */
@@ -15,7 +15,7 @@ function statesAmount(tokens: Token[]): boolean {
 
 /** Tells a description of a meal ("2 eggs", "tea and toast") from a search ("mac and cheese"). */
 export function isMealSentence(database: CatalogDatabase, text: string): boolean {
-  const tokens = tokenize(getLexicon(database), text.slice(0, MAX_MEAL_TEXT_LENGTH));
+  const tokens = tokenizeText(getLexicon(database), text.slice(0, MAX_MEAL_TEXT_LENGTH));
   if (tokens.length < 2) return false;
   const hasSeveralFoods = filterTokens(tokens, 'food').length > 1;
   if (statesAmount(tokens) || (hasSeveralFoods && hasToken(tokens, 'connector'))) return true;

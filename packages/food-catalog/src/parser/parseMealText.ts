@@ -10,14 +10,14 @@ import { mergeNumbers } from './mergeNumbers';
 import { MAX_MEAL_TEXT_LENGTH, type ParsedMeal } from './parsedMeal';
 import { getWeightG } from './serving';
 import { type Clause, splitClauses } from './splitClauses';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenizeText';
 import { filterTokens, hasToken, type Token } from './tokens';
 
 // More than this is a mistake, such as "200 rice" with the unit left out.
 const MAX_ITEM_WEIGHT_G = 5000;
 
 function readClauses(lexicon: Lexicon, text: string): Clause[] {
-  const clauses = splitClauses(mergeNumbers(tokenize(lexicon, text)))
+  const clauses = splitClauses(mergeNumbers(tokenizeText(lexicon, text)))
     .map((clause) => addImpliedFood(lexicon, clause))
     .map((clause) => matchGenericFood(lexicon, clause));
   return joinClauses(lexicon, clauses).map((clause) => applyPreparations(lexicon, clause));

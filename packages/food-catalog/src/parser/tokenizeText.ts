@@ -59,7 +59,7 @@ function findBestReading(lexicon: Lexicon, words: Word[]): Reading | undefined {
   return readingByIndex.get(0);
 }
 
-export function tokenize(lexicon: Lexicon, text: string): Token[] {
+export function tokenizeText(lexicon: Lexicon, text: string): Token[] {
   const words = splitWords(text).map((word) => correctWord(lexicon, word));
   const tokens: Token[] = [];
   for (let reading = findBestReading(lexicon, words); reading; reading = reading.rest) {
