@@ -5,7 +5,7 @@ import type { PlannedWorkout } from './plannedWorkout';
 import { createPlannedWorkout } from './templates';
 
 /** `missed` is derived from the date, so no device has to write it at midnight. */
-export type PlanState = PlannedWorkout['status'] | 'missed';
+type PlanState = PlannedWorkout['status'] | 'missed';
 
 export interface CalendarDay {
   date: LocalDate;

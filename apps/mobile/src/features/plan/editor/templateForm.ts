@@ -14,7 +14,7 @@ export interface KeyedStep extends Step {
   key: number;
 }
 
-export interface TemplateInput extends WorkoutTemplate {
+interface TemplateInput extends WorkoutTemplate {
   steps: KeyedStep[];
 }
 
