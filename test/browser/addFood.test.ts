@@ -1,6 +1,7 @@
+import { expect } from 'vitest';
+
 import { fillField, pressButton } from '../support/browser/appPage';
 import { test } from '../support/browser/browserTest';
-import { expect } from 'vitest';
 
 test('scrolls back to the first result when the search changes', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });
