@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { z } from 'zod';
 
 const DARK_BACKGROUND = '#0A0B0D';
@@ -118,4 +119,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** expo-widgets always adds this entitlement, but the app sends only local notifications. */
+function removePushEntitlement(appConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(appConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+export default removePushEntitlement(config);
