@@ -18,7 +18,7 @@ export const BARBELL_EQUIPMENT: Record<UnitSystem, BarbellEquipment> = {
 // Every plate weighs a whole number of these increments.
 const WEIGHT_INCREMENT = 1.25;
 
-export interface BarbellLoad {
+interface BarbellLoad {
   /** Heaviest first. */
   platesPerSide: number[];
   /** The weight of the bar with these plates. */

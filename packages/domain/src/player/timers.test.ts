@@ -113,6 +113,16 @@ describe('hold', () => {
     expect(state.steps[0]?.sets[0]?.measured).toEqual({ durationSec: 30, distanceM: null });
   });
 
+  test('runs the rest after a paused hold is completed', () => {
+    const state = applyActions(
+      startHold([buildHoldStep(2, { restSec: 30 })]),
+      [13, { type: 'pause' }],
+      [20, { type: 'completeSet', setId: 1 }],
+    );
+
+    expect(getRemainingSec(state, 30)).toBe(20);
+  });
+
   test('starts the next hold when a running one is skipped', () => {
     const state = applyActions(startHold(), [10, { type: 'skipSet' }]);
 

@@ -50,7 +50,7 @@ export function startWork(state: PlayerState, nowMs: number): PlayerState {
 }
 
 /** Starts the current set if it is timed, with its count-in if it has one. */
-export function startTimedSet(state: PlayerState, nowMs: number): PlayerState {
+function startTimedSet(state: PlayerState, nowMs: number): PlayerState {
   const entry = getCurrentEntry(state);
   if (entry?.set.status !== 'pending' || !isTimedStep(state, entry.step)) return state;
   if (!entry.step.countIn) return startWork(state, nowMs);

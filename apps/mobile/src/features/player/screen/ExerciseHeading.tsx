@@ -15,6 +15,9 @@ import { useExercises } from '../../exercises';
 import { describeSetPosition, getStepExercise } from '../describeEntry';
 import { OverviewButton } from './PlayerButtons';
 
+// A longer name needs the smaller style to fit beside the badge.
+const MAX_TITLE_LENGTH = 16;
+
 interface ExerciseHeadingProps {
   state: PlayerState;
   entry: SetEntry;
@@ -40,7 +43,11 @@ export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps
     <Column gap="xs" style={styles.heading}>
       <Row gap="sm">
         <Column flex={1}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+            numberOfLines={2}
+          >
             {exercise.name}
           </Text>
           <Text variant="footnote" color="textSecondary">

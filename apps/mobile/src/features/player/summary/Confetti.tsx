@@ -18,7 +18,9 @@ import { useColors } from '../../../theme/useColors';
 
 const PIECE_COUNT = 60;
 const PIECE_COLORS: ColorName[] = ['recordBadge', 'recordBadge', 'training', 'textPrimary'];
-const MIN_DISTANCE = 60;
+// Keeps the pieces clear of the text below the trophy.
+const MIN_OFFSET_X = 70;
+const MAX_OFFSET_Y = 80;
 const FALL_DISTANCE = 130;
 const MAX_ROTATION_DEG = 540;
 const OPACITY_KEYFRAMES = { progress: [0, 0.05, 0.7, 1], opacity: [0, 1, 1, 0] };
@@ -31,14 +33,12 @@ interface Piece {
   rotationDeg: number;
 }
 
-function createPiece(maxDistance: number): Piece {
-  const angleRad = random(0, 2 * Math.PI);
-  const distance = MIN_DISTANCE + Math.random() * (maxDistance - MIN_DISTANCE);
+function createPiece(maxOffsetX: number): Piece {
+  const distanceX = MIN_OFFSET_X + Math.random() * (maxOffsetX - MIN_OFFSET_X);
   return {
     color: sample(PIECE_COLORS),
-    offsetX: distance * Math.cos(angleRad),
-    // The burst is twice as wide as it is high, like the space around the trophy.
-    offsetY: (distance * Math.sin(angleRad)) / 2,
+    offsetX: sample([-distanceX, distanceX]),
+    offsetY: random(-MAX_OFFSET_Y, MAX_OFFSET_Y),
     rotationDeg: random(-MAX_ROTATION_DEG, MAX_ROTATION_DEG),
   };
 }

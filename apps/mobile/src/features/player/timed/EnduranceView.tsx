@@ -46,6 +46,7 @@ export function EnduranceView({ state }: { state: PlayerState }): ReactNode {
         />
       )}
       <TimerRing state={state} label={describeActivity(state, catalog)} />
+      <EnduranceStats state={state} />
       <Row gap="md">
         <MuteButton isMuted={state.isMuted} />
         <Column flex={1}>
@@ -53,7 +54,6 @@ export function EnduranceView({ state }: { state: PlayerState }): ReactNode {
         </Column>
         <OverviewButton />
       </Row>
-      <EnduranceStats state={state} />
     </Screen>
   );
 }

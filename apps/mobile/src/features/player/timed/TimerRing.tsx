@@ -16,11 +16,11 @@ import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useNowMs } from '../hooks/useNowMs';
 import { describeDial } from './describeDial';
 
-const MAX_DIAMETER = 264;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
+const DIAMETER = 264;
+const COMPACT_DIAMETER = 184;
+const MAX_COMPACT_WINDOW_HEIGHT = 740;
 const STROKE_WIDTH = 14;
-// The width of one character in the timer style, with its share of the ring's padding.
-const TIMER_CHARACTER_WIDTH = 50;
+const MAX_LARGE_VALUE_LENGTH = 'mm:ss'.length;
 
 const PULSE = {
   animationName: { from: { transform: [{ scale: 1.2 }] } },
@@ -38,20 +38,17 @@ export function TimerRing({ state, label }: TimerRingProps): ReactNode {
   const formatter = useFormatter();
   const nowMs = useNowMs();
   const isMotionReduced = useReducedMotion();
-  const diameter = Math.min(
-    useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION,
-    MAX_DIAMETER,
-  );
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
 
   const dial = describeDial(getCurrentEntry(state), { state, nowMs, formatter });
   const isPaused = state.pausedAtMs !== null && !isAwaitingStart(state);
-  const fitsTimerStyle = dial.value.length * TIMER_CHARACTER_WIDTH <= diameter;
+  const fitsTimerStyle = !isCompact && dial.value.length <= MAX_LARGE_VALUE_LENGTH;
 
   return (
     <Column align="center" justify="center" style={styles.container}>
       <ProgressRing
         color={isPaused ? 'outline' : 'training'}
-        diameter={diameter}
+        diameter={isCompact ? COMPACT_DIAMETER : DIAMETER}
         strokeWidth={STROKE_WIDTH}
         progress={dial.progress}
       >
@@ -86,5 +83,5 @@ export function TimerRing({ state, label }: TimerRingProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  label: { paddingHorizontal: spacing.xxxl },
+  label: { paddingHorizontal: spacing.xxl },
 });
