@@ -3,11 +3,9 @@ import type { CableAttachment } from './cableAttachments';
 import type { Equipment, PartStyle } from './Equipment';
 import { createPulley, PULLEY_RADIUS } from './primitives/machineParts';
 import { createCable, createTube } from './primitives/tubes';
-import { createWeightTower, HALF_TOWER_WIDTH, LIFT_RATIO } from './weightTower';
+import { createWeightTower, HALF_TOWER_WIDTH, LIFT_RATIO, MIN_LIFT } from './weightTower';
 
 const MIN_TOWER_HEIGHT = 195;
-/** The plates stay off the stack, so the cable is always taut. */
-const MIN_LIFT = 3;
 
 interface CableTowerOptions {
   /** The point at which the cable leaves the machine. */
@@ -15,6 +13,8 @@ interface CableTowerOptions {
   attachment: CableAttachment;
   /** The distance from the pulley to the tower, away from the origin along x or z. */
   boomLength?: number;
+  /** The tower's height, unless the pulley is higher. A lower tower enlarges a seated figure. */
+  minHeight?: number;
   /** The layer of the cable, where the attachment's own is wrong. */
   cableLayer?: PartStyle['layer'];
 }
@@ -24,6 +24,7 @@ export function createCableTower({
   pulley,
   attachment,
   boomLength = 16,
+  minHeight = MIN_TOWER_HEIGHT,
   cableLayer,
 }: CableTowerOptions): Equipment {
   const isBeside = Math.abs(pulley.z) > Math.abs(pulley.x);
@@ -36,7 +37,7 @@ export function createCableTower({
     addScaled(mount, widthAxis, -HALF_TOWER_WIDTH),
     addScaled(mount, widthAxis, HALF_TOWER_WIDTH),
   ];
-  const height = Math.max(MIN_TOWER_HEIGHT, pulley.y);
+  const height = Math.max(minHeight, pulley.y);
 
   return (context) => {
     const { clip, order, parts } = attachment(context, pulley);

@@ -23,6 +23,8 @@ const LIFTED_PLATE_COUNT = 4;
 const TOP_CLEARANCE = 8;
 /** The stack rises by this fraction of the handle's travel, as with a 2:1 pulley. */
 export const LIFT_RATIO = 0.5;
+/** Keeps the plates off the stack, so that a cable is always taut. */
+export const MIN_LIFT = 3;
 
 interface WeightTowerOptions extends Pick<PartStyle, 'layer'> {
   x: number;

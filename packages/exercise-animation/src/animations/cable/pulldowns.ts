@@ -38,4 +38,18 @@ export const CABLE_PULLDOWNS: AnimationDefinitions = {
     }),
     stillPhase: 0.42,
   },
+  'straight-arm-pulldown': {
+    camera: { yawDeg: -26, pitchDeg: 7 },
+    equipment: [
+      createCableTower({ pulley: { x: 100, y: 195, z: 0 }, attachment: createBarAttachment(62) }),
+    ],
+    startPose: {
+      stance: { leanDeg: -8, kneeFlexionDeg: 24 },
+      pelvis: { pitchDeg: 30 },
+      neck: { flexionDeg: -12 },
+      arms: { elevationDeg: 136, azimuthDeg: 3, elbowFlexionDeg: 8, grip: 'overhand' },
+    },
+    motion: createRepetition({ arms: { elevationDeg: 24 } }),
+    stillPhase: 0.34,
+  },
 };

@@ -2,19 +2,18 @@ import {
   addScaled,
   type AnimationDefinitions,
   createAdjustableBench,
-  createHandle,
   createPlate,
   createPlatform,
   createPost,
   createRepetition,
   createRod,
+  createSeatHandles,
   createTube,
   FLOOR_TUBE_HEIGHT,
-  listArms,
+  getMidlinePoint,
   normalizeVector,
   type Part,
   type PoseContext,
-  transformPoint,
   type Vector,
 } from '../authoring';
 
@@ -35,10 +34,7 @@ function createRail(z: number): Part[] {
 
 function createLegPressMachine(context: PoseContext): Part[] {
   const foot = context.skeleton.rightLeg.end;
-  const getPlatformPoint = (x: number): Vector => ({
-    ...transformPoint(foot, { x, y: -10, z: 0 }),
-    z: 0,
-  });
+  const getPlatformPoint = (x: number): Vector => getMidlinePoint(foot, { x, y: -10 });
   const platformBottom = getPlatformPoint(-26);
   const sledEnd = addScaled(platformBottom, RAIL_DIRECTION, 38);
   const loadCenter = addScaled(getPlatformPoint(-14), RAIL_DIRECTION, 25);
@@ -54,14 +50,17 @@ function createLegPressMachine(context: PoseContext): Part[] {
     createRod({ ...loadCenter, z: -27 }, { ...loadCenter, z: 27 }),
     createPlatform(platformBottom, getPlatformPoint(28), { width: 54 }),
     createPlate({ ...loadCenter, z: 30 }, { radius: 18 }),
-    ...listArms(context.skeleton).map((arm) => createHandle(context, arm)),
   ];
 }
 
 export const LEG_PRESS: AnimationDefinitions = {
   'leg-press': {
     camera: { yawDeg: -14, pitchDeg: 8 },
-    equipment: [createLegPressMachine, createAdjustableBench({ seatLength: 18 })],
+    equipment: [
+      createLegPressMachine,
+      createSeatHandles(),
+      createAdjustableBench({ seatLength: 18 }),
+    ],
     startPose: {
       position: { x: 0, y: 45 },
       pelvis: { pitchDeg: -58 },

@@ -1,0 +1,98 @@
+import {
+  type AnimationDefinitions,
+  createAdjustableBench,
+  createLever,
+  createMachineStack,
+  createPad,
+  createRepetition,
+  createSeat,
+  createSeatHandles,
+  createTube,
+  type Equipment,
+  getDotProduct,
+  getLegOrders,
+  getMidpoint,
+  getRightAnkle,
+  HALF_TOWER_WIDTH,
+  type Leg,
+  type Part,
+  type PoseContext,
+  transformPoint,
+  type Vector,
+  Y_AXIS,
+} from '../authoring';
+import { HIGH_SEAT_POSE } from './seatedPoses';
+
+/** Distances from the thigh's axis to its pad, away from the midline. */
+const OUTER_PAD_OFFSET = 9;
+const INNER_PAD_OFFSET = -8.5;
+const ABDUCTION_TOWER_X = 68;
+
+/** A lever that pivots under the hip and carries a knee pad and a footrest. */
+function createThighLever(context: PoseContext, leg: Leg, padOffset: number): Part[] {
+  const getThighPoint = (offset: Vector): Vector => transformPoint(leg.upper, offset);
+  const pivot = getThighPoint({ x: -18, y: 4, z: 0 });
+  const bend = getThighPoint({ x: -18, y: 32, z: 0 });
+  const heel = transformPoint(leg.end, { x: -11, y: -10.5, z: 0 });
+  const toe = transformPoint(leg.end, { x: 14, y: -10.5, z: 0 });
+  const padRear = getThighPoint({ x: -1, y: 26, z: padOffset });
+  const padFront = getThighPoint({ x: -1, y: 47, z: padOffset });
+  const bracket = [
+    bend,
+    getThighPoint({ x: -18, y: 34, z: padOffset }),
+    getMidpoint(padRear, padFront),
+  ];
+  const isPadNearer = getDotProduct(leg.upper.lateral, context.camera.view) * padOffset > 0;
+  const layer = getLegOrders(context, leg).upper + (isPadNearer ? 1 : -1);
+  const leverLayer = context.camera.view.x > 0 ? 'seat' : getLegOrders(context, leg).lower + 0.5;
+  return [
+    ...createLever(pivot, [bend, heel, toe], { axis: Y_AXIS, layer: leverLayer }),
+    createTube(bracket, { diameter: 3, material: 'steel', layer: leverLayer }),
+    createPad(padRear, padFront, { width: 17, thickness: 5, widthAxis: Y_AXIS, layer }),
+  ];
+}
+
+function createThighLevers(padOffset: number): Equipment {
+  return (context) =>
+    [context.skeleton.leftLeg, context.skeleton.rightLeg].flatMap((leg) =>
+      createThighLever(context, leg, padOffset),
+    );
+}
+
+export const HIP_MACHINE_EXERCISES: AnimationDefinitions = {
+  'hip-abduction': {
+    camera: { yawDeg: -74, pitchDeg: 20 },
+    equipment: [
+      createMachineStack({ x: ABDUCTION_TOWER_X, height: 126, getJoint: getRightAnkle }),
+      createThighLevers(OUTER_PAD_OFFSET),
+      createSeat({ seatLength: 16 }),
+    ],
+    basePose: HIGH_SEAT_POSE,
+    startPose: {
+      pelvis: { pitchDeg: 16 },
+      neck: { flexionDeg: -6 },
+      legs: { hipFlexionDeg: 106, kneeFlexionDeg: 100 },
+      arms: {
+        hand: { x: ABDUCTION_TOWER_X - 2, y: 104, z: HALF_TOWER_WIDTH + 2 },
+        elbowDirection: { forward: 0, up: -1, out: 0.6 },
+      },
+    },
+    motion: createRepetition({ legs: { hipAbductionDeg: 42 } }),
+  },
+  'hip-adduction': {
+    camera: { yawDeg: 82, pitchDeg: 18 },
+    equipment: [
+      createMachineStack({ x: -52, height: 140, getJoint: getRightAnkle }),
+      createSeatHandles(),
+      createAdjustableBench({ backrestLength: 62, seatLength: 16 }),
+      createThighLevers(INNER_PAD_OFFSET),
+    ],
+    basePose: HIGH_SEAT_POSE,
+    startPose: {
+      legs: { hipAbductionDeg: 40 },
+      arms: { hand: { x: -6, z: 29 }, lowerLayer: 'behindTorso' },
+    },
+    motion: createRepetition({ legs: { hipAbductionDeg: 4 } }),
+    stillPhase: 0,
+  },
+};
