@@ -25,7 +25,7 @@ module.exports = {
       to: ['^$1/$2/', '^$1/[^/]+/index\\.ts$'],
     }),
     forbidImports('adapters-only-in-entry-points', '^apps/[^/]+/src/', '/src/adapters/', {
-      from: ['/src/adapters/', `${SERVER}/main\\.ts$`],
+      from: ['/src/adapters/', `${SERVER}/(main|config)\\.ts$`],
     }),
     forbidImports(
       'no-runtime-in-features',

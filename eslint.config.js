@@ -91,6 +91,11 @@ export default defineConfig(
     },
   },
   {
+    // Importing Skia's enums as values would load React Native in the render script.
+    files: ['packages/exercise-animation/src/skia/**'],
+    rules: { '@typescript-eslint/no-unsafe-enum-assignment': 'off' },
+  },
+  {
     // Fakes implement asynchronous interfaces without waiting for anything.
     files: ['dev/**/*.{ts,tsx}', ...TEST_FILES],
     rules: { '@typescript-eslint/require-await': 'off' },

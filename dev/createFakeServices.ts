@@ -3,7 +3,9 @@ import type { AppServices } from '@workout-meal-log/mobile/src/services/AppServi
 import type { FakeCoreServices } from './createFakeCoreServices';
 import { createFakeFoodServices } from './fakeFood/createFakeFoodServices';
 import { createFakeMapServices } from './fakeMap/createFakeMapServices';
+import { createFakePhotoServices } from './fakePhoto/createFakePhotoServices';
 import { createFakePlayerServices } from './fakePlayer/createFakePlayerServices';
+import { createFakePurchaseServices } from './fakePurchase/createFakePurchaseServices';
 import { createFakeUiServices } from './fakeUi/createFakeUiServices';
 
 export function createFakeServices(
@@ -17,5 +19,7 @@ export function createFakeServices(
     ...createFakeFoodServices(core, openFoodCatalog),
     ...createFakePlayerServices(core),
     ...createFakeMapServices(core),
+    ...createFakePurchaseServices(core),
+    ...createFakePhotoServices(core),
   };
 }

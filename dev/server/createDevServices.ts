@@ -5,6 +5,8 @@ import type {
 } from '@workout-meal-log/server/src/services/ServerServices';
 
 import { createFakeEntitlements, type FakeEntitlements } from '../fakeEntitlements';
+import { createFakeCoachServices } from './createFakeCoachServices';
+import { createFakeStoreServices } from './createFakeStoreServices';
 import { createFakeAppleIssuer, type FakeAppleIssuer } from './fakeAppleIssuer';
 import { createFakeMailer, type SentCode } from './fakeMailer';
 
@@ -39,6 +41,8 @@ export async function createDevServices(
     }),
     appleKeys: appleIssuer.keys,
     entitlements: createFakeEntitlements(),
+    ...createFakeCoachServices(),
+    ...createFakeStoreServices(),
     appleIssuer,
     sentCodes,
   };

@@ -53,7 +53,7 @@ export async function readServerRows<Entity extends EntityName>(
   { session }: TestUser,
   entity: Entity,
 ) {
-  const table = ENTITY_TABLES[entity];
+  const table: (typeof ENTITY_TABLES)[EntityName] = ENTITY_TABLES[entity];
   const rows = await services.database
     .select()
     .from(table)

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { coachEnvironmentSchema } from './adapters/coach/createCoachServices';
+import { storeEnvironmentSchema } from './adapters/store/createStoreServices';
+
 const MIN_SECRET_LENGTH = 32;
 
 const environmentSchema = z.object({
@@ -19,7 +22,10 @@ type Environment = z.infer<typeof environmentSchema>;
 
 /** Throws one error that names every missing or invalid variable, and none of their values. */
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const { data, error } = environmentSchema.safeParse(variables);
+  const { data, error } = environmentSchema
+    .and(coachEnvironmentSchema)
+    .and(storeEnvironmentSchema)
+    .safeParse(variables);
   if (error) {
     const causes = error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid environment, see .env.example. ${causes.join('; ')}`);

@@ -8,6 +8,8 @@ import {
   createSignInRoutes,
   requireSession,
 } from './features/auth';
+import { createCoachRoutes } from './features/coach';
+import { createPhotoRoutes } from './features/photos';
 import { createEntitlementRoutes } from './features/subscriptions';
 import { createSyncRoutes } from './features/sync';
 import { ApiError, createErrorHandler } from './http/errors';
@@ -30,10 +32,14 @@ export function createServer(services: ServerServices): Hono {
   app.route('/api/sign-in', createSignInRoutes(auth, services));
 
   // Every route below this line needs a session.
-  app.use('/api/*', requireSession(auth), limitBodySize(MAX_PAGE_SIZE_BYTES));
+  app.use('/api/*', requireSession(auth));
+  // The photo routes set their own, larger body limit.
+  app.route('/api/photos', createPhotoRoutes(services));
+  app.use('/api/*', limitBodySize(MAX_PAGE_SIZE_BYTES));
   app.route('/api/session', createSessionRoutes(auth));
   app.route('/api/changes', createSyncRoutes(services));
   app.route('/api/entitlements', createEntitlementRoutes(services));
+  app.route('/api/coach', createCoachRoutes(services));
 
   return app;
 }

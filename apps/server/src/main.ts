@@ -1,6 +1,8 @@
 import { createAppleKeys } from './adapters/appleKeys';
+import { createCoachServices } from './adapters/coach/createCoachServices';
 import { createDatabaseEntitlements } from './adapters/databaseEntitlements';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { createStoreServices } from './adapters/store/createStoreServices';
 import { parseEnvironment } from './config';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connection';
@@ -29,6 +31,8 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     appleKeys: createAppleKeys(),
     entitlements: createDatabaseEntitlements(database),
+    ...createStoreServices(environment),
+    ...createCoachServices(environment),
   });
   const server = await startHttpServer(app, { host: environment.HOST, port: environment.PORT });
 

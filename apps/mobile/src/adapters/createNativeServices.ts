@@ -3,7 +3,9 @@ import type { AppConfig } from '../services/CoreServices';
 import { createNativeCoreServices } from './core/createNativeCoreServices';
 import { createNativeFoodServices } from './food/createNativeFoodServices';
 import { createNativeMapServices } from './map/createNativeMapServices';
+import { createNativePhotoServices } from './photo/createNativePhotoServices';
 import { createNativePlayerServices } from './player/createNativePlayerServices';
+import { createNativePurchaseServices } from './purchase/createNativePurchaseServices';
 import { createNativeUiServices } from './ui/createNativeUiServices';
 
 export function createNativeServices(config: AppConfig): AppServices {
@@ -13,5 +15,7 @@ export function createNativeServices(config: AppConfig): AppServices {
     ...createNativeFoodServices(),
     ...createNativePlayerServices(),
     ...createNativeMapServices(),
+    ...createNativePurchaseServices(),
+    ...createNativePhotoServices(),
   };
 }

@@ -12,6 +12,14 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   rateLimited: 429,
   internalError: 500,
   mailUnavailable: 503,
+  subscriptionRequired: 402,
+  dailyLimitReached: 429,
+  purchaseRejected: 422,
+  storeUnavailable: 503,
+  coachRefused: 422,
+  coachBusy: 503,
+  coachUnavailable: 503,
+  coachTimeout: 504,
 };
 
 /** An expected failure. Its message is sent to the client. */

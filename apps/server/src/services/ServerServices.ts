@@ -2,8 +2,10 @@ import type { JWTVerifyGetKey } from 'jose';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/connection';
+import type { CoachServices } from './CoachServices';
 import type { Entitlements } from './Entitlements';
 import type { Mailer } from './Mailer';
+import type { StoreServices } from './StoreServices';
 
 export interface ServerConfig {
   publicUrl: string;
@@ -15,7 +17,7 @@ export interface ServerConfig {
   trustedProxyCount: number;
 }
 
-export interface ServerServices {
+export interface ServerServices extends CoachServices, StoreServices {
   config: ServerConfig;
   database: Database;
   logger: Logger;

@@ -1,0 +1,4 @@
+import type { PhotoServices } from '../../services/PhotoServices';
+
+// SCAFFOLD
+export const createNativePhotoServices = (): PhotoServices => ({});

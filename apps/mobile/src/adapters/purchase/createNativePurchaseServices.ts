@@ -1,0 +1,4 @@
+import type { PurchaseServices } from '../../services/PurchaseServices';
+
+// SCAFFOLD
+export const createNativePurchaseServices = (): PurchaseServices => ({});

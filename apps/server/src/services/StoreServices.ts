@@ -1,0 +1,4 @@
+// SCAFFOLD: replace with the services of the feature.
+export interface StoreServices {
+  storeScaffold?: never;
+}
