@@ -1,6 +1,7 @@
 import {
   type AnimationDefinitions,
-  createDipBars,
+  BENCH_HEIGHT,
+  createFlatBench,
   createMat,
   createRepetition,
   HIGH_PLANK_POSE,
@@ -8,31 +9,44 @@ import {
 
 export const BODYWEIGHT_PUSHES: AnimationDefinitions = {
   'push-up': {
-    camera: { yawDeg: 22, pitchDeg: 12 },
+    camera: { yawDeg: 32, pitchDeg: 7 },
     equipment: [createMat()],
     basePose: HIGH_PLANK_POSE,
     motion: createRepetition({ stance: { leanDeg: 88 }, pelvis: { pitchDeg: 88 } }),
     stillPhase: 0.3,
   },
-  dip: {
-    camera: { yawDeg: 28, pitchDeg: 8 },
-    equipment: [createDipBars()],
+  'decline-push-up': {
+    camera: { yawDeg: 26, pitchDeg: 7 },
+    equipment: [createFlatBench({ x: -2, length: 90, yawDeg: 90, layer: 'background' })],
+    basePose: HIGH_PLANK_POSE,
     startPose: {
-      anchor: 'shoulders',
-      position: { x: 5, y: 177 },
-      pelvis: { pitchDeg: 10 },
-      legs: { hipFlexionDeg: 18, kneeFlexionDeg: 70, plantarFlexionDeg: 30 },
-      arms: {
-        hand: { x: 0, y: 115, z: 27 },
-        grip: 'neutral',
-        elbowDirection: { forward: -1, up: 0, out: 0.15 },
-      },
+      stance: { leanDeg: 90.3 },
+      pelvis: { pitchDeg: 90.3 },
+      legs: { foot: { y: BENCH_HEIGHT, pitchDeg: 82 }, groundHeight: BENCH_HEIGHT },
+      arms: { hand: { x: 130 } },
     },
     motion: createRepetition({
-      position: { x: 17, y: 148 },
-      pelvis: { pitchDeg: 28 },
-      neck: { flexionDeg: -12 },
-      legs: { hipFlexionDeg: 34 },
+      stance: { leanDeg: 103 },
+      pelvis: { pitchDeg: 103 },
+      neck: { flexionDeg: -20 },
     }),
+    stillPhase: 0.36,
+  },
+  'pike-push-up': {
+    camera: { yawDeg: 8, pitchDeg: 6 },
+    equipment: [createMat()],
+    basePose: HIGH_PLANK_POSE,
+    startPose: {
+      stance: { leanDeg: 28 },
+      pelvis: { pitchDeg: 136 },
+      legs: { foot: { pitchDeg: 42 } },
+      arms: { hand: { x: 88, z: 23 }, elbowDirection: { forward: 1, up: -0.3, out: 0.5 } },
+    },
+    motion: createRepetition({
+      stance: { leanDeg: 47 },
+      pelvis: { pitchDeg: 140 },
+      legs: { foot: { pitchDeg: 58 } },
+    }),
+    stillPhase: 0.44,
   },
 };

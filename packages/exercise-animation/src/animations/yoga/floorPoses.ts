@@ -2,71 +2,121 @@ import {
   type AnimationDefinitions,
   createHold,
   createMat,
-  createRepetition,
-  FLOOR_SEATED_POSE,
   PRONE_POSE,
+  SUPINE_POSE,
 } from '../authoring';
+import { createHoldSequence } from '../holds/holdSequence';
 
 export const FLOOR_YOGA_POSES: AnimationDefinitions = {
   'downward-dog': {
-    camera: { yawDeg: 8, pitchDeg: 9 },
+    camera: { yawDeg: 4, pitchDeg: 9 },
     equipment: [createMat()],
     isBarefoot: true,
     startPose: {
-      stance: { leanDeg: 35 },
-      pelvis: { pitchDeg: 135 },
-      neck: { flexionDeg: 12 },
-      legs: { foot: { x: 20, z: 10, pitchDeg: 16, toeOutDeg: 0 } },
+      stance: { leanDeg: 58, kneeFlexionDeg: 64 },
+      pelvis: { pitchDeg: 87 },
+      legs: { foot: { x: 20, z: 10, pitchDeg: 60, toeOutDeg: 0 } },
       arms: {
         hand: { x: 132, y: 3, z: 19 },
         handShape: 'flat',
-        elbowDirection: { forward: 1, up: 0, out: 0.5 },
+        elbowDirection: { forward: 1, up: -1, out: 0.5 },
       },
     },
-    motion: createHold({
-      pelvis: { pitchDeg: 134.5 },
-      spine: { flexionDeg: -3 },
-      legs: { foot: { pitchDeg: 5 } },
-    }),
+    motion: createHoldSequence(
+      {
+        stance: { leanDeg: 35, kneeFlexionDeg: 4 },
+        pelvis: { pitchDeg: 135 },
+        neck: { flexionDeg: 12 },
+        legs: { foot: { pitchDeg: 16 } },
+      },
+      {
+        exhaledPose: {
+          pelvis: { pitchDeg: 134.5 },
+          spine: { flexionDeg: -3 },
+          legs: { foot: { pitchDeg: 5 } },
+        },
+        waypoint: { pelvis: { pitchDeg: 109 } },
+      },
+    ),
   },
   'cobra-pose': {
-    camera: { yawDeg: 8, pitchDeg: 14 },
+    camera: { yawDeg: -4, pitchDeg: 12 },
     equipment: [createMat()],
     isBarefoot: true,
     basePose: PRONE_POSE,
     startPose: {
-      spine: { flexionDeg: -16 },
+      spine: { flexionDeg: -10 },
       arms: {
-        hand: { x: 42, y: 3, z: 25 },
+        hand: { x: 33, y: 3, z: 25 },
         handShape: 'flat',
         elbowDirection: { forward: -1, up: -1, out: 0.35 },
       },
     },
-    motion: createRepetition({
-      pelvis: { pitchDeg: 72 },
-      spine: { flexionDeg: -48 },
-      neck: { flexionDeg: -16 },
-      legs: { hipFlexionDeg: -12 },
-    }),
+    motion: createHoldSequence(
+      {
+        pelvis: { pitchDeg: 70 },
+        spine: { flexionDeg: -48 },
+        neck: { flexionDeg: -20 },
+        legs: { hipFlexionDeg: -14 },
+      },
+      { exhaledPose: { spine: { flexionDeg: -54 } } },
+    ),
   },
-  'seated-twist': {
-    camera: { yawDeg: 22, pitchDeg: 12 },
+  'pigeon-pose': {
+    camera: { yawDeg: 24, pitchDeg: 20 },
     equipment: [createMat()],
     isBarefoot: true,
-    basePose: FLOOR_SEATED_POSE,
     startPose: {
-      pelvis: { pitchDeg: -5 },
-      spine: { twistDeg: 32 },
-      neck: { twistDeg: 20 },
-      rightLeg: { foot: { x: 50, z: 7, toeOutDeg: 0 } },
-      rightArm: { hand: { x: -25, z: 16 }, fingersOutDeg: 140 },
-      leftArm: {
-        hand: { x: 17, y: 41, z: 18 },
+      position: { x: 2, y: 21 },
+      pelvis: { pitchDeg: 55 },
+      spine: { flexionDeg: -22 },
+      rightLeg: {
+        hipFlexionDeg: 123,
+        hipAbductionDeg: 14,
+        hipRotationDeg: 80,
+        kneeFlexionDeg: 130,
+        plantarFlexionDeg: 55,
+      },
+      leftLeg: { hipFlexionDeg: -13.5, kneeFlexionDeg: 21.5, plantarFlexionDeg: 62 },
+      arms: {
+        hand: { x: 19, y: 3, z: 27 },
+        handShape: 'flat',
+        elbowDirection: { forward: -1, up: -1, out: 0.3 },
+      },
+      // The left hand is in front of the right foot.
+      leftArm: { hand: { x: 32, z: -24 } },
+    },
+    motion: createHoldSequence(
+      {
+        position: { x: 0, y: 15 },
+        pelvis: { pitchDeg: 46 },
+        spine: { flexionDeg: -38 },
+        neck: { flexionDeg: -6 },
+        rightLeg: { hipFlexionDeg: 124, hipRotationDeg: 84 },
+        leftLeg: { hipFlexionDeg: -31, kneeFlexionDeg: 13 },
+      },
+      { exhaledPose: { position: { y: 14.4 }, spine: { flexionDeg: -44 } } },
+    ),
+  },
+  'corpse-pose': {
+    camera: { yawDeg: 26, pitchDeg: 25 },
+    equipment: [createMat()],
+    isBarefoot: true,
+    basePose: SUPINE_POSE,
+    startPose: {
+      legs: { hipAbductionDeg: 8, hipRotationDeg: 30 },
+      arms: {
+        elevationDeg: 24,
+        azimuthDeg: 110,
+        elbowFlexionDeg: 5,
         handShape: 'relaxed',
-        elbowDirection: { forward: 0.3, up: -0.4, out: 1 },
-        lowerLayer: 'overLegs',
+        supinationDeg: 90,
       },
     },
-    motion: createHold({ spine: { twistDeg: 55 }, neck: { twistDeg: 50 } }),
+    motion: createHold({
+      pelvis: { pitchDeg: -87 },
+      spine: { flexionDeg: -4 },
+      legs: { hipFlexionDeg: 0 },
+    }),
   },
 };

@@ -1,41 +1,71 @@
 import { type AnimationDefinitions, createHold, createMat } from '../authoring';
+import { ARMS_OVERHEAD } from '../bodyweight/armPoses';
+import { createHoldSequence } from '../holds/holdSequence';
+import { FEET_TOGETHER_POSE, PALMS_OVERHEAD } from './sharedPoses';
 
 export const STANDING_YOGA_POSES: AnimationDefinitions = {
-  'warrior-two': {
-    camera: { yawDeg: 82, pitchDeg: 8 },
+  'mountain-pose': {
+    camera: { yawDeg: 72, pitchDeg: 7 },
     equipment: [createMat('z')],
     isBarefoot: true,
+    basePose: FEET_TOGETHER_POSE,
     startPose: {
-      position: { x: 0, y: 71, z: -8 },
-      pelvis: { yawDeg: -12 },
-      spine: { twistDeg: 12 },
-      neck: { twistDeg: -75 },
-      rightLeg: { foot: { x: 13, z: 56, toeOutDeg: -8 } },
-      leftLeg: { foot: { x: 0, z: -70, toeOutDeg: 90 } },
-      arms: { elevationDeg: 89, azimuthDeg: 90, elbowFlexionDeg: 2, handShape: 'open' },
+      spine: { flexionDeg: 2 },
+      arms: { elevationDeg: 13, azimuthDeg: 85, elbowFlexionDeg: 4, supinationDeg: 80, shrug: -1 },
     },
-    motion: createHold({ position: { y: 67.5, z: -11.5 } }),
+    motion: createHold({ spine: { flexionDeg: -4 }, arms: { elevationDeg: 18, shrug: 0.6 } }),
   },
-  'triangle-pose': {
-    camera: { yawDeg: 84, pitchDeg: 8 },
+  'forward-fold': {
+    camera: { yawDeg: -4, pitchDeg: 8 },
+    equipment: [createMat()],
+    isBarefoot: true,
+    basePose: FEET_TOGETHER_POSE,
+    startPose: {
+      stance: { kneeFlexionDeg: 12 },
+      arms: {
+        hand: { x: 6, y: 81, z: 22 },
+        handShape: 'relaxed',
+        elbowDirection: { forward: -1, up: 0, out: 1 },
+      },
+    },
+    motion: createHoldSequence(
+      {
+        stance: { leanDeg: -6 },
+        pelvis: { pitchDeg: 114 },
+        spine: { flexionDeg: 44 },
+        arms: { hand: { x: 4, y: 10, z: 14 }, elbowDirection: { forward: -0.3, up: 0, out: 1 } },
+      },
+      {
+        exhaledPose: { spine: { flexionDeg: 48 }, neck: { flexionDeg: 10 } },
+        waypoint: { arms: { hand: { x: 18, y: 63 } } },
+      },
+    ),
+  },
+  'chair-pose': {
+    camera: { yawDeg: 16, pitchDeg: 8 },
+    equipment: [createMat()],
+    isBarefoot: true,
+    basePose: FEET_TOGETHER_POSE,
+    motion: createHoldSequence(
+      {
+        stance: { leanDeg: -16, kneeFlexionDeg: 86 },
+        pelvis: { pitchDeg: 38 },
+        spine: { flexionDeg: -12 },
+        neck: { flexionDeg: 2 },
+        arms: { ...ARMS_OVERHEAD, elevationDeg: 178 },
+      },
+      { exhaledPose: { stance: { leanDeg: -18, kneeFlexionDeg: 93 } } },
+    ),
+  },
+  'standing-side-stretch': {
+    camera: { yawDeg: 78, pitchDeg: 7 },
     equipment: [createMat('z')],
     isBarefoot: true,
-    startPose: {
-      position: { x: 0, y: 82.5, z: 8 },
-      pelvis: { rollDeg: -48 },
-      spine: { sideBendDeg: -26 },
-      neck: { twistDeg: 25 },
-      rightLeg: { foot: { x: 13, z: 42, toeOutDeg: -8 } },
-      leftLeg: { foot: { x: 0, z: -63, toeOutDeg: 90 } },
-      arms: { azimuthDeg: 90, elbowFlexionDeg: 2, handShape: 'open', supinationDeg: 90 },
-      rightArm: { elevationDeg: 106 },
-      leftArm: { elevationDeg: 80, azimuthDeg: 80 },
-    },
-    motion: createHold({
-      spine: { sideBendDeg: -34 },
-      neck: { twistDeg: 45 },
-      rightArm: { elevationDeg: 98 },
-      leftArm: { elevationDeg: 88 },
-    }),
+    basePose: FEET_TOGETHER_POSE,
+    startPose: { arms: PALMS_OVERHEAD },
+    motion: createHoldSequence(
+      { spine: { sideBendDeg: -30 } },
+      { exhaledPose: { spine: { sideBendDeg: -36 } } },
+    ),
   },
 };
