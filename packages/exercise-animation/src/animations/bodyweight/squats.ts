@@ -1,6 +1,6 @@
 import { type AnimationDefinitions, createAlternation, createRepetition } from '../authoring';
-import { ARMS_AT_SIDES, HANDS_CLASPED, HANDS_ON_HIPS } from './armPoses';
 import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
+import { ARMS_AT_SIDES, HANDS_CLASPED, HANDS_ON_HIPS } from './armPoses';
 
 export const BODYWEIGHT_SQUATS: AnimationDefinitions = {
   'air-squat': {

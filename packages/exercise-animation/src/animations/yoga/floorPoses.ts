@@ -63,7 +63,7 @@ export const FLOOR_YOGA_POSES: AnimationDefinitions = {
     ),
   },
   'pigeon-pose': {
-    camera: { yawDeg: 24, pitchDeg: 20 },
+    camera: { yawDeg: 38, pitchDeg: 16 },
     equipment: [createMat()],
     isBarefoot: true,
     startPose: {
@@ -76,6 +76,7 @@ export const FLOOR_YOGA_POSES: AnimationDefinitions = {
         hipRotationDeg: 80,
         kneeFlexionDeg: 130,
         plantarFlexionDeg: 55,
+        lowerLayer: 'behindTorso',
       },
       leftLeg: { hipFlexionDeg: -13.5, kneeFlexionDeg: 21.5, plantarFlexionDeg: 62 },
       arms: {

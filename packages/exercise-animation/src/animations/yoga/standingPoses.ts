@@ -36,7 +36,7 @@ export const STANDING_YOGA_POSES: AnimationDefinitions = {
         arms: { hand: { x: 4, y: 10, z: 14 }, elbowDirection: { forward: -0.3, up: 0, out: 1 } },
       },
       {
-        exhaledPose: { spine: { flexionDeg: 48 }, neck: { flexionDeg: 10 } },
+        exhaledPose: { spine: { flexionDeg: 47 }, neck: { flexionDeg: 3 } },
         waypoint: { arms: { hand: { x: 18, y: 63 } } },
       },
     ),
