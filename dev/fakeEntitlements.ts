@@ -1,15 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Tier } from '@workout-meal-log/domain/api';
+import { createDatabaseEntitlements } from '@workout-meal-log/server/src/adapters/databaseEntitlements';
+import type { Database } from '@workout-meal-log/server/src/database/connection';
+import {
+  allowanceUsage,
+  subscriptions,
+} from '@workout-meal-log/server/src/database/tables/subscriptions';
+import { getTrialUsageKey } from '@workout-meal-log/server/src/features/subscriptions';
 import type { Entitlements } from '@workout-meal-log/server/src/services/Entitlements';
+import { eq } from 'drizzle-orm';
+
+const GRANT_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export interface FakeEntitlements extends Entitlements {
-  grantTier: (userId: string, tier: Tier) => void;
+  /** Replaces every subscription of the user. */
+  grantTier: (userId: string, tier: Tier) => Promise<void>;
+  setTrialMessagesUsed: (userId: string, usedCount: number) => Promise<void>;
 }
 
-/** Grants tiers on demand and keeps them in memory. */
-export function createFakeEntitlements(): FakeEntitlements {
-  const tiersByUserId = new Map<string, Tier>();
+/** The real entitlements, plus controls that change them without a purchase or a message. */
+export function createFakeEntitlements(database: Database): FakeEntitlements {
   return {
-    getTier: async (userId) => tiersByUserId.get(userId) ?? 'free',
-    grantTier: (userId, tier) => tiersByUserId.set(userId, tier),
+    ...createDatabaseEntitlements(database),
+
+    async grantTier(userId, tier) {
+      await database.delete(subscriptions).where(eq(subscriptions.userId, userId));
+      if (tier === 'free') return;
+      await database.insert(subscriptions).values({
+        userId,
+        store: 'apple',
+        id: randomUUID(),
+        tier,
+        status: 'active',
+        expiresAt: new Date(Date.now() + GRANT_DURATION_MS).toISOString(),
+        renewalTier: tier,
+        checkedAt: new Date().toISOString(),
+      });
+    },
+
+    async setTrialMessagesUsed(userId, usedCount) {
+      await database
+        .insert(allowanceUsage)
+        .values({ ...getTrialUsageKey(userId), usedCount })
+        .onConflictDoUpdate({
+          target: [allowanceUsage.userId, allowanceUsage.allowance, allowanceUsage.period],
+          set: { usedCount },
+        });
+    },
   };
 }

@@ -40,7 +40,13 @@ function createDevRoutes(services: DevServices): Hono {
 
   routes.put('/users/:userId/tier', async (context) => {
     const tier = z.enum(TIERS).parse(await context.req.json());
-    services.entitlements.grantTier(context.req.param('userId'), tier);
+    await services.entitlements.grantTier(context.req.param('userId'), tier);
+    return context.json({});
+  });
+
+  routes.put('/users/:userId/trial-messages-used', async (context) => {
+    const usedCount = z.int().parse(await context.req.json());
+    await services.entitlements.setTrialMessagesUsed(context.req.param('userId'), usedCount);
     return context.json({});
   });
 

@@ -40,7 +40,7 @@ export async function createDevServices(
       onCode?.(sentCode);
     }),
     appleKeys: appleIssuer.keys,
-    entitlements: createFakeEntitlements(),
+    entitlements: createFakeEntitlements(database),
     ...createFakeCoachServices(),
     ...createFakeStoreServices(),
     appleIssuer,

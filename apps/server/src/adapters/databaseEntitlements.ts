@@ -1,17 +1,26 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { type Subscription, TIERS } from '@workout-meal-log/domain/api';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { maxBy } from 'es-toolkit';
 
 import type { Database } from '../database/connection';
 import { subscriptions } from '../database/tables/subscriptions';
 import type { Entitlements } from '../services/Entitlements';
 
 export function createDatabaseEntitlements(database: Database): Entitlements {
+  async function getSubscription(userId: string): Promise<Subscription | null> {
+    const rows = await database
+      .select()
+      .from(subscriptions)
+      .where(and(eq(subscriptions.userId, userId), gt(subscriptions.expiresAt, sql`now()`)))
+      .orderBy(desc(subscriptions.expiresAt));
+    const currentSubscriptions = rows.flatMap(({ store, tier, status, expiresAt, renewalTier }) =>
+      status === 'inactive' ? [] : [{ store, tier, status, expiresAt, renewalTier }],
+    );
+    return maxBy(currentSubscriptions, ({ tier }) => TIERS.indexOf(tier)) ?? null;
+  }
+
   return {
-    async getTier(userId) {
-      const [subscription] = await database
-        .select({ tier: subscriptions.tier })
-        .from(subscriptions)
-        .where(and(eq(subscriptions.userId, userId), gt(subscriptions.expiresAt, sql`now()`)));
-      return subscription?.tier ?? 'free';
-    },
+    getSubscription,
+    getTier: async (userId) => (await getSubscription(userId))?.tier ?? 'free',
   };
 }

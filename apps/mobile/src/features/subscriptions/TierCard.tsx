@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/list/ListCard';
 import { ListRow } from '../../components/list/ListRow';
-import { useTier } from './useTier';
+import { useEntitlements } from './useEntitlements';
 
 const TIER_TITLES: Record<Tier, string> = {
   free: 'Free plan',
@@ -14,7 +14,10 @@ const TIER_TITLES: Record<Tier, string> = {
 export function TierCard(): ReactNode {
   return (
     <ListCard>
-      <ListRow title={TIER_TITLES[useTier()]} subtitle="Unlimited logging, history and records" />
+      <ListRow
+        title={TIER_TITLES[useEntitlements().tier]}
+        subtitle="Unlimited logging, history and records"
+      />
     </ListCard>
   );
 }

@@ -1,1 +1,3 @@
+export { subscriptionRoutes } from './routes';
 export { TierCard } from './TierCard';
+export { useEntitlements } from './useEntitlements';

@@ -190,11 +190,24 @@ CREATE TABLE "sleep_nights" (
 	CONSTRAINT "sleep_nights_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "allowance_usage" (
+	"user_id" uuid NOT NULL,
+	"allowance" text NOT NULL,
+	"period" text NOT NULL,
+	"used_count" integer NOT NULL,
+	CONSTRAINT "allowance_usage_user_id_allowance_period_pk" PRIMARY KEY("user_id","allowance","period")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"id" text NOT NULL,
 	"tier" text NOT NULL,
+	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "subscriptions_user_id_pk" PRIMARY KEY("user_id")
+	"renewal_tier" text,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
 );
 --> statement-breakpoint
 CREATE TABLE "daily_targets" (
@@ -247,6 +260,7 @@ ALTER TABLE "planned_workouts" ADD CONSTRAINT "planned_workouts_user_id_users_id
 ALTER TABLE "routines" ADD CONSTRAINT "routines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sleep_nights" ADD CONSTRAINT "sleep_nights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowance_usage" ADD CONSTRAINT "allowance_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_targets" ADD CONSTRAINT "daily_targets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_samples" ADD CONSTRAINT "workout_samples_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -257,4 +271,5 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "verifications_expires_at_index" ON "verifications" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "changes_user_id_entity_id_index" ON "changes" USING btree ("user_id","entity_id");
+CREATE INDEX "changes_user_id_entity_id_index" ON "changes" USING btree ("user_id","entity_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");

@@ -1,18 +1,15 @@
-import type { EntitlementsResponse } from '@workout-meal-log/domain/api';
 import { Hono } from 'hono';
 
 import type { ServerServices } from '../../services/ServerServices';
 import type { SessionEnvironment } from '../auth';
+import { readEntitlements } from './readEntitlements';
 
-export function createEntitlementRoutes({
-  entitlements,
-}: ServerServices): Hono<SessionEnvironment> {
+export function createEntitlementRoutes(services: ServerServices): Hono<SessionEnvironment> {
   const routes = new Hono<SessionEnvironment>();
 
-  routes.get('/', async (context) => {
-    const response: EntitlementsResponse = { tier: await entitlements.getTier(context.var.userId) };
-    return context.json(response);
-  });
+  routes.get('/', async (context) =>
+    context.json(await readEntitlements(services, context.var.userId)),
+  );
 
   return routes;
 }
