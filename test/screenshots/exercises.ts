@@ -1,6 +1,8 @@
+import { draftSave } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
-import { fillField, pressButton, selectOption } from '../support/browser/appPage';
+import { buildProfile } from '../builders/profile';
+import { fillField, openTab, pressButton, selectOption } from '../support/browser/appPage';
 import {
   openExercisePicker,
   selectExercise,
@@ -14,7 +16,47 @@ async function enterCustomExercise(page: Page, name: string) {
   await fillField(page, 'Exercise name', name);
 }
 
+async function openLookup(page: Page, query = '') {
+  await openTab(page, 'Progress');
+  await pressButton(page, 'Look up an exercise');
+  await fillField(page, 'Search exercises', query);
+  await waitForThumbnails(page);
+}
+
+async function openExercise(page: Page, name: string) {
+  await openLookup(page, name);
+  await pressButton(page, new RegExp(`^${name}`));
+  await page.locator('canvas:visible').waitFor();
+}
+
+async function openGuide(page: Page, name: string) {
+  await openExercise(page, name);
+  await pressButton(page, 'Show full screen');
+  await page.locator('canvas:visible').waitFor();
+}
+
 export const scenarios: ScreenshotScenario[] = [
+  { name: 'exercise-lookup.all', account: 'empty', prepare: (page) => openLookup(page) },
+  {
+    name: 'exercise-guide.inline',
+    account: 'empty',
+    prepare: (page) => openExercise(page, 'Bench press'),
+  },
+  {
+    name: 'exercise-guide.paused',
+    account: 'empty',
+    prepare: (page) => openGuide(page, 'Bench press'),
+  },
+  {
+    name: 'exercise-guide.playing',
+    account: 'empty',
+    drafts: [draftSave('profile', buildProfile(), buildProfile({ figure: 'female' }))],
+    async prepare(page) {
+      await openGuide(page, 'Back squat');
+      await page.getByRole('checkbox', { name: 'Half speed' }).click();
+      await pressButton(page, 'Play');
+    },
+  },
   {
     name: 'exercise-picker.selected',
     account: 'empty',

@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import { fillField, pressButton, selectOption } from '../support/browser/appPage';
 import {
   openExercisePicker,
+  openWorkoutForm,
   selectExercise,
   waitForThumbnails,
 } from '../support/browser/exercisePicker';
@@ -30,7 +31,7 @@ async function enterSets(page: Page) {
 }
 
 async function enterRun(page: Page, distance: string) {
-  await pressButton(page, 'Add workout');
+  await openWorkoutForm(page);
   await selectOption(page, 'Run');
   await fillField(page, 'Minutes', '25');
   await fillField(page, 'Seconds', '40');
@@ -42,7 +43,7 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'log-workout.filled',
     account: 'empty',
     async prepare(page) {
-      await pressButton(page, 'Add workout');
+      await openWorkoutForm(page);
       await fillField(page, 'Activity', 'Jiu-jitsu');
       await fillField(page, 'Notes', 'Guard passing drills, then four rounds of sparring.');
       await pressButton(page, 'Decrease duration');

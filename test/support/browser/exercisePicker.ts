@@ -2,8 +2,13 @@ import type { Page } from 'playwright-core';
 
 import { fillField, pressButton } from './appPage';
 
-export async function openExercisePicker(page: Page): Promise<void> {
+export async function openWorkoutForm(page: Page): Promise<void> {
   await pressButton(page, 'Add workout');
+  await pressButton(page, 'Log a finished workout');
+}
+
+export async function openExercisePicker(page: Page): Promise<void> {
+  await openWorkoutForm(page);
   await pressButton(page, /Add sets/);
 }
 

@@ -1,7 +1,7 @@
 import type { Equipment, Exercise, Muscle } from '@workout-meal-log/domain/exercises';
 import { capitalize } from 'es-toolkit';
 
-const MAX_DESCRIBED_MUSCLE_COUNT = 3;
+const MAX_DESCRIBED_MUSCLE_COUNT = 2;
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -32,7 +32,7 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   other: 'Other',
 };
 
-/** `Chest, triceps, shoulders`, primary muscles first. Empty for an exercise without muscles. */
+/** `Chest, triceps`, primary muscles first. Empty for an exercise without muscles. */
 export function describeMuscles({ primaryMuscles, secondaryMuscles }: Exercise): string {
   const muscles = [...primaryMuscles, ...secondaryMuscles].slice(0, MAX_DESCRIBED_MUSCLE_COUNT);
   return capitalize(muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', '));

@@ -1,13 +1,29 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { useControlColor } from '../../components/SurfaceContext';
 import { WORKOUT_TYPE_ICONS } from '../../components/workoutTypes';
-import { radius } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
+import type { FigureSpec } from './rendering/figureCache';
+import { useFigureSpec } from './rendering/useFigureSpec';
+import { useStillUri } from './rendering/useStillUri';
 
 const DEFAULT_SIZE = 52;
+
+function StillImage({ spec, size }: { spec: FigureSpec; size: number }): ReactNode {
+  const uri = useStillUri(spec, PixelRatio.getPixelSizeForLayoutSize(size));
+  if (uri === undefined) return <View testID="pendingThumbnail" />;
+  return (
+    <Image
+      testID="thumbnail"
+      source={{ uri }}
+      fadeDuration={0}
+      style={{ width: size, height: size }}
+    />
+  );
+}
 
 interface ExerciseThumbnailProps {
   exercise: Exercise;
@@ -23,6 +39,7 @@ export function ExerciseThumbnail({
   variant = 'filled',
 }: ExerciseThumbnailProps): ReactNode {
   const backgroundColor = useControlColor();
+  const spec = useFigureSpec(exercise);
   return (
     <View
       aria-hidden
@@ -32,7 +49,11 @@ export function ExerciseThumbnail({
         variant === 'filled' && { backgroundColor },
       ]}
     >
-      <Icon glyph={WORKOUT_TYPE_ICONS[exercise.category]} size="large" color="textSecondary" />
+      {spec ? (
+        <StillImage spec={spec} size={size - spacing.xs} />
+      ) : (
+        <Icon glyph={WORKOUT_TYPE_ICONS[exercise.category]} size="large" color="textSecondary" />
+      )}
     </View>
   );
 }

@@ -1,0 +1,21 @@
+import { noop } from 'es-toolkit';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { type FigureSpec, findCachedStillUri, getStillUri } from './figureCache';
+import { scheduleRenderTask } from './renderQueue';
+
+/** Returns `undefined` until the still is rendered. A row that scrolls away cancels its render. */
+export function useStillUri(spec: FigureSpec, sizePx: number): string | undefined {
+  const scheduleStill = useCallback(
+    (onRendered: () => void) => {
+      if (findCachedStillUri(spec, sizePx) !== undefined) return noop;
+      return scheduleRenderTask(() => {
+        getStillUri(spec, sizePx);
+        onRendered();
+        return false;
+      });
+    },
+    [spec, sizePx],
+  );
+  return useSyncExternalStore(scheduleStill, () => findCachedStillUri(spec, sizePx));
+}
