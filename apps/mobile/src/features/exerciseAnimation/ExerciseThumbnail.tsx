@@ -10,7 +10,7 @@ import type { FigureSpec } from './rendering/figureCache';
 import { useFigureSpec } from './rendering/useFigureSpec';
 import { useStillUri } from './rendering/useStillUri';
 
-const DEFAULT_SIZE = 52;
+export const THUMBNAIL_SIZE = 52;
 
 function StillImage({ spec, size }: { spec: FigureSpec; size: number }): ReactNode {
   const uri = useStillUri(spec, PixelRatio.getPixelSizeForLayoutSize(size));
@@ -35,7 +35,7 @@ interface ExerciseThumbnailProps {
 /** Decorative: the row beside it names the exercise. */
 export function ExerciseThumbnail({
   exercise,
-  size = DEFAULT_SIZE,
+  size = THUMBNAIL_SIZE,
   variant = 'filled',
 }: ExerciseThumbnailProps): ReactNode {
   const backgroundColor = useControlColor();

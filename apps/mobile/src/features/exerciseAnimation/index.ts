@@ -1,3 +1,3 @@
 export { ExerciseAnimation } from './ExerciseAnimation';
-export { ExerciseThumbnail } from './ExerciseThumbnail';
+export { ExerciseThumbnail, THUMBNAIL_SIZE } from './ExerciseThumbnail';
 export { exerciseAnimationRoutes } from './routes';

@@ -1,13 +1,13 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../../../components/exerciseLabels';
 import { ListRow } from '../../../components/list/ListRow';
+import { Row } from '../../../components/Stack';
 import { WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
-import { spacing } from '../../../theme/tokens';
-import { ExerciseThumbnail } from '../../exerciseAnimation';
+import { ExerciseThumbnail, THUMBNAIL_SIZE } from '../../exerciseAnimation';
 
 /** `Barbell · Chest`, `Yoga · Hamstrings` or `Custom · Machine · Lats` */
 function describeExercise({ origin, category, equipment, primaryMuscles }: Exercise): string {
@@ -28,19 +28,22 @@ interface ExerciseRowProps {
   onPress?: () => void;
 }
 
-export function ExerciseRow({ exercise, subtitle, ...props }: ExerciseRowProps): ReactNode {
+export function ExerciseRow({
+  exercise,
+  subtitle,
+  trailing,
+  ...props
+}: ExerciseRowProps): ReactNode {
   return (
     <ListRow
       title={exercise.name}
       subtitle={subtitle ?? describeExercise(exercise)}
-      leading={
-        <View style={styles.thumbnail}>
-          <ExerciseThumbnail exercise={exercise} />
-        </View>
-      }
+      leading={<ExerciseThumbnail exercise={exercise} />}
+      trailing={<Row style={styles.trailing}>{trailing}</Row>}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { paddingVertical: spacing.md } });
+// The separator is drawn on the row's content, so that content must be as tall as the thumbnail.
+const styles = StyleSheet.create({ trailing: { minHeight: THUMBNAIL_SIZE } });

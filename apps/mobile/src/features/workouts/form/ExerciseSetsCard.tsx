@@ -1,22 +1,18 @@
 import type { ExerciseSets, SetLog } from '@workout-meal-log/domain/workouts';
 import { without } from 'es-toolkit';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet } from '../../../components/sheet/MenuSheet';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
-import { ExercisePicker, ExerciseRow, useExercises } from '../../exercises';
+import { ExerciseRow, useExercises } from '../../exercises';
 import { listSetColumns } from '../setTable/setColumns';
 import { getSetMarker } from '../setTable/setKinds';
 import { SetTableHeader } from '../setTable/SetTableLayout';
+import { ExerciseActions } from './ExerciseActions';
 import { LoggedSetRow } from './LoggedSetRow';
 import { addSet, replaceExercise, replaceSet } from './setEdits';
 
@@ -33,26 +29,19 @@ export function ExerciseSetsCard({
   onChange,
 }: ExerciseSetsCardProps): ReactNode {
   const exercise = useExercises().getExercise(exerciseId);
-  const [openDialog, setOpenDialog] = useState<'menu' | 'picker' | null>(null);
   // The columns follow the first render, so that clearing a cell does not remove its column.
   const [initialSets] = useState(sets);
   const columns = listSetColumns(exercise, useFormatter(), initialSets);
-
-  function removeExercise(): void {
-    onChange(without(workoutSets, ...sets));
-  }
 
   return (
     <Card style={styles.card}>
       <ExerciseRow
         exercise={exercise}
         trailing={
-          <IconButton
-            variant="plain"
-            icon={Ellipsis}
-            color="textSecondary"
-            accessibilityLabel={`${exercise.name} options`}
-            onPress={() => setOpenDialog('menu')}
+          <ExerciseActions
+            exerciseName={exercise.name}
+            onSwap={({ id }) => onChange(replaceExercise(workoutSets, exerciseId, id))}
+            onRemove={() => onChange(without(workoutSets, ...sets))}
           />
         }
       />
@@ -77,28 +66,6 @@ export function ExerciseSetsCard({
         onPress={() => onChange(addSet(workoutSets, exerciseId))}
         style={styles.addButton}
       />
-      {openDialog === 'menu' && (
-        <MenuSheet
-          title={exercise.name}
-          items={[
-            {
-              label: 'Swap exercise',
-              icon: ArrowLeftRight,
-              onPress: () => setOpenDialog('picker'),
-            },
-            { label: 'Remove exercise', icon: Trash, isDestructive: true, onPress: removeExercise },
-          ]}
-          onClose={() => setOpenDialog(null)}
-        />
-      )}
-      {openDialog === 'picker' && (
-        <ExercisePicker
-          selection="single"
-          title="Swap exercise"
-          onPick={([{ id }]) => onChange(replaceExercise(workoutSets, exerciseId, id))}
-          onClose={() => setOpenDialog(null)}
-        />
-      )}
     </Card>
   );
 }

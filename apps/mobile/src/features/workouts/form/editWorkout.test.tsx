@@ -100,8 +100,7 @@ test('removes one of two equal sets', async () => {
 test('keeps the sets of a swapped exercise', async () => {
   const log = await renderWorkoutEditor(buildWorkout({ sets: [buildSet({ weightKg: 80 })] }));
 
-  await pressButton('Bench press options');
-  await pressButton('Swap exercise');
+  await pressButton('Swap Bench press');
   await fillField('Search exercises', 'front squat');
   await pressButton(/Front squat/);
   await pressButton('Save workout');
@@ -109,6 +108,17 @@ test('keeps the sets of a swapped exercise', async () => {
   expect(readAllRows(log, 'workout')).toMatchObject([
     { sets: [{ exerciseId: 'front-squat', weightKg: 80 }] },
   ]);
+});
+
+test('removes an exercise with all of its sets', async () => {
+  const sets = [buildSet(), buildSet({ exerciseId: 'dip' }), buildSet()];
+  const log = await renderWorkoutEditor(buildWorkout({ sets }));
+
+  await pressButton('Remove Bench press');
+  await pressButton('Remove exercise');
+  await pressButton('Save workout');
+
+  expect(readAllRows(log, 'workout')).toMatchObject([{ sets: [{ exerciseId: 'dip' }] }]);
 });
 
 test('deletes a workout together with its samples', async () => {
