@@ -1,9 +1,12 @@
-import { expect, jest, test } from '@jest/globals';
+import { beforeAll, expect, jest, test } from '@jest/globals';
 import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 import type { Profile } from '@workout-meal-log/domain/profile';
+import { enableSkiaGradients } from '@workout-meal-log/test/support/screens/enableSkiaGradients';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+
+beforeAll(enableSkiaGradients);
 
 async function searchBackSquat(profile: Partial<Profile> = {}) {
   await renderApp({ profile });

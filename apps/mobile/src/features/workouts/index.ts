@@ -1,13 +1,13 @@
 export { describeSet, describeSets } from './describeSets';
 export { describeWorkout } from './describeWorkout';
 export { workoutRoutes } from './routes';
-export { listRpeMenuItems, RpeButton } from './setTable/RpeButton';
+export { RpeButton } from './setTable/RpeButton';
 export { listSetColumns, type SetColumn } from './setTable/setColumns';
 export { SetKindButton } from './setTable/SetKindButton';
 export { getSetMarker, SET_KIND_LABELS } from './setTable/setKinds';
 export { SetTableHeader, SetTableRow } from './setTable/SetTableLayout';
 export { SetValueInput } from './setTable/SetValueInput';
-export { draftNewWorkout, draftWorkoutDeletion } from './workoutDrafts';
+export { draftWorkoutDeletion } from './workoutDrafts';
 export { readWorkoutsInRange } from './workoutQueries';
 export { WorkoutRow } from './WorkoutRow';
 export { WorkoutTypeOptions } from './WorkoutTypeOptions';

@@ -2,6 +2,7 @@ import type { SkPicture, SkRect } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useServices } from '../../../services/ServicesContext';
 import { type FigureSpec, getAnimationLoop } from './figureCache';
 import { scheduleRenderTask } from './renderQueue';
 
@@ -19,6 +20,7 @@ export function useRecording(
   phase: SharedValue<number>,
   isRunning: boolean,
 ): Recording | null {
+  const { reportError } = useServices();
   const [recording, setRecording] = useState<Recording | null>(null);
 
   useEffect(() => {
@@ -33,8 +35,8 @@ export function useRecording(
       const poster = loop.getFrameAtPhase(phase.get());
       setRecording({ viewport: loop.viewport, frames: publishedFrames, poster });
       return isRunning && !loop.isComplete();
-    });
-  }, [spec, phase, isRunning]);
+    }, reportError);
+  }, [spec, phase, isRunning, reportError]);
 
   return recording;
 }

@@ -1,11 +1,13 @@
 import { noop } from 'es-toolkit';
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { useServices } from '../../../services/ServicesContext';
 import { type FigureSpec, findCachedStillUri, getStillUri } from './figureCache';
 import { scheduleRenderTask } from './renderQueue';
 
 /** Returns `undefined` until the still is rendered. A row that scrolls away cancels its render. */
 export function useStillUri(spec: FigureSpec, sizePx: number): string | undefined {
+  const { reportError } = useServices();
   const scheduleStill = useCallback(
     (onRendered: () => void) => {
       if (findCachedStillUri(spec, sizePx) !== undefined) return noop;
@@ -13,9 +15,9 @@ export function useStillUri(spec: FigureSpec, sizePx: number): string | undefine
         getStillUri(spec, sizePx);
         onRendered();
         return false;
-      });
+      }, reportError);
     },
-    [spec, sizePx],
+    [spec, sizePx, reportError],
   );
   return useSyncExternalStore(scheduleStill, () => findCachedStillUri(spec, sizePx));
 }

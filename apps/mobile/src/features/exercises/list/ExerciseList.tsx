@@ -1,10 +1,10 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   type Exercise,
   type ExerciseFilters,
   searchExercises,
 } from '@workout-meal-log/domain/exercises';
 import { MAX_NAME_LENGTH } from '@workout-meal-log/domain/fields';
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useRef } from 'react';
 

@@ -15,8 +15,7 @@ const RPE_OPTIONS = [
   { rpe: 6, meaning: '4 or more reps left' },
 ];
 
-/** Returns the items of a `MenuSheet` that chooses a rating of perceived exertion. */
-export function listRpeMenuItems(
+function listRpeMenuItems(
   value: number | null,
   onChange: (rpe: number | null) => void,
 ): MenuItem[] {
@@ -38,6 +37,7 @@ interface RpeButtonProps {
   onChange: (rpe: number | null) => void;
 }
 
+/** Chooses a rating of perceived exertion. */
 export function RpeButton({ setName, value, onChange }: RpeButtonProps): ReactNode {
   return (
     <MenuCell
