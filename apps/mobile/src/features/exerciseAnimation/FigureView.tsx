@@ -1,7 +1,7 @@
 import { Canvas, FitBox, Picture, type SkSize } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../theme/tokens';
 import type { Recording } from './rendering/useRecording';
@@ -11,7 +11,7 @@ const FIGURE_INSET = spacing.md;
 
 interface FigureCanvasProps extends SkSize {
   recording: Recording;
-  phase: SharedValue<number>;
+  phase: DerivedValue<number>;
 }
 
 // Memoized, because each render of a Canvas rebuilds its drawing commands.

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
   type DerivedValue,
-  type SharedValue,
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
@@ -46,7 +45,7 @@ function StepSegment({ stepIndex, stepPosition }: StepSegmentProps): ReactNode {
 interface GuideStepsProps {
   steps: readonly string[];
   intervals: StepInterval[];
-  phase: SharedValue<number>;
+  phase: DerivedValue<number>;
 }
 
 /** Renders once per step. The segments fill on the UI thread. */

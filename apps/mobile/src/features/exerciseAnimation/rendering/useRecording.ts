@@ -1,6 +1,6 @@
 import type { SkPicture, SkRect } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../../services/ServicesContext';
 import { type FigureSpec, getAnimationLoop } from './figureCache';
@@ -17,7 +17,7 @@ export interface Recording {
 /** Records one frame for a paused figure, and the whole loop while `isRunning`. */
 export function useRecording(
   spec: FigureSpec,
-  phase: SharedValue<number>,
+  phase: DerivedValue<number>,
   isRunning: boolean,
 ): Recording | null {
   const { reportError } = useServices();
