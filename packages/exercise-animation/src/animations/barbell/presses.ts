@@ -1,26 +1,6 @@
-import {
-  type AnimationDefinitions,
-  createBarbell,
-  createBenchPose,
-  createFlatBench,
-  createRepetition,
-} from '../authoring';
+import { type AnimationDefinitions, createBarbell, createRepetition } from '../authoring';
 
 export const BARBELL_PRESSES: AnimationDefinitions = {
-  'bench-press': {
-    camera: { yawDeg: -30, pitchDeg: 13 },
-    equipment: [createFlatBench(), createBarbell({ plateRadius: 16 })],
-    basePose: createBenchPose(0),
-    startPose: {
-      arms: {
-        hand: { x: -47, y: 113, z: 36 },
-        grip: 'overhand',
-        elbowDirection: { forward: -0.8, up: -0.42, out: 0.7 },
-      },
-    },
-    motion: createRepetition({ arms: { hand: { x: -37, y: 72 } } }),
-    stillPhase: 0,
-  },
   'overhead-press': {
     camera: { yawDeg: 64, pitchDeg: 6 },
     equipment: [createBarbell({ plateRadius: 18 })],
@@ -41,5 +21,6 @@ export const BARBELL_PRESSES: AnimationDefinitions = {
       },
       { waypoint: { neck: { flexionDeg: -8 }, arms: { hand: { x: 13 } } } },
     ),
+    stillPhase: 0.41,
   },
 };

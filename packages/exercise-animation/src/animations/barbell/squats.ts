@@ -1,29 +1,49 @@
 import { type AnimationDefinitions, createBarbell, createRepetition } from '../authoring';
+import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
+import { BACK_RACK_ARMS, FRONT_RACK_ARMS } from './barPositions';
 
 export const BARBELL_SQUATS: AnimationDefinitions = {
   'back-squat': {
     camera: { yawDeg: 45, pitchDeg: 8 },
     equipment: [createBarbell()],
     startPose: {
-      position: { x: 4, y: 93.6 },
-      pelvis: { pitchDeg: 8 },
-      neck: { flexionDeg: -3 },
+      position: { x: 5, y: 93.6 },
+      pelvis: { pitchDeg: 10 },
+      neck: { flexionDeg: -5 },
       legs: { foot: { z: 21, toeOutDeg: 15 } },
-      arms: {
-        space: 'chest',
-        hand: { x: -10, y: 3.5, z: 39 },
-        grip: 'overhand',
-        elbowDirection: { forward: -0.5, up: -1, out: 0.2 },
-      },
+      arms: BACK_RACK_ARMS,
     },
     motion: createRepetition(
       {
-        position: { x: -17, y: 46 },
-        pelvis: { pitchDeg: 40 },
+        position: { x: -17, y: 47 },
+        pelvis: { pitchDeg: 42 },
         spine: { flexionDeg: -6 },
-        neck: { flexionDeg: -20 },
+        neck: { flexionDeg: -18 },
       },
-      { waypoint: { position: { x: -13, y: 72 }, pelvis: { pitchDeg: 31 } } },
+      { waypoint: { position: { x: -12, y: 72 }, pelvis: { pitchDeg: 34 } } },
     ),
+    stillPhase: 0.42,
+  },
+  'front-squat': {
+    camera: { yawDeg: 42, pitchDeg: 8 },
+    equipment: [createBarbell({ plateRadius: 20 })],
+    startPose: {
+      position: { x: 0, y: 93.7 },
+      neck: { flexionDeg: -6 },
+      legs: { foot: { z: 21, toeOutDeg: 18 } },
+      arms: FRONT_RACK_ARMS,
+    },
+    motion: createRepetition(
+      { position: { x: -14, y: 44 }, pelvis: { pitchDeg: 26 }, spine: { flexionDeg: -15 } },
+      { waypoint: { position: { x: -10 }, pelvis: { pitchDeg: 17 } } },
+    ),
+    stillPhase: 0.42,
+  },
+  'barbell-lunge': {
+    camera: { yawDeg: 38, pitchDeg: 7 },
+    equipment: [createBarbell({ plateRadius: 18 })],
+    basePose: LUNGE_BASE_POSE,
+    startPose: { pelvis: { pitchDeg: 5 }, arms: BACK_RACK_ARMS },
+    motion: FORWARD_LUNGE,
   },
 };

@@ -1,12 +1,66 @@
-import { type AnimationDefinitions, createDumbbells } from '../authoring';
+import {
+  type AnimationDefinitions,
+  createBox,
+  createDumbbells,
+  createFlatBench,
+  createRepetition,
+} from '../authoring';
 import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
+import { ARMS_AT_SIDES } from '../freeWeightPoses';
+
+const BOX_HEIGHT = 38;
 
 export const DUMBBELL_LUNGES: AnimationDefinitions = {
   'dumbbell-lunge': {
     camera: { yawDeg: 20, pitchDeg: 7 },
     equipment: [createDumbbells()],
     basePose: LUNGE_BASE_POSE,
-    startPose: { arms: { elevationDeg: 11, elbowFlexionDeg: 6 } },
+    startPose: { arms: ARMS_AT_SIDES },
     motion: FORWARD_LUNGE,
+  },
+  'bulgarian-split-squat': {
+    camera: { yawDeg: 20, pitchDeg: 7 },
+    equipment: [
+      createFlatBench({ x: -57, length: 90, yawDeg: 90, layer: 'background' }),
+      createDumbbells(),
+    ],
+    startPose: {
+      position: { x: 21, y: 89.5 },
+      pelvis: { pitchDeg: 10 },
+      neck: { flexionDeg: -6 },
+      rightLeg: { foot: { x: 56, z: 11, toeOutDeg: 2 } },
+      leftLeg: {
+        foot: { x: -58, y: 47, z: -10, pitchDeg: 142, toeOutDeg: 0 },
+        kneeDirection: { forward: 1, up: -1, out: 0 },
+      },
+      arms: ARMS_AT_SIDES,
+    },
+    motion: createRepetition({ position: { x: 10, y: 52 }, pelvis: { pitchDeg: 18 } }),
+  },
+  'step-up': {
+    camera: { yawDeg: 20, pitchDeg: 7 },
+    equipment: [createBox({ x: 46, height: BOX_HEIGHT }), createDumbbells()],
+    startPose: {
+      position: { x: 5, y: 93.6 },
+      pelvis: { pitchDeg: 8 },
+      legs: { foot: { x: 10, z: 11, toeOutDeg: 3 } },
+      rightLeg: { foot: { x: 52, y: BOX_HEIGHT }, groundHeight: BOX_HEIGHT },
+      arms: ARMS_AT_SIDES,
+    },
+    motion: createRepetition(
+      {
+        position: { x: 40, y: BOX_HEIGHT + 94.3 },
+        pelvis: { pitchDeg: 0 },
+        leftLeg: { foot: { x: 52, y: BOX_HEIGHT } },
+      },
+      {
+        waypoint: {
+          position: { x: 27, y: 118 },
+          pelvis: { pitchDeg: 15 },
+          leftLeg: { foot: { x: 10, y: 36, pitchDeg: 30 } },
+        },
+      },
+    ),
+    stillPhase: 0.22,
   },
 };

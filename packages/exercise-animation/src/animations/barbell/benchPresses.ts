@@ -1,0 +1,69 @@
+import { createDeclineBench } from '../../equipment/specialtyBenches';
+import {
+  type AnimationDefinitions,
+  type ArmPose,
+  createAdjustableBench,
+  createBarbell,
+  createBenchPose,
+  createFlatBench,
+  createRepetition,
+} from '../authoring';
+
+const BARBELL = createBarbell({ plateRadius: 16 });
+
+const LOCKED_OUT_ARMS: ArmPose = {
+  space: 'shoulders',
+  hand: { x: 2, y: 58.5, z: 39 },
+  grip: 'overhand',
+  elbowDirection: { forward: -0.8, up: -0.55, out: 0.7 },
+};
+
+export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
+  'bench-press': {
+    camera: { yawDeg: -27, pitchDeg: 15 },
+    equipment: [createFlatBench(), BARBELL],
+    basePose: createBenchPose(0),
+    startPose: { arms: LOCKED_OUT_ARMS },
+    motion: createRepetition(
+      { arms: { hand: { x: 13, y: 18 } } },
+      { waypoint: { arms: { hand: { x: 6 } } } },
+    ),
+    stillPhase: 0,
+  },
+  'incline-bench-press': {
+    camera: { yawDeg: 56, pitchDeg: 12 },
+    equipment: [createAdjustableBench(), BARBELL],
+    basePose: createBenchPose(35),
+    startPose: {
+      arms: { ...LOCKED_OUT_ARMS, elbowDirection: { forward: -0.5, up: -0.8, out: 0.6 } },
+    },
+    motion: createRepetition({ arms: { hand: { x: 12, y: 12 } } }),
+    stillPhase: 0,
+  },
+  'decline-bench-press': {
+    camera: { yawDeg: -27, pitchDeg: 12 },
+    equipment: [createDeclineBench(), BARBELL],
+    basePose: createBenchPose(-18),
+    startPose: {
+      position: { y: 68 },
+      legs: { hipFlexionDeg: 4, hipAbductionDeg: 3, kneeFlexionDeg: 88 },
+      arms: LOCKED_OUT_ARMS,
+    },
+    motion: createRepetition({ arms: { hand: { x: 10, y: 22 } } }),
+    stillPhase: 0,
+  },
+  'close-grip-bench-press': {
+    camera: { yawDeg: 56, pitchDeg: 24 },
+    equipment: [createFlatBench(), BARBELL],
+    basePose: createBenchPose(0),
+    startPose: {
+      arms: {
+        ...LOCKED_OUT_ARMS,
+        hand: { x: 2, y: 62.5, z: 19 },
+        elbowDirection: { forward: -0.6, up: -1, out: 0.25 },
+      },
+    },
+    motion: createRepetition({ arms: { hand: { x: 20, y: 19 } } }),
+    stillPhase: 0,
+  },
+};

@@ -1,0 +1,24 @@
+import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
+import { ARMS_AT_SIDES } from '../freeWeightPoses';
+
+export const DUMBBELL_SIDE_BENDS: AnimationDefinitions = {
+  'dumbbell-side-bend': {
+    camera: { yawDeg: 84, pitchDeg: 6 },
+    equipment: [createDumbbells('right')],
+    startPose: {
+      legs: { foot: { z: 18 } },
+      rightArm: ARMS_AT_SIDES,
+      leftArm: {
+        space: 'head',
+        hand: { x: -10, y: 11, z: -6 },
+        elbowDirection: { forward: 0.2, up: 0.3, out: 1 },
+        lowerLayer: 'behindTorso',
+      },
+    },
+    motion: createRepetition({
+      pelvis: { rollDeg: 2 },
+      spine: { sideBendDeg: 30 },
+      rightArm: { hand: { z: 17 } },
+    }),
+  },
+};
