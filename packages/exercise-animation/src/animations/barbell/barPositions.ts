@@ -11,11 +11,11 @@ export const BACK_RACK_ARMS: ArmPose = {
 /** Holds the bar on the front of the shoulders, where the extended wrists bring it from `hand`. */
 export const FRONT_RACK_ARMS: ArmPose = {
   space: 'chest',
-  hand: { x: 10, y: 15, z: 26 },
+  hand: { x: 8.5, y: 16.5, z: 25 },
   grip: 'overhand',
-  wristFlexionDeg: -80,
+  wristFlexionDeg: -85,
   protraction: 3,
-  elbowDirection: { forward: 1, up: -0.2, out: 0.45 },
+  elbowDirection: { forward: 1, up: 0, out: 0.3 },
 };
 
 /** The trunk in the three stages of a pull from the floor. */

@@ -13,22 +13,22 @@ const BARBELL = createBarbell({ plateRadius: 16 });
 
 const LOCKED_OUT_ARMS: ArmPose = {
   space: 'shoulders',
-  hand: { x: 2, y: 58.5, z: 39 },
+  hand: { x: 2, y: 60, z: 37 },
   grip: 'overhand',
   elbowDirection: { forward: -0.8, up: -0.55, out: 0.7 },
 };
 
 export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
   'bench-press': {
-    camera: { yawDeg: -27, pitchDeg: 15 },
+    camera: { yawDeg: -30, pitchDeg: 14 },
     equipment: [createFlatBench(), BARBELL],
     basePose: createBenchPose(0),
     startPose: { arms: LOCKED_OUT_ARMS },
     motion: createRepetition(
-      { arms: { hand: { x: 13, y: 18 } } },
+      { arms: { hand: { x: 12, y: 16 } } },
       { waypoint: { arms: { hand: { x: 6 } } } },
     ),
-    stillPhase: 0,
+    stillPhase: 0.24,
   },
   'incline-bench-press': {
     camera: { yawDeg: 56, pitchDeg: 12 },
@@ -37,11 +37,11 @@ export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
     startPose: {
       arms: { ...LOCKED_OUT_ARMS, elbowDirection: { forward: -0.5, up: -0.8, out: 0.6 } },
     },
-    motion: createRepetition({ arms: { hand: { x: 12, y: 12 } } }),
+    motion: createRepetition({ arms: { hand: { x: 13, y: 10 } } }),
     stillPhase: 0,
   },
   'decline-bench-press': {
-    camera: { yawDeg: -27, pitchDeg: 12 },
+    camera: { yawDeg: -30, pitchDeg: 12 },
     equipment: [createDeclineBench(), BARBELL],
     basePose: createBenchPose(-18),
     startPose: {
@@ -49,7 +49,7 @@ export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
       legs: { hipFlexionDeg: 4, hipAbductionDeg: 3, kneeFlexionDeg: 88 },
       arms: LOCKED_OUT_ARMS,
     },
-    motion: createRepetition({ arms: { hand: { x: 10, y: 22 } } }),
+    motion: createRepetition({ arms: { hand: { x: 10, y: 20 } } }),
     stillPhase: 0,
   },
   'close-grip-bench-press': {
@@ -63,7 +63,7 @@ export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
         elbowDirection: { forward: -0.6, up: -1, out: 0.25 },
       },
     },
-    motion: createRepetition({ arms: { hand: { x: 20, y: 19 } } }),
+    motion: createRepetition({ arms: { hand: { x: 19, y: 17 } } }),
     stillPhase: 0,
   },
 };

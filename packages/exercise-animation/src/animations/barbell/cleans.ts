@@ -61,7 +61,7 @@ export const BARBELL_CLEANS: AnimationDefinitions = {
     startPose: {
       arms: {
         space: 'shoulders',
-        hand: { x: -4.5, y: -61.9, z: 26 },
+        hand: { x: -4.5, y: -61.9, z: 25 },
         grip: 'overhand',
         elbowDirection: { forward: -0.5, up: 0, out: 1 },
       },

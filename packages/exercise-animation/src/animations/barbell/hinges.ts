@@ -13,7 +13,7 @@ export const BARBELL_HINGES: AnimationDefinitions = {
     },
     motion: createRepetition(
       { ...LOCKOUT_POSE, arms: { hand: { x: 12 } } },
-      { waypoint: BAR_AT_KNEES_POSE },
+      { waypoint: { ...BAR_AT_KNEES_POSE, arms: { hand: { x: 12 } } } },
     ),
     stillPhase: 0.22,
   },
@@ -31,7 +31,7 @@ export const BARBELL_HINGES: AnimationDefinitions = {
       { ...LOCKOUT_POSE, position: { x: 2, y: 89.5 }, arms: { hand: { x: 13 } } },
       {
         waypoint: {
-          position: { x: -16, y: 75 },
+          position: { x: -17.5, y: 75.5 },
           pelvis: { pitchDeg: 37 },
           arms: { hand: { x: 14 } },
         },

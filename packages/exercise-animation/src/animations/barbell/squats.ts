@@ -25,8 +25,8 @@ export const BARBELL_SQUATS: AnimationDefinitions = {
     stillPhase: 0.42,
   },
   'front-squat': {
-    camera: { yawDeg: 42, pitchDeg: 8 },
-    equipment: [createBarbell({ plateRadius: 20 })],
+    camera: { yawDeg: 36, pitchDeg: 8 },
+    equipment: [createBarbell({ plateRadius: 19 })],
     startPose: {
       position: { x: 0, y: 93.7 },
       neck: { flexionDeg: -6 },

@@ -71,7 +71,7 @@ export const DUMBBELL_CURLS: AnimationDefinitions = {
       legs: { foot: { x: 48, z: 37, toeOutDeg: 26 } },
       rightArm: {
         elevationDeg: 42,
-        azimuthDeg: 5,
+        azimuthDeg: 1,
         rotationDeg: 55,
         elbowFlexionDeg: 6,
         supinationDeg: 85,

@@ -9,7 +9,7 @@ export const KETTLEBELL_SQUATS: AnimationDefinitions = {
       legs: { foot: { z: 26, toeOutDeg: 24 } },
       arms: {
         space: 'shoulders',
-        hand: { x: 24, y: -6, z: 9.5 },
+        hand: { x: 23, y: -5, z: 9.5 },
         grip: 'neutral',
         elbowDirection: { forward: 0, up: -1, out: 0.15 },
       },
@@ -20,7 +20,7 @@ export const KETTLEBELL_SQUATS: AnimationDefinitions = {
         pelvis: { pitchDeg: 32 },
         spine: { flexionDeg: -6 },
         neck: { flexionDeg: -16 },
-        arms: { hand: { x: 23, y: -4 } },
+        arms: { hand: { x: 18, y: -10 } },
       },
       { waypoint: { position: { x: -12 }, pelvis: { pitchDeg: 22 } } },
     ),
