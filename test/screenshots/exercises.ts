@@ -55,6 +55,7 @@ export const scenarios: ScreenshotScenario[] = [
       await openGuide(page, 'Back squat');
       await page.getByRole('checkbox', { name: 'Half speed' }).click();
       await pressButton(page, 'Play');
+      await page.locator('[aria-label^="Step 1"][aria-selected="true"]').waitFor();
     },
   },
   {

@@ -1,6 +1,9 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
-import { fillField, pressButton, selectOption } from '../support/browser/appPage';
+import { buildCustomExercise } from '../builders/exercises';
+import { buildSet, buildWorkout } from '../builders/workouts';
+import { fillField, openTab, pressButton, selectOption } from '../support/browser/appPage';
 import {
   openExercisePicker,
   openWorkoutForm,
@@ -8,6 +11,15 @@ import {
   waitForThumbnails,
 } from '../support/browser/exercisePicker';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+const customExercise = buildCustomExercise({ name: 'Half-kneeling single-arm landmine press' });
+const savedWorkout = buildWorkout({
+  date: '2026-10-12',
+  sets: [
+    buildSet({ exerciseId: customExercise.id, weightKg: 22.5, rpe: 9, notes: 'Left side first' }),
+    buildSet({ exerciseId: customExercise.id, weightKg: 25, done: false }),
+  ],
+});
 
 async function enterSets(page: Page) {
   await openExercisePicker(page);
@@ -57,6 +69,18 @@ export const scenarios: ScreenshotScenario[] = [
     async prepare(page) {
       await enterRun(page, '5000');
       await pressButton(page, 'Save workout');
+    },
+  },
+  {
+    name: 'log-workout.edit',
+    account: 'empty',
+    drafts: [draftCreate('customExercise', customExercise), draftCreate('workout', savedWorkout)],
+    async prepare(page) {
+      await openTab(page, 'Progress');
+      await pressButton(page, /Upper body/);
+      await pressButton(page, 'Workout options');
+      await pressButton(page, /^Edit/);
+      await page.getByRole('button', { name: 'Add exercise' }).scrollIntoViewIfNeeded();
     },
   },
   { name: 'log-workout.sets', account: 'empty', prepare: enterSets },
