@@ -9,9 +9,10 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import type { CoreServices } from '../services/CoreServices';
 import { createSyncScheduler } from '../sync/createSyncScheduler';
 import { COMMIT_HANDLERS } from './commitHandlers';
+import { startTimeZoneUpdates } from './timeZoneUpdates';
 import { startWeeklyAdjustments } from './weeklyAdjustments';
 
-/** Opens and migrates the account's database, and starts its sync and weekly adjustments. */
+/** Opens and migrates the account's database, and starts its sync and automatic writes. */
 export async function openAccount(session: Session, services: CoreServices): Promise<Account> {
   const connection = await services.openLogDatabase(session.userId);
   migrateDatabase(connection.database);
@@ -29,8 +30,10 @@ export async function openAccount(session: Session, services: CoreServices): Pro
   const sync = createSyncScheduler(log, api, services);
   void sync.requestSync();
   const stopWeeklyAdjustments = startWeeklyAdjustments(log, sync, services);
+  const stopTimeZoneUpdates = startTimeZoneUpdates(log, sync, services);
 
   async function closeAccount(): Promise<void> {
+    stopTimeZoneUpdates();
     stopWeeklyAdjustments();
     await sync.stop();
     queryClient.clear();
