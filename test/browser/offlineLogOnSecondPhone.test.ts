@@ -1,0 +1,59 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, pressButton, setDeviceState } from '../support/browser/appPage';
+import { expectVisible, test } from '../support/browser/browserTest';
+
+async function logOneEntryOfEachKind(page: Page) {
+  await pressButton(page, 'Add meal');
+  await fillField(page, 'Search or describe', 'banana');
+  await page.getByRole('checkbox', { name: 'Banana', exact: true }).click();
+  await pressButton(page, 'Add to dinner');
+
+  await pressButton(page, 'Add weigh-in');
+  await fillField(page, 'Weight', '79,6');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, /Add last night/);
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Add workout');
+  await pressButton(page, 'Log a finished workout');
+  await pressButton(page, 'Save workout');
+  await page.getByText(/4\schanges saved and waiting to sync/).waitFor();
+}
+
+async function openActivityLog(page: Page) {
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Activity log');
+}
+
+test('entries made offline reach a second phone after a restart', async ({ openApp, user }) => {
+  const firstPhone = await openApp({ session: user.session });
+  await firstPhone.getByText('Nothing logged yet').waitFor();
+  await setDeviceState(firstPhone, { isOnline: false });
+  await logOneEntryOfEachKind(firstPhone);
+
+  await firstPhone.reload();
+  await firstPhone.getByText(/4\schanges saved/).waitFor();
+  await setDeviceState(firstPhone, { isOnline: true });
+  const secondPhone = await openApp({ session: user.session });
+  await openActivityLog(secondPhone);
+
+  for (const name of ['Banana', 'weigh-in', 'last night’s sleep', 'Strength']) {
+    await expectVisible(secondPhone.getByRole('button', { name: `Undo: Added ${name}` }));
+  }
+});
+
+test('an undo on a second phone removes the entry from the first', async ({ openApp, user }) => {
+  const firstPhone = await openApp({ session: user.session });
+  await pressButton(firstPhone, 'Add weigh-in');
+  await fillField(firstPhone, 'Weight', '79.6');
+  await pressButton(firstPhone, 'Save');
+  await firstPhone.getByRole('button', { name: /Weight trend 79\.6/ }).waitFor();
+  const secondPhone = await openApp({ session: user.session });
+  await openActivityLog(secondPhone);
+
+  await pressButton(secondPhone, 'Undo: Added weigh-in');
+
+  await expectVisible(firstPhone.getByRole('button', { name: /Add a weigh-in/ }));
+});
