@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { execa, type Options, type ResultPromise } from 'execa';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 const PREVIEW_DIRECTORY = 'dev/preview';
 const PREVIEW_ASSETS = [

@@ -26,21 +26,18 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const androidPermissionSchema = z.object({
   $: z.object({ 'android:name': z.string(), 'tools:node': z.string().optional() }),
 });
-const introspectionSchema = z.object({
+const nativeFilesSchema = z.object({
   ios: z.object({
-    infoPlist: z.looseObject({ UIBackgroundModes: z.array(z.string()).default([]) }),
+    infoPlist: z.looseObject({ UIBackgroundModes: z.array(z.string()) }),
     entitlements: z.looseObject({}),
   }),
-  _internal: z.object({
-    modResults: z.object({
-      android: z.object({
-        manifest: z.object({
-          manifest: z.object({ 'uses-permission': z.array(androidPermissionSchema) }),
-        }),
-      }),
+  android: z.object({
+    manifest: z.object({
+      manifest: z.object({ 'uses-permission': z.array(androidPermissionSchema) }),
     }),
   }),
 });
+const introspectionSchema = z.object({ _internal: z.object({ modResults: nativeFilesSchema }) });
 
 async function runAppExpo(...args: string[]): Promise<string> {
   const { stdout } = await runExpo(APP_DIRECTORY, args, { env: BUILD_ENVIRONMENT });
@@ -92,11 +89,11 @@ async function checkPrebuild(): Promise<void> {
 
 async function checkPermissions(): Promise<void> {
   const output = await runAppExpo('config', '--type', 'introspect', '--json');
-  const { ios, _internal: generated } = introspectionSchema.parse(JSON.parse(output));
+  const { ios, android } = introspectionSchema.parse(JSON.parse(output))._internal.modResults;
   const usageDescriptions = Object.keys(ios.infoPlist).filter((key) =>
     key.endsWith('UsageDescription'),
   );
-  const androidPermissions = generated.modResults.android.manifest.manifest['uses-permission']
+  const androidPermissions = android.manifest.manifest['uses-permission']
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
     .map(({ $: attributes }) => attributes['android:name']);
 

@@ -3,12 +3,24 @@
  * the permissions in the manifests of libraries, which cannot be seen without the Android SDK.
  */
 export const ALLOWED_PERMISSIONS = {
-  usageDescriptions: ['NSCameraUsageDescription'],
-  backgroundModes: [],
-  entitlements: ['com.apple.developer.applesignin'],
+  usageDescriptions: [
+    'NSCameraUsageDescription',
+    // For the development client.
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ],
+  backgroundModes: ['audio', 'fetch', 'location'],
+  entitlements: ['com.apple.developer.applesignin', 'com.apple.security.application-groups'],
   androidPermissions: [
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.CAMERA',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_LOCATION',
+    'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
   ],
 };

@@ -4,7 +4,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 export type HapticEffect = 'selection' | 'lightImpact' | 'mediumImpact' | 'success' | 'error';
 
-export interface Localization {
+interface Localization {
   /** A BCP 47 tag, which selects number and date formats. */
   locale: string;
   /** The units of the device's region, which apply until a profile exists. */
