@@ -1,4 +1,4 @@
-// Usage: npm run render:exercises -- [id or group ...] [--sheet | --loop | --joints] [--light]
+// Usage: npm run render:exercises -- [id or group ...] [--sheet | --stills | --loop | --joints] [--light]
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
@@ -17,6 +17,7 @@ import {
   listExerciseCells,
   listLoopCells,
   listSheetCells,
+  listStillCells,
   type ScenePair,
 } from './exerciseRendering/cells';
 import { type Cell, renderGrid } from './exerciseRendering/renderGrid';
@@ -26,11 +27,13 @@ const EXERCISES_PER_SHEET = 12;
 const LOOP_CELL_COUNT = 18;
 const EXERCISE_LAYOUT = { columnCount: 3, cellSizePx: 400 };
 const SHEET_LAYOUT = { columnCount: 6, cellSizePx: 260 };
+const STILLS_LAYOUT = { columnCount: 12, cellSizePx: 128 };
 
 const { values: flags, positionals: names } = parseArgs({
   allowPositionals: true,
   options: {
     sheet: { type: 'boolean' },
+    stills: { type: 'boolean' },
     loop: { type: 'boolean' },
     joints: { type: 'boolean' },
     light: { type: 'boolean' },
@@ -88,6 +91,8 @@ if (flags.sheet) {
   chunk(scenePairs, EXERCISES_PER_SHEET).forEach((sheetScenes, index) => {
     writeImage(`sheet-${index + 1}`, sheetScenes.flatMap(listSheetCells), SHEET_LAYOUT);
   });
+} else if (flags.stills) {
+  writeImage('stills', scenePairs.flatMap(listStillCells), STILLS_LAYOUT);
 } else {
   scenePairs.forEach(outputExercise);
 }

@@ -36,3 +36,13 @@ export function listLoopCells({ male, female }: ScenePair, cellCount: number): C
     return { scene: index % 2 === 0 ? male : female, phase, label: `phase ${phase.toFixed(2)}` };
   });
 }
+
+export function listStillCells({ male, female }: ScenePair): Cell[] {
+  const { exerciseId, stillPhase } = male.animation;
+  return [male, female].map((scene) => ({
+    scene,
+    phase: stillPhase,
+    label: exerciseId,
+    isStill: true,
+  }));
+}

@@ -5,6 +5,7 @@ import {
   buildFrame,
   createFrameRenderer,
   measureLoopBounds,
+  measureStillBounds,
   type Scene,
 } from '@workout-meal-log/exercise-animation';
 import type { Colors } from '@workout-meal-log/mobile/src/theme/colors';
@@ -15,6 +16,8 @@ export interface Cell {
   scene: Scene;
   phase: number;
   label: string;
+  /** Fits the cell to the still image instead of the whole loop. */
+  isStill?: boolean;
 }
 
 interface GridOptions {
@@ -39,7 +42,7 @@ const font = skia.Font(typeface, FONT_SIZE_PX);
 
 function drawCell(
   canvas: SkCanvas,
-  { scene, phase, label }: Cell,
+  { scene, phase, label, isStill }: Cell,
   { cellSizePx, colors }: GridOptions,
 ): void {
   const paint = skia.Paint();
@@ -48,7 +51,7 @@ function drawCell(
 
   const width = cellSizePx - 2 * PADDING_PX;
   renderer.drawFrame(canvas, buildFrame(scene, phase), {
-    bounds: measureLoopBounds(scene),
+    bounds: isStill ? measureStillBounds(scene) : measureLoopBounds(scene),
     viewport: { x: PADDING_PX, y: PADDING_PX, width, height: width - FONT_SIZE_PX },
   });
 
