@@ -4,7 +4,7 @@ import type { Equipment, Part, PartStyle } from './Equipment';
 import { createHeldBar, getBarOrder, getGripCenter, getGripOrder, listArms } from './grips';
 import { createCylinder, createRod } from './primitives/cylinders';
 import { createPlate, PLATE_RADIUS } from './primitives/machineParts';
-import { createPost, createTube } from './primitives/tubes';
+import { createPost, createTube, FLOOR_TUBE_HEIGHT } from './primitives/tubes';
 
 const BARBELL_SHAFT_LENGTH = 134;
 const EZ_SHAFT_LENGTH = 82;
@@ -12,7 +12,8 @@ const EZ_BEND_DEPTH = 3.5;
 const PLATE_THICKNESS = 6;
 const SLEEVE = { radius: 2.3, length: 14, material: 'steel' } as const;
 const SMITH_RAIL_OFFSET = 58;
-const SMITH_HEIGHT = 205;
+const SMITH_HEIGHT = 195;
+const SMITH_FRAME_DEPTH = 30;
 
 interface BarbellOptions extends Pick<PartStyle, 'layer'> {
   plateRadius?: number;
@@ -79,7 +80,10 @@ export function createSmithMachine({ plateRadius = 18, layer }: BarbellOptions =
     const getTop = (z: number): Vector => ({ x, y: SMITH_HEIGHT, z });
     const createRail = (z: number, style: PartStyle): Part[] => [
       createRod({ x, y: 20, z }, getTop(z), style),
-      ...createPost({ x, y: 20, z }, { footAxis: X_AXIS, footWidth: 64, ...style }),
+      ...createPost(
+        { x, y: 20, z },
+        { footAxis: X_AXIS, footWidth: 2 * SMITH_FRAME_DEPTH, ...style },
+      ),
       createTube(
         [
           { x, y: y - 7, z },
@@ -88,7 +92,15 @@ export function createSmithMachine({ plateRadius = 18, layer }: BarbellOptions =
         style,
       ),
     ];
+    const createUpright = (z: number): Part =>
+      createTube([
+        getTop(z),
+        { x: x - SMITH_FRAME_DEPTH, y: SMITH_HEIGHT, z },
+        { x: x - SMITH_FRAME_DEPTH, y: FLOOR_TUBE_HEIGHT, z },
+      ]);
     return [
+      createUpright(-SMITH_RAIL_OFFSET),
+      createUpright(SMITH_RAIL_OFFSET),
       ...createRail(SMITH_RAIL_OFFSET, { layer: 'foreground' }),
       createTube([getTop(-SMITH_RAIL_OFFSET), getTop(SMITH_RAIL_OFFSET)], { layer: 'foreground' }),
       ...createBarbellParts(context),

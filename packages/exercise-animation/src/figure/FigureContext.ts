@@ -3,7 +3,7 @@ import type { Muscle } from '@workout-meal-log/domain/exercises';
 import type { Body } from '../anatomy/Body';
 import type { Palette } from '../drawing/palette';
 import type { Camera } from '../math/camera';
-import type { Skeleton } from '../rig/Skeleton';
+import type { Side, Skeleton } from '../rig/Skeleton';
 
 /** The solved figure at one phase of a loop. */
 export interface PoseContext {
@@ -20,6 +20,8 @@ export interface FigureContext extends PoseContext {
   palette: Palette;
   primaryMuscles: readonly Muscle[];
   secondaryMuscles: readonly Muscle[];
+  /** The sides of the body whose muscles are highlighted. */
+  workingSides: readonly Side[];
   isBarefoot: boolean;
   isHairSwinging: boolean;
 }

@@ -27,6 +27,11 @@ const RECEDING_LIMB_DEPTH = -0.35;
 /** The extremity covers the lower segment unless the depth of that segment's axis is below this. */
 const RECEDING_EXTREMITY_DEPTH = -0.75;
 
+function createLimbContext(context: FigureContext, limb: Limb): FigureContext {
+  if (context.workingSides.includes(limb.side)) return context;
+  return { ...context, primaryMuscles: [], secondaryMuscles: [] };
+}
+
 export function buildLimb(context: FigureContext, limb: Limb, appearance: LimbAppearance): Layer[] {
   const { body, camera } = context;
   const { upperSegment, lowerSegment, orders, darkness, extremity } = appearance;
@@ -41,7 +46,8 @@ export function buildLimb(context: FigureContext, limb: Limb, appearance: LimbAp
       ? upperBone.up.z + lowerBone.up.z > RECEDING_LIMB_DEPTH
       : orders.lower > orders.upper;
 
-  const upper = buildLimbSegment(context, {
+  const limbContext = createLimbContext(context, limb);
+  const upper = buildLimbSegment(limbContext, {
     segment: upperSegment,
     loft: upperLoft,
     axis: upperBone.up,
@@ -50,7 +56,7 @@ export function buildLimb(context: FigureContext, limb: Limb, appearance: LimbAp
     fadesAtEnd: !isLowerInFront,
     darkness,
   });
-  const lower = buildLimbSegment(context, {
+  const lower = buildLimbSegment(limbContext, {
     segment: lowerSegment,
     loft: lowerLoft,
     axis: lowerBone.up,

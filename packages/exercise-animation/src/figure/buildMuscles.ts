@@ -25,12 +25,13 @@ export function buildMuscles(context: FigureContext, surface: SegmentSurface): S
   const { body, palette } = context;
   const { segment, loft, silhouette, volume, darkness } = surface;
   const angleSigns = segment === 'torso' ? BOTH_SIDES : [1];
+  const highlightSigns = segment === 'torso' ? context.workingSides : angleSigns;
 
   function buildHighlight(muscles: readonly Muscle[], color: Color): Shape {
     const path: Path = [];
     for (const muscle of muscles) {
       for (const patch of MUSCLE_PATCHES[muscle][segment] ?? []) {
-        for (const angleSign of angleSigns) path.push(...createPatch(loft, patch, angleSign));
+        for (const angleSign of highlightSigns) path.push(...createPatch(loft, patch, angleSign));
       }
     }
     return {

@@ -6,6 +6,8 @@ export const RIGHT = 1;
 export const LEFT = -1;
 /** The sign of a limb's offset along the trunk's lateral axis. */
 export type Side = typeof RIGHT | typeof LEFT;
+export type SideName = 'right' | 'left';
+export const SIDES_BY_NAME: Record<SideName, Side> = { right: RIGHT, left: LEFT };
 
 /** In `upper` and `lower`, y runs down the bone, x is anterior and z points away from the midline. */
 export interface LimbBones {

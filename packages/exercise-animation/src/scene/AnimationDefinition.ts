@@ -4,11 +4,14 @@ import type { Equipment } from '../equipment/Equipment';
 import type { CameraAngles } from '../math/camera';
 import type { Motion } from '../motion/Motion';
 import type { Pose } from '../pose/Pose';
+import type { SideName } from '../rig/Skeleton';
 
 export interface AnimationDefinition {
   camera: CameraAngles;
   equipment: Equipment[];
   isBarefoot?: boolean;
+  /** Limits the muscle highlights to one side, for an exercise of one arm or leg. */
+  workingSide?: SideName;
   /** A shared pose that `startPose` changes. The default is standing. */
   basePose?: Pose;
   startPose?: Pose;

@@ -7,7 +7,7 @@ import { type Camera, createCamera } from '../math/camera';
 import { createTimeline, type Timeline } from '../motion/timeline';
 import { applyPose } from '../pose/applyPose';
 import { STANDING_POSE } from '../pose/standingPose';
-import type { Skeleton } from '../rig/Skeleton';
+import { LEFT, RIGHT, SIDES_BY_NAME, type Skeleton } from '../rig/Skeleton';
 import { solveSkeleton } from '../rig/solveSkeleton';
 import type { ExerciseAnimation } from './AnimationDefinition';
 
@@ -49,6 +49,7 @@ export function solveScene(scene: Scene, phase: number): FigureContext {
     palette,
     primaryMuscles: animation.primaryMuscles,
     secondaryMuscles: animation.secondaryMuscles,
+    workingSides: animation.workingSide ? [SIDES_BY_NAME[animation.workingSide]] : [RIGHT, LEFT],
     isBarefoot: animation.isBarefoot ?? false,
     isHairSwinging: animation.motion.isContinuous ?? false,
   };

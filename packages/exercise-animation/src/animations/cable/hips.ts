@@ -9,6 +9,7 @@ import { RIGHT_HAND_ON_HIP } from './stances';
 
 export const CABLE_HIP_EXERCISES: AnimationDefinitions = {
   'cable-kickback': {
+    workingSide: 'right',
     camera: { yawDeg: -22, pitchDeg: 7 },
     equipment: [
       createCableTower({
@@ -38,6 +39,7 @@ export const CABLE_HIP_EXERCISES: AnimationDefinitions = {
     ),
   },
   'cable-hip-abduction': {
+    workingSide: 'right',
     camera: { yawDeg: -68, pitchDeg: 7 },
     equipment: [
       createCableTower({

@@ -2,12 +2,22 @@ import {
   type AnimationDefinitions,
   createBarAttachment,
   createCableTower,
+  createFloorTube,
   createLegRollers,
   createPost,
   createRepetition,
   createSeat,
+  type Part,
   SEATED_POSE,
 } from '../authoring';
+
+/** A post for the thigh rollers, on a floor tube that joins the seat to the tower. */
+function createThighRollerFrame(): Part[] {
+  return [
+    createFloorTube(0, 82),
+    ...createPost({ x: 31, y: 63, z: 0 }, { footWidth: 12, layer: 'support' }),
+  ];
+}
 
 export const CABLE_PULLDOWNS: AnimationDefinitions = {
   'lat-pulldown': {
@@ -18,9 +28,9 @@ export const CABLE_PULLDOWNS: AnimationDefinitions = {
         attachment: createBarAttachment(108),
         boomLength: 72,
       }),
-      () => createPost({ x: 31, y: 63, z: 0 }, { footWidth: 12, layer: 'support' }),
+      createThighRollerFrame,
       createSeat(),
-      createLegRollers('upper', { x: 12.5, y: 31 }),
+      createLegRollers('upper', { x: 11.5, y: 31 }),
     ],
     basePose: SEATED_POSE,
     startPose: {
@@ -34,9 +44,9 @@ export const CABLE_PULLDOWNS: AnimationDefinitions = {
     motion: createRepetition({
       pelvis: { pitchDeg: -11 },
       spine: { flexionDeg: -8 },
-      arms: { hand: { x: 3, y: 102 }, shrug: -1 },
+      arms: { hand: { x: 4, y: 99 }, shrug: -1 },
     }),
-    stillPhase: 0.42,
+    stillPhase: 0.33,
   },
   'straight-arm-pulldown': {
     camera: { yawDeg: -26, pitchDeg: 7 },

@@ -28,6 +28,7 @@ export const CABLE_PUSHDOWNS: AnimationDefinitions = {
     stillPhase: 0.34,
   },
   'single-arm-pushdown': {
+    workingSide: 'right',
     camera: { yawDeg: -28, pitchDeg: 6 },
     equipment: [
       createCableTower({

@@ -2,27 +2,22 @@ import {
   type AnimationDefinitions,
   createCableTower,
   createFlatBench,
+  createFloorTube,
   createHandleAttachment,
   createPlatform,
   createPost,
   createRepetition,
   createRopeAttachment,
-  createTube,
-  FLOOR_TUBE_HEIGHT,
   getMidlinePoint,
   type Part,
   type PoseContext,
 } from '../authoring';
-import { STAGGERED_STANCE } from './stances';
 
 function createFootrest({ startSkeleton }: PoseContext): Part[] {
   const foot = startSkeleton.rightLeg.end;
   const mount = getMidlinePoint(foot, { x: 5, y: -14 });
   return [
-    createTube([
-      { x: 0, y: FLOOR_TUBE_HEIGHT, z: 0 },
-      { x: 132, y: FLOOR_TUBE_HEIGHT, z: 0 },
-    ]),
+    createFloorTube(-14, 132),
     ...createPost(mount),
     createPlatform(
       getMidlinePoint(foot, { x: -8, y: -10 }),
@@ -66,10 +61,15 @@ export const CABLE_ROWS: AnimationDefinitions = {
   'face-pull': {
     camera: { yawDeg: -42, pitchDeg: 7 },
     equipment: [
-      createCableTower({ pulley: { x: 116, y: 170, z: 0 }, attachment: createRopeAttachment() }),
+      createCableTower({
+        pulley: { x: 116, y: 170, z: 0 },
+        attachment: createRopeAttachment(),
+        minHeight: 182,
+      }),
     ],
-    basePose: STAGGERED_STANCE,
     startPose: {
+      stance: { leanDeg: -1, kneeFlexionDeg: 16 },
+      legs: { foot: { z: 19 } },
       pelvis: { pitchDeg: -3 },
       arms: {
         hand: { x: 58, y: 157, z: 8 },

@@ -8,6 +8,7 @@ import { LEFT_HAND_ON_HIP } from './stances';
 
 export const CABLE_SHOULDER_EXERCISES: AnimationDefinitions = {
   'cable-lateral-raise': {
+    workingSide: 'right',
     camera: { yawDeg: 72, pitchDeg: 6 },
     equipment: [
       createCableTower({
@@ -25,6 +26,7 @@ export const CABLE_SHOULDER_EXERCISES: AnimationDefinitions = {
     ),
   },
   'cable-external-rotation': {
+    workingSide: 'right',
     camera: { yawDeg: 66, pitchDeg: 13 },
     equipment: [
       createCableTower({

@@ -9,19 +9,19 @@ const STRIDE: Pose[] = [
     arms: { elevationDeg: -22, elbowFlexionDeg: 12 },
   },
   {
-    position: { y: 92.3 },
+    position: { y: 92.9 },
     spine: { twistDeg: 4 },
     legs: { foot: { x: 27, y: 0, pitchDeg: 0 } },
     arms: { elevationDeg: -16, elbowFlexionDeg: 12 },
   },
   {
-    position: { y: 94 },
+    position: { y: 94.3 },
     spine: { twistDeg: 0 },
     legs: { foot: { x: 11, y: 0, pitchDeg: 0 } },
     arms: { elevationDeg: -3, elbowFlexionDeg: 16 },
   },
   {
-    position: { y: 92.5 },
+    position: { y: 92.9 },
     spine: { twistDeg: -4 },
     legs: { foot: { x: -5, y: 0, pitchDeg: 3 } },
     arms: { elevationDeg: 10, elbowFlexionDeg: 26 },
@@ -33,21 +33,21 @@ const STRIDE: Pose[] = [
     arms: { elevationDeg: 16, elbowFlexionDeg: 32 },
   },
   {
-    position: { y: 92.3 },
+    position: { y: 92.9 },
     spine: { twistDeg: -4 },
     legs: { foot: { x: -36, y: 1.5, pitchDeg: 55 } },
     arms: { elevationDeg: 10, elbowFlexionDeg: 28 },
   },
   {
-    position: { y: 94 },
+    position: { y: 94.3 },
     spine: { twistDeg: 0 },
     legs: { foot: { x: -14, y: 5, pitchDeg: 38 } },
     arms: { elevationDeg: -3, elbowFlexionDeg: 18 },
   },
   {
-    position: { y: 92.5 },
+    position: { y: 92.9 },
     spine: { twistDeg: 4 },
-    legs: { foot: { x: 27, y: 4, pitchDeg: 0 } },
+    legs: { foot: { x: 29, y: 2.5, pitchDeg: 2 } },
     arms: { elevationDeg: -16, elbowFlexionDeg: 13 },
   },
 ];

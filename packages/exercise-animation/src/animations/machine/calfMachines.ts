@@ -3,6 +3,7 @@ import {
   type AnimationDefinitions,
   createAdjustableBench,
   createBox,
+  createFloorTube,
   createLegRollers,
   createLever,
   createMachineStack,
@@ -24,6 +25,7 @@ import {
   X_AXIS,
 } from '../authoring';
 
+const STEP_X = 60;
 const STEP_HEIGHT = 13;
 const THIGH_ROLLER_OFFSET = { x: 11.5, y: 36 };
 const LOAD_PIVOT: Vector = { x: 6, y: 38, z: 0 };
@@ -39,10 +41,7 @@ function createLoadLever({ skeleton }: PoseContext): Part[] {
   const load = addScaled(LOAD_PIVOT, getDirection(LOAD_PIVOT, link), LOAD_LEVER_LENGTH);
   const layer = 'support';
   return [
-    createTube([
-      { ...LOAD_PIVOT, y: FLOOR_TUBE_HEIGHT },
-      { x: 58, y: FLOOR_TUBE_HEIGHT, z: 0 },
-    ]),
+    createFloorTube(LOAD_PIVOT.x, STEP_X),
     createPlate({ ...load, z: -7 }, { radius: 16, layer }),
     createRod(link, roller, { layer }),
     ...createLever(LOAD_PIVOT, [load], { layer }),
@@ -69,7 +68,7 @@ export const CALF_MACHINE_EXERCISES: AnimationDefinitions = {
     camera: { yawDeg: -18, pitchDeg: 7 },
     equipment: [
       createLoadLever,
-      createBox({ x: 60, height: STEP_HEIGHT, length: 14, width: 44 }),
+      createBox({ x: STEP_X, height: STEP_HEIGHT, length: 14, width: 44 }),
       createSeat({ seatLength: 20 }),
       createLegRollers('upper', THIGH_ROLLER_OFFSET),
     ],
@@ -88,11 +87,10 @@ export const CALF_MACHINE_EXERCISES: AnimationDefinitions = {
     }),
   },
   'calf-press': {
-    camera: { yawDeg: -14, pitchDeg: 6 },
+    camera: { yawDeg: -26, pitchDeg: 6 },
     equipment: [
       createMachineStack({
-        x: 42,
-        z: -52,
+        x: 132,
         height: 128,
         getJoint: ({ rightLeg }) => getMidlinePoint(rightLeg.end, PEDAL_TOP_OFFSET),
       }),
@@ -108,5 +106,6 @@ export const CALF_MACHINE_EXERCISES: AnimationDefinitions = {
       arms: { hand: { x: 0, y: 58, z: 28 }, grip: 'neutral' },
     },
     motion: createRepetition({ legs: { plantarFlexionDeg: 38 } }),
+    stillPhase: 0.32,
   },
 };

@@ -1,6 +1,6 @@
 import {
   type AnimationDefinitions,
-  BACK_CLEARANCE,
+  BACK_PAD_X,
   createAdjustableBench,
   createHandle,
   createLegRollers,
@@ -13,7 +13,6 @@ import {
   getMidlinePoint,
   getRightGrip,
   listArms,
-  PAD_THICKNESS,
   type Part,
   type PoseContext,
   transformPoint,
@@ -26,8 +25,7 @@ const LEVER_Z = -30;
 /** The centre of the spine's bend, in the space of the pelvis. */
 const PIVOT_OFFSET: Vector = { x: 0, y: 20, z: LEVER_Z };
 const SHIN_ROLLER_OFFSET = { x: 8.5, y: 35 };
-/** Offsets from the spine toward the figure's front. */
-const BACK_PAD_X = -BACK_CLEARANCE - PAD_THICKNESS / 2;
+/** The offset from the spine, toward the figure's front. */
 const YOKE_X = -19;
 
 /** An upper back pad with handles over the shoulders, which turns with the chest. */

@@ -1,7 +1,7 @@
 import {
   addScaled,
   type AnimationDefinitions,
-  BACK_CLEARANCE,
+  BACK_PAD_X,
   createHandle,
   createPad,
   createPlate,
@@ -12,14 +12,12 @@ import {
   FLOOR_TUBE_HEIGHT,
   getMidlinePoint,
   listArms,
-  PAD_THICKNESS,
   type Part,
   type PoseContext,
   transformPoint,
 } from '../authoring';
 
-/** Offsets from the spine toward the figure's front. */
-const BACK_PAD_X = -BACK_CLEARANCE - PAD_THICKNESS / 2;
+/** The offset from the spine, toward the figure's front. */
 const RAIL_X = -22;
 const HALF_RAIL_SPACING = 17;
 const PLATE_Z = 32;
@@ -44,8 +42,8 @@ function createRails({ startSkeleton: { pelvis, rightLeg } }: PoseContext): Part
   return [...rails, createPlatform(heelEdge, toeEdge)];
 }
 
-function createSled(context: PoseContext): Part[] {
-  const { pelvis } = context.skeleton;
+/** The far plate uses the 'shadow' layer so that it is drawn behind the rails. */
+function createSled({ skeleton: { pelvis } }: PoseContext): Part[] {
   const loadCenter = getMidlinePoint(pelvis, { x: RAIL_X - 8, y: 30 });
   return [
     createPlate({ ...loadCenter, z: -PLATE_Z }, { radius: 18, layer: 'shadow' }),

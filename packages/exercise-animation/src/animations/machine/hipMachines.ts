@@ -44,6 +44,7 @@ function createThighLever(context: PoseContext, leg: Leg, padOffset: number): Pa
   ];
   const isPadNearer = getDotProduct(leg.upper.lateral, context.camera.view) * padOffset > 0;
   const layer = getLegOrders(context, leg).upper + (isPadNearer ? 1 : -1);
+  // The lever runs behind the shin, so it covers the shin only in a view from behind.
   const leverLayer = context.camera.view.x > 0 ? 'seat' : getLegOrders(context, leg).lower + 0.5;
   return [
     ...createLever(pivot, [bend, heel, toe], { axis: Y_AXIS, layer: leverLayer }),
@@ -61,20 +62,20 @@ function createThighLevers(padOffset: number): Equipment {
 
 export const HIP_MACHINE_EXERCISES: AnimationDefinitions = {
   'hip-abduction': {
-    camera: { yawDeg: -74, pitchDeg: 20 },
+    camera: { yawDeg: -82, pitchDeg: 20 },
     equipment: [
-      createMachineStack({ x: ABDUCTION_TOWER_X, height: 126, getJoint: getRightAnkle }),
+      createMachineStack({ x: ABDUCTION_TOWER_X, height: 112, getJoint: getRightAnkle }),
       createThighLevers(OUTER_PAD_OFFSET),
       createSeat({ seatLength: 16 }),
     ],
     basePose: HIGH_SEAT_POSE,
     startPose: {
-      pelvis: { pitchDeg: 16 },
+      pelvis: { pitchDeg: 20 },
       neck: { flexionDeg: -6 },
-      legs: { hipFlexionDeg: 106, kneeFlexionDeg: 100 },
+      legs: { hipFlexionDeg: 110, kneeFlexionDeg: 100 },
       arms: {
-        hand: { x: ABDUCTION_TOWER_X - 2, y: 104, z: HALF_TOWER_WIDTH + 2 },
-        elbowDirection: { forward: 0, up: -1, out: 0.6 },
+        hand: { x: ABDUCTION_TOWER_X - 2, y: 92, z: HALF_TOWER_WIDTH + 2 },
+        elbowDirection: { forward: 0, up: -0.6, out: 1 },
       },
     },
     motion: createRepetition({ legs: { hipAbductionDeg: 42 } }),

@@ -92,8 +92,9 @@ export const KNEE_MACHINE_EXERCISES: AnimationDefinitions = {
       createAdjustableBench({ backrestLength: 62, seatLength: 22 }),
     ],
     basePose: HIGH_SEAT_POSE,
-    startPose: { legs: { kneeFlexionDeg: 6 }, arms: { hand: { x: -4 } } },
+    startPose: { legs: { kneeFlexionDeg: 6 }, arms: { hand: { x: -1, y: 55 } } },
     motion: createRepetition({ legs: { kneeFlexionDeg: 108 } }),
+    stillPhase: 0.34,
   },
   'lying-leg-curl': {
     camera: { yawDeg: -16, pitchDeg: 16 },

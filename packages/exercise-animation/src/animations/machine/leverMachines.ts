@@ -19,7 +19,7 @@ const SHOULDER_PRESS_LEVERS: HandLevers = {
   length: 69,
   halfSpacing: 47,
 };
-const ROW_LEVERS: HandLevers = { pivot: { x: 44, y: 5 }, length: 80, halfSpacing: 34 };
+const ROW_LEVERS: HandLevers = { pivot: { x: 30, y: 5 }, length: 81, halfSpacing: 34 };
 
 export const LEVER_MACHINE_EXERCISES: AnimationDefinitions = {
   'machine-chest-press': {
@@ -41,10 +41,10 @@ export const LEVER_MACHINE_EXERCISES: AnimationDefinitions = {
       { arms: { hand: getLeverEnd(CHEST_PRESS_LEVERS, 15) } },
       { waypoint: { arms: { hand: getLeverEnd(CHEST_PRESS_LEVERS, 2.5) } } },
     ),
-    stillPhase: 0.32,
+    stillPhase: 0.42,
   },
   'machine-shoulder-press': {
-    camera: { yawDeg: 52, pitchDeg: 7 },
+    camera: { yawDeg: 66, pitchDeg: 7 },
     equipment: [
       createMachineStack({
         x: SHOULDER_PRESS_LEVERS.pivot.x,
@@ -59,14 +59,14 @@ export const LEVER_MACHINE_EXERCISES: AnimationDefinitions = {
       arms: {
         hand: { ...getLeverEnd(SHOULDER_PRESS_LEVERS, 106), z: 36 },
         grip: 'overhand',
-        elbowDirection: { forward: 0.4, up: -1, out: 0.7 },
+        elbowDirection: { forward: 0.15, up: -1, out: 0.9 },
       },
     },
     motion: createRepetition(
       { arms: { hand: getLeverEnd(SHOULDER_PRESS_LEVERS, 61) } },
       { waypoint: { arms: { hand: getLeverEnd(SHOULDER_PRESS_LEVERS, 83.5) } } },
     ),
-    stillPhase: 0.38,
+    stillPhase: 0.28,
   },
   'machine-row': {
     camera: { yawDeg: -36, pitchDeg: 9 },
@@ -80,7 +80,7 @@ export const LEVER_MACHINE_EXERCISES: AnimationDefinitions = {
     startPose: {
       pelvis: { pitchDeg: 8 },
       arms: {
-        hand: { ...getLeverEnd(ROW_LEVERS, 17.5), z: 26 },
+        hand: { ...getLeverEnd(ROW_LEVERS, 28), z: 26 },
         grip: 'neutral',
         protraction: 3,
         elbowDirection: { forward: -0.7, up: -1, out: 0.3 },
@@ -88,8 +88,8 @@ export const LEVER_MACHINE_EXERCISES: AnimationDefinitions = {
       rightArm: { layer: 'nearArm' },
     },
     motion: createRepetition(
-      { arms: { hand: getLeverEnd(ROW_LEVERS, -22.5), protraction: -3 } },
-      { waypoint: { arms: { hand: getLeverEnd(ROW_LEVERS, -2.5) } } },
+      { arms: { hand: getLeverEnd(ROW_LEVERS, -12), protraction: -3 } },
+      { waypoint: { arms: { hand: getLeverEnd(ROW_LEVERS, 8) } } },
     ),
   },
 };

@@ -48,6 +48,6 @@ export const MACHINE_PREACHER_CURL: AnimationDefinitions = {
       arms: { elevationDeg: 58, azimuthDeg: 0, elbowFlexionDeg: 12, grip: 'underhand' },
     },
     motion: createRepetition({ arms: { elbowFlexionDeg: 112 } }),
-    stillPhase: 0.36,
+    stillPhase: 0.42,
   },
 };

@@ -41,6 +41,6 @@ export const SMITH_MACHINE_EXERCISES: AnimationDefinitions = {
       },
     },
     motion: createRepetition({ arms: { hand: { y: 94 } } }),
-    stillPhase: 0.3,
+    stillPhase: 0,
   },
 };

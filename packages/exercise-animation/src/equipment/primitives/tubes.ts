@@ -66,3 +66,8 @@ export function createPost(top: Vector, options: PostOptions = {}): Part[] {
     createTube([base, top], style),
   ];
 }
+
+/** A frame tube that lies on the floor along the x axis. */
+export function createFloorTube(startX: number, endX: number): Part {
+  return createTube([startX, endX].map((x) => ({ x, y: FLOOR_TUBE_HEIGHT, z: 0 })));
+}
