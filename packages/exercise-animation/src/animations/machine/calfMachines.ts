@@ -87,7 +87,7 @@ export const CALF_MACHINE_EXERCISES: AnimationDefinitions = {
     }),
   },
   'calf-press': {
-    camera: { yawDeg: -26, pitchDeg: 6 },
+    camera: { yawDeg: -17, pitchDeg: 6 },
     equipment: [
       createMachineStack({
         x: 132,

@@ -13,7 +13,6 @@ import {
   getLegOrders,
   getMidpoint,
   getRightAnkle,
-  HALF_TOWER_WIDTH,
   type Leg,
   type Part,
   type PoseContext,
@@ -26,7 +25,6 @@ import { HIGH_SEAT_POSE } from './seatedPoses';
 /** Distances from the thigh's axis to its pad, away from the midline. */
 const OUTER_PAD_OFFSET = 9;
 const INNER_PAD_OFFSET = -8.5;
-const ABDUCTION_TOWER_X = 68;
 
 /** A lever that pivots under the hip and carries a knee pad and a footrest. */
 function createThighLever(context: PoseContext, leg: Leg, padOffset: number): Part[] {
@@ -62,21 +60,19 @@ function createThighLevers(padOffset: number): Equipment {
 
 export const HIP_MACHINE_EXERCISES: AnimationDefinitions = {
   'hip-abduction': {
-    camera: { yawDeg: -82, pitchDeg: 20 },
+    camera: { yawDeg: -80, pitchDeg: 20 },
     equipment: [
-      createMachineStack({ x: ABDUCTION_TOWER_X, height: 112, getJoint: getRightAnkle }),
+      createMachineStack({ x: 68, height: 112, getJoint: getRightAnkle }),
       createThighLevers(OUTER_PAD_OFFSET),
+      createSeatHandles(),
       createSeat({ seatLength: 16 }),
     ],
     basePose: HIGH_SEAT_POSE,
     startPose: {
-      pelvis: { pitchDeg: 20 },
+      pelvis: { pitchDeg: 6 },
       neck: { flexionDeg: -6 },
-      legs: { hipFlexionDeg: 110, kneeFlexionDeg: 100 },
-      arms: {
-        hand: { x: ABDUCTION_TOWER_X - 2, y: 92, z: HALF_TOWER_WIDTH + 2 },
-        elbowDirection: { forward: 0, up: -0.6, out: 1 },
-      },
+      legs: { hipFlexionDeg: 96, kneeFlexionDeg: 100 },
+      arms: { hand: { x: -4, z: 26 }, layer: 'nearArm' },
     },
     motion: createRepetition({ legs: { hipAbductionDeg: 42 } }),
   },
