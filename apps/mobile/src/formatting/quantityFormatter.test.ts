@@ -24,3 +24,23 @@ test('carries rounded seconds into the hour', () => {
 test('converts a pace to minutes per mile', () => {
   expect(imperial.formatPace(300)).toBe('8:03\u00A0/mi');
 });
+
+test('shows a dash for an unknown pace', () => {
+  expect(metric.formatPace(null)).toBe('–\u00A0/km');
+});
+
+test('converts a pace to kilometres an hour', () => {
+  expect(metric.formatSpeed(120)).toBe('30.0\u00A0km/h');
+});
+
+test('converts a pace to miles an hour', () => {
+  expect(imperial.formatSpeed(120)).toBe('18.6\u00A0mph');
+});
+
+test('keeps a track distance in metres in imperial units', () => {
+  expect(imperial.formatDistance(400)).toBe('400\u00A0m');
+});
+
+test('keeps half a mile in miles', () => {
+  expect(imperial.formatDistance(804.672)).toBe('0.5\u00A0mi');
+});

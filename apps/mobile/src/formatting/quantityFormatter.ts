@@ -11,6 +11,18 @@ import { memoize, round } from 'es-toolkit';
 
 export const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
+const UNKNOWN_VALUE = '–';
+const SECONDS_PER_HOUR = SECONDS_PER_MINUTE * MINUTES_PER_HOUR;
+
+// The stored value of a speed is in kilometres an hour.
+const SPEED_UNITS: Record<UnitSystem, Unit> = {
+  metric: { symbol: 'km/h', storedValuePerUnit: 1, maxFractionDigits: 1 },
+  imperial: {
+    symbol: 'mph',
+    storedValuePerUnit: toDisplayValue(UNITS.mile.storedValuePerUnit, UNITS.kilometre),
+    maxFractionDigits: 1,
+  },
+};
 
 interface NumberOptions {
   /** Shows exactly this many decimals. By default, trailing zeros are omitted. */
@@ -22,6 +34,9 @@ interface NumberOptions {
 /** Every function takes a stored (metric) value and returns text in the user's units and locale. */
 export interface QuantityFormatter {
   units: DisplayUnits;
+  speedUnit: Unit;
+  /** Metres for a track distance such as 400 m, and otherwise `units.distance`. */
+  getDistanceUnit: (distanceM: number) => Unit;
   /** `1,415`. Rounds to a whole number unless `fractionDigits` is given. */
   formatNumber: (value: number, options?: NumberOptions) => string;
   /** `1 set` or `3 sets`. `plural` defaults to `singular` with an s. */
@@ -38,8 +53,20 @@ export interface QuantityFormatter {
   formatDuration: (durationSec: number) => string;
   /** `1:12` or `1:05:09` */
   formatStopwatch: (durationSec: number) => string;
-  /** `5:08 /km` */
-  formatPace: (paceSecPerKm: number) => string;
+  /** `5:08 /km`, or `– /km` for `null`. */
+  formatPace: (paceSecPerKm: number | null) => string;
+  /** `26.4`, for a column whose header names `speedUnit`. */
+  formatSpeedValue: (paceSecPerKm: number | null) => string;
+  /** `26.4 km/h`, `16.4 mph`, or `– km/h` for `null`. */
+  formatSpeed: (paceSecPerKm: number | null) => string;
+}
+
+export function convertPaceToKmPerHour(paceSecPerKm: number): number {
+  return SECONDS_PER_HOUR / paceSecPerKm;
+}
+
+export function convertSpeedToSecPerKm(speedKmPerHour: number): number {
+  return SECONDS_PER_HOUR / speedKmPerHour;
 }
 
 function joinWords(...words: (string | number)[]): string {
@@ -72,6 +99,7 @@ function formatStopwatch(durationSec: number): string {
 
 export function createQuantityFormatter(locale: string, unitSystem: UnitSystem): QuantityFormatter {
   const units = DISPLAY_UNITS[unitSystem];
+  const speedUnit = SPEED_UNITS[unitSystem];
   // Constructing a NumberFormat is slow on Hermes.
   const getNumberFormat = memoize(
     (minimumFractionDigits: number) => new Intl.NumberFormat(locale, { minimumFractionDigits }),
@@ -93,8 +121,24 @@ export function createQuantityFormatter(locale: string, unitSystem: UnitSystem):
     return joinWords(formatValue(storedValue, unit, options), unit.symbol);
   }
 
+  function getDistanceUnit(distanceM: number): Unit {
+    // A distance that was typed in miles, such as 0.5, is not a whole number of metres.
+    const isMetric = unitSystem === 'metric' || Number.isInteger(distanceM);
+    return isMetric && distanceM < UNITS.kilometre.storedValuePerUnit
+      ? UNITS.metre
+      : units.distance;
+  }
+
+  function formatSpeedValue(paceSecPerKm: number | null): string {
+    if (!paceSecPerKm) return UNKNOWN_VALUE;
+    return formatValue(convertPaceToKmPerHour(paceSecPerKm), speedUnit, { fractionDigits: 1 });
+  }
+
   return {
     units,
+    speedUnit,
+    getDistanceUnit,
+    formatSpeedValue,
     formatValue,
     formatQuantity,
     formatDuration,
@@ -104,14 +148,12 @@ export function createQuantityFormatter(locale: string, unitSystem: UnitSystem):
       joinWords(formatRounded(count, 0), count === 1 ? singular : plural),
     formatWeight: (weightKg, options) => formatQuantity(weightKg, units.weight, options),
     formatKcal: (kcal, options) => formatQuantity(kcal, UNITS.kilocalorie, options),
-    formatDistance(distanceM, options) {
-      // Track distances are in metres in both unit systems.
-      const isTrackDistance = distanceM < UNITS.kilometre.storedValuePerUnit && !options;
-      return formatQuantity(distanceM, isTrackDistance ? UNITS.metre : units.distance, options);
-    },
+    formatSpeed: (paceSecPerKm) => joinWords(formatSpeedValue(paceSecPerKm), speedUnit.symbol),
+    formatDistance: (distanceM, options) =>
+      formatQuantity(distanceM, options ? units.distance : getDistanceUnit(distanceM), options),
     formatPace(paceSecPerKm) {
       const kilometresPerUnit = toDisplayValue(units.distance.storedValuePerUnit, UNITS.kilometre);
-      const pace = formatStopwatch(paceSecPerKm * kilometresPerUnit);
+      const pace = paceSecPerKm ? formatStopwatch(paceSecPerKm * kilometresPerUnit) : UNKNOWN_VALUE;
       return joinWords(pace, `/${units.distance.symbol}`);
     },
   };

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { size, spacing } from '../../theme/tokens';
+import { size } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -28,10 +28,11 @@ export function NavigationBar({
   ...props
 }: NavigationBarProps): ReactNode {
   const closeScreen = useCloseScreen();
-  const sideStyle = [styles.side, props.trailing !== undefined && styles.wideSide];
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <Row gap="sm" style={styles.bar}>
-      <Row style={sideStyle}>
+      {/* Equal sides keep the title centred. */}
+      <Row style={{ minWidth: trailingWidth }}>
         <IconButton
           icon={dismissIcon === 'back' ? ChevronLeft : X}
           accessibilityLabel={dismissIcon === 'back' ? 'Back' : 'Close'}
@@ -51,7 +52,12 @@ export function NavigationBar({
         )}
         {props.children}
       </Column>
-      <Row gap="sm" justify="flex-end" style={sideStyle}>
+      <Row
+        gap="sm"
+        justify="flex-end"
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        style={styles.trailing}
+      >
         {props.trailing}
       </Row>
     </Row>
@@ -60,7 +66,5 @@ export function NavigationBar({
 
 const styles = StyleSheet.create({
   bar: { minHeight: size.navigationBar },
-  // Equal sides keep the title centred.
-  side: { minWidth: size.buttonMedium },
-  wideSide: { minWidth: 2 * size.buttonMedium + spacing.sm },
+  trailing: { minWidth: size.buttonMedium },
 });

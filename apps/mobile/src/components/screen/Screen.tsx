@@ -1,19 +1,45 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../theme/tokens';
 import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
 
+export type ScrollViewHandle = ComponentRef<typeof KeyboardAwareScrollView>;
+
+export interface ScreenScrollProps {
+  scrollRef?: Ref<ScrollViewHandle>;
+  /** Called with the height between the header and the footer. */
+  onViewportHeightChange?: (height: number) => void;
+}
+
+interface ScreenProps extends ScreenSlots, ScreenScrollProps, PropsWithChildren {
+  keyboardDismissMode?: 'interactive' | 'on-drag';
+}
+
 /** A screen whose content scrolls, and keeps the focused field above the keyboard and footer. */
-export function Screen({ children, ...slots }: PropsWithChildren<ScreenSlots>): ReactNode {
+export function Screen({
+  scrollRef,
+  onViewportHeightChange,
+  keyboardDismissMode = 'interactive',
+  children,
+  ...slots
+}: ScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...slots} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
+        onLayout={(event) => onViewportHeightChange?.(event.nativeEvent.layout.height)}
         bottomOffset={footerHeight + spacing.lg}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={keyboardDismissMode}
         contentContainerStyle={styles.content}
       >
         {children}

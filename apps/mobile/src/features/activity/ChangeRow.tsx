@@ -1,5 +1,4 @@
 import type { Change } from '@workout-meal-log/domain/changes';
-import { compact } from 'es-toolkit';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../formatting/FormatterContext';
+import { joinDetails } from '../../formatting/joinDetails';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { ACTOR_BADGES } from './actors';
@@ -65,7 +65,7 @@ export function ChangeRow(props: ChangeRowProps): ReactNode {
       <Row style={styles.details}>
         <Badge {...ACTOR_BADGES[change.actor]} />
         <Text variant="footnote" color="textSecondary">
-          {compact([formatTime(change.createdAt), description.summary]).join(' · ')}
+          {joinDetails([formatTime(change.createdAt), description.summary])}
         </Text>
       </Row>
     </>

@@ -1,17 +1,18 @@
 import type { LocalDate } from '@workout-meal-log/domain/dates';
+import { downsampleSeries } from '@workout-meal-log/domain/routes';
 import { type ReactNode, useState } from 'react';
 
 import { useLogQuery } from '../../account/useLogQuery';
 import { Card } from '../../components/Card';
 import { ChartHeadline } from '../../components/charts/ChartHeadline';
+import { type ChartRange, getHistoryDates } from '../../components/charts/chartRanges';
+import { RangeControl } from '../../components/charts/RangeControl';
 import { Column } from '../../components/Stack';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { type Measurement, readMeasurements } from './bodyQueries';
-import { type ChartRange, getHistoryDates } from './chart/chartRanges';
 import { describePeriod } from './chart/describePeriod';
 import { MeasurementChart } from './chart/MeasurementChart';
-import { RangeControl } from './chart/RangeControl';
-import { downsampleItems, keepLastPerDate } from './chart/sampling';
+import { keepLastPerDate, MAX_CHART_POINT_COUNT } from './chart/sampling';
 import { getMeasurementType, type MeasurementName } from './measurements';
 
 interface MeasurementSectionProps {
@@ -29,8 +30,9 @@ export function MeasurementSection({ name, latest }: MeasurementSectionProps): R
     key: ['measurements', column, range, today],
     dependsOn: ['bodyMetric'],
     read: (database) =>
-      downsampleItems(
+      downsampleSeries(
         keepLastPerDate(readMeasurements(database, column, getHistoryDates(range, today))),
+        MAX_CHART_POINT_COUNT,
       ),
   });
 

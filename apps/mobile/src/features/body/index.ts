@@ -1,4 +1,3 @@
-export { readLatestTrend } from './bodyQueries';
 export { MIN_WEIGHT_AXIS_SPAN_KG } from './chart/weightChartData';
 export { NeedMoreWeighInsCard } from './NeedMoreWeighInsCard';
 export { bodyRoutes } from './routes';

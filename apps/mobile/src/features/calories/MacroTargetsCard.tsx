@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { MACROS } from '../../components/macros';
-import { Metric } from '../../components/Metric';
 import { ProgressBar } from '../../components/progress/ProgressBar';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Statistic } from '../../components/Statistic';
 import { useFormatter } from '../../formatting/FormatterContext';
 
 const MIN_COLUMN_WIDTH = 64;
@@ -21,18 +20,16 @@ export function MacroTargetsCard({ target }: { target: Nutrients }): ReactNode {
         {MACROS.map(({ field, label, tone }) => (
           <Column
             key={field}
-            accessible
             gap="md"
             flex={target[field] * KCAL_PER_GRAM[tone]}
             style={{ minWidth: MIN_COLUMN_WIDTH }}
           >
             <ProgressBar progress={target[field] > 0 ? 1 : 0} color={tone} height={8} />
-            <Column>
-              <Text variant="footnote" color="textSecondary">
-                {label}
-              </Text>
-              <Metric variant="metricSmall">{formatQuantity(target[field], UNITS.gram)}</Metric>
-            </Column>
+            <Statistic
+              variant="metricSmall"
+              label={label}
+              value={formatQuantity(target[field], UNITS.gram)}
+            />
           </Column>
         ))}
       </Row>

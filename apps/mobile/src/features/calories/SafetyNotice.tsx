@@ -9,7 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { RESTRICTION_EXPLANATIONS } from './describeAdjustment';
+import { LIMIT_EXPLANATIONS } from './describeAdjustment';
 
 // A smaller predicted loss results from rounding or from the daily movement of the trend.
 const DEFICIT_RATE_KG_PER_WEEK = -0.05;
@@ -30,22 +30,20 @@ function findNotice({ inputs, targetKcal, projection }: SafetyNoticeProps): Noti
   const restriction = findDeficitRestriction(inputs);
 
   if (restriction && predictRateKgPerWeek(inputs, targetKcal) < DEFICIT_RATE_KG_PER_WEEK) {
-    const message = `${RESTRICTION_EXPLANATIONS[restriction]} Tap Edit for the suggested target.`;
+    const message = `${LIMIT_EXPLANATIONS[restriction]} Tap Edit for the suggested target.`;
     return { title: 'This target is low for you.', message };
   }
   if (restriction && goal === 'lose') {
-    return { title: 'Weight loss is paused.', message: RESTRICTION_EXPLANATIONS[restriction] };
+    return { title: 'Weight loss is paused.', message: LIMIT_EXPLANATIONS[restriction] };
   }
   if (projection.restriction && !restriction) {
     return {
       title: 'The projection levels off.',
-      message: RESTRICTION_EXPLANATIONS[projection.restriction],
+      message: LIMIT_EXPLANATIONS[projection.restriction],
     };
   }
   if (goal === 'lose' && targetKcal <= CALORIE_FLOOR_KCAL[sex]) {
-    const message =
-      'The app never goes below it, so you may lose weight more slowly than your pace.';
-    return { title: 'This is your lowest target.', message };
+    return { title: 'This is your lowest target.', message: LIMIT_EXPLANATIONS.floor };
   }
   return null;
 }

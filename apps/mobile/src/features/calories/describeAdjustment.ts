@@ -1,6 +1,5 @@
 import {
   type AdjustmentLimit,
-  type DeficitRestriction,
   MAX_FORMULA_DEVIATION_KCAL,
   MAX_WEEKLY_CHANGE_KCAL,
 } from '@workout-meal-log/domain/targets';
@@ -10,16 +9,13 @@ import { NO_BREAK_SPACE } from '../../formatting/quantityFormatter';
 
 const STEADY_RATE_KG_PER_WEEK = 0.005;
 
-export const RESTRICTION_EXPLANATIONS: Record<DeficitRestriction, string> = {
+/** Why a safety rule overrides the user's pace. */
+export const LIMIT_EXPLANATIONS: Record<AdjustmentLimit, string> = {
   underage: 'Under 18 your body is still growing, so the app plans no calorie deficit.',
   underweight: 'The app plans no calorie deficit below a body mass index of 18.5.',
-};
-
-export const LIMIT_EXPLANATIONS: Record<AdjustmentLimit, string> = {
-  ...RESTRICTION_EXPLANATIONS,
   weeklyChange: `Your target moves at most ${MAX_WEEKLY_CHANGE_KCAL}${NO_BREAK_SPACE}kcal a week, so that one unusual week can’t swing it.`,
   formulaRange: `Adjustments stay within ${MAX_FORMULA_DEVIATION_KCAL}${NO_BREAK_SPACE}kcal of the estimate for your body, activity and pace.`,
-  floor: 'This is the lowest daily target that the app sets for you.',
+  floor: 'The app sets no lower target, so you may lose weight more slowly than your pace.',
 };
 
 export function describeObservedRate(rateKgPerWeek: number, { formatWeight }: Formatter): string {

@@ -1,6 +1,6 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { type Profile, PROFILE_ID } from '@workout-meal-log/domain/profile';
-import type { TargetInputs } from '@workout-meal-log/domain/targets';
+import { computeFormulaTarget, type TargetInputs } from '@workout-meal-log/domain/targets';
 import { toStoredValue, UNITS } from '@workout-meal-log/domain/units';
 import { useState } from 'react';
 
@@ -8,7 +8,8 @@ import { useAccount } from '../../account/AccountContext';
 import { useCommit } from '../../account/useCommit';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { useServices } from '../../services/ServicesContext';
-import { type AboutYou, draftFormulaTarget } from '../profile';
+import { draftTodayTarget } from '../calories';
+import type { AboutYou } from '../profile';
 
 const DEFAULT_PACE_KG_PER_WEEK = { metric: 0.5, imperial: toStoredValue(1, UNITS.pound) };
 
@@ -58,7 +59,10 @@ export function useOnboarding(): Onboarding {
 
   function saveProfile(): void {
     if (!targetInputs) return;
-    commit([draftCreate('profile', targetInputs.profile), draftFormulaTarget(log, targetInputs)]);
+    commit([
+      draftCreate('profile', targetInputs.profile),
+      draftTodayTarget(log, computeFormulaTarget(targetInputs), 'formula'),
+    ]);
   }
 
   return {

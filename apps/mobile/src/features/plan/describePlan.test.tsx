@@ -26,8 +26,18 @@ test.each<[string, Partial<Step>]>([
   ],
 ])('describes a step as "%s"', (expectedText, overrides) => {
   expect(
-    normalizeSpaces(describeStep(buildStep(overrides), { loadType: 'external' }, formatter)),
+    normalizeSpaces(describeStep(buildStep(overrides), 'run', { loadType: 'external' }, formatter)),
   ).toBe(expectedText);
+});
+
+test('describes the target of a ride as a speed', () => {
+  const step = buildStep({
+    kind: 'time',
+    sets: createSets(1, { durationSec: 600 }),
+    paceSecPerKm: 120,
+  });
+
+  expect(normalizeSpaces(describeStep(step, 'ride', null, formatter))).toBe('10 min · 30.0 km/h');
 });
 
 test('counts an exercise that has two steps once', () => {

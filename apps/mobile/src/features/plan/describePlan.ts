@@ -9,6 +9,8 @@ import { isEnduranceType } from '@workout-meal-log/domain/player';
 import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import { compact, sumBy, uniq } from 'es-toolkit';
 
+import { describeIntensity } from '../../formatting/intensity';
+import { joinDetails } from '../../formatting/joinDetails';
 import type { QuantityFormatter } from '../../formatting/quantityFormatter';
 import { describeSets } from '../workouts';
 
@@ -19,17 +21,6 @@ const UNLOADED_EXERCISE = { loadType: 'bodyweight' } as const;
 
 const COARSE_ESTIMATE_FROM_SEC = 900;
 const COARSE_ESTIMATE_STEP_SEC = 300;
-
-export const EFFORT_LABELS: Record<NonNullable<Step['effort']>, string> = {
-  easy: 'Easy',
-  moderate: 'Steady',
-  hard: 'Hard',
-  max: 'All out',
-};
-
-export function joinDetails(details: (string | null | undefined | false)[]): string {
-  return compact(details).join(' · ');
-}
 
 /** The name of a group of linked steps in a workout of `type`. */
 export function getGroupLabel(type: WorkoutType): string {
@@ -52,13 +43,13 @@ export function formatEstimate(template: TemplateContent, formatter: QuantityFor
 /** `3 × 8 · 40 kg` or `6 × 400 m · 4:30 /km` */
 export function describeStep(
   step: Step,
+  type: WorkoutType,
   exercise: Pick<Exercise, 'loadType'> | null,
   formatter: QuantityFormatter,
 ): string {
   return joinDetails([
     describeSets(step.sets, exercise ?? UNLOADED_EXERCISE, formatter),
-    step.paceSecPerKm !== null && formatter.formatPace(step.paceSecPerKm),
-    step.effort && EFFORT_LABELS[step.effort].toLowerCase(),
+    describeIntensity(step, type, formatter),
   ]);
 }
 

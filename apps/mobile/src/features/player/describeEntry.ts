@@ -1,7 +1,8 @@
 import type { Exercise, ExerciseCatalog } from '@workout-meal-log/domain/exercises';
 import type { PlayerStep, SetEntry } from '@workout-meal-log/domain/player';
-import { lowerFirst, upperFirst } from 'es-toolkit';
+import { lowerFirst } from 'es-toolkit';
 
+import { EFFORT_LABELS } from '../../formatting/intensity';
 import type { QuantityFormatter } from '../../formatting/quantityFormatter';
 import { describeSet } from '../workouts';
 
@@ -34,5 +35,5 @@ export function describeSetTarget(
 
 /** `Easy running`, or `Running` for a step without an effort. */
 export function describeInterval({ effort }: PlayerStep, { name }: Exercise): string {
-  return effort ? `${upperFirst(effort)} ${lowerFirst(name)}` : name;
+  return effort ? `${EFFORT_LABELS[effort]} ${lowerFirst(name)}` : name;
 }

@@ -1,4 +1,5 @@
 import { draftSave, hasEffect } from '@workout-meal-log/domain/changes';
+import { computeFormulaTarget } from '@workout-meal-log/domain/targets';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
@@ -10,18 +11,17 @@ import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
 import { SectionFootnote } from '../../components/SectionHeader';
 import { useFormatter } from '../../formatting/FormatterContext';
-import { readDailyTarget } from '../calories';
+import { useLatestTrend } from '../body';
+import { draftTodayTarget, readDailyTarget } from '../calories';
 import { AboutYouFields } from './AboutYouFields';
 import type { AboutYou } from './aboutYouForm';
-import { draftFormulaTarget } from './draftFormulaTarget';
 import { useAboutYouForm } from './useAboutYouForm';
-import { useTrendWeightKg } from './useTrendWeightKg';
 
 export function AboutYouScreen(): ReactNode {
   const { log } = useAccount();
   const profile = useProfile();
   const { today } = useFormatter();
-  const trendWeightKg = useTrendWeightKg();
+  const trendWeightKg = useLatestTrend().at(-1)?.trendKg;
   const { commit, commitError } = useCommit();
   const { control, handleSubmit, formState } = useAboutYouForm(profile);
   const { discardPrompt, closeForm } = useDiscardGuard(formState.isDirty);
@@ -32,7 +32,8 @@ export function AboutYouScreen(): ReactNode {
     const hasManualTarget = readDailyTarget(log.database, today)?.reason === 'manual';
     if (drafts.some(hasEffect) && !hasManualTarget) {
       const weightKg = trendWeightKg ?? newProfile.startWeightKg;
-      drafts.push(draftFormulaTarget(log, { profile: newProfile, weightKg, date: today }));
+      const target = computeFormulaTarget({ profile: newProfile, weightKg, date: today });
+      drafts.push(draftTodayTarget(log, target, 'formula'));
     }
     if (commit(drafts, { confirmation: 'Profile saved' })) closeForm();
   }

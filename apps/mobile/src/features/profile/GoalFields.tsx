@@ -13,27 +13,23 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { OptionCard } from '../../components/form/OptionCard';
-import { Metric } from '../../components/Metric';
 import { SectionFootnote } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Statistic } from '../../components/Statistic';
 import { type Formatter, useFormatter } from '../../formatting/FormatterContext';
+import { LIMIT_EXPLANATIONS } from '../calories';
 import { PaceSlider } from './PaceSlider';
 import { formatHeight, GOAL_LABELS } from './profileText';
 
 const PREVIEW_WEEK_COUNT = 6;
 const PACE_TOLERANCE_KG_PER_WEEK = 0.01;
 const GOAL_ICONS = { lose: TrendingDown, maintain: MoveRight, gain: TrendingUp };
-const RESTRICTION_MESSAGES = {
-  underage: 'Under 18, the app sets no calorie deficit. This target maintains your weight.',
-  underweight: 'Your weight is low for your height, so the app sets no calorie deficit.',
-};
 
 function explainTarget(inputs: TargetInputs, rateKgPerWeek: number, formatter: Formatter): string {
   const restriction = findDeficitRestriction(inputs);
-  if (inputs.profile.goal === 'lose' && restriction) return RESTRICTION_MESSAGES[restriction];
+  if (inputs.profile.goal === 'lose' && restriction) return LIMIT_EXPLANATIONS[restriction];
   if (rateKgPerWeek > computeSignedPaceKgPerWeek(inputs) + PACE_TOLERANCE_KG_PER_WEEK) {
-    return 'This is the lowest target that the app sets, so expect a slower pace.';
+    return LIMIT_EXPLANATIONS.floor;
   }
   const height = formatHeight(inputs.profile.heightCm, formatter);
   return `An estimate from ${formatter.formatWeight(inputs.weightKg)}, ${height} and your activity level.`;
@@ -75,16 +71,14 @@ export function GoalFields({ inputs, onChange }: GoalFieldsProps): ReactNode {
           )}
           <Row>
             <Column flex={1}>
-              <Text variant="footnoteStrong" color="caloriesText">
-                Daily target
-              </Text>
-              <Metric>{formatter.formatKcal(kcal)}</Metric>
+              <Statistic tone="calories" label="Daily target" value={formatter.formatKcal(kcal)} />
             </Column>
             <Column flex={1}>
-              <Text variant="footnoteStrong" color="bodyText">
-                In {PREVIEW_WEEK_COUNT} weeks
-              </Text>
-              <Metric>{formatter.formatWeight(projectedWeightKg, { fractionDigits: 1 })}</Metric>
+              <Statistic
+                tone="body"
+                label={`In ${PREVIEW_WEEK_COUNT} weeks`}
+                value={formatter.formatWeight(projectedWeightKg, { fractionDigits: 1 })}
+              />
             </Column>
           </Row>
         </Column>

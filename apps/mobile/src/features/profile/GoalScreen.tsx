@@ -1,5 +1,6 @@
 import { draftSave, hasEffect } from '@workout-meal-log/domain/changes';
 import type { Profile } from '@workout-meal-log/domain/profile';
+import { computeFormulaTarget } from '@workout-meal-log/domain/targets';
 import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
@@ -10,27 +11,25 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useFormatter } from '../../formatting/FormatterContext';
+import { draftTodayTarget, useTargetInputs } from '../calories';
 import { ActivityOptions } from './ActivityOptions';
-import { draftFormulaTarget } from './draftFormulaTarget';
 import { GoalFields } from './GoalFields';
-import { useTrendWeightKg } from './useTrendWeightKg';
 
 export function GoalScreen(): ReactNode {
   const { log } = useAccount();
   const profile = useProfile();
-  const { today } = useFormatter();
-  const weightKg = useTrendWeightKg() ?? profile.startWeightKg;
+  const currentInputs = useTargetInputs();
   const { commit, commitError } = useCommit();
   const [edits, setEdits] = useState<Partial<Profile>>({});
 
-  const inputs = { profile: { ...profile, ...edits }, weightKg, date: today };
+  const inputs = { ...currentInputs, profile: { ...profile, ...edits } };
   const profileDraft = draftSave('profile', profile, inputs.profile);
   const isEdited = hasEffect(profileDraft);
   const { discardPrompt, closeForm } = useDiscardGuard(isEdited);
 
   function saveGoal(): void {
-    const drafts = isEdited ? [profileDraft, draftFormulaTarget(log, inputs)] : [];
+    const targetDraft = draftTodayTarget(log, computeFormulaTarget(inputs), 'formula');
+    const drafts = isEdited ? [profileDraft, targetDraft] : [];
     if (commit(drafts, { confirmation: 'Goal and calorie target saved' })) closeForm();
   }
 

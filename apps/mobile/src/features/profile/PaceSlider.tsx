@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Slider } from '../../components/form/Slider';
-import { Metric } from '../../components/Metric';
 import { Column, Row } from '../../components/Stack';
+import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 
@@ -25,10 +25,7 @@ export function PaceSlider({ paceKgPerWeek, onChange }: PaceSliderProps): ReactN
 
   return (
     <Column>
-      <Text variant="footnoteStrong" color="bodyText">
-        Your pace
-      </Text>
-      <Metric variant="metricLarge">{paceText}</Metric>
+      <Statistic variant="metricLarge" tone="body" label="Your pace" value={paceText} />
       <Slider
         accessibilityLabel="Pace"
         valueText={paceText}

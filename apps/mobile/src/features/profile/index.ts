@@ -2,7 +2,6 @@ export { AboutYouFields } from './AboutYouFields';
 export type { AboutYou } from './aboutYouForm';
 export { ActivityOptions } from './ActivityOptions';
 export { ProfileButton } from './Avatar';
-export { draftFormulaTarget } from './draftFormulaTarget';
 export { GoalFields } from './GoalFields';
 export {
   ACTIVITY_LABELS,

@@ -2,12 +2,12 @@ import { type LocalDate, toEpochDay } from '@workout-meal-log/domain/dates';
 import { toDisplayValue } from '@workout-meal-log/domain/units';
 import type { ReactNode } from 'react';
 
+import { createDateAxis } from '../../../components/charts/dateAxis';
 import { LineChart } from '../../../components/charts/LineChart';
 import { computeValueAxis } from '../../../components/charts/valueAxis';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import type { Measurement } from '../bodyQueries';
 import { getMeasurementType, type MeasurementName } from '../measurements';
-import { createDateAxis } from './dateAxis';
 
 const CHART_HEIGHT = 232;
 const MIN_AXIS_SPAN = 3;

@@ -3,9 +3,9 @@ import { type LocalDate, toEpochDay } from '@workout-meal-log/domain/dates';
 import { toDisplayValue, type Unit } from '@workout-meal-log/domain/units';
 
 import type { ChartPoint } from '../../../components/charts/chartLayout';
+import { createDateAxis, type DateAxis } from '../../../components/charts/dateAxis';
 import { computeValueAxis, type ValueAxis } from '../../../components/charts/valueAxis';
 import type { Formatter } from '../../../formatting/FormatterContext';
-import { createDateAxis, type DateAxis } from './dateAxis';
 import { keepLastPerDate } from './sampling';
 import type { TrendSegments } from './weightHistory';
 

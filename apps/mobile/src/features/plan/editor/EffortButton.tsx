@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
-import { EFFORT_LABELS } from '../describePlan';
+import { EFFORT_LABELS } from '../../../formatting/intensity';
 
 const NO_EFFORT_LABEL = 'Not set';
 

@@ -22,6 +22,7 @@ export function StepEditor({ step, editor }: EditedStepProps): ReactNode {
     <>
       <StepRow
         step={step}
+        workoutType={editor.type}
         actionIcon={isExpanded ? ChevronUp : ChevronDown}
         onPress={() => editor.toggleStep(step)}
       >

@@ -9,6 +9,7 @@ import { useStepExercise } from '../steps/useStepExercise';
 import { EffortButton } from './EffortButton';
 import { PaceInput } from './PaceInput';
 import { RestRow } from './RestRow';
+import { SpeedInput } from './SpeedInput';
 import type { EditedStepProps } from './useStepsEditor';
 
 interface ToggleRowProps {
@@ -21,10 +22,22 @@ function ToggleRow({ title, ...props }: ToggleRowProps): ReactNode {
   return <ListRow title={title} trailing={<Toggle accessibilityLabel={title} {...props} />} />;
 }
 
+function PaceRow({ step, editor }: EditedStepProps): ReactNode {
+  const exercise = useStepExercise(step);
+  const inputProps = {
+    paceSecPerKm: step.paceSecPerKm,
+    onChange: (paceSecPerKm: number | null) => editor.updateStep(step, { paceSecPerKm }),
+  };
+  if (!exercise) return null;
+  if (editor.type === 'ride') {
+    return <ListRow title="Speed" trailing={<SpeedInput {...inputProps} />} />;
+  }
+  return <ListRow title="Pace" trailing={<PaceInput exercise={exercise} {...inputProps} />} />;
+}
+
 /** Shows the options that suit the step, and any other that has a value. */
 export function StepOptions({ step, editor }: EditedStepProps): ReactNode {
   const { type, steps, updateStep, linkStep } = editor;
-  const exercise = useStepExercise(step);
   const isContinuous = step.kind === 'time' || step.kind === 'distance';
   const hasPace = step.paceSecPerKm !== null || (isContinuous && isEnduranceType(type));
   const hasEffort = step.effort !== null || hasPace || (isContinuous && type === 'other');
@@ -32,18 +45,7 @@ export function StepOptions({ step, editor }: EditedStepProps): ReactNode {
   return (
     <View>
       <List>
-        {exercise && hasPace && (
-          <ListRow
-            title="Pace"
-            trailing={
-              <PaceInput
-                exercise={exercise}
-                paceSecPerKm={step.paceSecPerKm}
-                onChange={(paceSecPerKm) => updateStep(step, { paceSecPerKm })}
-              />
-            }
-          />
-        )}
+        {hasPace && <PaceRow step={step} editor={editor} />}
         {hasEffort && (
           <ListRow
             title="Effort"

@@ -113,6 +113,18 @@ describe('step options', () => {
     });
   });
 
+  test('stores the target speed of a ride in seconds per kilometre', async () => {
+    const log = await renderEditor({
+      type: 'ride',
+      steps: [{ ...RUN_STEP, exerciseId: 'cycling' }],
+    });
+    await pressButton(/Cycling/);
+
+    await fillField('Target speed', '30');
+
+    expect(await savePlan(log)).toMatchObject({ steps: [{ paceSecPerKm: 120 }] });
+  });
+
   test('sets the effort', async () => {
     const log = await renderEditor({ type: 'run', steps: [RUN_STEP] });
     await pressButton(/Running/);

@@ -5,6 +5,7 @@ import {
   type Step,
   type WorkoutTemplate,
 } from '@workout-meal-log/domain/plans';
+import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -33,12 +34,12 @@ function splitIntoSections(steps: Step[]): StepSection[] {
   return sections;
 }
 
-function GuideStepRow({ step }: { step: Step }): ReactNode {
+function GuideStepRow(props: { step: Step; workoutType: WorkoutType }): ReactNode {
   const navigation = useNavigation();
-  const { exerciseId } = step;
-  if (exerciseId === null) return <StepRow step={step} />;
+  const { exerciseId } = props.step;
+  if (exerciseId === null) return <StepRow {...props} />;
   return (
-    <StepRow step={step} onPress={() => navigation.navigate('ExerciseGuide', { exerciseId })} />
+    <StepRow {...props} onPress={() => navigation.navigate('ExerciseGuide', { exerciseId })} />
   );
 }
 
@@ -56,7 +57,7 @@ export function StepList({ template }: { template: WorkoutTemplate }): ReactNode
       )}
       <List>
         {steps.map((step, stepIndex) => (
-          <GuideStepRow key={stepIndex} step={step} />
+          <GuideStepRow key={stepIndex} step={step} workoutType={template.type} />
         ))}
       </List>
     </Card>

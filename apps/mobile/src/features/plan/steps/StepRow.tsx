@@ -1,4 +1,5 @@
 import type { Step } from '@workout-meal-log/domain/plans';
+import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +14,19 @@ import { useStepExercise } from './useStepExercise';
 
 interface StepRowProps extends PropsWithChildren {
   step: Step;
+  workoutType: WorkoutType;
   /** Replaces the chevron. */
   actionIcon?: LucideIcon;
   onPress?: () => void;
 }
 
-export function StepRow({ step, actionIcon, onPress, children }: StepRowProps): ReactNode {
+export function StepRow({
+  step,
+  workoutType,
+  actionIcon,
+  onPress,
+  children,
+}: StepRowProps): ReactNode {
   const formatter = useFormatter();
   const exercise = useStepExercise(step);
   return (
@@ -29,7 +37,7 @@ export function StepRow({ step, actionIcon, onPress, children }: StepRowProps): 
         </View>
       }
       title={exercise?.name ?? 'Rest'}
-      subtitle={describeStep(step, exercise, formatter)}
+      subtitle={describeStep(step, workoutType, exercise, formatter)}
       trailing={actionIcon && <Icon glyph={actionIcon} color="textTertiary" />}
       hasChevron={onPress !== undefined && !actionIcon}
       onPress={onPress}

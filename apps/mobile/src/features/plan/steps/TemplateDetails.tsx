@@ -7,8 +7,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { WORKOUT_TYPE_ICONS, WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../describePlan';
 import { StepList } from './StepList';
 import { TemplateFigures } from './TemplateFigures';
 

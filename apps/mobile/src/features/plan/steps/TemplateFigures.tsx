@@ -4,9 +4,8 @@ import { compact, maxBy, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Metric } from '../../../components/Metric';
-import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Row } from '../../../components/Stack';
+import { Statistic } from '../../../components/Statistic';
 import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
 import { describeMainSet, formatEstimate } from '../describePlan';
 
@@ -45,12 +44,7 @@ export function TemplateFigures({ template }: { template: WorkoutTemplate }): Re
   return (
     <Row gap="md" style={styles.figures}>
       {listFigures(template, formatter).map(({ label, value }) => (
-        <Column key={label} accessible style={styles.figure}>
-          <Text variant="footnote" color="textSecondary">
-            {label}
-          </Text>
-          <Metric>{value}</Metric>
-        </Column>
+        <Statistic key={label} label={label} value={value} style={styles.figure} />
       ))}
     </Row>
   );

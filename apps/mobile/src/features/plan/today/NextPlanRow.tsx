@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 
 import { useLogQuery } from '../../../account/useLogQuery';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { describeTemplate, joinDetails } from '../describePlan';
+import { joinDetails } from '../../../formatting/joinDetails';
+import { describeTemplate } from '../describePlan';
 import { readNextPlan } from '../planQueries';
 import { ActionRow } from '../sheets/ActionRow';
 

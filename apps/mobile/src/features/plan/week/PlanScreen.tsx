@@ -10,12 +10,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type LayoutRectangle, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { LargeTitleHeader } from '../../../components/screen/LargeTitleHeader';
 import { Screen } from '../../../components/screen/Screen';
+import { useScrollIntoView } from '../../../components/screen/useScrollIntoView';
+import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { CalendarGrid } from '../calendar/CalendarGrid';
 import { formatDateRange } from '../calendar/formatDateRange';
@@ -32,6 +34,30 @@ function useSelectedDate(): [LocalDate, (date: LocalDate) => void] {
   return [otherDate ?? today, (date) => setOtherDate(date === today ? null : date)];
 }
 
+interface HeaderActionsProps {
+  date: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+  onAdd: () => void;
+}
+
+function HeaderActions({ date, onSelectDate, onAdd }: HeaderActionsProps): ReactNode {
+  return (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        accessibilityLabel="Previous week"
+        onPress={() => onSelectDate(addDays(date, -DAYS_PER_WEEK))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        accessibilityLabel="Next week"
+        onPress={() => onSelectDate(addDays(date, DAYS_PER_WEEK))}
+      />
+      <IconButton icon={Plus} accessibilityLabel="Add to plan" onPress={onAdd} />
+    </>
+  );
+}
+
 export function PlanScreen(): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -39,36 +65,27 @@ export function PlanScreen(): ReactNode {
   const [selectedDate, selectDate] = useSelectedDate();
   const week = getWeekRange(selectedDate);
   const days = useCalendarDays(week);
-  const selectedDay = days.find(({ date }) => date === selectedDate);
+  const listedDays = days.every(isEmptyDay) ? [] : days;
+  const selectedDay = listedDays.find(({ date }) => date === selectedDate);
   const isCurrentWeek = days.some(({ date }) => date === today);
+  const [selectedDayLayout, setSelectedDayLayout] = useState<LayoutRectangle | null>(null);
+  const scrollProps = useScrollIntoView(selectedDayLayout);
 
   function planWorkout(): void {
     navigation.navigate('PlanWorkout', { date: selectedDate < today ? today : selectedDate });
   }
 
-  const headerActions = (
-    <>
-      <IconButton
-        icon={ChevronLeft}
-        accessibilityLabel="Previous week"
-        onPress={() => selectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
-      />
-      <IconButton
-        icon={ChevronRight}
-        accessibilityLabel="Next week"
-        onPress={() => selectDate(addDays(selectedDate, DAYS_PER_WEEK))}
-      />
-      <IconButton icon={Plus} accessibilityLabel="Add to plan" onPress={planWorkout} />
-    </>
-  );
   return (
     <Screen
+      {...scrollProps}
       header={
         <>
           <LargeTitleHeader
             title="Plan"
             overline={formatDateRange(week, formatter)}
-            trailing={headerActions}
+            trailing={
+              <HeaderActions date={selectedDate} onSelectDate={selectDate} onAdd={planWorkout} />
+            }
           />
           <CalendarGrid days={days} selectedDate={selectedDate} onSelect={selectDate} />
         </>
@@ -85,15 +102,20 @@ export function PlanScreen(): ReactNode {
         )
       }
     >
-      {days.every(isEmptyDay) ? (
-        <EmptyWeekCard week={week} onPlanWorkout={planWorkout} />
-      ) : (
-        <>
-          <DayListCard days={days.filter(({ date }) => date < selectedDate)} />
-          {selectedDay && <SelectedDay day={selectedDay} />}
-          <DayListCard days={days.filter(({ date }) => date > selectedDate)} />
-        </>
-      )}
+      <DayListCard days={listedDays.filter(({ date }) => date < selectedDate)} />
+      {/* The key reports a layout for each selection, also when the position is unchanged. */}
+      <Column
+        key={selectedDate}
+        gap="cardGap"
+        onLayout={(event) => setSelectedDayLayout(event.nativeEvent.layout)}
+      >
+        {selectedDay ? (
+          <SelectedDay day={selectedDay} />
+        ) : (
+          <EmptyWeekCard week={week} onPlanWorkout={planWorkout} />
+        )}
+      </Column>
+      <DayListCard days={listedDays.filter(({ date }) => date > selectedDate)} />
       <RoutinesSection />
     </Screen>
   );

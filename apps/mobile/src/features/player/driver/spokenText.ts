@@ -3,6 +3,7 @@ import type { SetEntry } from '@workout-meal-log/domain/player';
 import { formatNumberInput, UNITS } from '@workout-meal-log/domain/units';
 import { compact } from 'es-toolkit';
 
+import { EFFORT_LABELS } from '../../../formatting/intensity';
 import type { QuantityFormatter } from '../../../formatting/quantityFormatter';
 import { describeSetIndex } from '../describeEntry';
 
@@ -24,12 +25,11 @@ export function spellDuration(durationSec: number): string {
   ]).join(' ');
 }
 
-export function spellDistance(distanceM: number, { units }: QuantityFormatter): string {
-  if (distanceM < UNITS.kilometre.storedValuePerUnit) {
-    return spellQuantity(Math.round(distanceM), 'metre');
-  }
-  const unitName = units.distance === UNITS.mile ? 'mile' : 'kilometre';
-  return spellQuantity(formatNumberInput(distanceM, units.distance), unitName);
+export function spellDistance(distanceM: number, formatter: QuantityFormatter): string {
+  const unit = formatter.getDistanceUnit(distanceM);
+  const value = formatNumberInput(distanceM, unit);
+  if (unit === UNITS.metre) return spellQuantity(value, 'metre');
+  return spellQuantity(value, unit === UNITS.mile ? 'mile' : 'kilometre');
 }
 
 /** `Running, 400 metres, hard, 3 of 6` */
@@ -43,7 +43,7 @@ export function spellSet(
     exerciseName,
     step.kind === 'distance' && set.distanceM && spellDistance(set.distanceM, formatter),
     step.kind === 'time' && set.durationSec && spellDuration(set.durationSec),
-    step.effort,
+    step.effort && EFFORT_LABELS[step.effort].toLowerCase(),
     step.sets.length > 1 && describeSetIndex(entry),
     step.notes.length <= MAX_SPOKEN_NOTES_LENGTH && step.notes,
   ]).join(', ');

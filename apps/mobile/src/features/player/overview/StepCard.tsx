@@ -1,5 +1,5 @@
 import type { PlayerStep } from '@workout-meal-log/domain/player';
-import { compact } from 'es-toolkit';
+import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link2 from 'lucide-react-native/icons/link-2';
@@ -15,6 +15,8 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/list/ListRow';
 import { Column, Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
+import { describeIntensity } from '../../../formatting/intensity';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { spacing } from '../../../theme/tokens';
 import { ExerciseRow, useExercises } from '../../exercises';
 import { describeSets } from '../../workouts';
@@ -22,6 +24,7 @@ import { getStepExercise } from '../describeEntry';
 
 interface StepCardProps extends PropsWithChildren {
   step: PlayerStep;
+  workoutType: WorkoutType;
   isCurrent: boolean;
   isLinkedToPrevious: boolean;
   isLinkedToNext: boolean;
@@ -44,7 +47,8 @@ export function StepCard({
   ...props
 }: StepCardProps): ReactNode {
   const exercise = getStepExercise(step, useExercises());
-  const targets = describeSets(step.sets, exercise, useFormatter());
+  const formatter = useFormatter();
+  const targets = describeSets(step.sets, exercise, formatter);
   const isRest = step.kind === 'rest';
 
   return (
@@ -67,7 +71,10 @@ export function StepCard({
           ) : (
             <ExerciseRow
               exercise={exercise}
-              subtitle={compact([targets, step.effort]).join(' · ')}
+              subtitle={joinDetails([
+                targets,
+                describeIntensity(step, props.workoutType, formatter),
+              ])}
               trailing={<StepStatus step={step} isCurrent={props.isCurrent} />}
               hasChevron={false}
               onPress={props.onPress}

@@ -28,6 +28,7 @@ export function StepList({ state, onSelect }: StepListProps): ReactNode {
         <StepCard
           key={step.id}
           step={step}
+          workoutType={state.type}
           isCurrent={step.sets.some(({ id }) => id === state.currentSetId)}
           isLinkedToPrevious={state.steps[index - 1]?.isLinkedToNext ?? false}
           isLinkedToNext={step.isLinkedToNext && index < state.steps.length - 1}

@@ -4,12 +4,12 @@ import {
   type PlayerState,
   type SetEntry,
 } from '@workout-meal-log/domain/player';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { describeSetPosition, getStepExercise } from '../describeEntry';
@@ -31,10 +31,10 @@ function describePosition(state: PlayerState, entry: SetEntry): string {
   const isInSuperset = groupLinkedSteps(steps).some(
     (group) => group.length > 1 && group.includes(entry.step),
   );
-  return compact([
+  return joinDetails([
     isInSuperset ? 'Superset' : `${stepNoun} ${steps.indexOf(entry.step) + 1} of ${steps.length}`,
     entry.step.sets.length > 1 && describeSetPosition(entry),
-  ]).join(' · ');
+  ]);
 }
 
 export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps): ReactNode {

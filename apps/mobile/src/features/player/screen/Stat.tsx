@@ -1,26 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Metric } from '../../../components/Metric';
-import { Column } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Statistic } from '../../../components/Statistic';
 
-interface StatProps {
-  label: string;
-  value: string;
-  /** A `large` stat takes half of its row, so that a changing value moves nothing. */
-  size?: 'medium' | 'large';
+/** A statistic that shares the free width of its row. */
+export function Stat(props: { label: string; value: string }): ReactNode {
+  return <Statistic {...props} style={styles.statistic} />;
 }
 
-export function Stat({ label, value, size = 'medium' }: StatProps): ReactNode {
-  return (
-    <Column accessible aria-label={`${label}: ${value}`} style={styles[size]}>
-      <Text variant="footnote" color="textSecondary">
-        {label}
-      </Text>
-      <Metric variant={size === 'large' ? 'metricMedium' : 'metric'}>{value}</Metric>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({ medium: { flexGrow: 1 }, large: { width: '50%' } });
+const styles = StyleSheet.create({ statistic: { flexGrow: 1 } });

@@ -1,13 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { StartRequest } from '@workout-meal-log/domain/player';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { Text } from '../../../components/Text';
-import { spacing } from '../../../theme/tokens';
+import { Sheet, SheetMessage } from '../../../components/sheet/Sheet';
 import { usePlayerWrite } from '../hooks/usePlayerDispatch';
 import { usePlayerState } from '../hooks/usePlayerState';
 import { discardWorkout } from '../store/endWorkout';
@@ -39,12 +36,10 @@ export function WorkoutInProgressSheet({ route }: WorkoutInProgressSheetProps): 
         </>
       }
     >
-      <Text color="textSecondary" style={styles.message}>
+      <SheetMessage>
         Finish “{state?.title}” before you start “{request.title}”. If you discard it, it won’t be
         saved.
-      </Text>
+      </SheetMessage>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });

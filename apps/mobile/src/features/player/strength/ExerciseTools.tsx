@@ -54,7 +54,7 @@ export function ExerciseTools({ entry, exercise, ...props }: ExerciseToolsProps)
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.screenMargin },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.screenMargin, marginTop: -spacing.xs },
   tools: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.screenMargin },
   addButton: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -1,10 +1,12 @@
 import type { PlayerState, SetEntry } from '@workout-meal-log/domain/player';
 import { clamp } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { Screen } from '../../../components/screen/Screen';
+import { useScrollIntoView } from '../../../components/screen/useScrollIntoView';
 import { Column } from '../../../components/Stack';
-import { size, spacing } from '../../../theme/tokens';
+import { size } from '../../../theme/tokens';
 import { ExerciseAnimation } from '../../exerciseAnimation';
 import { useExercises } from '../../exercises';
 import { getStepExercise } from '../describeEntry';
@@ -12,7 +14,6 @@ import { PlayerControls } from '../footer/PlayerControls';
 import { RestPanel } from '../footer/RestPanel';
 import { ExerciseHeading } from '../screen/ExerciseHeading';
 import { PlayerHeader } from '../screen/PlayerHeader';
-import { AutoScrollScreen } from './AutoScrollScreen';
 import { ExerciseTools } from './ExerciseTools';
 import { NotificationBanner } from './NotificationBanner';
 import { RecordBadge } from './RecordBadge';
@@ -48,11 +49,14 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
 
   const isResting = state.timer?.phase === 'rest' && state.pausedAtMs === null;
   const animationHeight = useAnimationHeight(step.sets.length, isResting);
-  const laterRowsHeight = (step.sets.length - setIndex - 1) * size.setRow;
+  const rowY = tableBottomY - (step.sets.length - setIndex) * size.setRow;
+  const currentRow = useMemo(() => ({ y: rowY, height: size.setRow }), [rowY]);
+  const scrollProps = useScrollIntoView(currentRow);
 
   return (
-    <AutoScrollScreen
-      visibleOffsetY={tableBottomY - laterRowsHeight + spacing.sm}
+    <Screen
+      {...scrollProps}
+      keyboardDismissMode="on-drag"
       header={<PlayerHeader state={state} />}
       footerVariant={isResting ? 'panel' : 'plain'}
       footer={
@@ -78,6 +82,6 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
         isRpeVisible={isRpeVisible}
         onToggleRpe={toggleRpe}
       />
-    </AutoScrollScreen>
+    </Screen>
   );
 }

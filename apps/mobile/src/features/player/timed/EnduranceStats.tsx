@@ -12,26 +12,31 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
+import { Statistic } from '../../../components/Statistic';
 import { useFormatter } from '../../../formatting/FormatterContext';
+import { getPaceDisplay } from '../../../formatting/intensity';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { useNowMs } from '../hooks/useNowMs';
-import { Stat } from '../screen/Stat';
+
+/** Takes half of its row, so that a changing value moves nothing. */
+function LiveStatistic(props: { label: string; value: string }): ReactNode {
+  return <Statistic variant="metricMedium" style={styles.statistic} {...props} />;
+}
 
 function PaceRow({ state, elapsedSec }: { state: PlayerState; elapsedSec: number }): ReactNode {
   const colors = useColors();
-  const { formatPace } = useFormatter();
+  const { label, format } = getPaceDisplay(state.type, useFormatter());
   const targetPace = getCurrentEntry(state)?.step.paceSecPerKm;
   const currentPace =
     state.pausedAtMs === null ? computeCurrentPace(state.recentRoute, elapsedSec) : null;
 
   return (
     <Row style={[styles.row, styles.paceRow, { borderColor: colors.separator }]}>
-      <Stat label="Pace" value={formatPace(currentPace ?? 0)} size="large" />
-      <Stat
-        label={targetPace ? 'Target pace' : 'Average pace'}
-        value={formatPace(targetPace ?? computePace(elapsedSec, getTotalDistance(state)) ?? 0)}
-        size="large"
+      <LiveStatistic label={label} value={format(currentPace)} />
+      <LiveStatistic
+        label={`${targetPace ? 'Target' : 'Average'} ${label.toLowerCase()}`}
+        value={format(targetPace ?? computePace(elapsedSec, getTotalDistance(state)))}
       />
     </Row>
   );
@@ -47,15 +52,13 @@ export function EnduranceStats({ state }: { state: PlayerState }): ReactNode {
     <Card style={styles.card}>
       {isLocationNeeded(state) && <PaceRow state={state} elapsedSec={elapsedSec} />}
       <Row style={styles.row}>
-        <Stat
+        <LiveStatistic
           label={intervalSec === undefined ? 'Time' : 'This interval'}
           value={formatStopwatch(Math.floor(intervalSec ?? elapsedSec))}
-          size="large"
         />
-        <Stat
+        <LiveStatistic
           label="Total distance"
           value={formatDistance(getTotalDistance(state), { fractionDigits: 2 })}
-          size="large"
         />
       </Row>
     </Card>
@@ -65,5 +68,6 @@ export function EnduranceStats({ state }: { state: PlayerState }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   row: { paddingVertical: spacing.md },
+  statistic: { width: '50%' },
   paceRow: { borderBottomWidth: 1 },
 });

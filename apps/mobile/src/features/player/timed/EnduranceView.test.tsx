@@ -40,6 +40,26 @@ test('shows the live pace', async () => {
   expect(screen.getByLabelText(/^Pace: 4:\d\d/)).toBeOnTheScreen();
 });
 
+test('shows a dash for the pace before the first position', async () => {
+  await renderPlayer({ type: 'run', steps: [] });
+
+  expect(screen.getByLabelText('Pace: – /km')).toBeOnTheScreen();
+});
+
+test('shows the target of a ride as a speed', async () => {
+  const steps = [buildRunStep(1, { exerciseId: 'cycling', paceSecPerKm: 120 })];
+
+  await renderPlayer({ type: 'ride', steps });
+
+  expect(screen.getByLabelText('Target speed: 30.0 km/h')).toBeOnTheScreen();
+});
+
+test('names an effort as Plan does', async () => {
+  await renderPlayer({ type: 'run', steps: [buildRunStep(1, { effort: 'moderate' })] });
+
+  expect(screen.getByText('Steady running')).toBeOnTheScreen();
+});
+
 test('speaks each step change', async () => {
   const steps = [buildRunStep(2, { effort: 'hard', isLinkedToNext: true }), createRestStep(90)];
   const { advanceClock, readOutput } = await renderPlayer({ type: 'run', steps });

@@ -52,8 +52,8 @@ function describeStopwatch(elapsedSec: number, caption: string, { formatter }: D
 
 function describeRemainingDistance(targetM: number, { state, formatter }: DialContext): Dial {
   const remainingM = Math.max(targetM - getSetDistance(state), 0);
-  const isTrackDistance = targetM < UNITS.kilometre.storedValuePerUnit;
-  const unit = isTrackDistance ? UNITS.metre : formatter.units.distance;
+  const unit = formatter.getDistanceUnit(targetM);
+  const isTrackDistance = unit === UNITS.metre;
   const unitName = isTrackDistance ? 'metres' : unit.symbol;
   return {
     value: formatter.formatValue(remainingM, unit, isTrackDistance ? undefined : TWO_DECIMALS),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SegmentedControl } from '../../../components/form/SegmentedControl';
+import { SegmentedControl } from '../form/SegmentedControl';
 import { CHART_RANGES, type ChartRange } from './chartRanges';
 
 const RANGE_LABELS: Record<ChartRange, string> = {
@@ -12,15 +12,17 @@ const RANGE_LABELS: Record<ChartRange, string> = {
 };
 
 interface RangeControlProps {
+  /** Defaults to every range. */
+  options?: readonly ChartRange[];
   value: ChartRange;
   onChange: (range: ChartRange) => void;
 }
 
-export function RangeControl(props: RangeControlProps): ReactNode {
+export function RangeControl({ options = CHART_RANGES, ...props }: RangeControlProps): ReactNode {
   return (
     <SegmentedControl
       accessibilityLabel="Period"
-      options={CHART_RANGES}
+      options={options}
       labels={RANGE_LABELS}
       {...props}
     />

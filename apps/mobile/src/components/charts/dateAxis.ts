@@ -1,8 +1,8 @@
 import { type DateRange, fromEpochDay, toEpochDay } from '@workout-meal-log/domain/dates';
 
-import type { ChartLabel } from '../../../components/charts/chartLayout';
-import type { Interval } from '../../../components/charts/valueAxis';
-import type { DateFormatter } from '../../../formatting/dateFormatter';
+import type { DateFormatter } from '../../formatting/dateFormatter';
+import type { ChartLabel } from './chartLayout';
+import type { Interval } from './valueAxis';
 
 const MIN_SPAN_DAYS = 14;
 const MAX_DAY_LABEL_SPAN_DAYS = 300;
