@@ -1,7 +1,7 @@
 import type { ArmPose, Pose } from './authoring';
 
 /** Straight arms that hang beside the hips at any lean of the trunk, with the palms facing in. */
-export const ARMS_AT_SIDES: ArmPose = {
+export const SIDE_CARRY_ARMS: ArmPose = {
   space: 'shoulders',
   hand: { x: 0, z: 28 },
   isHanging: true,

@@ -1,4 +1,4 @@
-import { createDeclineBench } from '../../equipment/specialtyBenches';
+import { createSitUpBench } from '../../equipment/sitUpBench';
 import {
   type AnimationDefinitions,
   type ArmPose,
@@ -42,11 +42,12 @@ export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
   },
   'decline-bench-press': {
     camera: { yawDeg: -30, pitchDeg: 12 },
-    equipment: [createDeclineBench(), BARBELL],
-    basePose: createBenchPose(-18),
+    equipment: [createSitUpBench(), BARBELL],
     startPose: {
-      position: { y: 68 },
-      legs: { hipFlexionDeg: 4, hipAbductionDeg: 3, kneeFlexionDeg: 88 },
+      position: { x: 0, y: 64 },
+      pelvis: { pitchDeg: -108 },
+      neck: { flexionDeg: -6 },
+      legs: { hipFlexionDeg: 14, kneeFlexionDeg: 92 },
       arms: LOCKED_OUT_ARMS,
     },
     motion: createRepetition({ arms: { hand: { x: 10, y: 20 } } }),

@@ -7,7 +7,7 @@ import {
 
 export const BARBELL_HIP_THRUSTS: AnimationDefinitions = {
   'hip-thrust': {
-    camera: { yawDeg: 32, pitchDeg: 18 },
+    camera: { yawDeg: 29, pitchDeg: 13 },
     equipment: [
       createFlatBench({ x: -6, length: 96, yawDeg: 90, layer: 'background' }),
       createBarbell({ plateRadius: 15, layer: 'betweenLegs' }),
@@ -27,7 +27,12 @@ export const BARBELL_HIP_THRUSTS: AnimationDefinitions = {
     },
     // The shoulders follow an arc that keeps the shoulder blades on the edge of the bench.
     motion: createRepetition(
-      { position: { x: 0, y: 53 }, pelvis: { pitchDeg: -89 }, neck: { flexionDeg: 38 }, arms: { hand: { y: 4 } } },
+      {
+        position: { x: 0, y: 53 },
+        pelvis: { pitchDeg: -89 },
+        neck: { flexionDeg: 38 },
+        arms: { hand: { y: 4 } },
+      },
       { waypoint: { position: { x: 5.2, y: 55.2 } } },
     ),
   },

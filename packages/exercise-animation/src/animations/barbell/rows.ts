@@ -26,8 +26,9 @@ export const BARBELL_ROWS: AnimationDefinitions = {
     },
     motion: createRepetition(
       { arms: { hand: { x: 14, y: 88 }, protraction: -2 } },
-      { waypoint: { arms: { hand: { x: 23.2 } } } }),
-stillPhase: 0.32,
+      { waypoint: { arms: { hand: { x: 23.2 } } } },
+    ),
+    stillPhase: 0.32,
   },
   'upright-row': {
     camera: { yawDeg: 70, pitchDeg: 8 },

@@ -51,7 +51,13 @@ export const DUMBBELL_EXTENSIONS: AnimationDefinitions = {
     equipment: [createDumbbells()],
     basePose: createBentOverPose(66),
     startPose: {
-      arms: { elevationDeg: -21, azimuthDeg: -26, rotationDeg: -6, elbowFlexionDeg: 90, grip: 'neutral' },
+      arms: {
+        elevationDeg: -21,
+        azimuthDeg: -26,
+        rotationDeg: -6,
+        elbowFlexionDeg: 90,
+        grip: 'neutral',
+      },
     },
     motion: createRepetition({ arms: { elbowFlexionDeg: 3 } }),
   },

@@ -6,7 +6,7 @@ import {
   createRepetition,
 } from '../authoring';
 import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
-import { ARMS_AT_SIDES } from '../freeWeightPoses';
+import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
 
 const BOX_HEIGHT = 38;
 
@@ -15,13 +15,13 @@ export const DUMBBELL_LUNGES: AnimationDefinitions = {
     camera: { yawDeg: 20, pitchDeg: 7 },
     equipment: [createDumbbells()],
     basePose: LUNGE_BASE_POSE,
-    startPose: { arms: ARMS_AT_SIDES },
+    startPose: { arms: SIDE_CARRY_ARMS },
     motion: FORWARD_LUNGE,
   },
   'bulgarian-split-squat': {
     camera: { yawDeg: 20, pitchDeg: 7 },
     equipment: [
-      createFlatBench({ x: -57, length: 90, yawDeg: 90, layer: 'background' }),
+      createFlatBench({ x: -61, z: -8, length: 90, yawDeg: 90, layer: 'background' }),
       createDumbbells(),
     ],
     startPose: {
@@ -30,10 +30,10 @@ export const DUMBBELL_LUNGES: AnimationDefinitions = {
       neck: { flexionDeg: -6 },
       rightLeg: { foot: { x: 56, z: 11, toeOutDeg: 2 } },
       leftLeg: {
-        foot: { x: -58, y: 47, z: -10, pitchDeg: 142, toeOutDeg: 0 },
+        foot: { x: -58, y: 45.5, z: -10, pitchDeg: 142, toeOutDeg: 0 },
         kneeDirection: { forward: 1, up: -1, out: 0 },
       },
-      arms: ARMS_AT_SIDES,
+      arms: SIDE_CARRY_ARMS,
     },
     motion: createRepetition({ position: { x: 10, y: 52 }, pelvis: { pitchDeg: 18 } }),
   },
@@ -45,7 +45,7 @@ export const DUMBBELL_LUNGES: AnimationDefinitions = {
       pelvis: { pitchDeg: 8 },
       legs: { foot: { x: 10, z: 11, toeOutDeg: 3 } },
       rightLeg: { foot: { x: 52, y: BOX_HEIGHT }, groundHeight: BOX_HEIGHT },
-      arms: ARMS_AT_SIDES,
+      arms: SIDE_CARRY_ARMS,
     },
     motion: createRepetition(
       {

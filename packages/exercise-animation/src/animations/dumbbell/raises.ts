@@ -1,5 +1,5 @@
 import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
-import { ARMS_AT_SIDES } from '../freeWeightPoses';
+import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
 
 export const DUMBBELL_RAISES: AnimationDefinitions = {
   'lateral-raise': {
@@ -21,7 +21,7 @@ export const DUMBBELL_RAISES: AnimationDefinitions = {
   'dumbbell-shrug': {
     camera: { yawDeg: -68, pitchDeg: 8 },
     equipment: [createDumbbells()],
-    startPose: { arms: { ...ARMS_AT_SIDES, shrug: -2 } },
+    startPose: { arms: { ...SIDE_CARRY_ARMS, shrug: -2 } },
     motion: createRepetition({ arms: { shrug: 7.5 } }),
   },
   'dumbbell-calf-raise': {
@@ -30,7 +30,7 @@ export const DUMBBELL_RAISES: AnimationDefinitions = {
     startPose: {
       stance: { leanDeg: 2 },
       legs: { foot: { z: 12, toeOutDeg: 4 } },
-      arms: ARMS_AT_SIDES,
+      arms: SIDE_CARRY_ARMS,
     },
     motion: createRepetition({ legs: { foot: { pitchDeg: 42 } } }),
   },

@@ -1,5 +1,5 @@
 import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
-import { ARMS_AT_SIDES } from '../freeWeightPoses';
+import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
 
 export const DUMBBELL_SIDE_BENDS: AnimationDefinitions = {
   'dumbbell-side-bend': {
@@ -7,7 +7,7 @@ export const DUMBBELL_SIDE_BENDS: AnimationDefinitions = {
     equipment: [createDumbbells('right')],
     startPose: {
       legs: { foot: { z: 18 } },
-      rightArm: ARMS_AT_SIDES,
+      rightArm: SIDE_CARRY_ARMS,
       leftArm: {
         space: 'head',
         hand: { x: -10, y: 11, z: -6 },

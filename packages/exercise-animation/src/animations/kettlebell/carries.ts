@@ -1,16 +1,16 @@
 import { type AnimationDefinitions, createCycle, createKettlebells, type Pose } from '../authoring';
-import { ARMS_AT_SIDES } from '../freeWeightPoses';
+import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
 
 /** One stride of the right leg, from the moment that its heel lands. */
 const STRIDE: Pose[] = [
-  { position: { y: 91.3 }, legs: { foot: { x: 37, y: 4, pitchDeg: -13 } } },
-  { position: { y: 92.6 }, legs: { foot: { x: 25, y: 0, pitchDeg: 0 } } },
-  { position: { y: 93.9 }, legs: { foot: { x: 13, y: 0, pitchDeg: 0 } } },
-  { position: { y: 93.2 }, legs: { foot: { x: 1, y: 0, pitchDeg: 3 } } },
-  { position: { y: 91.3 }, legs: { foot: { x: -11, y: 0, pitchDeg: 18 } } },
-  { position: { y: 92.6 }, legs: { foot: { x: -20, y: 2, pitchDeg: 46 } } },
-  { position: { y: 93.9 }, legs: { foot: { x: 3, y: 5, pitchDeg: 26 } } },
-  { position: { y: 93.2 }, legs: { foot: { x: 30, y: 5, pitchDeg: -2 } } },
+  { position: { y: 92.1 }, legs: { foot: { x: 37, y: 4, pitchDeg: -13 } } },
+  { position: { y: 93.2 }, legs: { foot: { x: 25, y: 0, pitchDeg: 0 } } },
+  { position: { y: 94.3 }, legs: { foot: { x: 13, y: 0, pitchDeg: 0 } } },
+  { position: { y: 93.8 }, legs: { foot: { x: 1, y: 0, pitchDeg: 3 } } },
+  { position: { y: 92.1 }, legs: { foot: { x: -11, y: 0, pitchDeg: 12 } } },
+  { position: { y: 93.2 }, legs: { foot: { x: -20, y: 2, pitchDeg: 46 } } },
+  { position: { y: 94.3 }, legs: { foot: { x: 3, y: 5, pitchDeg: 26 } } },
+  { position: { y: 93.8 }, legs: { foot: { x: 30, y: 5, pitchDeg: -2 } } },
 ];
 
 export const KETTLEBELL_CARRIES: AnimationDefinitions = {
@@ -21,7 +21,7 @@ export const KETTLEBELL_CARRIES: AnimationDefinitions = {
       position: { x: 0, y: 91 },
       pelvis: { pitchDeg: 2 },
       legs: { foot: { z: 9, toeOutDeg: 4 } },
-      arms: { ...ARMS_AT_SIDES, hand: { x: 0, z: 30 } },
+      arms: { ...SIDE_CARRY_ARMS, hand: { x: 0, z: 30 } },
     },
     motion: createCycle(STRIDE),
     stillPhase: 0,
