@@ -54,14 +54,14 @@ export const BARBELL_BENCH_PRESSES: AnimationDefinitions = {
     stillPhase: 0,
   },
   'close-grip-bench-press': {
-    camera: { yawDeg: 56, pitchDeg: 24 },
+    camera: { yawDeg: -22, pitchDeg: 7 },
     equipment: [createFlatBench(), BARBELL],
     basePose: createBenchPose(0),
     startPose: {
       arms: {
         ...LOCKED_OUT_ARMS,
         hand: { x: 2, y: 62.5, z: 19 },
-        elbowDirection: { forward: -0.6, up: -1, out: 0.25 },
+        elbowDirection: { forward: -0.6, up: -1, out: 0.35 },
       },
     },
     motion: createRepetition({ arms: { hand: { x: 19, y: 17 } } }),
