@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Tier } from '@workout-meal-log/domain/api';
 import { createDatabaseEntitlements } from '@workout-meal-log/server/src/adapters/databaseEntitlements';
 import type { Database } from '@workout-meal-log/server/src/database/connection';
@@ -11,7 +9,7 @@ import { getTrialUsageKey } from '@workout-meal-log/server/src/features/subscrip
 import type { Entitlements } from '@workout-meal-log/server/src/services/Entitlements';
 import { eq } from 'drizzle-orm';
 
-const GRANT_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+import { buildFakeSubscription } from './server/createFakeStoreServices';
 
 export interface FakeEntitlements extends Entitlements {
   /** Replaces every subscription of the user. */
@@ -28,13 +26,9 @@ export function createFakeEntitlements(database: Database): FakeEntitlements {
       await database.delete(subscriptions).where(eq(subscriptions.userId, userId));
       if (tier === 'free') return;
       await database.insert(subscriptions).values({
+        ...buildFakeSubscription({ userId, tier, status: 'active', renewalTier: tier }),
         userId,
         store: 'apple',
-        id: randomUUID(),
-        tier,
-        status: 'active',
-        expiresAt: new Date(Date.now() + GRANT_DURATION_MS).toISOString(),
-        renewalTier: tier,
         checkedAt: new Date().toISOString(),
       });
     },

@@ -1,6 +1,7 @@
 import {
   type EntitlementsResponse,
   entitlementsResponseSchema,
+  type StoreName,
   type Tier,
 } from '@workout-meal-log/domain/api';
 import { z } from 'zod';
@@ -22,4 +23,15 @@ export async function setTrialMessagesUsed(
 
 export function fetchEntitlements({ api }: TestUser): Promise<EntitlementsResponse> {
   return api.request('GET /api/entitlements', entitlementsResponseSchema);
+}
+
+export function submitReceipt(
+  { api }: TestUser,
+  store: StoreName,
+  purchaseToken: string,
+): Promise<EntitlementsResponse> {
+  return api.request('POST /api/entitlements/receipts', entitlementsResponseSchema, {
+    store,
+    purchaseToken,
+  });
 }

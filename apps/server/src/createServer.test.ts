@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { createServer } from './createServer';
 
-test('refuses a missing token on every route but health and sign-in', async ({ server }) => {
+test('refuses a missing token on every route but the public ones', async ({ server }) => {
   const routes = createServer(server.services).routes.filter(({ method }) => method !== 'ALL');
   const publicRoutes: string[] = [];
 
@@ -20,6 +20,8 @@ test('refuses a missing token on every route but health and sign-in', async ({ s
     'POST /api/sign-in/email',
     'POST /api/sign-in/apple-nonce',
     'POST /api/sign-in/apple',
+    'POST /api/store-notifications/apple',
+    'POST /api/store-notifications/google',
   ]);
 });
 

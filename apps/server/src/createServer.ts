@@ -10,7 +10,7 @@ import {
 } from './features/auth';
 import { createCoachRoutes } from './features/coach';
 import { createPhotoRoutes } from './features/photos';
-import { createEntitlementRoutes } from './features/subscriptions';
+import { createEntitlementRoutes, createStoreNotificationRoutes } from './features/subscriptions';
 import { createSyncRoutes } from './features/sync';
 import { ApiError, createErrorHandler } from './http/errors';
 import { logRequests } from './http/logRequests';
@@ -30,6 +30,7 @@ export function createServer(services: ServerServices): Hono {
     return context.json({ status: 'ok' });
   });
   app.route('/api/sign-in', createSignInRoutes(auth, services));
+  app.route('/api/store-notifications', createStoreNotificationRoutes(services));
 
   // Every route below this line needs a session.
   app.use('/api/*', requireSession(auth));

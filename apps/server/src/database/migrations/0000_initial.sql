@@ -206,6 +206,7 @@ CREATE TABLE "subscriptions" (
 	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"renewal_tier" text,
+	"replaced_id" text,
 	"checked_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
 );
@@ -272,4 +273,5 @@ CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("i
 CREATE INDEX "verifications_expires_at_index" ON "verifications" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "changes_user_id_entity_id_index" ON "changes" USING btree ("user_id","entity_id");--> statement-breakpoint
-CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_replaced_id_index" ON "subscriptions" USING btree ("replaced_id");

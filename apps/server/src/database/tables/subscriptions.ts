@@ -16,10 +16,16 @@ export const subscriptions = pgTable(
     status: text({ enum: [...SUBSCRIPTION_STATUSES, 'inactive'] }).notNull(),
     expiresAt: instant().notNull(),
     renewalTier: text({ enum: PAID_TIERS }),
+    /** The subscription that this one took over from, which then grants nothing. */
+    replacedId: text(),
     /** When the store was asked for this state. An earlier answer never replaces a later one. */
     checkedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.store, table.id] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.store, table.id] }),
+    index().on(table.userId),
+    index().on(table.replacedId),
+  ],
 );
 
 export const allowanceUsage = pgTable(

@@ -1,0 +1,1 @@
+export const STORE_REQUEST_TIMEOUT_MS = 10_000;

@@ -1,0 +1,142 @@
+import { buildChange } from '@workout-meal-log/test/builders/changes';
+import { draftOnboarding } from '@workout-meal-log/test/builders/profile';
+import {
+  fetchEntitlements,
+  grantTier,
+  setTrialMessagesUsed,
+} from '@workout-meal-log/test/support/entitlements';
+import { test as serverTest } from '@workout-meal-log/test/support/serverTest';
+import { asyncNoop, range } from 'es-toolkit';
+import { afterEach, expect, vi } from 'vitest';
+
+import { connectDatabase } from '../../database/connection';
+import { runWithAllowance } from './allowances';
+import type { UsageKey } from './allowanceUsage';
+
+type Consume = (
+  allowance: UsageKey['allowance'],
+  work?: () => Promise<unknown>,
+) => Promise<unknown>;
+
+const test = serverTest.extend<{ consumeAllowance: Consume }>({
+  consumeAllowance: ({ server, user }, provide) =>
+    provide((allowance, work = asyncNoop) =>
+      runWithAllowance(server.services, { userId: user.session.userId, allowance }, work),
+    ),
+});
+
+async function countConcurrentSuccesses(
+  callCount: number,
+  call: (index: number) => Promise<unknown>,
+): Promise<number> {
+  const results = await Promise.allSettled(range(callCount).map(call));
+  return results.filter(({ status }) => status === 'fulfilled').length;
+}
+
+afterEach(() => {
+  vi.useRealTimers();
+});
+
+test.for([
+  ['free', 10, 30, 'coachMessage'],
+  ['connect', 0, 30, 'coachMessage'],
+  ['coach', 200, 210, 'coachMessage'],
+  ['free', 20, 30, 'mealParse'],
+  ['connect', 20, 30, 'mealParse'],
+  ['coach', 30, 30, 'mealParse'],
+] as const)(
+  'allows the %s tier %i of %i concurrent uses of %s',
+  async ([tier, expectedCount, callCount, allowance], { consumeAllowance, user }) => {
+    await grantTier(user, tier);
+
+    const successCount = await countConcurrentSuccesses(callCount, () =>
+      consumeAllowance(allowance),
+    );
+
+    expect(successCount).toBe(expectedCount);
+  },
+);
+
+test('shares the limit between server instances', async ({ server, user, onTestFinished }) => {
+  const { services } = server;
+  const databaseUrl = String(services.database.$client.options.connectionString);
+  const otherServices = { ...services, database: connectDatabase(databaseUrl, services.logger) };
+  onTestFinished(() => otherServices.database.$client.end());
+  const usage = { userId: user.session.userId, allowance: 'coachMessage' } as const;
+
+  const successCount = await countConcurrentSuccesses(30, (index) =>
+    runWithAllowance(index % 2 === 0 ? services : otherServices, usage, asyncNoop),
+  );
+
+  expect(successCount).toBe(10);
+});
+
+test('counts a trial message whose work succeeds', async ({ consumeAllowance, user }) => {
+  await consumeAllowance('coachMessage');
+
+  expect((await fetchEntitlements(user)).trialMessagesUsed).toBe(1);
+});
+
+test('releases a use whose work fails', async ({ consumeAllowance, user }) => {
+  const failedUse = consumeAllowance('coachMessage', () => Promise.reject(new Error('Timeout')));
+
+  await expect(failedUse).rejects.toThrow('Timeout');
+  expect((await fetchEntitlements(user)).trialMessagesUsed).toBe(0);
+});
+
+test('uses no trial message on the coach tier', async ({ consumeAllowance, user }) => {
+  await grantTier(user, 'coach');
+
+  await consumeAllowance('coachMessage');
+
+  expect((await fetchEntitlements(user)).trialMessagesUsed).toBe(0);
+});
+
+test('holds no connection while the work runs', async ({ consumeAllowance, server }) => {
+  const pool = server.services.database.$client;
+
+  const busyCount = await consumeAllowance(
+    'coachMessage',
+    async () => pool.totalCount - pool.idleCount,
+  );
+
+  expect(busyCount).toBe(0);
+});
+
+test('requires a subscription after the last trial message', async ({ consumeAllowance, user }) => {
+  await setTrialMessagesUsed(user, 10);
+
+  await expect(consumeAllowance('coachMessage')).rejects.toMatchObject({
+    code: 'subscriptionRequired',
+  });
+});
+
+test('keeps the daily limit at midnight UTC in another time zone', async ({
+  consumeAllowance,
+  user,
+}) => {
+  await user.pushChanges(
+    draftOnboarding({ timeZone: 'Asia/Tokyo' }).map((draft) => buildChange(draft)),
+  );
+  vi.setSystemTime('2026-06-10T23:59:00Z');
+  await countConcurrentSuccesses(20, () => consumeAllowance('mealParse'));
+
+  vi.setSystemTime('2026-06-11T00:00:00Z');
+
+  await expect(consumeAllowance('mealParse')).rejects.toMatchObject({ code: 'dailyLimitReached' });
+});
+
+test("resets the daily limit at midnight in the profile's time zone", async ({
+  consumeAllowance,
+  user,
+}) => {
+  await user.pushChanges(
+    draftOnboarding({ timeZone: 'Asia/Tokyo' }).map((draft) => buildChange(draft)),
+  );
+  vi.setSystemTime('2026-06-10T23:59:00+09:00');
+  await countConcurrentSuccesses(20, () => consumeAllowance('mealParse'));
+
+  vi.setSystemTime('2026-06-11T00:00:00+09:00');
+
+  expect(await countConcurrentSuccesses(30, () => consumeAllowance('mealParse'))).toBe(20);
+});
