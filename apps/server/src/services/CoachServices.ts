@@ -1,4 +1,15 @@
-// SCAFFOLD: replace with the services of the feature.
+import type { Instant } from '@workout-meal-log/domain/dates';
+import type { CatalogDatabase } from '@workout-meal-log/food-catalog';
+
+import type { CoachModel } from './CoachModel';
+import type { PhotoStore } from './PhotoStore';
+
 export interface CoachServices {
-  coachScaffold?: never;
+  coachModel: CoachModel;
+  /** The time that all model calls for one message may take together. */
+  coachTimeoutMs: number;
+  photoStore: PhotoStore;
+  foodCatalog: CatalogDatabase;
+  /** With the user's time zone, it determines what "today" means. */
+  getNow: () => Instant;
 }

@@ -36,7 +36,7 @@ function createTemplate(
 /**
  * Turns `request` into complete planned workouts on distinct dates, in date order.
  *
- * @throws PlanRequestError when the allowed days cannot hold the sessions.
+ * @throws UnfulfillableRequestError when the allowed days cannot hold the sessions.
  */
 export function createPlan(request: PlanRequest, context: PlannerContext): PlannedWorkout[] {
   const { today, workouts, existingPlans, createdBy, createId } = context;

@@ -70,4 +70,4 @@ export interface Session extends Omit<SessionRequest, 'count' | 'weekdays'> {
 }
 
 /** A well-formed request that cannot be fulfilled. Its message is shown to the user. */
-export class PlanRequestError extends Error {}
+export class UnfulfillableRequestError extends Error {}

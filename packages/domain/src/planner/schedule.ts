@@ -13,7 +13,7 @@ import {
 } from '../dates';
 import {
   type PlanRequest,
-  PlanRequestError,
+  UnfulfillableRequestError,
   type Session,
   type Weekday,
   WEEKDAYS,
@@ -76,12 +76,14 @@ function computeScheduleCost(schedule: TrainingDay[], existingDays: TrainingDay[
 
 function scheduleNamedSessions(sessions: Session[], dates: LocalDate[]): ScheduledSession[] {
   if (uniq(sessions.map(({ weekday }) => weekday)).length < sessions.length) {
-    throw new PlanRequestError('I plan one session a day. Which day should each one be on?');
+    throw new UnfulfillableRequestError(
+      'I plan one session a day. Which day should each one be on?',
+    );
   }
   return sessions.map((session) => {
     const date = dates.find((candidate) => getWeekday(candidate) === session.weekday);
     if (date) return { ...session, date };
-    throw new PlanRequestError(
+    throw new UnfulfillableRequestError(
       `${capitalize(session.weekday ?? '')} isn’t among the days left to plan. Try another day, or next week.`,
     );
   });
@@ -90,7 +92,7 @@ function scheduleNamedSessions(sessions: Session[], dates: LocalDate[]): Schedul
 /**
  * Gives each session its own date, and returns them in date order.
  *
- * @throws PlanRequestError when the allowed days cannot hold the sessions.
+ * @throws UnfulfillableRequestError when the allowed days cannot hold the sessions.
  */
 export function scheduleSessions(
   sessions: Session[],
@@ -117,7 +119,7 @@ export function scheduleSessions(
 
   const bestSchedule = minBy(schedules, (schedule) => computeScheduleCost(schedule, nearbyDays));
   if (bestSchedule) return sortBy(bestSchedule, ['date']);
-  throw new PlanRequestError(
+  throw new UnfulfillableRequestError(
     `That’s ${pluralize('session', sessions.length, true)} for ${pluralize('day', dates.length, true)}, and I plan one a day. Try fewer sessions or more days.`,
   );
 }

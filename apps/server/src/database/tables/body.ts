@@ -1,5 +1,5 @@
 import { BODY_METRIC_SOURCES } from '@workout-meal-log/domain/body';
-import { date, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns, instant } from '../columns';
 
@@ -14,5 +14,5 @@ export const bodyMetrics = pgTable(
     bodyFatPct: doublePrecision(),
     source: text({ enum: BODY_METRIC_SOURCES }).notNull(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );

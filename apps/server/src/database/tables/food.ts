@@ -4,7 +4,7 @@ import {
   MEALS,
   SAVED_FOOD_KINDS,
 } from '@workout-meal-log/domain/nutrition';
-import { date, doublePrecision, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns, instant, nutrientColumns } from '../columns';
 
@@ -25,7 +25,7 @@ export const foodEntries = pgTable(
     catalogFoodId: text(),
     barcode: text(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );
 
 export const savedFoods = pgTable(

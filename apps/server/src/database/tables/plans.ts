@@ -1,6 +1,6 @@
 import { PLAN_AUTHORS, PLAN_STATUSES, type Step } from '@workout-meal-log/domain/plans';
 import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
-import { date, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns } from '../columns';
 
@@ -29,5 +29,5 @@ export const plannedWorkouts = pgTable(
     notes: text().notNull(),
     steps: jsonb().$type<Step[]>().notNull(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );

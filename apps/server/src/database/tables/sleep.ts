@@ -1,5 +1,5 @@
 import { SLEEP_SOURCES } from '@workout-meal-log/domain/sleep';
-import { date, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns, instant } from '../columns';
 
@@ -18,5 +18,5 @@ export const sleepNights = pgTable(
     source: text({ enum: SLEEP_SOURCES }).notNull(),
     sourceName: text(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );

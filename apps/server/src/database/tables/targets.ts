@@ -1,5 +1,5 @@
 import { type DailyTarget, TARGET_REASONS } from '@workout-meal-log/domain/targets';
-import { date, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns, instant, nutrientColumns } from '../columns';
 
@@ -13,5 +13,5 @@ export const dailyTargets = pgTable(
     reason: text({ enum: TARGET_REASONS }).notNull(),
     adjustment: jsonb().$type<DailyTarget['adjustment']>(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );

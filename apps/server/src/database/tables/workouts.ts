@@ -5,7 +5,16 @@ import {
   WORKOUT_SOURCES,
   WORKOUT_TYPES,
 } from '@workout-meal-log/domain/workouts';
-import { date, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineEntityKey, entityKeyColumns, instant } from '../columns';
 
@@ -25,7 +34,7 @@ export const workouts = pgTable(
     source: text({ enum: WORKOUT_SOURCES }).notNull(),
     sets: jsonb().$type<SetLog[]>().notNull(),
   },
-  defineEntityKey,
+  (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
 );
 
 export const workoutSamples = pgTable(

@@ -1,6 +1,1 @@
-import { Hono } from 'hono';
-
-import type { ServerServices } from '../../services/ServerServices';
-
-// SCAFFOLD
-export const createPhotoRoutes: (services: ServerServices) => Hono = () => new Hono();
+export { createPhotoRoutes } from './photoRoutes';

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { countDaysBetween, DAYS_PER_WEEK } from '@workout-meal-log/domain/dates';
+import {
+  createPlan,
+  planOptionsSchema,
+  sessionRequestSchema,
+} from '@workout-meal-log/domain/planner';
+import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { compact, intersectionBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { createReply, defineTool } from '../logTool';
+import { createQuantitySchema, resolveQuantity } from '../quantityInput';
+import { readOpenPlans, readTrainingHistory } from '../userLog';
+
+const sessionSchema = sessionRequestSchema.extend({ distance: createQuantitySchema('5 km') });
+
+function describeSchedule(plans: PlannedWorkout[]): string {
+  if (plans.length === 1) return 'Here’s your session.';
+  const hasRestDays = plans.every(({ date }, index) => {
+    const nextPlan = plans[index + 1];
+    return !nextPlan || countDaysBetween(date, nextPlan.date) > 1;
+  });
+  return hasRestDays
+    ? 'Here’s a week with a rest day after each session.'
+    : `Here’s a week of ${plans.length} sessions.`;
+}
+
+function describePlan(
+  plans: PlannedWorkout[],
+  workouts: Workout[],
+  existingPlans: PlannedWorkout[],
+): string {
+  const hasHistory = intersectionBy(plans, workouts, ({ type }) => type).length > 0;
+  const sharesDate = intersectionBy(plans, existingPlans, ({ date }) => date).length > 0;
+  return compact([
+    describeSchedule(plans),
+    hasHistory
+      ? 'The targets build on your recent workouts, and anything new starts light.'
+      : 'The targets start light, because I have no recent workouts like this to go on.',
+    sharesDate && 'It shares a day with a workout that you already have planned.',
+  ]).join(' ');
+}
+
+export const createPlanTool = defineTool({
+  name: 'createPlan',
+  description: 'Propose new workouts, one a day. The app fills in exercises, loads and paces.',
+  inputSchema: planOptionsSchema.extend({
+    sessions: z.array(sessionSchema).min(1).max(DAYS_PER_WEEK),
+  }),
+  async run(input, context) {
+    const sessions = input.sessions.map(({ distance, ...session }) => ({
+      ...session,
+      distanceM: resolveQuantity(distance, 'distance', context.units) || null,
+    }));
+    const [history, existingPlans] = await Promise.all([
+      readTrainingHistory(context),
+      readOpenPlans(context),
+    ]);
+    const plannedWorkouts = createPlan(
+      { ...input, sessions },
+      {
+        ...history,
+        existingPlans,
+        today: context.today,
+        createdBy: context.author,
+        createId: randomUUID,
+      },
+    );
+    const text = describePlan(plannedWorkouts, history.workouts, existingPlans);
+    return createReply(text, { id: randomUUID(), kind: 'plan', plannedWorkouts });
+  },
+});

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { describeDate, describeQuantity, MAX_ESTIMATED_KCAL } from '@workout-meal-log/domain/coach';
+import { toInstant } from '@workout-meal-log/domain/dates';
+import { nameSchema } from '@workout-meal-log/domain/fields';
+import {
+  combineFoods,
+  type FoodEntry,
+  MEALS,
+  suggestMeal,
+  TYPICAL_MEAL_TIMES,
+} from '@workout-meal-log/domain/nutrition';
+import { UNITS } from '@workout-meal-log/domain/units';
+import { upperFirst } from 'es-toolkit';
+import { z } from 'zod';
+
+import { daySchema, resolveLoggedDay } from '../dayInput';
+import { createReply, defineTool, type ToolContext } from '../logTool';
+import { readNutritionBalance } from '../userLog';
+import { foodInputSchema, resolveFoods } from './resolveFoods';
+
+const MAX_FOOD_COUNT = 40;
+
+function describeKcal(kcal: number): string {
+  return describeQuantity(kcal, UNITS.kilocalorie);
+}
+
+async function describeBalance(entry: FoodEntry, context: ToolContext): Promise<string> {
+  if (entry.date !== context.today) return `Here’s my estimate for ${describeDate(entry.date)}.`;
+
+  const { remaining } = await readNutritionBalance(context, entry.date);
+  if (!remaining) return 'Here’s my estimate.';
+
+  const remainingKcal = Math.round(remaining.kcal - entry.kcal);
+  const remainingProteinG = Math.round(remaining.proteinG - entry.proteinG);
+  if (remainingKcal < 0)
+    return `That puts you ${describeKcal(-remainingKcal)} over today’s target.`;
+  if (remainingProteinG <= 0)
+    return `That leaves ${describeKcal(remainingKcal)}, with your protein target met.`;
+  return `That leaves ${describeKcal(remainingKcal)} and ${describeQuantity(remainingProteinG, UNITS.gram)} of protein.`;
+}
+
+export const logFoodTool = defineTool({
+  name: 'logFood',
+  description: 'Propose one entry for a meal that was eaten. The app looks up the nutrients.',
+  inputSchema: z.object({
+    description: nameSchema.describe('Such as "Two eggs and toast"'),
+    foods: z.array(foodInputSchema).min(1).max(MAX_FOOD_COUNT),
+    meal: z.enum(MEALS).nullable().default(null),
+    day: daySchema,
+  }),
+  async run(input, context) {
+    const food = combineFoods(resolveFoods(context.foodCatalog, input.foods), {
+      description: upperFirst(input.description),
+      source: context.hasPhoto ? 'photo' : 'text',
+    });
+    if (food.kcal > MAX_ESTIMATED_KCAL) {
+      return createReply(
+        `That comes to more than ${describeKcal(MAX_ESTIMATED_KCAL)}, the most that I can log as one entry. Check the amounts, or add it yourself in Food.`,
+      );
+    }
+
+    const date = resolveLoggedDay(input.day, context.today);
+    const meal = input.meal ?? suggestMeal(context.localTime);
+    const eatenAt =
+      date === context.today
+        ? context.now
+        : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, context.timeZone);
+    const foodEntry = { ...food, id: randomUUID(), date, eatenAt, meal };
+    return createReply(await describeBalance(foodEntry, context), {
+      id: randomUUID(),
+      kind: 'food',
+      foodEntry,
+    });
+  },
+});
