@@ -28,7 +28,7 @@ async function requestReply(user: TestUser, text: string): Promise<string> {
 
 async function runCases({ url, services }: TestServer): Promise<CaseResult[]> {
   const user = await createTestUser(url, { demo: EVALUATION_CLOCK });
-  services.entitlements.grantTier(user.session.userId, 'coach');
+  await services.entitlements.grantTier(user.session.userId, 'coach');
 
   const results: CaseResult[] = [];
   for (const [category, cases] of Object.entries(CASES_BY_CATEGORY)) {

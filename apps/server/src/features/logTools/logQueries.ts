@@ -91,7 +91,7 @@ export async function readTarget(
   date: LocalDate,
 ): Promise<Nutrients | null> {
   const [target = null] = await database
-    .select(pick(dailyTargets, ['kcal', 'proteinG', 'carbsG', 'fatG']))
+    .select(pick(getTableColumns(dailyTargets), ['kcal', 'proteinG', 'carbsG', 'fatG']))
     .from(dailyTargets)
     .where(and(eq(dailyTargets.userId, userId), lte(dailyTargets.date, date)))
     .orderBy(desc(dailyTargets.date), desc(dailyTargets.setAt))
