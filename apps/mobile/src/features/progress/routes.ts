@@ -1,4 +1,5 @@
 import { SHEET_ROUTE, TASK_ROUTE } from '../../components/screen/routePresentation';
+import { CompareScreen } from './comparison/CompareScreen';
 import { ExerciseDetailScreen } from './exerciseDetail/ExerciseDetailScreen';
 import { RecordsScreen } from './recordList/RecordsScreen';
 import { WorkoutDetailScreen } from './workoutDetail/WorkoutDetailScreen';
@@ -6,6 +7,7 @@ import { WorkoutOptionsSheet } from './workoutDetail/WorkoutOptionsSheet';
 import { WorkoutRouteScreen } from './workoutDetail/WorkoutRouteScreen';
 
 export const progressRoutes = {
+  Compare: CompareScreen,
   ExerciseDetail: ExerciseDetailScreen,
   Records: RecordsScreen,
   WorkoutDetail: WorkoutDetailScreen,

@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
+import { CompareButton } from '../comparison/CompareButton';
 import { listWorkoutStats, type WorkoutStat } from './workoutStats';
 
 const MAX_ROW_STAT_COUNT = 3;
@@ -54,14 +55,17 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
 
   return (
     <Column gap="lg" style={styles.overview}>
-      <Column>
-        <Text role="heading" variant="title">
-          {workout.title}
-        </Text>
-        <Text variant="footnote" color="textSecondary">
-          {compact([start, SOURCE_LABELS[workout.source]]).join(' · ')}
-        </Text>
-      </Column>
+      <Row gap="md">
+        <Column flex={1}>
+          <Text role="heading" variant="title">
+            {workout.title}
+          </Text>
+          <Text variant="footnote" color="textSecondary">
+            {compact([start, SOURCE_LABELS[workout.source]]).join(' · ')}
+          </Text>
+        </Column>
+        <CompareButton workout={workout} />
+      </Row>
       <Row gap="md" style={styles.stats}>
         {stats.map((stat) => (
           <Column key={stat.label} style={statStyle}>

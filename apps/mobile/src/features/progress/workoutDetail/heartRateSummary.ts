@@ -9,7 +9,7 @@ const BUCKET_COUNT = 90;
 // An interval this many times the usual one means that the sensor lost contact.
 const GAP_INTERVAL_FACTOR = 5;
 
-interface HeartRateSummary {
+export interface HeartRateSummary {
   averageBpm: number;
   maxBpm: number;
   /** Minutes on x, beats per minute on y. */

@@ -1,0 +1,68 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { compareWorkouts } from '@workout-meal-log/domain/coach';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { compact, sortBy, uniq } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useRow } from '../../../account/useLogQuery';
+import { useProfile } from '../../../account/useProfile';
+import { NavigationBar } from '../../../components/screen/NavigationBar';
+import { Screen } from '../../../components/screen/Screen';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
+import { useExercises } from '../../exercises';
+import { DeletedWorkoutScreen } from '../workoutDetail/DeletedWorkoutScreen';
+import { ComparisonTable } from './ComparisonTable';
+import { HeartRateComparison } from './HeartRateComparison';
+import { SleepComparison } from './SleepComparison';
+import { useSession } from './useSession';
+
+interface ComparisonProps {
+  earlierWorkout: Workout;
+  laterWorkout: Workout;
+  onSelect: (workoutIds: [string, string]) => void;
+}
+
+function Comparison({ earlierWorkout, laterWorkout, onSelect }: ComparisonProps): ReactNode {
+  const { units } = useProfile();
+  const { getExercise } = useExercises();
+  const earlier = useSession(earlierWorkout);
+  const later = useSession(laterWorkout);
+  const { headline, sleepSummary } = compareWorkouts(earlier, later, { units, getExercise });
+  const subtitle = uniq([earlierWorkout.title, laterWorkout.title]).join(' and ');
+
+  return (
+    <Screen header={<NavigationBar title="Compare" subtitle={subtitle} />}>
+      <Column gap="xs" style={styles.result}>
+        <Text role="heading" variant="largeTitle">
+          {headline}
+        </Text>
+        <Text color="textSecondary">{sleepSummary}</Text>
+      </Column>
+      <ComparisonTable earlier={earlier} later={later} onSelect={onSelect} />
+      <HeartRateComparison earlier={earlier} later={later} />
+      <SleepComparison earlier={earlier} later={later} />
+    </Screen>
+  );
+}
+
+/** `workoutIds` may be in either order. */
+export function CompareScreen({
+  route,
+}: StaticScreenProps<{ workoutIds: [string, string] }>): ReactNode {
+  const [[firstId, secondId], setWorkoutIds] = useState(route.params.workoutIds);
+  const workouts = compact([useRow('workout', firstId), useRow('workout', secondId)]);
+  const [earlierWorkout, laterWorkout] = sortBy(workouts, ['startedAt']);
+  if (!earlierWorkout || !laterWorkout) return <DeletedWorkoutScreen />;
+  return (
+    <Comparison
+      earlierWorkout={earlierWorkout}
+      laterWorkout={laterWorkout}
+      onSelect={setWorkoutIds}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ result: { paddingHorizontal: spacing.xs } });

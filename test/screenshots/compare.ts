@@ -1,0 +1,31 @@
+import type { Page } from 'playwright-core';
+
+import { openTab, pressButton } from '../support/browser/appPage';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+async function compareLatestWorkout(page: Page, title: RegExp) {
+  await openTab(page, 'Progress');
+  await page.getByRole('button', { name: title }).first().click();
+  await pressButton(page, 'Compare');
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  {
+    name: 'compare.run',
+    account: 'demo',
+    prepare: (page) => compareLatestWorkout(page, /^Riverside 5K/),
+  },
+  {
+    name: 'compare.strength',
+    account: 'demo',
+    prepare: (page) => compareLatestWorkout(page, /^Upper body/),
+  },
+  {
+    name: 'compare.sessions',
+    account: 'demo',
+    async prepare(page) {
+      await compareLatestWorkout(page, /^Riverside 5K/);
+      await pressButton(page, /^Earlier session/);
+    },
+  },
+];
