@@ -1,4 +1,6 @@
 import type { PhotoServices } from '../../services/PhotoServices';
+import { pickPhoto } from './pickPhoto';
 
-// SCAFFOLD
-export const createNativePhotoServices = (): PhotoServices => ({});
+export function createNativePhotoServices(): PhotoServices {
+  return { pickPhoto };
+}

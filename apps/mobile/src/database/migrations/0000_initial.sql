@@ -41,6 +41,25 @@ CREATE TABLE `sync_state` (
 	`has_completed_first_pull` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `chat_messages` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`photo_id` text,
+	`cards` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unsent_messages` (
+	`local_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`text` text NOT NULL,
+	`photo_id` text,
+	`error_code` text DEFAULT 'unreachable' NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `unsent_messages_id_unique` ON `unsent_messages` (`id`);--> statement-breakpoint
 CREATE TABLE `custom_exercises` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -89,6 +108,15 @@ CREATE TABLE `saved_foods` (
 );
 --> statement-breakpoint
 CREATE INDEX `saved_foods_barcode` ON `saved_foods` (`barcode`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`local_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`is_uploaded` integer NOT NULL,
+	`jpeg_base64` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `photos_id_unique` ON `photos` (`id`);--> statement-breakpoint
+CREATE INDEX `photos_is_uploaded` ON `photos` (`is_uploaded`);--> statement-breakpoint
 CREATE TABLE `planned_workouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

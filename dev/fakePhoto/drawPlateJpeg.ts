@@ -1,0 +1,85 @@
+import { ImageFormat, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
+import { invariant, range } from 'es-toolkit';
+
+const WIDTH_PX = 960;
+const HEIGHT_PX = 720;
+const PLANK_HEIGHT_PX = 150;
+const JPEG_QUALITY = 85;
+const GOLDEN_ANGLE_RAD = 2.39996;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+function createPaint(color: string): SkPaint {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  return paint;
+}
+
+/** Distributes `count` points evenly over a disc. */
+function listDiscPoints(center: Point, radius: number, count: number): Point[] {
+  return range(count).map((index) => {
+    const distance = radius * Math.sqrt(index / count);
+    const angle = index * GOLDEN_ANGLE_RAD;
+    return { x: center.x + distance * Math.cos(angle), y: center.y + distance * Math.sin(angle) };
+  });
+}
+
+function drawEmptyPlate(canvas: SkCanvas): void {
+  canvas.clear(Skia.Color('#9A7350'));
+  for (const y of range(60, HEIGHT_PX, PLANK_HEIGHT_PX)) {
+    canvas.drawRect(Skia.XYWHRect(0, y, WIDTH_PX, 4), createPaint('#7E5B3D'));
+  }
+  canvas.drawCircle(490, 372, 284, createPaint('#00000040'));
+  canvas.drawCircle(480, 360, 280, createPaint('#F7F5F0'));
+  canvas.drawCircle(480, 360, 232, createPaint('#DDE3E2'));
+}
+
+function drawRice(canvas: SkCanvas): void {
+  const center = { x: 385, y: 280 };
+  canvas.drawCircle(center.x, center.y, 98, createPaint('#E3D5B5'));
+  for (const [index, { x, y }] of listDiscPoints(center, 98, 260).entries()) {
+    canvas.save();
+    canvas.rotate(index * 47, x, y);
+    canvas.drawOval(Skia.XYWHRect(x - 9, y - 3, 18, 7), createPaint('#FFFDF5'));
+    canvas.restore();
+  }
+}
+
+function drawBroccoli(canvas: SkCanvas): void {
+  for (const floret of listDiscPoints({ x: 585, y: 280 }, 78, 7)) {
+    canvas.drawCircle(floret.x, floret.y, 36, createPaint('#2C6428'));
+    for (const { x, y } of listDiscPoints(floret, 33, 26)) {
+      canvas.drawCircle(x, y, 5.5, createPaint('#55993F'));
+    }
+  }
+}
+
+function drawChicken(canvas: SkCanvas): void {
+  canvas.rotate(-10, 480, 470);
+  for (const [index, height] of [96, 132, 150, 150, 128, 92].entries()) {
+    const slice = Skia.XYWHRect(345 + index * 47, 475 - height / 2, 50, height);
+    canvas.drawRRect(Skia.RRectXY(slice, 22, 22), createPaint('#F0D6A8'));
+    const crust = Skia.XYWHRect(slice.x + 12, slice.y, 38, height);
+    canvas.drawRRect(Skia.RRectXY(crust, 18, 18), createPaint('#C9853E'));
+    for (const y of range(24, height - 16, 28)) {
+      canvas.drawOval(Skia.XYWHRect(crust.x + 3, crust.y + y, 32, 7), createPaint('#70401A'));
+    }
+  }
+}
+
+/** Returns chicken, rice and broccoli on a plate, as a base64 JPEG. */
+export function drawPlateJpeg(): string {
+  const surface = Skia.Surface.Make(WIDTH_PX, HEIGHT_PX);
+  invariant(surface, `Skia could not create a surface of ${WIDTH_PX} × ${HEIGHT_PX} px`);
+  const canvas = surface.getCanvas();
+  drawEmptyPlate(canvas);
+  drawRice(canvas);
+  drawBroccoli(canvas);
+  drawChicken(canvas);
+  const jpegBase64 = surface.makeImageSnapshot().encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
+  surface.dispose();
+  return jpegBase64;
+}
