@@ -1,9 +1,20 @@
 import { expect } from 'vitest';
 
 import { pressButton } from '../support/browser/appPage';
-import { test } from '../support/browser/browserTest';
+import { expectVisible, test } from '../support/browser/browserTest';
+import { grantTier } from '../support/entitlements';
+
+test('the barcode button opens the paywall for a free user', async ({ openApp, user }) => {
+  const page = await openApp({ session: user.session });
+  await pressButton(page, 'Add meal');
+
+  await pressButton(page, 'Scan barcode');
+
+  await expectVisible(page.getByRole('radio', { name: /^Connect/, checked: true }));
+});
 
 test('scanning a known UPC adds an entry with the label values', async ({ openApp, user }) => {
+  await grantTier(user, 'connect');
   const page = await openApp({ session: user.session });
   await pressButton(page, 'Add meal');
   await pressButton(page, 'Scan barcode');

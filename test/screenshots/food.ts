@@ -7,6 +7,7 @@ import {
   type Meal,
   MEALS,
 } from '@workout-meal-log/domain/nutrition';
+import { noop } from 'es-toolkit';
 import type { Page, Route } from 'playwright-core';
 
 import { buildFoodEntry, buildSavedFood } from '../builders/food';
@@ -18,6 +19,7 @@ import {
   selectOption,
   setDeviceState,
 } from '../support/browser/appPage';
+import { restartWithTier } from '../support/browser/coach';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const SENTENCE = 'a third of a margherita pizza, side salad and half a glass of milk';
@@ -50,6 +52,13 @@ const loggedAccount = { account: 'empty', drafts } as const;
 async function openFoodTab(page: Page, ...buttonNames: (string | RegExp)[]) {
   await openTab(page, 'Food');
   for (const name of buttonNames) await pressButton(page, name);
+}
+
+function openScanner(...buttonNames: string[]): ScreenshotScenario['prepare'] {
+  return async (page, user) => {
+    await restartWithTier(page, user, 'connect');
+    await openFoodTab(page, 'Scan barcode', ...buttonNames);
+  };
 }
 
 async function typeFoodText(page: Page, text: string, ...buttonNames: (string | RegExp)[]) {
@@ -162,6 +171,15 @@ export const scenarios: ScreenshotScenario[] = [
     prepare: (page) => typeFoodText(page, 'two eggs, toast and zwetschgendatschi'),
   },
   {
+    name: 'add-food.asking-ai',
+    ...loggedAccount,
+    async prepare(page) {
+      await page.route('**/api/coach/meal-text', noop);
+      await typeFoodText(page, 'two eggs, toast and zwetschgendatschi');
+      await findVisibleText(page, 'Asking AI').waitFor();
+    },
+  },
+  {
     name: 'add-food.item',
     account: 'empty',
     prepare: (page) => typeFoodText(page, 'two eggs and toast', /^Egg/),
@@ -200,34 +218,34 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'barcode.scanning',
     account: 'empty',
-    prepare: (page) => openFoodTab(page, 'Scan barcode'),
+    prepare: openScanner(),
   },
   {
     name: 'barcode.match',
     account: 'empty',
-    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan known sample'),
+    prepare: openScanner('Scan known sample'),
   },
   {
     name: 'barcode.suspect',
     account: 'empty',
-    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan suspect sample'),
+    prepare: openScanner('Scan suspect sample'),
   },
   {
     name: 'barcode.no-match',
     account: 'empty',
-    prepare: (page) => openFoodTab(page, 'Scan barcode', 'Scan unknown sample'),
+    prepare: openScanner('Scan unknown sample'),
   },
   {
     name: 'barcode.denied',
     account: 'empty',
     device: { permissions: { ...DEFAULT_DEVICE_STATE.permissions, camera: 'denied' } },
-    prepare: (page) => openFoodTab(page, 'Scan barcode'),
+    prepare: openScanner(),
   },
   {
     name: 'barcode.offline',
     account: 'empty',
-    async prepare(page) {
-      await openFoodTab(page, 'Scan barcode');
+    async prepare(page, user) {
+      await openScanner()(page, user);
       await setDeviceState(page, { isOnline: false });
     },
   },

@@ -1,6 +1,7 @@
 import { activityRoutes } from '../features/activity';
 import { bodyRoutes } from '../features/body';
 import { calorieRoutes } from '../features/calories';
+import { coachRoutes } from '../features/coach';
 import { exerciseAnimationRoutes } from '../features/exerciseAnimation';
 import { exerciseRoutes } from '../features/exercises';
 import { foodRoutes } from '../features/food';
@@ -9,6 +10,7 @@ import { playerRoutes } from '../features/player';
 import { profileRoutes } from '../features/profile';
 import { progressRoutes } from '../features/progress';
 import { sleepRoutes } from '../features/sleep';
+import { subscriptionRoutes } from '../features/subscriptions';
 import { workoutRoutes } from '../features/workouts';
 import { tabNavigator } from './tabNavigator';
 
@@ -18,6 +20,7 @@ export const mainRoutes = {
   ...activityRoutes,
   ...bodyRoutes,
   ...calorieRoutes,
+  ...coachRoutes,
   ...exerciseAnimationRoutes,
   ...exerciseRoutes,
   ...foodRoutes,
@@ -26,5 +29,6 @@ export const mainRoutes = {
   ...profileRoutes,
   ...progressRoutes,
   ...sleepRoutes,
+  ...subscriptionRoutes,
   ...workoutRoutes,
 };

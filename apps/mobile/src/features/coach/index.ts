@@ -1,2 +1,2 @@
-// SCAFFOLD: replace with the exports of the feature.
-export const CoachScreen = (): null => null;
+export { CoachScreen } from './CoachScreen';
+export { coachRoutes } from './routes';

@@ -1,6 +1,7 @@
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
 import { type LocalDate, toInstant } from '@workout-meal-log/domain/dates';
 import {
+  type FoodEntry,
   type Meal,
   type PortionedFood,
   suggestMeal,
@@ -33,18 +34,24 @@ export function getCurrentMeal(clock: Clock): Meal {
 }
 
 /** Food for today is eaten now; food for another day, at the typical time of its meal. */
-export function draftFoodEntries(
-  { clock, createId }: Pick<Log, 'clock' | 'createId'>,
-  foods: PortionedFood[],
+export function resolveMealSlot(
+  clock: Clock,
   slot: MealSlot,
-): ChangeDraft[] {
+): Pick<FoodEntry, 'date' | 'eatenAt' | 'meal'> {
   const today = getLocalNow(clock).date;
   const { meal, date = today } = slot;
   const eatenAt =
     date === today
       ? clock.getNow()
       : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, clock.getTimeZone());
-  return foods.map((food) =>
-    draftCreate('foodEntry', { ...food, id: createId(), date, eatenAt, meal }),
-  );
+  return { date, eatenAt, meal };
+}
+
+export function draftFoodEntries(
+  { clock, createId }: Pick<Log, 'clock' | 'createId'>,
+  foods: PortionedFood[],
+  slot: MealSlot,
+): ChangeDraft[] {
+  const slotFields = resolveMealSlot(clock, slot);
+  return foods.map((food) => draftCreate('foodEntry', { ...food, ...slotFields, id: createId() }));
 }

@@ -28,6 +28,12 @@ function NothingLoggedCard(): ReactNode {
         message="Start with your last meal. A sentence like “two eggs and toast” is enough."
       />
       <Button label="Log your first meal" onPress={() => navigation.navigate('AddFood')} />
+      <Button
+        variant="text"
+        size="medium"
+        label="Plan a week with the coach"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Coach' })}
+      />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -9,6 +9,7 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useServices } from '../../../services/ServicesContext';
+import { CameraButtons } from '../CameraButtons';
 import { ManualFoodSheet } from '../editor/ManualFoodSheet';
 import { getCurrentMeal, getMealName, type MealSlot } from '../meals';
 import { FoodListScreen } from './FoodListScreen';
@@ -22,7 +23,6 @@ import { usePlateSubmission } from './usePlateSubmission';
 type AddFoodParams = Partial<MealSlot> & { scannedFood?: PortionedFood };
 
 export function AddFoodScreen({ route }: StaticScreenProps<AddFoodParams | undefined>): ReactNode {
-  const navigation = useNavigation();
   const { clock } = useServices();
   const { today } = useFormatter();
   const [slot, setSlot] = useState<MealSlot>(() => ({
@@ -40,11 +40,6 @@ export function AddFoodScreen({ route }: StaticScreenProps<AddFoodParams | undef
     setIsManualOpen(true);
   }
 
-  function openScanner(): void {
-    Keyboard.dismiss();
-    navigation.navigate('ScanBarcode', { slot, addsToPlate: items.length > 0 });
-  }
-
   function submitPlate(): void {
     if (logItems()) closeForm();
   }
@@ -59,7 +54,11 @@ export function AddFoodScreen({ route }: StaticScreenProps<AddFoodParams | undef
       >
         <MealSlotButton slot={slot} onChange={setSlot} />
       </NavigationBar>
-      <FoodTextField text={foodText.text} onChangeText={foodText.setText} onScan={openScanner} />
+      <FoodTextField
+        text={foodText.text}
+        onChangeText={foodText.setText}
+        trailing={<CameraButtons slot={slot} hasPlate={items.length > 0} />}
+      />
     </>
   );
   const footer = items.length > 0 && (

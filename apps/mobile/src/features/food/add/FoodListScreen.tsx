@@ -1,22 +1,21 @@
 import type { Meal, PortionedFood } from '@workout-meal-log/domain/nutrition';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { ListScreen } from '../../../components/screen/ListScreen';
 import type { ScreenSlots } from '../../../components/screen/ScreenFrame';
 import { Column } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
 import { PortionSheet } from '../editor/PortionSheet';
 import type { Interpretation } from '../search/interpretFoodText';
-import { SearchStatus } from '../search/SearchStatus';
 import { EstimateView } from '../sentence/EstimateView';
+import { UnmatchedWordsCard } from '../sentence/UnmatchedWordsCard';
 import { CollectionFooter } from './CollectionFooter';
 import { CollectionHeader } from './CollectionHeader';
 import { FoodRow, type ListedFood } from './FoodRow';
 import { QuickAddCard } from './QuickAddCard';
 import { ScrollReset } from './ScrollReset';
+import { SearchFooter } from './SearchFooter';
 import { type Collection, useCollection } from './useCollection';
 import type { FoodText } from './useFoodText';
 import type { Plate } from './usePlate';
@@ -41,7 +40,7 @@ export function FoodListScreen({
   onEnterManually,
   ...slots
 }: FoodListScreenProps): ReactNode {
-  const { interpretation, estimate } = foodText;
+  const { interpretation, estimate, aiParser } = foodText;
   const [collection, setCollection] = useState<Collection>('recent');
   const [adjustedFood, setAdjustedFood] = useState<PortionedFood | null>(null);
   const rows = selectRows(interpretation, useCollection(collection, meal));
@@ -74,7 +73,17 @@ export function FoodListScreen({
             )}
             {interpretation.kind === 'quickAdd' && <QuickAddCard kcal={interpretation.food.kcal} />}
             {estimate && (
-              <EstimateView estimate={estimate} onSearchInstead={foodText.forceSearch} />
+              <Column gap="cardGap">
+                {/* First, so that the keyboard never hides what the total leaves out. */}
+                {estimate.unmatchedWords.length > 0 && (
+                  <UnmatchedWordsCard
+                    words={estimate.unmatchedWords}
+                    aiParser={aiParser}
+                    onResolve={(food) => estimate.addFood(food, estimate.unmatchedWords)}
+                  />
+                )}
+                <EstimateView estimate={estimate} onSearchInstead={foodText.forceSearch} />
+              </Column>
             )}
           </>
         }
@@ -84,16 +93,11 @@ export function FoodListScreen({
               <CollectionFooter collection={collection} isEmpty={rows.length === 0} />
             )}
             {interpretation.kind === 'search' && (
-              <>
-                <SearchStatus resultCount={rows.length} />
-                <Button
-                  variant="secondary"
-                  size="medium"
-                  icon={Pencil}
-                  label="Enter manually"
-                  onPress={onEnterManually}
-                />
-              </>
+              <SearchFooter
+                resultCount={rows.length}
+                aiParser={aiParser}
+                onEnterManually={onEnterManually}
+              />
             )}
           </Column>
         }

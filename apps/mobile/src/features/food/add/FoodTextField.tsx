@@ -1,35 +1,25 @@
 import { MAX_MEAL_TEXT_LENGTH } from '@workout-meal-log/food-catalog';
-import { clamp } from 'es-toolkit';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { SearchField } from '../../../components/form/SearchField';
-import { IconButton } from '../../../components/IconButton';
+import { useEstimatedLineCount } from '../../../components/form/useEstimatedLineCount';
 import { Column, Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 
-const MAX_LINE_COUNT = 4;
-const AVERAGE_CHARACTER_WIDTH = 7.7;
 // The screen margins and the field's two icons.
 const HORIZONTAL_INSET = 128;
-
-function useEstimatedLineCount(text: string): number {
-  const { width, fontScale } = useWindowDimensions();
-  const textWidth = text.length * AVERAGE_CHARACTER_WIDTH * fontScale;
-  return clamp(Math.ceil(textWidth / (width - HORIZONTAL_INSET)), 1, MAX_LINE_COUNT);
-}
 
 interface FoodTextFieldProps {
   text: string;
   onChangeText: (text: string) => void;
-  onScan: () => void;
+  /** Shown beside the field while it is empty. */
+  trailing: ReactNode;
 }
 
-export function FoodTextField({ text, onChangeText, onScan }: FoodTextFieldProps): ReactNode {
+export function FoodTextField({ text, onChangeText, trailing }: FoodTextFieldProps): ReactNode {
   const { formatNumber } = useFormatter();
-  const lineCount = useEstimatedLineCount(text);
+  const lineCount = useEstimatedLineCount(text, HORIZONTAL_INSET);
   return (
     <>
       <Row gap="sm">
@@ -45,9 +35,7 @@ export function FoodTextField({ text, onChangeText, onScan }: FoodTextFieldProps
             submitBehavior="blurAndSubmit"
           />
         </Column>
-        {text === '' && (
-          <IconButton icon={ScanBarcode} accessibilityLabel="Scan barcode" onPress={onScan} />
-        )}
+        {text === '' && trailing}
       </Row>
       {text.length >= MAX_MEAL_TEXT_LENGTH && (
         <ErrorMessage

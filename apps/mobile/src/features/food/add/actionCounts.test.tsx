@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
 import { toggleCheckbox } from '@workout-meal-log/test/support/screens/foodInteractions';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
@@ -36,7 +37,7 @@ test('logs two recent foods in four actions', async () => {
 });
 
 test('logs a barcode in four actions', async () => {
-  const { log } = await renderApp();
+  const { log } = await renderApp({ keyValueStore: createEntitlementsCache({ tier: 'connect' }) });
 
   await pressButton('Add meal');
   await pressButton('Scan barcode');

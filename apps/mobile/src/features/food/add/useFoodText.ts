@@ -6,6 +6,7 @@ import {
   searchAllFoods,
 } from '../search/interpretFoodText';
 import { useFoodSources } from '../search/useFoodSources';
+import { type AiParser, useAiParser } from '../sentence/useAiParser';
 import { type Estimate, useEstimate } from '../sentence/useEstimate';
 
 export interface FoodText {
@@ -14,6 +15,7 @@ export interface FoodText {
   interpretation: Interpretation;
   /** Set while the text is a sentence. */
   estimate: Estimate | null;
+  aiParser: AiParser;
   /** Treats the text as a search until it changes. */
   forceSearch: () => void;
 }
@@ -28,16 +30,22 @@ export function useFoodText(): FoodText {
         : interpretFoodText(sources, text),
     [sources, text, isSearchForced],
   );
-  const estimate = useEstimate(
-    text,
-    interpretation.kind === 'sentence' ? interpretation.sentence : null,
-  );
+  const localSentence = interpretation.kind === 'sentence' ? interpretation.sentence : null;
+  const aiParser = useAiParser(text.trim(), localSentence);
+  const sentence = aiParser.sentence ?? localSentence;
+  const estimate = useEstimate(text, sentence);
+
+  function forceSearch(): void {
+    aiParser.cancelParsing();
+    setInput({ text, isSearchForced: true });
+  }
 
   return {
     text,
-    interpretation,
+    interpretation: sentence ? { kind: 'sentence', sentence } : interpretation,
     estimate,
+    aiParser,
     setText: (typedText) => setInput({ text: typedText, isSearchForced: false }),
-    forceSearch: () => setInput({ text, isSearchForced: true }),
+    forceSearch,
   };
 }

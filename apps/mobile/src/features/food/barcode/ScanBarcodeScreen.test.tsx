@@ -3,10 +3,15 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { setPermission } from '@workout-meal-log/dev/fakeDevice';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
 import { toggleCheckbox } from '@workout-meal-log/test/support/screens/foodInteractions';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+function renderPaidApp(options?: Parameters<typeof renderApp>[0]) {
+  return renderApp({ ...options, keyValueStore: createEntitlementsCache({ tier: 'connect' }) });
+}
 
 async function openScanner() {
   await pressButton('Add meal');
@@ -24,7 +29,7 @@ test.each([
   ['EAN-13', '0012345678905', 'Greek yogurt, plain'],
   ['UPC-E', '01234565', 'Toasted oat cereal'],
 ])('finds a product by its %s code', async (_format, code, expectedName) => {
-  await renderApp();
+  await renderPaidApp();
 
   await scanCode(code);
 
@@ -32,7 +37,7 @@ test.each([
 });
 
 test('remembers the values that were entered for an unknown EAN-8 code', async () => {
-  await renderApp();
+  await renderPaidApp();
   await scanCode('96385074');
   await fillField('Name', 'Oat bar');
   await fillField('Calories', '190');
@@ -45,7 +50,7 @@ test('remembers the values that were entered for an unknown EAN-8 code', async (
 });
 
 test('offers manual entry for a wrong check digit', async () => {
-  await renderApp();
+  await renderPaidApp();
 
   await scanCode('012345678906');
 
@@ -54,7 +59,7 @@ test('offers manual entry for a wrong check digit', async () => {
 });
 
 test('stays paused after manual entry is closed', async () => {
-  await renderApp();
+  await renderPaidApp();
   await scanCode('96385074');
   await screen.findByText('No match found');
 
@@ -64,7 +69,7 @@ test('stays paused after manual entry is closed', async () => {
 });
 
 test('logs a typed weight of a scanned food', async () => {
-  const { log } = await renderApp();
+  const { log } = await renderPaidApp();
   await scanCode('012345678905');
 
   await pressButton('Amount: 100 g');
@@ -76,7 +81,7 @@ test('logs a typed weight of a scanned food', async () => {
 });
 
 test('offers manual entry when the lookup fails', async () => {
-  await renderApp({
+  await renderPaidApp({
     services: { foodLookup: { findFood: () => Promise.reject(new Error('ENOSPC')) } },
   });
 
@@ -86,7 +91,7 @@ test('offers manual entry when the lookup fails', async () => {
 });
 
 test('asks to check a label whose calories contradict its macros', async () => {
-  await renderApp();
+  await renderPaidApp();
   await openScanner();
 
   await pressButton('Scan suspect sample');
@@ -95,7 +100,7 @@ test('asks to check a label whose calories contradict its macros', async () => {
 });
 
 test('logs the corrected values of a label', async () => {
-  const { log } = await renderApp();
+  const { log } = await renderPaidApp();
   await openScanner();
   await pressButton('Scan suspect sample');
 
@@ -110,7 +115,7 @@ test('logs the corrected values of a label', async () => {
 });
 
 test('adds a scanned food to a plate that already has food', async () => {
-  const { log } = await renderApp({
+  const { log } = await renderPaidApp({
     drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
   });
   await pressButton('Add meal');
@@ -129,7 +134,7 @@ test('adds a scanned food to a plate that already has food', async () => {
 
 test('links to Settings when the camera is denied', async () => {
   const openSettings = jest.fn();
-  const { device } = await renderApp({ services: { openSettings } });
+  const { device } = await renderPaidApp({ services: { openSettings } });
   setPermission(device, 'camera', 'denied');
   await openScanner();
 
@@ -139,7 +144,7 @@ test('links to Settings when the camera is denied', async () => {
 });
 
 test('starts scanning on return from Settings with the camera allowed', async () => {
-  const { device } = await renderApp();
+  const { device } = await renderPaidApp();
   setPermission(device, 'camera', 'denied');
   await openScanner();
 
@@ -151,7 +156,7 @@ test('starts scanning on return from Settings with the camera allowed', async ()
 });
 
 test('needs a connection', async () => {
-  const { device } = await renderApp();
+  const { device } = await renderPaidApp();
   await act(async () => device.setState({ isOnline: false }));
 
   await openScanner();

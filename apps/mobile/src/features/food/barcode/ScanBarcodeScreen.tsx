@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, useState, useSyncExternalStore } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
@@ -10,6 +10,7 @@ import { ScreenFrame } from '../../../components/screen/ScreenFrame';
 import { Text } from '../../../components/Text';
 import type { BarcodeScan } from '../../../services/FoodServices';
 import { useServices } from '../../../services/ServicesContext';
+import { useIsOnline } from '../../../services/useIsOnline';
 import { spacing } from '../../../theme/tokens';
 import type { ScanDestination } from './FoundFoodPanel';
 import { ScannerUnavailable } from './ScannerUnavailable';
@@ -20,8 +21,8 @@ import { Viewfinder } from './Viewfinder';
 
 export function ScanBarcodeScreen({ route }: StaticScreenProps<ScanDestination>): ReactNode {
   const destination = route.params;
-  const { barcodeCamera, networkStatus, playHaptic } = useServices();
-  const isOnline = useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
+  const { barcodeCamera, playHaptic } = useServices();
+  const isOnline = useIsOnline();
   const permission = useCameraPermission();
   const [scan, setScan] = useState<BarcodeScan | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '@workout-meal-log/domain/dates';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { useServices } from '../../../services/ServicesContext';
+import { CameraButtons } from '../CameraButtons';
 import { getCurrentMeal, getMealName } from '../meals';
 
 export function AddFoodButtons({ pastDate }: { pastDate: LocalDate | undefined }): ReactNode {
@@ -25,12 +24,7 @@ export function AddFoodButtons({ pastDate }: { pastDate: LocalDate | undefined }
         onPress={() => navigation.navigate('AddFood', slot)}
         style={styles.addButton}
       />
-      <IconButton
-        size="large"
-        icon={ScanBarcode}
-        accessibilityLabel="Scan barcode"
-        onPress={() => navigation.navigate('ScanBarcode', { slot })}
-      />
+      <CameraButtons size="large" slot={slot} />
     </Row>
   );
 }

@@ -1,16 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
-import { spacing } from '../../../theme/tokens';
+import { FoodSkeletons } from './FoodSkeletons';
 import { useFoodCatalog } from './useFoodCatalog';
-
-const SKELETON_WIDTHS = ['55%', '70%', '45%', '60%'] as const;
 
 /** Follows the results of a search: the catalog is opening, it failed, or nothing matched. */
 export function SearchStatus({ resultCount }: { resultCount: number }): ReactNode {
@@ -29,24 +25,7 @@ export function SearchStatus({ resultCount }: { resultCount: number }): ReactNod
       </Column>
     );
   }
-  if (!catalog) {
-    return (
-      <Column
-        accessible
-        role="progressbar"
-        aria-label="Loading foods"
-        gap="xl"
-        style={styles.skeletons}
-      >
-        {SKELETON_WIDTHS.map((width) => (
-          <Column key={width} gap="sm">
-            <Skeleton height={16} width={width} />
-            <Skeleton height={12} width="35%" />
-          </Column>
-        ))}
-      </Column>
-    );
-  }
+  if (!catalog) return <FoodSkeletons />;
   if (resultCount > 0) return null;
   return (
     <EmptyState
@@ -56,7 +35,3 @@ export function SearchStatus({ resultCount }: { resultCount: number }): ReactNod
     />
   );
 }
-
-const styles = StyleSheet.create({
-  skeletons: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-});

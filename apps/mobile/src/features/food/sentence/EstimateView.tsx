@@ -9,26 +9,18 @@ import { TextButton } from '../../../components/TextButton';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { ItemsCard } from '../items/ItemsCard';
-import { UnmatchedWordsCard } from './UnmatchedWordsCard';
 import type { Estimate } from './useEstimate';
 
 interface EstimateViewProps {
   estimate: Estimate;
-  onSearchInstead: () => void;
+  onSearchInstead?: () => void;
 }
 
 export function EstimateView({ estimate, onSearchInstead }: EstimateViewProps): ReactNode {
   const { formatCount } = useFormatter();
-  const { items, unmatchedWords, addFood } = estimate;
+  const { items, addFood } = estimate;
   return (
     <Column gap="cardGap">
-      {/* First, so that the keyboard never hides what the total leaves out. */}
-      {unmatchedWords.length > 0 && (
-        <UnmatchedWordsCard
-          words={unmatchedWords}
-          onResolve={(food) => addFood(food, unmatchedWords)}
-        />
-      )}
       <SectionHeader
         title={`${formatCount(items.length, 'food')} found`}
         trailing={<Badge icon={Sparkles} label="Estimate" />}
@@ -38,7 +30,7 @@ export function EstimateView({ estimate, onSearchInstead }: EstimateViewProps): 
         <Column flex={1}>
           <SectionFootnote>Tap a food to correct or swap it.</SectionFootnote>
         </Column>
-        <TextButton label="Search instead" onPress={onSearchInstead} />
+        {onSearchInstead && <TextButton label="Search instead" onPress={onSearchInstead} />}
       </Row>
     </Column>
   );

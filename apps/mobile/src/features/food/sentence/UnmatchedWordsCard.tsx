@@ -12,26 +12,40 @@ import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { ManualFoodSheet } from '../editor/ManualFoodSheet';
 import { FoodPickerSheet } from '../search/FoodPickerSheet';
+import { AiParserStatus } from './AiParserStatus';
+import type { AiParser } from './useAiParser';
 
 interface UnmatchedWordsCardProps {
   words: string[];
+  aiParser: AiParser;
   onResolve: (food: PortionedFood) => void;
 }
 
-export function UnmatchedWordsCard({ words, onResolve }: UnmatchedWordsCardProps): ReactNode {
+export function UnmatchedWordsCard({
+  words,
+  aiParser,
+  onResolve,
+}: UnmatchedWordsCardProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'search' | 'manual' | null>(null);
   const text = words.join(' ');
+
+  function resolveByHand(sheet: 'search' | 'manual'): void {
+    aiParser.cancelParsing();
+    setOpenSheet(sheet);
+  }
+
   return (
     <Card style={styles.card}>
       <CardHeader icon={CircleQuestionMark} title="Not recognised" detail="Not in the total" />
       <Text variant="headline">“{text}”</Text>
+      <AiParserStatus status={aiParser.status} />
       <Row gap="sm" style={styles.buttons}>
         <Button
           variant="secondary"
           size="medium"
           icon={Search}
           label="Search"
-          onPress={() => setOpenSheet('search')}
+          onPress={() => resolveByHand('search')}
           style={styles.button}
         />
         <Button
@@ -39,7 +53,7 @@ export function UnmatchedWordsCard({ words, onResolve }: UnmatchedWordsCardProps
           size="medium"
           icon={Pencil}
           label="Enter manually"
-          onPress={() => setOpenSheet('manual')}
+          onPress={() => resolveByHand('manual')}
           style={styles.button}
         />
       </Row>

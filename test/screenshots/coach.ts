@@ -1,0 +1,171 @@
+import { DEFAULT_DEVICE_STATE } from '@workout-meal-log/dev/fakeDevice';
+import type { ErrorCode } from '@workout-meal-log/domain/api';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { noop } from 'es-toolkit';
+import type { Page, Route } from 'playwright-core';
+
+import { buildPlannedWorkout } from '../builders/plans';
+import { buildLiftStep } from '../builders/player';
+import {
+  fillField,
+  findVisibleText,
+  openTab,
+  pressButton,
+  setDeviceState,
+} from '../support/browser/appPage';
+import { restartWithTier, sendChatMessage } from '../support/browser/coach';
+import { draftTodaysPlan } from '../support/browser/player';
+import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+import { setTrialMessagesUsed } from '../support/entitlements';
+import type { TestUser } from '../support/testUser';
+
+const MEAL_REQUEST = 'Two eggs and toast';
+const PLAN_REQUEST = 'Plan next week: two runs and a strength day';
+const EXERCISE_QUESTION = 'How do I bench press?';
+
+const steps = [buildLiftStep(1)];
+const planDrafts = [
+  draftTodaysPlan({ steps }),
+  draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-10-19', steps })),
+];
+
+function createScenario(
+  name: string,
+  prepare: ScreenshotScenario['prepare'],
+  options: Partial<ScreenshotScenario> = {},
+): ScreenshotScenario {
+  return { name, account: 'empty', prepare, ...options };
+}
+
+async function askCoach(page: Page, ...texts: string[]) {
+  for (const [index, text] of texts.entries()) {
+    await sendChatMessage(page, text);
+    await page
+      .getByLabel(/^Coach: /)
+      .nth(index)
+      .waitFor();
+  }
+}
+
+/** Accepts a meal, then sends a message whose request `handleRequest` answers. */
+async function sendInterceptedMessage(page: Page, handleRequest: (route: Route) => unknown) {
+  await askCoach(page, MEAL_REQUEST);
+  await pressButton(page, 'Accept');
+  await page.route('**/api/coach/messages', handleRequest);
+  await sendChatMessage(page, 'What should I have for dinner to reach my protein target?');
+}
+
+function createFailureScenario(name: string, code: ErrorCode): ScreenshotScenario {
+  return createScenario(name, async (page, user) => {
+    if (code === 'dailyLimitReached') await restartWithTier(page, user, 'coach');
+    await sendInterceptedMessage(page, (route) =>
+      route.fulfill({ status: 503, json: { code, message: name } }),
+    );
+    await findVisibleText(page, 'Retry').waitFor();
+  });
+}
+
+async function openPhotoSheet(page: Page, user: TestUser, tab = 'Food') {
+  await restartWithTier(page, user, 'coach');
+  await openTab(page, tab);
+  await pressButton(page, 'Photograph your plate');
+}
+
+async function takePhoto(page: Page, user: TestUser, tab?: string) {
+  await openPhotoSheet(page, user, tab);
+  await pressButton(page, 'Take photo');
+}
+
+async function finishPlannedWorkout(page: Page, user: TestUser) {
+  await restartWithTier(page, user, 'coach');
+  await openTab(page, 'Today');
+  for (const name of ['Start', 'Complete set', 'Finish workout']) await pressButton(page, name);
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  createScenario('coach.empty', async (page) => {
+    await openTab(page, 'Coach');
+    await findVisibleText(page, 'What can I help with?').waitFor();
+  }),
+  createScenario('coach.loading', async (page) => {
+    await page.route('**/api/coach/messages', noop);
+    await openTab(page, 'Coach');
+  }),
+  createScenario('coach.plan', (page) => askCoach(page, PLAN_REQUEST)),
+  createScenario('coach.proposed-workout', async (page) => {
+    await askCoach(page, PLAN_REQUEST);
+    await pressButton(page, /exercises/);
+  }),
+  createScenario('coach.accepted', async (page) => {
+    await askCoach(page, MEAL_REQUEST, EXERCISE_QUESTION);
+    await pressButton(page, 'Accept');
+  }),
+  createScenario('coach.change-food', async (page) => {
+    await askCoach(page, MEAL_REQUEST);
+    await pressButton(page, 'Change');
+  }),
+  createScenario('coach.workout-and-weight', async (page) => {
+    await askCoach(page, 'I did an hour of jiu-jitsu', 'I weigh 79.6 kg');
+    await fillField(page, 'Message', 'Move my long run to Sunday and make it a little shorter');
+  }),
+  createScenario('coach.comparison', (page) => askCoach(page, 'Did sleep affect my last run?'), {
+    account: 'demo',
+  }),
+  createScenario('coach.sending', (page) => sendInterceptedMessage(page, noop)),
+  createFailureScenario('coach.timeout', 'coachTimeout'),
+  createFailureScenario('coach.busy', 'coachBusy'),
+  createFailureScenario('coach.refused', 'coachRefused'),
+  createFailureScenario('coach.unavailable', 'coachUnavailable'),
+  createFailureScenario('coach.daily-limit', 'dailyLimitReached'),
+  createScenario('coach.offline', async (page) => {
+    await askCoach(page, MEAL_REQUEST, EXERCISE_QUESTION);
+    await setDeviceState(page, { isOnline: false });
+    await pressButton(page, 'Accept');
+  }),
+  createScenario('coach.locked', async (page, user) => {
+    await setTrialMessagesUsed(user, 8);
+    await askCoach(page, 'How much protein is left today?', EXERCISE_QUESTION);
+    await findVisibleText(page, 'Get Coach').waitFor();
+  }),
+  createScenario('coach.locked-connect', async (page, user) => {
+    await restartWithTier(page, user, 'connect');
+    await openTab(page, 'Coach');
+    await findVisibleText(page, 'What can I help with?').waitFor();
+  }),
+  createScenario('coach.photo', async (page, user) => {
+    await takePhoto(page, user, 'Coach');
+    await findVisibleText(page, /^Accept$/).waitFor();
+  }),
+  createScenario(
+    'coach.adjustment',
+    async (page, user) => {
+      await finishPlannedWorkout(page, user);
+      await pressButton(page, 'Done');
+      await openTab(page, 'Coach');
+      await findVisibleText(page, 'Plan update').waitFor();
+    },
+    { drafts: planDrafts },
+  ),
+  createScenario('plate-photo.source', openPhotoSheet),
+  createScenario('plate-photo.denied', takePhoto, {
+    device: { permissions: { ...DEFAULT_DEVICE_STATE.permissions, camera: 'denied' } },
+  }),
+  createScenario('plate-photo.offline', async (page, user) => {
+    await openPhotoSheet(page, user);
+    await setDeviceState(page, { isOnline: false });
+  }),
+  createScenario('plate-photo.loading', async (page, user) => {
+    await page.route('**/api/photos/*', noop);
+    await takePhoto(page, user);
+    await findVisibleText(page, 'Looking at your plate').waitFor();
+  }),
+  createScenario('plate-photo.failed', async (page, user) => {
+    await page.route('**/api/photos/*', (route) => route.abort('aborted'));
+    await takePhoto(page, user);
+    await findVisibleText(page, 'Retry').waitFor();
+  }),
+  createScenario('plate-photo.estimate', async (page, user) => {
+    await takePhoto(page, user);
+    await findVisibleText(page, 'Add to dinner').waitFor();
+  }),
+];
