@@ -17,5 +17,11 @@ export function NativeSheetContainer({ children }: PropsWithChildren): ReactNode
 
   // iOS adds the bottom inset to the height of a sheet by itself.
   const paddingBottom = Platform.OS === 'ios' ? 0 : insets.bottom;
-  return <View style={{ paddingBottom }}>{children}</View>;
+  // If this view were flattened, react-native-screens would find the sheet's ScrollView among its
+  // own children on iOS, and stretch it over the header and the footer.
+  return (
+    <View collapsable={false} style={{ paddingBottom }}>
+      {children}
+    </View>
+  );
 }
