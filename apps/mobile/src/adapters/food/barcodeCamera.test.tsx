@@ -1,9 +1,22 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
 
 import { barcodeCamera } from './barcodeCamera';
 
-jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ status: 'granted' }),
+    requestCameraPermissionsAsync: jest.fn(),
+  },
+}));
+
+test('does not request a permission that is already granted', async () => {
+  await barcodeCamera.requestPermission();
+
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
 
 test('looks for the four retail formats', () => {
   render(<barcodeCamera.View isTorchOn={false} onFailure={jest.fn()} />);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BarcodeCamera, BarcodeCameraProps, BarcodeScan } from '../../services/FoodServices';
+import type { PermissionStatus } from '../../services/PermissionStatus';
 import { reportError } from '../reportError';
 
 const SCANNER_SETTINGS = { barcodeTypes: [...BARCODE_FORMATS] };
@@ -29,8 +30,18 @@ function NativeBarcodeView({ isTorchOn, onScan, onFailure }: BarcodeCameraProps)
   );
 }
 
+async function getPermission(): Promise<PermissionStatus> {
+  return (await Camera.getCameraPermissionsAsync()).status;
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  // On Android a request pauses the app, even when the permission is already granted.
+  if ((await getPermission()) === 'granted') return 'granted';
+  return (await Camera.requestCameraPermissionsAsync()).status;
+}
+
 export const barcodeCamera: BarcodeCamera = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getPermission,
+  requestPermission,
   View: NativeBarcodeView,
 };

@@ -1,21 +1,28 @@
-import { expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { noop } from 'es-toolkit';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import { locationTracker } from './locationTracker';
 
+let mockPermission: { status: string; granted: boolean };
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   ActivityType: { Fitness: 3 },
   hasServicesEnabledAsync: jest.fn(async () => true),
-  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
-  requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  getForegroundPermissionsAsync: async () => mockPermission,
+  requestForegroundPermissionsAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
+
+beforeEach(() => {
+  mockPermission = { status: 'granted', granted: true };
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockClear();
+});
 
 async function runLocationTask(locations: unknown[]) {
   const [, executeTask] = jest.mocked(defineTask).mock.calls[0] ?? [];
@@ -49,6 +56,20 @@ test('stops the task', async () => {
   await locationTracker.stop();
 
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith('record-route');
+});
+
+test('requests a permission that is undetermined', async () => {
+  mockPermission = { status: 'undetermined', granted: false };
+
+  await locationTracker.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('does not request a permission that is already granted', async () => {
+  await locationTracker.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('reports the permission as denied while location services are off', async () => {

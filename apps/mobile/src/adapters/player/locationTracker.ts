@@ -45,7 +45,12 @@ export const locationTracker: LocationTracker = {
   getPermission,
 
   async requestPermission() {
-    if (appLifecycle.isInForeground()) await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    // On Android a request pauses and resumes the app, even when the permission is already granted.
+    // The player calls this on every resume, so an unconditional request would repeat forever.
+    if (!granted && appLifecycle.isInForeground()) {
+      await Location.requestForegroundPermissionsAsync();
+    }
     return getPermission();
   },
 
