@@ -6,7 +6,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createCatalogOpener } from './bundledCatalog';
 
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: jest.fn(async () => ({ execAsync: jest.fn() })),
+  openDatabaseAsync: jest.fn(async () => ({ execAsync: jest.fn(), prepareSync: jest.fn() })),
 }));
 
 const MODULE_ID = 1;
@@ -40,7 +40,7 @@ test('opens one connection to a copy that is named by the hash of the asset', as
   await Promise.all([openCatalog(), openCatalog()]);
 
   expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([
-    ['first.db', {}, catalogDirectory.uri],
+    ['first.db', { finalizeUnusedStatementsBeforeClosing: false }, catalogDirectory.uri],
   ]);
 });
 

@@ -1,13 +1,16 @@
 import type { CatalogDatabase } from '@workout-meal-log/food-catalog';
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { invariant } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DRIZZLE_CONFIG } from '../../services/SqliteDatabase';
+import { createDrizzleDatabase } from '../core/drizzleDatabase';
 
 const DIRECTORY_NAME = 'food-catalog';
+
+// expo-sqlite closes the connection on a reload. By default it first finalizes every statement,
+// including those that FTS owns and then frees a second time.
+const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
 
 /** Replaces the contents of `directory`, which are older catalogs, with a copy of `asset`. */
 async function installCatalog(asset: Asset, directory: Directory, fileName: string): Promise<void> {
@@ -34,9 +37,9 @@ async function openCatalog(moduleId: number): Promise<CatalogDatabase> {
   const fileName = `${asset.hash}.db`;
   if (!new File(directory, fileName).exists) await installCatalog(asset, directory, fileName);
 
-  const client = await openDatabaseAsync(fileName, {}, directory.uri);
+  const client = await openDatabaseAsync(fileName, OPEN_OPTIONS, directory.uri);
   await client.execAsync('pragma query_only = on');
-  return drizzle(client, DRIZZLE_CONFIG);
+  return createDrizzleDatabase(client);
 }
 
 /** Callers share one connection. After a failure, the next call tries again. */

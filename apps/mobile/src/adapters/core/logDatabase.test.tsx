@@ -1,0 +1,46 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { sql } from 'drizzle-orm';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { openLogDatabase } from './logDatabase';
+
+const executeSync = jest.fn<(values: unknown[]) => object>().mockReturnValue({});
+const mockClient = {
+  prepareSync: jest.fn().mockReturnValue({ executeSync }),
+  execAsync: jest.fn(),
+  closeAsync: jest.fn(),
+};
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => ({ ...mockClient })) }));
+
+beforeEach(() => void jest.clearAllMocks());
+
+test('names the file by the user id', async () => {
+  await openLogDatabase('user-1');
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('log-user-1.db');
+});
+
+test('enables write-ahead logging', async () => {
+  await openLogDatabase('user-1');
+
+  expect(mockClient.execAsync).toHaveBeenCalledWith(expect.stringContaining('journal_mode = wal'));
+});
+
+test('reuses one native statement for queries that differ only in their values', async () => {
+  const { database } = await openLogDatabase('user-1');
+
+  database.run(sql`delete from changes where id = ${'first'}`);
+  database.run(sql`delete from changes where id = ${'second'}`);
+
+  expect(mockClient.prepareSync).toHaveBeenCalledTimes(1);
+  expect(executeSync.mock.calls).toEqual([[['first']], [['second']]]);
+});
+
+test('closes the native connection', async () => {
+  const connection = await openLogDatabase('user-1');
+
+  await connection.close();
+
+  expect(mockClient.closeAsync).toHaveBeenCalledTimes(1);
+});
