@@ -11,6 +11,7 @@ const mockPlayer = {
   play: jest.fn(),
   pause: jest.fn(),
   remove: jest.fn(),
+  release: jest.fn(),
   setActiveForLockScreen: jest.fn(),
   clearLockScreenControls: jest.fn(),
   addListener: jest.fn().mockReturnValue({ remove: noop }),
@@ -48,13 +49,44 @@ test('speaks in an audio session that lowers other audio', () => {
   expect(speak).toHaveBeenCalledWith('Rest', { language: 'en', useApplicationAudioSession: false });
 });
 
-test('ticks from a looping track during a background session', () => {
+test('ticks from a looping track during a background session', async () => {
   const onTick = jest.fn();
 
   createCuePlayer().startBackgroundSession('Morning flow', onTick);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(mockPlayer.loop).toBe(true);
   expect(mockPlayer.addListener).toHaveBeenCalledWith('playbackStatusUpdate', onTick);
+});
+
+test('does not start the track before the audio mode is set', async () => {
+  jest.mocked(setAudioModeAsync).mockReturnValueOnce(new Promise(noop));
+
+  createCuePlayer().startBackgroundSession('Morning flow', noop);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(mockPlayer.play).not.toHaveBeenCalled();
+});
+
+test('does not start the track of a session that has already ended', async () => {
+  const endSession = createCuePlayer().startBackgroundSession('Morning flow', noop);
+
+  endSession();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(mockPlayer.play).not.toHaveBeenCalled();
+});
+
+test('reports a track that cannot start instead of throwing', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(noop);
+  mockPlayer.play.mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+
+  createCuePlayer().startBackgroundSession('Morning flow', noop);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(logError).toHaveBeenCalledWith(new Error('Session activation failed'));
 });
 
 test('frees the track when the background session ends', () => {
@@ -62,5 +94,5 @@ test('frees the track when the background session ends', () => {
 
   endSession();
 
-  expect(mockPlayer.remove).toHaveBeenCalledTimes(1);
+  expect(mockPlayer.release).toHaveBeenCalledTimes(1);
 });
