@@ -33,3 +33,15 @@ test('counts the repeated hour when daylight saving time ends', () => {
 
   expect(countMinutesBetween(start, end)).toBe(540);
 });
+
+test('dates an instant in UTC when the device does not know the time zone', () => {
+  const dateTime = toLocalDateTime('2026-06-11T03:30:00.000Z', 'Europe/Unknown');
+
+  expect(dateTime).toEqual({ date: '2026-06-11', time: '03:30' });
+});
+
+test('reads a local time as UTC when the device does not know the time zone', () => {
+  const instant = toInstant({ date: '2026-06-11', time: '03:30' }, 'Europe/Unknown');
+
+  expect(instant).toBe('2026-06-11T03:30:00.000Z');
+});

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone, Info, type Zone } from 'luxon';
 import { z } from 'zod';
 
 import { type LocalDate, MIN_DATE } from './localDate';
@@ -21,14 +21,22 @@ export const instantSchema = z.iso
 
 export const localTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
 
+/** Devices know different zone names, so the name in a synced profile may be unknown on this one. */
+function getZoneOrUtc(timeZone: string): Zone {
+  const zone = Info.normalizeZone(timeZone);
+  return zone.isValid ? zone : FixedOffsetZone.utcInstance;
+}
+
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  const zone = getZoneOrUtc(timeZone);
   // The fixed locale keeps the digits Latin on every device.
-  const dateTime = DateTime.fromMillis(Date.parse(instant), { zone: timeZone, locale: 'en-US' });
+  const dateTime = DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
   return { date: dateTime.toFormat('yyyy-MM-dd'), time: dateTime.toFormat('HH:mm') };
 }
 
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): Instant {
-  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate().toISOString();
+  const zone = getZoneOrUtc(timeZone);
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate().toISOString();
 }
 
 export function countMinutesBetween(start: Instant, end: Instant): number {

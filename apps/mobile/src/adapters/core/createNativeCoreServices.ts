@@ -1,27 +1,25 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 
 import type { AppConfig, CoreServices } from '../../services/CoreServices';
 import { reportError } from '../reportError';
 import { appLifecycle } from './appLifecycle';
+import { createClock } from './clock';
 import { createKeyValueStore } from './keyValueStore';
 import { openLogDatabase } from './logDatabase';
 import { createNetworkStatus } from './networkStatus';
-import { tokenStore } from './tokenStore';
+import { createTokenStore } from './tokenStore';
 
 export function createNativeCoreServices(config: AppConfig): CoreServices {
+  const keyValueStore = createKeyValueStore();
   return {
     config,
-    clock: {
-      getNow: () => new Date().toISOString(),
-      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-    },
+    clock: createClock(),
     createId: randomUUID,
     fetch,
     openLogDatabase,
-    keyValueStore: createKeyValueStore(),
-    tokenStore,
-    networkStatus: createNetworkStatus(),
+    keyValueStore,
+    tokenStore: createTokenStore(keyValueStore),
+    networkStatus: createNetworkStatus(appLifecycle),
     appLifecycle,
     reportError,
   };

@@ -1,14 +1,35 @@
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
-import type { TokenStore } from '../../services/CoreServices';
+import type { KeyValueStore, TokenStore } from '../../services/CoreServices';
 
 const SESSION_KEY = 'session';
+const HAS_SIGNED_IN_KEY = 'hasSignedIn';
 
-// Background work reads the token while the phone is locked.
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+// Background work reads the token while the phone is locked. A backup must not copy it to another.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const tokenStore: TokenStore = {
-  read: () => getItemAsync(SESSION_KEY, OPTIONS),
-  write: (value) => setItemAsync(SESSION_KEY, value, OPTIONS),
-  clear: () => deleteItemAsync(SESSION_KEY, OPTIONS),
-};
+function deleteSession(): Promise<void> {
+  return deleteItemAsync(SESSION_KEY, OPTIONS);
+}
+
+export function createTokenStore(keyValueStore: KeyValueStore): TokenStore {
+  return {
+    async read() {
+      // The iOS keychain survives an uninstall, and `keyValueStore` does not.
+      if (keyValueStore.getItem(HAS_SIGNED_IN_KEY) === null) await deleteSession();
+      return getItemAsync(SESSION_KEY, OPTIONS);
+    },
+
+    async write(value) {
+      await setItemAsync(SESSION_KEY, value, OPTIONS);
+      keyValueStore.setItem(HAS_SIGNED_IN_KEY, 'true');
+    },
+
+    clear: deleteSession,
+  };
+}
