@@ -13,6 +13,7 @@ import { ModalSheet } from '../../components/sheet/ModalSheet';
 import { Column } from '../../components/Stack';
 import { useFormatter } from '../../formatting/FormatterContext';
 import type { DatePickerProps, PickerProps } from '../../services/UiServices';
+import { AndroidPickerDialog } from './AndroidPickerDialog';
 
 // The picker takes a Date. This supplies the part that is not picked, far from any clock change.
 const REFERENCE_DATE_TIME: LocalDateTime = { date: '2020-01-15', time: '12:00' };
@@ -40,10 +41,10 @@ function NativePicker({
   const maximumDate = maxDate ? createDate({ date: maxDate, time: '23:59' }) : undefined;
   const pickerProps = { mode, value: selection, maximumDate };
 
-  // On Android the component is a dialog; on iOS it is a view.
+  // On Android the picker is a dialog; on iOS it is a view.
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
+      <AndroidPickerDialog
         {...pickerProps}
         onValueChange={(_, date) => confirmSelection(date)}
         onDismiss={onClose}
