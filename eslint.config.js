@@ -18,13 +18,17 @@ const GLOBALS_MISSING_IN_HERMES = [
   'window',
 ];
 const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'formatRange' },
+  // On iOS it is missing for numbers, and guesses the parts of a date from its punctuation.
+  { property: 'formatToParts' },
   { property: 'toSorted' },
-  { object: 'AbortSignal', property: 'any' },
-  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'Intl', property: 'DisplayNames' },
   { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'supportedValuesOf' },
 ];
 
 export default defineConfig(
