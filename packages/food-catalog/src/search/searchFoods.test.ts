@@ -47,6 +47,15 @@ test('lists matches in the name before matches in an alias', () => {
   expect(searchNames('ch', 3)).toEqual(['Chicken', 'Cheese pizza', 'Cheeseburger']);
 });
 
+test.each([
+  ['banana', 'Bananas, raw', 'Sundae'],
+  ['egg', 'Fried egg', 'Noodles'],
+])('for "%s", lists the name match %s before the alias match %s', (query, ...expectedNames) => {
+  const names = searchNames(query, 500).filter((name) => expectedNames.includes(name));
+
+  expect(names).toEqual(expectedNames);
+});
+
 test('matches the start of every word', () => {
   expect(searchNames('chick bre')[0]).toBe('Chicken breast');
 });

@@ -14,6 +14,12 @@ const MIN_WHOLE_WORD_LENGTH = 3;
 // A known word of this length or less may still abbreviate another, as "chick" does.
 const MAX_ABBREVIATION_LENGTH = 5;
 
+interface Match {
+  food: CatalogFood;
+  /** The query is a part of one of the food's aliases, and not of its name. */
+  isPartialAlias: boolean;
+}
+
 /** FTS4 reads every match of a prefix before it returns the first, so finished words stay whole. */
 function toPrefixTerms(database: CatalogDatabase, terms: string[]): string[] {
   return terms.map((term, index) => {
@@ -30,7 +36,7 @@ function matchesOnlyByAlias(food: CatalogFood, terms: string[]): boolean {
 }
 
 /** The order is: exact name or alias, whole words, start of a name, starts of words. */
-function findMatches(database: CatalogDatabase, query: string, limit: number): CatalogFood[] {
+function findMatches(database: CatalogDatabase, query: string, limit: number): Match[] {
   const phrase = toPhrase(query);
   const terms = uniq(extractSearchTerms(query)).slice(0, MAX_TERM_COUNT);
   const endsInWholeWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
@@ -42,16 +48,25 @@ function findMatches(database: CatalogDatabase, query: string, limit: number): C
     .limit(limit)
     .all();
   const exactRanks = phraseRows.filter((row) => row.phrase === phrase).map((row) => row.foodRank);
-  const matches = readFoodsByRank(database, [
+  const foods = readFoodsByRank(database, [
     ...exactRanks,
     ...(endsInWholeWord ? matchIndex(database, terms, limit) : []),
     ...phraseRows.map((row) => row.foodRank),
     ...matchIndex(database, toPrefixTerms(database, terms), limit),
   ]);
-  const [aliasMatches, nameMatches] = partition(matches.slice(exactRanks.length), (food) =>
-    matchesOnlyByAlias(food, terms),
-  );
-  return [...matches.slice(0, exactRanks.length), ...nameMatches, ...aliasMatches];
+  const matches = foods.map((food, index) => ({
+    food,
+    isPartialAlias: index >= exactRanks.length && matchesOnlyByAlias(food, terms),
+  }));
+  return partition(matches, (match) => !match.isPartialAlias).flat();
+}
+
+/**
+ * One word of an alias is weak evidence ("banana" in Sundae's "banana split"), so it ranks below
+ * every name. Several words describe the common food well, so it stays above the generic foods.
+ */
+function getSortGroup({ food, isPartialAlias }: Match, termCount: number): number {
+  return isPartialAlias && termCount === 1 ? FOOD_KINDS.length : FOOD_KINDS.indexOf(food.kind);
 }
 
 /** Returns common foods, then generic foods, then branded foods. `query` may be any text. */
@@ -69,6 +84,7 @@ export function searchFoods(
   if (!isEqual(correctedTerms, terms)) {
     matches.push(...findMatches(database, correctedTerms.join(' '), limit));
   }
-  const uniqueMatches = uniqBy(matches, (food) => food.id);
-  return sortBy(uniqueMatches, [(food) => FOOD_KINDS.indexOf(food.kind)]).slice(0, limit);
+  const uniqueMatches = uniqBy(matches, ({ food }) => food.id);
+  const sortedMatches = sortBy(uniqueMatches, [(match) => getSortGroup(match, terms.length)]);
+  return sortedMatches.slice(0, limit).map(({ food }) => food);
 }
