@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { buildChange } from '../builders/changes';
 import { buildFoodEntry } from '../builders/food';
+import { buildPlannedWorkout, buildStep } from '../builders/plans';
 import { buildSleepNight } from '../builders/sleep';
 import { pressButton, selectOption, setDeviceState } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
@@ -16,6 +17,16 @@ const editedEntry = {
   proteinG: 24,
 };
 const EDIT_DRAFTS = [draftCreate('foodEntry', entry), draftSave('foodEntry', entry, editedEntry)];
+
+const plan = buildPlannedWorkout({ date: '2026-10-16', steps: [buildStep()] });
+const editedPlan = { ...plan, steps: [buildStep({ restSec: 150, notes: 'Pause on the chest' })] };
+const movedPlan = { ...editedPlan, date: '2026-10-18' };
+const PLAN_DRAFTS = [
+  draftCreate('plannedWorkout', plan),
+  draftSave('plannedWorkout', plan, editedPlan),
+  draftSave('plannedWorkout', editedPlan, movedPlan),
+  draftSave('plannedWorkout', movedPlan, { ...movedPlan, status: 'skipped' }),
+];
 
 async function openActivityLog(page: Page): Promise<void> {
   await pressButton(page, 'Profile');
@@ -63,6 +74,16 @@ export const scenarios: ScreenshotScenario[] = [
       await user.pushChanges([buildChange(draftCreate('sleepNight', otherNight))]);
       await setDeviceState(page, { isOnline: true });
       await pressButton(page, 'Review');
+    },
+  },
+  { name: 'activity-log.plans', account: 'empty', drafts: PLAN_DRAFTS, prepare: openActivityLog },
+  {
+    name: 'activity-change.steps',
+    account: 'empty',
+    drafts: PLAN_DRAFTS,
+    async prepare(page) {
+      await openActivityLog(page);
+      await pressButton(page, /^Changed planned/);
     },
   },
   {

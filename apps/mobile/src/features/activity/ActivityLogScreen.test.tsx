@@ -4,9 +4,13 @@ import {
   type Actor,
   type ChangeDraft,
   draftCreate,
+  draftDelete,
   draftSave,
 } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { buildRoutine } from '@workout-meal-log/test/builders/plans';
+import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -110,4 +114,38 @@ test('restores the values of a rejected change on Retry', async () => {
   await pressButton('Retry');
 
   expect(readAllRows(log, 'foodEntry')).toEqual([soup]);
+});
+
+test('lists a workout that also updates its routine as one action', async () => {
+  const routine = buildRoutine();
+  const workoutCreation = draftCreate('workout', buildWorkout({ title: 'Legs' }));
+  const routineUpdate = draftSave('routine', routine, { ...routine, steps: [] });
+
+  await renderActivityLog([[draftCreate('routine', routine)], [workoutCreation, routineUpdate]]);
+
+  expect(screen.getByRole('button', { name: 'Undo: Added Legs' })).toBeOnTheScreen();
+});
+
+test('undoes the move of a night as one action', async () => {
+  const night = buildSleepNight({ date: '2026-06-08' });
+  const move = [
+    draftCreate('sleepNight', buildSleepNight({ date: '2026-06-09' })),
+    draftDelete('sleepNight', night),
+  ];
+  const { log } = await renderActivityLog([[draftCreate('sleepNight', night)], move]);
+
+  await pressButton('Undo: Moved sleep');
+
+  expect(readAllRows(log, 'sleepNight')).toEqual([night]);
+});
+
+test('explains an update that is too small to display', async () => {
+  await renderActivityLog([
+    [soupCreation],
+    [draftSave('foodEntry', soup, { ...soup, kcal: 240.1 })],
+  ]);
+
+  await pressButton('Changed Soup');
+
+  expect(screen.getByText('Saved again, with no visible difference.')).toBeOnTheScreen();
 });

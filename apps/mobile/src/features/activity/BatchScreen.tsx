@@ -68,12 +68,15 @@ export function BatchScreen({ route }: StaticScreenProps<{ batchId: string }>): 
     dependsOn: ['changes'],
     read: (database) => readBatchSummary(database, batchId),
   });
-  const { items, loadNextPage } = usePagedLogQuery({
+  const { items: storedItems, loadNextPage } = usePagedLogQuery({
     key: ['batchChanges', batchId],
     dependsOn: ['changes'],
     readPage: (database, page) => readChangePage(database, batchId, page),
   });
 
+  const items = batch?.isMove
+    ? [{ change: batch.mainChange, isUndone: batch.isUndone }]
+    : storedItems;
   const date = batch && toLocalDateTime(batch.mainChange.createdAt, timeZone).date;
   const canUndo = batch !== null && isUndoOffered(batch.mainChange);
   const hasSeveralChanges = items.length > 1;

@@ -27,7 +27,15 @@ interface DifferenceTableProps {
 export function DifferenceTable({ operation, differences }: DifferenceTableProps): ReactNode {
   const borderColor = useColors().separator;
   const sides = SIDES_BY_OPERATION[operation];
-  if (differences.length === 0) return null;
+  if (differences.length === 0) {
+    return (
+      operation === 'update' && (
+        <Column style={[styles.table, { borderColor }]}>
+          <Text color="textSecondary">Saved again, with no visible difference.</Text>
+        </Column>
+      )
+    );
+  }
 
   return (
     <Column gap="sm" style={[styles.table, { borderColor }]}>

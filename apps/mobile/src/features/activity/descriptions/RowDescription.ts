@@ -20,6 +20,8 @@ export interface RowDescription {
   summary: string;
   /** Text by label, in display order. An empty or `null` value is not shown. */
   fields: Record<string, string | null>;
+  /** Further fields, which are shown only when an update changes them. */
+  details?: Record<string, string | null>;
 }
 
 export function formatOptional<Value>(
@@ -27,4 +29,8 @@ export function formatOptional<Value>(
   format: (value: Value) => string,
 ): string | null {
   return value === null ? null : format(value);
+}
+
+export function formatBoolean(value: boolean): string {
+  return value ? 'Yes' : 'No';
 }

@@ -38,6 +38,7 @@ export function describeBodyMetric(metric: BodyMetric, formatter: Formatter): Ro
       Waist: waist,
       'Body fat': bodyFat,
     },
+    details: { Time: formatter.formatTime(metric.measuredAt) },
   };
 }
 

@@ -3,6 +3,7 @@ import { invariant } from 'es-toolkit';
 
 import type { BatchSummary } from '../activityQueries';
 import { describeBodyMetric, describeProfile, describeSleepNight } from './bodyDescriptions';
+import { getBatchTitle, getChangeTitle } from './changeTitles';
 import { describeDailyTarget, describeFoodEntry, describeSavedFood } from './nutritionDescriptions';
 import type { DescriptionContext, RowDescription } from './RowDescription';
 import {
@@ -14,7 +15,6 @@ import {
 } from './trainingDescriptions';
 
 const MAX_INLINE_DIFFERENCE_LENGTH = 28;
-const VERBS = { create: 'Added', update: 'Changed', delete: 'Deleted' };
 
 const ROW_DESCRIBERS: {
   [Entity in EntityName]: (row: RowByEntity[Entity], context: DescriptionContext) => RowDescription;
@@ -44,10 +44,6 @@ export interface ChangeDescription extends Omit<RowDescription, 'fields'> {
   differences: FieldDifference[];
 }
 
-function getVerb({ operation, actor }: Pick<Change, 'operation' | 'actor'>): string {
-  return operation === 'create' && actor === 'import' ? 'Imported' : VERBS[operation];
-}
-
 function listDifferences(
   before: RowDescription['fields'] = {},
   after: RowDescription['fields'] = {},
@@ -55,6 +51,14 @@ function listDifferences(
   return Object.keys({ ...before, ...after })
     .map((label) => ({ label, before: before[label] ?? '', after: after[label] ?? '' }))
     .filter((difference) => difference.before !== difference.after);
+}
+
+/** Leaves out the details of a part that only one side has, such as an added exercise. */
+function listChangedDetails(
+  before: RowDescription['fields'] = {},
+  after: RowDescription['fields'] = {},
+): FieldDifference[] {
+  return listDifferences(before, after).filter(({ label }) => label in before && label in after);
 }
 
 function summarizeDifference({ label, before, after }: FieldDifference): string {
@@ -73,25 +77,23 @@ export function describeChange<Entity extends EntityName>(
   const row = after ?? before;
   invariant(row, `Change ${change.id} has neither before nor after`);
 
-  const differences = listDifferences(before?.fields, after?.fields);
-  const [firstDifference] = differences;
-  const summary =
-    change.operation === 'update' && firstDifference
-      ? summarizeDifference(firstDifference)
-      : row.summary;
-  return { ...row, title: `${getVerb(change)} ${row.name}`, summary, differences };
+  const fieldDifferences = listDifferences(before?.fields, after?.fields);
+  const detailDifferences = listChangedDetails(before?.details, after?.details);
+  const differences = [...fieldDifferences, ...detailDifferences];
+  // The value of a detail, such as "Yes", says little without its label.
+  const updateSummary = fieldDifferences.map(summarizeDifference)[0] ?? detailDifferences[0]?.label;
+  const summary = change.operation === 'update' && updateSummary ? updateSummary : row.summary;
+  return { ...row, title: getChangeTitle(change, row), summary, differences };
 }
 
-export function describeBatch(
-  { mainChange, entryCount, isUniform }: BatchSummary,
-  context: DescriptionContext,
-): ChangeDescription {
-  const description = describeChange(mainChange, context);
-  if (entryCount === 1) return description;
+export function describeBatch(batch: BatchSummary, context: DescriptionContext): ChangeDescription {
+  const description = describeChange(batch.mainChange, context);
+  if (batch.entryCount === 1) return description;
 
-  const countText = context.formatNumber(entryCount);
-  const title = isUniform
-    ? `${getVerb(mainChange)} ${countText} ${description.pluralName}`
-    : `${mainChange.actor === 'import' ? 'Imported' : 'Changed'} ${countText} entries`;
+  const title = getBatchTitle(
+    batch,
+    context.formatNumber(batch.entryCount),
+    description.pluralName,
+  );
   return { ...description, title, summary: '' };
 }

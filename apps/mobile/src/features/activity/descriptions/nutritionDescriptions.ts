@@ -6,9 +6,11 @@ import Star from 'lucide-react-native/icons/star';
 import Utensils from 'lucide-react-native/icons/utensils';
 
 import type { Formatter } from '../../../formatting/FormatterContext';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { MEAL_LABELS } from '../../food';
 import { formatOptional, type RowDescription } from './RowDescription';
 
+const PORTION_UNIT = { symbol: '', storedValuePerUnit: 1, maxFractionDigits: 2 };
 const SAVED_FOOD_KIND_NAMES = { favorite: 'favourite', custom: 'custom food', meal: 'saved meal' };
 
 function listNutrientFields(nutrients: Nutrients, formatter: Formatter): RowDescription['fields'] {
@@ -18,6 +20,11 @@ function listNutrientFields(nutrients: Nutrients, formatter: Formatter): RowDesc
     Carbs: formatter.formatQuantity(nutrients.carbsG, UNITS.gram),
     Fat: formatter.formatQuantity(nutrients.fatG, UNITS.gram),
   };
+}
+
+function listContentDetails({ items, barcode }: FoodEntry | SavedFood): RowDescription['fields'] {
+  const itemTexts = items.map(({ name, portionLabel }) => joinDetails([name, portionLabel]));
+  return { Items: itemTexts.join('\n'), Barcode: barcode };
 }
 
 export function describeFoodEntry(entry: FoodEntry, formatter: Formatter): RowDescription {
@@ -36,6 +43,12 @@ export function describeFoodEntry(entry: FoodEntry, formatter: Formatter): RowDe
       ),
       ...listNutrientFields(entry, formatter),
     },
+    details: {
+      'Time eaten': formatter.formatTime(entry.eatenAt),
+      Portion: entry.portionLabel,
+      Portions: formatter.formatValue(entry.portionFactor, PORTION_UNIT),
+      ...listContentDetails(entry),
+    },
   };
 }
 
@@ -47,6 +60,12 @@ export function describeSavedFood(food: SavedFood, formatter: Formatter): RowDes
     pluralName: 'saved foods',
     summary: formatter.formatKcal(food.kcal),
     fields: { Name: food.name, Portion: food.portionLabel, ...listNutrientFields(food, formatter) },
+    details: {
+      'Portion weight': formatOptional(food.portionWeightG, (weightG) =>
+        formatter.formatQuantity(weightG, UNITS.gram),
+      ),
+      ...listContentDetails(food),
+    },
   };
 }
 
@@ -61,5 +80,6 @@ export function describeDailyTarget(target: DailyTarget, formatter: Formatter): 
       From: formatter.formatRelativeDate(target.date),
       ...listNutrientFields(target, formatter),
     },
+    details: { 'Set at': formatter.formatTime(target.setAt) },
   };
 }

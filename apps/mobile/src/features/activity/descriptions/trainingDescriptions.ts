@@ -1,32 +1,20 @@
 import type { CustomExercise } from '@workout-meal-log/domain/exercises';
 import type { PlannedWorkout, Routine } from '@workout-meal-log/domain/plans';
-import type { SetValues, Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
-import { groupBy, lowerCase, mapValues, upperFirst } from 'es-toolkit';
+import type { Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
+import { capitalize, upperFirst } from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Route from 'lucide-react-native/icons/route';
 
+import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../../../components/exerciseLabels';
 import { WORKOUT_TYPE_ICONS, WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
-import { describeSet, SET_KIND_LABELS } from '../../workouts';
-import { type DescriptionContext, formatOptional, type RowDescription } from './RowDescription';
-
-type ExerciseSet = SetValues & { exerciseId: string | null };
-
-function formatSet(set: ExerciseSet, context: DescriptionContext): string {
-  if (set.exerciseId === null) return context.formatDuration(set.durationSec ?? 0);
-  const values = describeSet(set, context.getExercise(set.exerciseId), context);
-  return set.kind === 'normal' ? values : `${values} (${SET_KIND_LABELS[set.kind].toLowerCase()})`;
-}
-
-/** Returns one field for each exercise, with a line for each of its sets. */
-function listSetFields(sets: ExerciseSet[], context: DescriptionContext): RowDescription['fields'] {
-  const setsByName = groupBy(sets, ({ exerciseId }) =>
-    exerciseId === null ? 'Rest' : `${context.getExercise(exerciseId).name} sets`,
-  );
-  return mapValues(setsByName, (exerciseSets) =>
-    exerciseSets.map((set) => formatSet(set, context)).join('\n'),
-  );
-}
+import { listSetDetails, listSetFields, listStepDetails } from './exerciseFields';
+import {
+  type DescriptionContext,
+  formatBoolean,
+  formatOptional,
+  type RowDescription,
+} from './RowDescription';
 
 export function describeWorkout(workout: Workout, context: DescriptionContext): RowDescription {
   return {
@@ -40,7 +28,7 @@ export function describeWorkout(workout: Workout, context: DescriptionContext): 
       Type: WORKOUT_TYPE_LABELS[workout.type],
       Date: context.formatRelativeDate(workout.date),
       Start: context.formatTime(workout.startedAt),
-      Duration: context.formatDuration(workout.durationSec),
+      Duration: context.formatStopwatch(workout.durationSec),
       Distance: formatOptional(workout.distanceM, context.formatDistance),
       Calories: formatOptional(workout.kcal, context.formatKcal),
       Notes: workout.notes,
@@ -49,6 +37,7 @@ export function describeWorkout(workout: Workout, context: DescriptionContext): 
         context,
       ),
     },
+    details: listSetDetails(workout.sets, context),
   };
 }
 
@@ -85,6 +74,7 @@ export function describeRoutine(routine: Routine, context: DescriptionContext): 
       Notes: routine.notes,
       ...listSetFields(sets, context),
     },
+    details: listStepDetails(routine, context),
   };
 }
 
@@ -93,6 +83,7 @@ export function describePlannedWorkout(
   context: DescriptionContext,
 ): RowDescription {
   const date = context.formatRelativeDate(plannedWorkout.date);
+  const { fields, details } = describeRoutine(plannedWorkout, context);
   return {
     icon: CalendarDays,
     tone: 'training',
@@ -102,25 +93,35 @@ export function describePlannedWorkout(
     fields: {
       Date: date,
       Status: upperFirst(plannedWorkout.status),
-      ...describeRoutine(plannedWorkout, context).fields,
+      ...fields,
     },
+    details,
   };
 }
 
-export function describeCustomExercise(exercise: CustomExercise): RowDescription {
+export function describeCustomExercise(
+  exercise: CustomExercise,
+  { getExercise }: DescriptionContext,
+): RowDescription {
   return {
     icon: WORKOUT_TYPE_ICONS[exercise.category],
     tone: 'training',
     name: `exercise ${exercise.name}`,
     pluralName: 'exercises',
-    summary: upperFirst(exercise.equipment),
+    summary: EQUIPMENT_LABELS[exercise.equipment],
     fields: {
       Name: exercise.name,
       Type: WORKOUT_TYPE_LABELS[exercise.category],
-      Equipment: upperFirst(exercise.equipment),
+      Equipment: EQUIPMENT_LABELS[exercise.equipment],
       Load: upperFirst(exercise.loadType),
       'Counted in': upperFirst(exercise.measure),
-      Muscles: upperFirst(exercise.primaryMuscles.map(lowerCase).join(', ')),
+      Muscles: capitalize(
+        exercise.primaryMuscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', '),
+      ),
+    },
+    details: {
+      Animation: formatOptional(exercise.animationId, (id) => getExercise(id).name),
+      Archived: formatBoolean(exercise.isArchived),
     },
   };
 }
