@@ -11,6 +11,7 @@ import { advanceClock, draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const SET_DURATION_SEC = 170;
+const NIGHT_DURATION_SEC = 41_000;
 
 const routine = buildRoutine();
 const previousSets = buildSetTargets([60, 8], [72.5, 5], [80, 5], [72.5, 6]).map(buildSet);
@@ -103,6 +104,16 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('player.finish', async (page) => {
     await completeSets(page, 2);
     await pressButton(page, 'Finish');
+  }),
+  createScenario('player.finish-forgotten', async (page) => {
+    await completeSets(page, 2);
+    await fillField(page, 'Set 3 weight', '85');
+    await advanceClock(page, NIGHT_DURATION_SEC);
+    await pressButton(page, 'Finish');
+  }),
+  createScenario('player.record-on-last-set', async (page) => {
+    await fillField(page, 'Set 4 weight', '90');
+    await completeSets(page, 4);
   }),
   createScenario('player.discard', async (page) => {
     await completeSets(page, 2);

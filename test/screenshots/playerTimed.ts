@@ -62,6 +62,11 @@ export const scenarios: ScreenshotScenario[] = [
   },
   { name: 'player.run-free', account: 'empty', prepare: recordFreeRun },
   {
+    name: 'player.ride-ready',
+    account: 'empty',
+    prepare: (page) => pressButtons(page, 'Add workout', 'Start a ride'),
+  },
+  {
     name: 'player.ride-indoor-finish',
     account: 'empty',
     async prepare(page) {

@@ -67,7 +67,10 @@ export function trimUnlinkedRests<Item extends Step>(steps: Item[]): Item[] {
 }
 
 /** A linked step leads straight into the next one. An unlinked lift gets a rest again. */
-function changeLink<Item extends Step>(step: Item, isLinkedToNext: boolean): Item {
+export function changeStepLink<Item extends Omit<Step, 'sets'>>(
+  step: Item,
+  isLinkedToNext: boolean,
+): Item {
   if (isLinkedToNext) return { ...step, isLinkedToNext, restSec: 0 };
   const needsRest = step.kind === 'reps' && step.restSec === 0;
   return { ...step, isLinkedToNext, restSec: needsRest ? DEFAULT_REST_SEC : step.restSec };
@@ -82,7 +85,7 @@ export function setStepLink<Item extends Step>(
   const step = steps[stepIndex];
   if (!step) return steps;
 
-  const changedStep = changeLink(step, isLinkedToNext);
+  const changedStep = changeStepLink(step, isLinkedToNext);
   const changedSteps = steps.map((other) => (other === step ? changedStep : other));
   if (!isLinkedToNext) return trimUnlinkedRests(changedSteps);
 

@@ -56,3 +56,7 @@ describe('moveLinkedStep', () => {
 test('does not link the following step when the last step of a superset is removed', () => {
   expect(listGroupNames(removeLinkedStep(STEPS, 2))).toEqual([['squat'], ['curl'], ['plank']]);
 });
+
+test('keeps the rest of a superset whose last step is removed', () => {
+  expect(removeLinkedStep(STEPS, 2)[1]).toMatchObject({ name: 'curl', restSec: 90 });
+});

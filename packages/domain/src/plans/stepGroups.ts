@@ -55,8 +55,19 @@ export function moveLinkedStep<Item extends Linkable & Pick<Step, 'restSec'>>(
   return flattenGroups(groups.map((group) => (group === ownGroup ? newGroup : group)));
 }
 
-/** Removes a step without linking the rest of its group to the following step. */
-export function removeLinkedStep<Item extends Linkable>(steps: Item[], stepIndex: number): Item[] {
-  const groups = groupLinkedSteps(steps);
-  return flattenGroups(groups.map((group) => group.filter((step) => step !== steps[stepIndex])));
+/**
+ * Removes a step without linking the rest of its group to the following step. The rest at the end
+ * of the group's round is kept.
+ */
+export function removeLinkedStep<Item extends Linkable & Pick<Step, 'restSec'>>(
+  steps: Item[],
+  stepIndex: number,
+): Item[] {
+  const groups = groupLinkedSteps(steps).map((group) => {
+    const keptSteps = group.filter((step) => step !== steps[stepIndex]);
+    const lastStep = keptSteps.at(-1);
+    if (lastStep?.restSec !== 0) return keptSteps;
+    return [...keptSteps.slice(0, -1), { ...lastStep, restSec: group.at(-1)?.restSec ?? 0 }];
+  });
+  return flattenGroups(groups);
 }

@@ -1,10 +1,12 @@
 import type { Step } from '../plans';
+import { excludeIdleTime } from './idleTime';
 import { getTimerNowMs, type PlayerState } from './playerState';
 import { advanceTimers, completeSet, reopenSet, selectSet, skipSet } from './setProgress';
 import {
   addSet,
   addSteps,
   editSet,
+  linkStep,
   moveStep,
   removeSet,
   removeStep,
@@ -15,7 +17,7 @@ import { adjustRest, endObsoletePause, pauseWorkout, playWorkout, skipRest } fro
 import { type LocationFix, recordFix } from './tracking';
 import { updateStep } from './updateSteps';
 
-type StepChanges = Partial<Pick<Step, 'notes' | 'restSec' | 'isLinkedToNext'>>;
+type StepChanges = Partial<Pick<Step, 'notes' | 'restSec'>>;
 type WorkoutChanges = Partial<Pick<PlayerState, 'notes' | 'isMuted'>>;
 
 export type PlayerAction =
@@ -38,6 +40,7 @@ export type PlayerAction =
   | { type: 'removeStep'; stepId: number }
   | { type: 'swapStep'; stepId: number; replacement: Step }
   | { type: 'moveStep'; stepId: number; offset: 1 | -1 }
+  | { type: 'linkStep'; stepId: number; isLinkedToNext: boolean }
   | { type: 'editWorkout'; changes: WorkoutChanges };
 
 function applyAction(state: PlayerState, action: PlayerAction, nowMs: number): PlayerState {
@@ -46,11 +49,11 @@ function applyAction(state: PlayerState, action: PlayerAction, nowMs: number): P
     case 'tick':
       return state;
     case 'play':
-      return playWorkout(state, nowMs);
+      return playWorkout(excludeIdleTime(state, nowMs), nowMs);
     case 'pause':
       return pauseWorkout(state, nowMs);
     case 'completeSet':
-      return completeSet(state, action.setId, timerNowMs);
+      return completeSet(excludeIdleTime(state, nowMs), action.setId, timerNowMs);
     case 'reopenSet':
       return reopenSet(state, action.setId);
     case 'selectSet':
@@ -81,6 +84,8 @@ function applyAction(state: PlayerState, action: PlayerAction, nowMs: number): P
       return swapStep(state, action.stepId, action.replacement);
     case 'moveStep':
       return moveStep(state, action.stepId, action.offset);
+    case 'linkStep':
+      return linkStep(state, action.stepId, action.isLinkedToNext);
     case 'editWorkout':
       return { ...state, ...action.changes };
   }

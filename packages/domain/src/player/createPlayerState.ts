@@ -34,6 +34,7 @@ export function createPlayerState(
     startedAtMs: nowMs,
     pausedAtMs: isEnduranceType(type) ? nowMs : null,
     pausedDurationMs: 0,
+    lastSetElapsedSec: 0,
     steps: [],
     currentSetId: null,
     timer: null,

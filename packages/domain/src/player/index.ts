@@ -1,6 +1,8 @@
 export * from './applyPlayerAction';
 export * from './createPlayerState';
 export * from './cues';
+export * from './finishing';
+export { getIdleSec } from './idleTime';
 export * from './plates';
 export * from './playerState';
 export * from './prefill';

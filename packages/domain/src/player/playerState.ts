@@ -9,6 +9,8 @@ export interface PlayerSet extends SetValues {
   rpe: number | null;
   /** The weight that the set had before the user edited it. */
   prefilledWeightKg: number | null;
+  /** The user has changed one of its values. */
+  isEdited: boolean;
   /** What the timer and GPS measured. It replaces the targets in the log. */
   measured: Pick<SetValues, 'durationSec' | 'distanceM'> | null;
 }
@@ -17,6 +19,8 @@ export interface PlayerStep extends Omit<Step, 'sets'> {
   /** Unique among the steps of one workout. */
   id: number;
   sets: PlayerSet[];
+  /** The round of its group in which the first set is done. A swapped-in step joins late. */
+  firstRoundIndex: number;
 }
 
 /** A timer is two timestamps, so it stays correct while the app is suspended or not running. */
@@ -36,12 +40,14 @@ export interface PlayerState {
   title: string;
   type: WorkoutType;
   notes: string;
-  /** The local date at the start. */
+  /** The local date of `startedAtMs`. */
   date: LocalDate;
   startedAtMs: number;
   pausedAtMs: number | null;
   /** The sum of the pauses that have ended. */
   pausedDurationMs: number;
+  /** The elapsed time at which the latest set was completed. */
+  lastSetElapsedSec: number;
   steps: PlayerStep[];
   /** During a rest, the set that follows it. Never a set of a rest step. */
   currentSetId: number | null;

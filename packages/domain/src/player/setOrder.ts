@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { countRounds, groupLinkedSteps } from '../plans';
+import { groupLinkedSteps } from '../plans';
 import { isEnduranceType, type PlayerSet, type PlayerState, type PlayerStep } from './playerState';
 
 /** A set with the step that holds it. */
@@ -11,8 +11,10 @@ export interface SetEntry {
 }
 
 function listGroupEntries(group: PlayerStep[]): SetEntry[] {
-  return range(countRounds(group)).flatMap((setIndex) =>
+  const roundCount = Math.max(...group.map((step) => step.firstRoundIndex + step.sets.length));
+  return range(roundCount).flatMap((roundIndex) =>
     group.flatMap((step) => {
+      const setIndex = roundIndex - step.firstRoundIndex;
       const set = step.sets[setIndex];
       return set ? [{ step, set, setIndex }] : [];
     }),

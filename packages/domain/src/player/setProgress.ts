@@ -1,7 +1,7 @@
 import { sumBy, takeWhile } from 'es-toolkit';
 
 import { getRouteDistance } from '../routes';
-import type { PlayerSet, PlayerState } from './playerState';
+import { getElapsedSec, type PlayerSet, type PlayerState } from './playerState';
 import { findSetEntry, getCurrentEntry, listPendingEntries, type SetEntry } from './setOrder';
 import { createTimer, endRest, readTimer, startWork } from './timers';
 import { updateSets, updateStep } from './updateSteps';
@@ -58,6 +58,7 @@ export function completeSet(state: PlayerState, setId: number | null, nowMs: num
     ...updateSets(prefillLaterSets(state, entry), [entry.set.id], { status: 'done', measured }),
     currentSetId: entry.set.id,
     isAutoAdvancing: measured !== null,
+    lastSetElapsedSec: getElapsedSec(state, nowMs),
   };
   return moveToNextSet(completedState, entry.step.restSec, nowMs);
 }

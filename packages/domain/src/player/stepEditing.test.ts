@@ -6,9 +6,14 @@ import {
 import { expect, test } from 'vitest';
 
 import type { PlayerState } from './playerState';
-import { getCurrentEntry } from './setOrder';
+import { getCurrentEntry, listPendingEntries } from './setOrder';
 
 const PULL_UPS = buildLiftStep(2, { exerciseId: 'pull-up' });
+const SQUATS = buildLiftStep(2, { exerciseId: 'back-squat' });
+const SUPERSET = [
+  buildLiftStep(3, { isLinkedToNext: true, restSec: 0 }),
+  buildLiftStep(3, { exerciseId: 'pull-up' }),
+];
 
 function listSteps(state: PlayerState) {
   return state.steps.map(({ exerciseId, sets }) => [exerciseId, sets.length]);
@@ -106,3 +111,56 @@ test('removes an exercise with its only set', () => {
 
   expect(state).toMatchObject({ steps: [], currentSetId: null });
 });
+
+test('moves a superset as a whole past the next exercise', () => {
+  const steps = [...SUPERSET, SQUATS];
+
+  const state = applyActions(buildPlayerState({ steps }), [
+    0,
+    { type: 'moveStep', stepId: 2, offset: 1 },
+  ]);
+
+  expect(state.steps).toMatchObject([
+    { exerciseId: 'back-squat', isLinkedToNext: false },
+    { exerciseId: 'bench-press', isLinkedToNext: true },
+    { exerciseId: 'pull-up', isLinkedToNext: false },
+  ]);
+});
+
+test('continues with the next exercise when the current one is moved later', () => {
+  const steps = [buildLiftStep(3), PULL_UPS];
+
+  const state = applyActions(buildPlayerState({ steps }), [
+    0,
+    { type: 'moveStep', stepId: 1, offset: 1 },
+  ]);
+
+  expect(getCurrentExerciseId(state)).toBe('pull-up');
+});
+
+test('does not rest between two exercises that were just linked', () => {
+  const state = applyActions(
+    buildPlayerState({ steps: [buildLiftStep(2), PULL_UPS] }),
+    [0, { type: 'linkStep', stepId: 1, isLinkedToNext: true }],
+    [30, { type: 'completeSet', setId: 1 }],
+  );
+
+  expect(state.timer).toBeNull();
+});
+
+test.each([
+  { stepId: 1, expectedIds: ['back-squat', 'pull-up', 'back-squat', 'pull-up'] },
+  { stepId: 2, expectedIds: ['bench-press', 'back-squat', 'bench-press', 'back-squat'] },
+])(
+  'keeps a superset alternating when step $stepId is swapped after a round',
+  ({ stepId, expectedIds }) => {
+    const state = applyActions(
+      buildPlayerState({ steps: SUPERSET }),
+      [0, { type: 'completeSet', setId: 1 }],
+      [0, { type: 'completeSet', setId: 4 }],
+      [0, { type: 'swapStep', stepId, replacement: SQUATS }],
+    );
+
+    expect(listPendingEntries(state).map(({ step }) => step.exerciseId)).toEqual(expectedIds);
+  },
+);

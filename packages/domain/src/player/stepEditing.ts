@@ -1,9 +1,16 @@
 import { pick } from 'es-toolkit';
 
-import { MAX_SET_COUNT, MAX_STEP_COUNT, type Step } from '../plans';
+import {
+  changeStepLink,
+  MAX_SET_COUNT,
+  MAX_STEP_COUNT,
+  moveLinkedStep,
+  removeLinkedStep,
+  type Step,
+} from '../plans';
 import type { SetValues } from '../workouts';
-import type { PlayerSet, PlayerState, PlayerStep } from './playerState';
-import { findSetEntry, getCurrentEntry, listPendingEntries } from './setOrder';
+import { isSetInProgress, type PlayerSet, type PlayerState, type PlayerStep } from './playerState';
+import { findSetEntry, getCurrentEntry, listPendingEntries, listSetEntries } from './setOrder';
 import { selectSet } from './setProgress';
 import { updateSets, updateStep } from './updateSteps';
 
@@ -19,14 +26,22 @@ function getNextSetId(steps: PlayerStep[]): number {
 
 function createPlayerSet(values: SetValues, id: number): PlayerSet {
   const prefilledWeightKg = values.weightKg;
-  return { ...values, id, status: 'pending', rpe: null, prefilledWeightKg, measured: null };
+  return {
+    ...values,
+    id,
+    status: 'pending',
+    rpe: null,
+    prefilledWeightKg,
+    isEdited: false,
+    measured: null,
+  };
 }
 
 /** Gives `step` and its sets ids that `existingSteps` do not use. */
 function createPlayerStep(step: Step, existingSteps: PlayerStep[]): PlayerStep {
   const firstSetId = getNextSetId(existingSteps);
   const sets = step.sets.map((values, index) => createPlayerSet(values, firstSetId + index));
-  return { ...step, id: getNextId(existingSteps), sets };
+  return { ...step, id: getNextId(existingSteps), sets, firstRoundIndex: 0 };
 }
 
 /** Selects the next pending set of an exercise, other than `excludedSets`. */
@@ -48,45 +63,51 @@ export function addSteps(state: PlayerState, addedSteps: Step[]): PlayerState {
   return state.currentSetId === null ? selectPendingSet(nextState) : nextState;
 }
 
-/** Removes the step at `index`. Its group stays closed when the step was the last in it. */
-function omitStep(steps: PlayerStep[], index: number): PlayerStep[] {
-  const isLastInGroup = !steps[index]?.isLinkedToNext;
-  return steps
-    .map((step, stepIndex) =>
-      stepIndex === index - 1 && isLastInGroup ? { ...step, isLinkedToNext: false } : step,
-    )
-    .filter((_, stepIndex) => stepIndex !== index);
-}
-
 export function removeStep(state: PlayerState, stepId: number): PlayerState {
   const index = state.steps.findIndex(({ id }) => id === stepId);
   const step = state.steps[index];
   if (!step) return state;
-  return { ...deselectSets(state, step.sets), steps: omitStep(state.steps, index) };
+  return { ...deselectSets(state, step.sets), steps: removeLinkedStep(state.steps, index) };
 }
 
-/** Exchanges a step with its neighbour. Links belong to positions, so groups keep their size. */
+function findFirstPendingSetId(steps: PlayerStep[]): number | null {
+  const entry = listSetEntries(steps).find(
+    ({ step, set }) => step.kind !== 'rest' && set.status === 'pending',
+  );
+  return entry?.set.id ?? null;
+}
+
+/** A user who is following the order of the steps continues with the step that is now first. */
 export function moveStep(state: PlayerState, stepId: number, offset: 1 | -1): PlayerState {
   const index = state.steps.findIndex(({ id }) => id === stepId);
-  const step = state.steps[index];
-  const neighbour = state.steps[index + offset];
-  if (!step || !neighbour) return state;
+  const steps = moveLinkedStep(state.steps, index, offset);
+  const followsOrder = state.currentSetId === findFirstPendingSetId(state.steps);
+  if (!followsOrder || isSetInProgress(state)) return { ...state, steps };
+  return selectSet({ ...state, steps }, findFirstPendingSetId(steps));
+}
 
-  const steps = [...state.steps];
-  steps[index] = { ...neighbour, isLinkedToNext: step.isLinkedToNext };
-  steps[index + offset] = { ...step, isLinkedToNext: neighbour.isLinkedToNext };
+export function linkStep(state: PlayerState, stepId: number, isLinkedToNext: boolean): PlayerState {
+  const steps = state.steps.map((step) =>
+    step.id === stepId ? changeStepLink(step, isLinkedToNext) : step,
+  );
   return { ...state, steps };
 }
 
 /** Puts `replacement` in the position of a step. Sets that are done stay with their exercise. */
 export function swapStep(state: PlayerState, stepId: number, replacement: Step): PlayerState {
-  const oldStep = state.steps.find(({ id }) => id === stepId);
+  const index = state.steps.findIndex(({ id }) => id === stepId);
+  const oldStep = state.steps[index];
   if (!oldStep) return state;
 
-  const { isLinkedToNext } = oldStep;
-  const newStep = createPlayerStep({ ...replacement, isLinkedToNext }, state.steps);
   const doneSets = oldStep.sets.filter(({ status }) => status === 'done');
-  const newSteps = doneSets.length > 0 ? [{ ...oldStep, sets: doneSets }, newStep] : [newStep];
+  const newStep = {
+    ...createPlayerStep(replacement, state.steps),
+    isLinkedToNext: oldStep.isLinkedToNext,
+    firstRoundIndex: oldStep.firstRoundIndex + doneSets.length,
+  };
+  const isInGroup = oldStep.isLinkedToNext || state.steps[index - 1]?.isLinkedToNext === true;
+  const doneStep = { ...oldStep, sets: doneSets, isLinkedToNext: isInGroup };
+  const newSteps = doneSets.length > 0 ? [doneStep, newStep] : [newStep];
   const steps = state.steps.flatMap((step) => (step === oldStep ? newSteps : [step]));
 
   const currentStep = getCurrentEntry(state)?.step ?? oldStep;
@@ -102,7 +123,7 @@ export function editSet(state: PlayerState, setId: number, changes: SetChanges):
     ...set.measured,
     ...pick(changes, ['durationSec', 'distanceM']),
   };
-  return updateSets(state, [setId], { ...changes, measured });
+  return updateSets(state, [setId], { ...changes, measured, isEdited: true });
 }
 
 /** Appends a copy of the step's last set. */

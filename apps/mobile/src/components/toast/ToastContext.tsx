@@ -1,4 +1,5 @@
 import { invariant } from 'es-toolkit';
+import type { LucideIcon } from 'lucide-react-native';
 import {
   createContext,
   type PropsWithChildren,
@@ -14,6 +15,8 @@ import { motion } from '../../theme/tokens';
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** Replaces the check mark. */
+  icon?: LucideIcon;
   onUndo?: () => void;
 }
 

@@ -62,5 +62,5 @@ test('explains why a user under 18 gets no deficit', async () => {
 
   await selectOption('Lose');
 
-  expect(screen.getByText(/Under 18, the app sets no calorie deficit/)).toBeOnTheScreen();
+  expect(screen.getByText(/Under 18 your body is still growing/)).toBeOnTheScreen();
 });

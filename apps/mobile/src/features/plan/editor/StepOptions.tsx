@@ -2,7 +2,7 @@ import { isEnduranceType } from '@workout-meal-log/domain/player';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Toggle } from '../../../components/form/Toggle';
+import { ToggleRow } from '../../../components/form/ToggleRow';
 import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { useStepExercise } from '../steps/useStepExercise';
@@ -11,16 +11,6 @@ import { PaceInput } from './PaceInput';
 import { RestRow } from './RestRow';
 import { SpeedInput } from './SpeedInput';
 import type { EditedStepProps } from './useStepsEditor';
-
-interface ToggleRowProps {
-  title: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}
-
-function ToggleRow({ title, ...props }: ToggleRowProps): ReactNode {
-  return <ListRow title={title} trailing={<Toggle accessibilityLabel={title} {...props} />} />;
-}
 
 function PaceRow({ step, editor }: EditedStepProps): ReactNode {
   const exercise = useStepExercise(step);

@@ -2,6 +2,7 @@ import {
   countSets,
   hasAnythingToLog,
   isEnduranceType,
+  isSetInProgress,
   type PlayerState,
 } from '@workout-meal-log/domain/player';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +10,8 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
+import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
+import type { FinishOptions } from '../store/endWorkout';
 import { DiscardSheet } from './DiscardSheet';
 import { FinishSheet } from './FinishSheet';
 import { useFinishWorkout } from './useFinishWorkout';
@@ -23,17 +26,48 @@ interface FinishButtonProps {
   placement: keyof typeof BUTTON_PROPS;
 }
 
+/** Stops the clock of a run, a ride or a hold. `resumeClock` undoes only that pause. */
+function useTemporaryPause(state: PlayerState): {
+  pauseClock: () => void;
+  resumeClock: () => void;
+} {
+  const dispatch = usePlayerDispatch();
+  const [wasRunning, setWasRunning] = useState(false);
+  return {
+    pauseClock() {
+      const isRunning =
+        state.pausedAtMs === null && (isEnduranceType(state.type) || isSetInProgress(state));
+      setWasRunning(isRunning);
+      if (isRunning) dispatch({ type: 'pause' });
+    },
+    resumeClock() {
+      if (wasRunning) dispatch({ type: 'play' });
+    },
+  };
+}
+
 /** Finishes at once when there is nothing to ask. */
 export function FinishButton({ state, placement }: FinishButtonProps): ReactNode {
   const closeScreen = useCloseScreen();
   const { changedRoutine, finishAndOpenSummary } = useFinishWorkout(state);
+  const { pauseClock, resumeClock } = useTemporaryPause(state);
   const [openSheet, setOpenSheet] = useState<'finish' | 'discard' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+    resumeClock();
+  }
+
+  function confirmFinish(options: FinishOptions): void {
+    setOpenSheet(null);
+    finishAndOpenSummary(options);
+  }
 
   function requestFinish(): void {
     const needsAnswer =
       isEnduranceType(state.type) || changedRoutine !== null || countSets(state, 'pending') > 0;
     Keyboard.dismiss();
+    pauseClock();
     if (!hasAnythingToLog(state)) setOpenSheet('discard');
     else if (needsAnswer) setOpenSheet('finish');
     else finishAndOpenSummary();
@@ -49,7 +83,7 @@ export function FinishButton({ state, placement }: FinishButtonProps): ReactNode
         <FinishSheet
           state={state}
           changedRoutine={changedRoutine}
-          onFinish={finishAndOpenSummary}
+          onFinish={confirmFinish}
           onClose={closeSheet}
         />
       )}

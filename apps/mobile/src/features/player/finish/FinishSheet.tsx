@@ -1,51 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Routine } from '@workout-meal-log/domain/plans';
 import {
-  countSets,
+  countRemainingSets,
   getTotalDistance,
   isEnduranceType,
+  listEditedSetIds,
   type PlayerState,
 } from '@workout-meal-log/domain/player';
 import { createOptionalNumberInputSchema, formatNumberInput } from '@workout-meal-log/domain/units';
 import { DISTANCE_RANGE_M } from '@workout-meal-log/domain/workouts';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../../components/Button';
 import { FormNumberField } from '../../../components/form/FormFields';
+import { ToggleRow } from '../../../components/form/ToggleRow';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
-import { Text } from '../../../components/Text';
-import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
+import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { WorkoutNotesField } from '../screen/WorkoutNotesField';
 import type { FinishOptions } from '../store/endWorkout';
+import { FinishMessage } from './FinishMessage';
 
 interface FinishSheetProps {
   state: PlayerState;
   changedRoutine: Routine | null;
   onFinish: (options: FinishOptions) => void;
-  /** Also called before `onFinish`. */
   onClose: () => void;
 }
 
-function describeOpenPoints(
-  { state, changedRoutine }: FinishSheetProps,
-  { formatCount }: Formatter,
-): string {
-  const pendingCount = countSets(state, 'pending');
-  const setNoun = isEnduranceType(state.type) ? 'step' : 'set';
-  return compact([
-    pendingCount > 0 &&
-      `${formatCount(pendingCount, `remaining ${setNoun}`)} will be marked as skipped.`,
-    changedRoutine && `This workout differs from your routine “${changedRoutine.title}”.`,
-  ]).join(' ');
-}
-
-export function FinishSheet(props: FinishSheetProps): ReactNode {
-  const { state, changedRoutine, onFinish, onClose } = props;
+export function FinishSheet({
+  state,
+  changedRoutine,
+  onFinish,
+  onClose,
+}: FinishSheetProps): ReactNode {
   const formatter = useFormatter();
   const unit = formatter.units.distance;
   const [initialValue] = useState(() => getTotalDistance(state) || null);
@@ -58,14 +49,14 @@ export function FinishSheet(props: FinishSheetProps): ReactNode {
     resolver: zodResolver(z.object({ distance: distanceSchema })),
     defaultValues: { distance: formatNumberInput(initialValue, unit) },
   });
-  const message = describeOpenPoints(props, formatter);
+  const [completesEditedSets, setCompletesEditedSets] = useState(false);
+  const editedCount = listEditedSetIds(state).length;
+  const skippedCount = countRemainingSets(state) - (completesEditedSets ? editedCount : 0);
 
   function createSubmitHandler(updatesRoutine: boolean): () => Promise<void> {
-    return handleSubmit(({ distance }) => {
-      onClose();
-      // GPS keeps recording while the sheet is open, so an unchanged distance is out of date.
-      onFinish({ updatesRoutine, manualDistanceM: distance === initialValue ? null : distance });
-    });
+    return handleSubmit(({ distance }) =>
+      onFinish({ updatesRoutine, completesEditedSets, manualDistanceM: distance }),
+    );
   }
 
   return (
@@ -85,10 +76,15 @@ export function FinishSheet(props: FinishSheetProps): ReactNode {
         </>
       }
     >
-      {message !== '' && (
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
+      <FinishMessage state={state} changedRoutine={changedRoutine} skippedCount={skippedCount} />
+      {editedCount > 0 && (
+        <View style={styles.toggle}>
+          <ToggleRow
+            title={`Count ${formatter.formatCount(editedCount, 'edited set')} as done`}
+            isOn={completesEditedSets}
+            onChange={setCompletesEditedSets}
+          />
+        </View>
       )}
       {isEnduranceType(state.type) && (
         <FormNumberField control={control} name="distance" label="Distance" unit={unit} />
@@ -98,4 +94,4 @@ export function FinishSheet(props: FinishSheetProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ toggle: { paddingHorizontal: spacing.xs } });

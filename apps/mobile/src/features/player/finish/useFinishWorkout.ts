@@ -22,7 +22,8 @@ export function useFinishWorkout(state: PlayerState): WorkoutFinisher {
   const routine = useRow('routine', state.routineId ?? '');
 
   return {
-    changedRoutine: routine && !isEqual(routine.steps, createRoutineSteps(state)) ? routine : null,
+    changedRoutine:
+      routine && !isEqual(routine.steps, createRoutineSteps(state, routine.steps)) ? routine : null,
     finishAndOpenSummary(options) {
       // After the first of two quick taps, the summary has the focus.
       if (!navigation.isFocused() || !runWrite((log) => finishWorkout(log, options))) return;

@@ -3,12 +3,14 @@ import { Keyboard } from 'react-native';
 
 import { useShowToast } from '../../../components/toast/ToastContext';
 import { useServices } from '../../../services/ServicesContext';
+import { useAnnounceRecord } from './useAnnounceRecord';
 import { usePlayerDispatch } from './usePlayerDispatch';
 
 export function useCompleteSet(): (entry: SetEntry) => void {
   const { playHaptic } = useServices();
   const dispatch = usePlayerDispatch();
   const showToast = useShowToast();
+  const announceRecord = useAnnounceRecord();
 
   return function completeSet({ step, set, setIndex }) {
     if (step.kind === 'reps' && set.reps === null) {
@@ -19,5 +21,6 @@ export function useCompleteSet(): (entry: SetEntry) => void {
     Keyboard.dismiss();
     playHaptic('mediumImpact');
     dispatch({ type: 'completeSet', setId: set.id });
+    announceRecord(set.id);
   };
 }

@@ -93,7 +93,7 @@ export function StepActions({ step, isFirst, isLast }: StepActionsProps): ReactN
   const moveStep = (offset: 1 | -1): void => dispatch({ type: 'moveStep', stepId, offset });
 
   function toggleLink(): void {
-    dispatch({ type: 'editStep', stepId, changes: { isLinkedToNext: !isLinkedToNext } });
+    dispatch({ type: 'linkStep', stepId, isLinkedToNext: !isLinkedToNext });
   }
 
   return (

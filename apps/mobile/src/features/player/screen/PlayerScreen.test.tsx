@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
@@ -67,6 +67,32 @@ test('names the sets that are left at Finish', async () => {
   await pressButton('Finish');
 
   expect(screen.getByText('2 remaining sets will be marked as skipped.')).toBeOnTheScreen();
+});
+
+test('offers to log a set that is still being typed at Finish', async () => {
+  const { log } = await renderPlayer();
+  await pressButton('Complete set');
+  await fillField('Set 2 weight', '82,');
+
+  await pressButton('Finish');
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'Count 1 edited set as done' }));
+  await pressButton('Finish and save');
+
+  expect(readAllRows(log, 'workout')[0]?.sets).toMatchObject([
+    { done: true },
+    { done: true, weightKg: 82 },
+    { done: false },
+  ]);
+});
+
+test('says at Finish that the night after the last set is not counted', async () => {
+  const { advanceClock } = await renderPlayer();
+  await pressButton('Complete set');
+  await advanceClock(36_000);
+
+  await pressButton('Finish');
+
+  expect(screen.getByText(/The 10 h since your last set won’t be counted/)).toBeOnTheScreen();
 });
 
 test('updates the routine at Finish', async () => {

@@ -2,10 +2,11 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout, buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildFix, buildStartRequest } from '@workout-meal-log/test/builders/player';
-import { createTestLog, readAllRows } from '@workout-meal-log/test/support/testLog';
+import { createTestLog, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 import { describe, expect, test } from 'vitest';
 
 import { commitChanges } from '../../../database/commitChanges';
+import { undoChanges } from '../../../database/undoChanges';
 import { readActiveRoute, readActiveWorkout } from './activeWorkoutQueries';
 import { discardWorkout, finishWorkout } from './endWorkout';
 import { dispatchPlayerAction } from './playerStore';
@@ -75,6 +76,30 @@ describe('finishWorkout', () => {
     finishWorkout(laterLog);
 
     expect(readAllRows(log, 'workout')).toMatchObject([{ date: '2026-06-10', durationSec: 2700 }]);
+  });
+
+  test('logs a run that was opened the evening before on the date of Start run', () => {
+    const log = createTestLog({ now: '2026-06-10T21:00:00.000Z', timeZone: 'UTC' });
+    startWorkout(log, buildStartRequest({ type: 'run', steps: [] }));
+    const morningLog = createTestLog({
+      database: log.database,
+      now: '2026-06-11T06:00:00.000Z',
+      timeZone: 'UTC',
+    });
+    dispatchPlayerAction(morningLog, { type: 'play' });
+
+    finishWorkout(morningLog);
+
+    expect(readAllRows(log, 'workout')).toMatchObject([{ date: '2026-06-11' }]);
+  });
+
+  test('logs the workout after its plan has been undone', () => {
+    const log = startPlan();
+    undoChanges(log, readAllChanges(log));
+
+    finishWorkout(log);
+
+    expect(readAllRows(log, 'workout')).toMatchObject([{ title: 'Upper body', plannedId: null }]);
   });
 
   test('stores the route with the workout', () => {

@@ -1,9 +1,11 @@
 import { type ChangeDraft, draftCreate, draftSave } from '@workout-meal-log/domain/changes';
 import { draftWorkoutCreation } from '@workout-meal-log/domain/planCompletion';
 import {
+  completeEditedSets,
   createFinishedWorkout,
   createRoutineSteps,
   type PlayerState,
+  stopWorkout,
 } from '@workout-meal-log/domain/player';
 import { downsampleSeries } from '@workout-meal-log/domain/routes';
 
@@ -19,6 +21,8 @@ const MIN_ROUTE_POINT_COUNT = 2;
 export interface FinishOptions {
   /** Replaces the steps of the routine that the workout started from. */
   updatesRoutine?: boolean;
+  /** Logs the sets that were typed in but not completed as done. */
+  completesEditedSets?: boolean;
   /** Replaces the recorded distance. */
   manualDistanceM?: number | null;
 }
@@ -38,7 +42,9 @@ function draftSamples(database: SqliteDatabase, { workoutId }: PlayerState): Cha
 function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): ChangeDraft[] {
   const routine = state.routineId && readRow(database, 'routine', state.routineId);
   if (!routine) return [];
-  return [draftSave('routine', routine, { ...routine, steps: createRoutineSteps(state) })];
+  return [
+    draftSave('routine', routine, { ...routine, steps: createRoutineSteps(state, routine.steps) }),
+  ];
 }
 
 /** Logs the workout in progress. Does nothing when there is none, as after a second tap. */
@@ -47,7 +53,12 @@ export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   const state = getPlayerStore(database).getState();
   if (!state) return;
 
-  const workout = createFinishedWorkout(state, getNowMs(clock));
+  const nowMs = getNowMs(clock);
+  const stoppedState = stopWorkout(
+    options.completesEditedSets ? completeEditedSets(state) : state,
+    nowMs,
+  );
+  const workout = createFinishedWorkout(stoppedState, nowMs);
   const distanceM = options.manualDistanceM ?? workout.distanceM;
   endWorkout(log, [
     ...draftWorkoutCreation({ ...workout, distanceM }, readCandidatePlans(database, state)),

@@ -65,6 +65,27 @@ test('gives a set that beats the best its trophy at once', async () => {
   expect(screen.getByRole('checkbox', { name: 'Set 1 done, new record' })).toBeChecked();
 });
 
+test('announces a record on the last set of an exercise, whose row is no longer shown', async () => {
+  await renderPlayer(
+    { steps: [buildLiftStep(1), buildLiftStep(1, { exerciseId: 'pull-up' })] },
+    HISTORY,
+  );
+
+  await pressButton('Complete set');
+
+  expect(screen.getByText('Bench press record: 80 kg × 5 reps')).toBeOnTheScreen();
+});
+
+test('restarts the rest when the next set is completed during it', async () => {
+  const { advanceClock } = await renderPlayer();
+  await pressButton('Complete set');
+  await advanceClock(60);
+
+  await toggleCheckbox('Set 2 done');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('1:30');
+});
+
 test('asks for the reps of a set that has none', async () => {
   await renderPlayer();
   await fillField('Set 1 reps', '');

@@ -1,10 +1,11 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import { createSetLog, type PlayerStep } from '@workout-meal-log/domain/player';
-import { findRecordSets, type PersonalRecord } from '@workout-meal-log/domain/records';
+import type { PlayerStep } from '@workout-meal-log/domain/player';
+import type { PersonalRecord } from '@workout-meal-log/domain/records';
 import type { SetLog } from '@workout-meal-log/domain/workouts';
 
 import { useLogQuery } from '../../../account/useLogQuery';
 import { readExerciseBest, readExerciseRecords, RECORD_DEPENDENCIES } from '../../records';
+import { listRecordSets } from '../listRecordSets';
 import { readLastSets } from '../store/startWorkout';
 
 export interface ExerciseHistory {
@@ -28,13 +29,12 @@ export function useExerciseHistory(step: PlayerStep, exercise: Exercise): Exerci
     }),
   });
   const mainMetric = step.kind === 'time' ? 'longest' : 'heaviest';
-  const setLogs = step.sets.flatMap((set, setIndex) => createSetLog({ step, set, setIndex }) ?? []);
-  const recordSets = findRecordSets(setLogs, exercise, best);
+  const recordSets = listRecordSets(step, exercise, best);
 
   return {
     previousSets,
     record: records.find(({ metric }) => metric === mainMetric),
-    recordSetIndexes: recordSets.map(({ set }) => setLogs.indexOf(set)),
+    recordSetIndexes: recordSets.map(({ setIndex }) => setIndex),
     isRecordBeaten: recordSets.some(({ metric }) => metric === mainMetric),
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { DEFAULT_DEVICE_STATE, setPermission } from '@workout-meal-log/dev/fakeDevice';
 import { createRestStep } from '@workout-meal-log/domain/plans';
 import { buildRunStep } from '@workout-meal-log/test/builders/player';
@@ -131,4 +131,27 @@ test('names the valid range for a distance that is too long', async () => {
   await finishWithDistance('99999');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 2000');
+});
+
+test('stops the clock while the distance is typed at Finish', async () => {
+  const { log, advanceClock } = await startRunWithoutLocation();
+  await advanceClock(1800);
+  await pressButton('Finish');
+
+  await advanceClock(120);
+  await pressButton('Finish and save');
+
+  expect(readAllRows(log, 'workout')).toMatchObject([{ durationSec: 1800 }]);
+});
+
+test('continues the run when Finish is cancelled', async () => {
+  await startFreeRun();
+  await pressButton('Finish');
+
+  await fireEventAsync(
+    screen.getByRole('heading', { name: 'Finish this workout?' }),
+    'accessibilityEscape',
+  );
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });

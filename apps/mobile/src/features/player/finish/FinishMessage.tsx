@@ -1,0 +1,32 @@
+import type { Routine } from '@workout-meal-log/domain/plans';
+import { getIdleSec, isEnduranceType, type PlayerState } from '@workout-meal-log/domain/player';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { SheetMessage } from '../../../components/sheet/Sheet';
+import { useFormatter } from '../../../formatting/FormatterContext';
+import { useNowMs } from '../hooks/useNowMs';
+
+interface FinishMessageProps {
+  state: PlayerState;
+  changedRoutine: Routine | null;
+  skippedCount: number;
+}
+
+/** Says how the logged workout will differ from the clock, the plan and the routine, if it does. */
+export function FinishMessage({
+  state,
+  changedRoutine,
+  skippedCount,
+}: FinishMessageProps): ReactNode {
+  const { formatCount, formatDuration } = useFormatter();
+  const idleSec = getIdleSec(state, useNowMs());
+  const setNoun = isEnduranceType(state.type) ? 'step' : 'set';
+  const sentences = compact([
+    skippedCount > 0 &&
+      `${formatCount(skippedCount, `remaining ${setNoun}`)} will be marked as skipped.`,
+    idleSec > 0 && `The ${formatDuration(idleSec)} since your last set won’t be counted.`,
+    changedRoutine && `This workout differs from your routine “${changedRoutine.title}”.`,
+  ]);
+  return sentences.length > 0 && <SheetMessage>{sentences.join(' ')}</SheetMessage>;
+}

@@ -1,0 +1,117 @@
+import {
+  applyActions,
+  buildFix,
+  buildHoldStep,
+  buildLiftStep,
+  buildPlayerState,
+  buildRunStep,
+  toTimeMs,
+} from '@workout-meal-log/test/builders/player';
+import { describe, expect, test } from 'vitest';
+
+import { createSets } from '../plans';
+import { hasAnythingToLog, listEditedSetIds, stopWorkout } from './finishing';
+import type { PlayerState } from './playerState';
+import { createFinishedWorkout, createRoutineSteps } from './results';
+
+const NEXT_MORNING_SEC = 72_000;
+
+function finishAt(state: PlayerState, offsetSec: number) {
+  return createFinishedWorkout(stopWorkout(state, toTimeMs(offsetSec)), toTimeMs(offsetSec));
+}
+
+describe('a workout that is forgotten overnight', () => {
+  const state = applyActions(buildPlayerState(), [600, { type: 'completeSet', setId: 1 }]);
+
+  test('ends at its last set', () => {
+    expect(finishAt(state, NEXT_MORNING_SEC).durationSec).toBe(600);
+  });
+
+  test('leaves the night out when another set is completed', () => {
+    const continuedState = applyActions(state, [
+      NEXT_MORNING_SEC,
+      { type: 'completeSet', setId: 2 },
+    ]);
+
+    expect(finishAt(continuedState, NEXT_MORNING_SEC + 60).durationSec).toBe(660);
+  });
+
+  test('starts anew at its first set', () => {
+    const continuedState = applyActions(buildPlayerState(), [
+      NEXT_MORNING_SEC,
+      { type: 'completeSet', setId: 1 },
+    ]);
+
+    expect(finishAt(continuedState, NEXT_MORNING_SEC).startedAt).toBe('2026-06-11T06:00:00.000Z');
+  });
+});
+
+test('counts the time of a workout whose sets are all checked off after two hours', () => {
+  const state = applyActions(buildPlayerState(), [7200, { type: 'completeSet', setId: 1 }]);
+
+  expect(finishAt(state, 7210).durationSec).toBe(7210);
+});
+
+test('counts all of a five-hour ride', () => {
+  const state = applyActions(buildPlayerState({ type: 'ride', steps: [] }), [0, { type: 'play' }]);
+
+  expect(finishAt(state, 18_000).durationSec).toBe(18_000);
+});
+
+describe('a set that is running at Finish', () => {
+  const holdState = applyActions(
+    buildPlayerState({ type: 'yoga', steps: [buildHoldStep(1, { countIn: false })] }),
+    [0, { type: 'play' }],
+  );
+  const runState = applyActions(buildPlayerState({ type: 'run', steps: [buildRunStep(1)] }), [
+    0,
+    { type: 'play' },
+  ]);
+
+  test('is enough to log the workout', () => {
+    expect(hasAnythingToLog(holdState)).toBe(true);
+  });
+
+  test('is logged with the time held', () => {
+    expect(finishAt(holdState, 30).sets).toMatchObject([{ done: true, durationSec: 30 }]);
+  });
+
+  test('is logged with the distance covered', () => {
+    const state = applyActions(
+      runState,
+      [0, { type: 'recordFix', fix: buildFix(0, 0) }],
+      [60, { type: 'recordFix', fix: buildFix(60, 200) }],
+    );
+
+    expect(finishAt(state, 60).sets[0]?.distanceM).toBeCloseTo(200, 0);
+  });
+
+  test('is not credited with its target distance without GPS', () => {
+    expect(finishAt(runState, 30).distanceM).toBeNull();
+  });
+});
+
+test('does not offer to complete an edited set that has no reps', () => {
+  const state = applyActions(buildPlayerState(), [
+    0,
+    { type: 'editSet', setId: 1, changes: { reps: null } },
+  ]);
+
+  expect(listEditedSetIds(state)).toEqual([]);
+});
+
+test('keeps the notes of an exercise whose first set was skipped', () => {
+  const state = applyActions(
+    buildPlayerState({ steps: [buildLiftStep(2, { notes: 'Wide grip' })] }),
+    [0, { type: 'skipSet' }],
+    [30, { type: 'completeSet', setId: 2 }],
+  );
+
+  expect(finishAt(state, 60).sets[1]).toMatchObject({ done: true, notes: 'Wide grip' });
+});
+
+test('does not count a prefilled weight as a change of the routine', () => {
+  const routineSteps = [buildLiftStep(3, { sets: createSets(3, { reps: 5 }) })];
+
+  expect(createRoutineSteps(buildPlayerState(), routineSteps)).toEqual(routineSteps);
+});
