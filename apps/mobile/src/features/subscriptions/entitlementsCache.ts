@@ -5,6 +5,8 @@ import {
 
 import type { KeyValueStore } from '../../services/CoreServices';
 
+export const ENTITLEMENTS_QUERY_KEY = ['entitlements'];
+
 const NEW_ACCOUNT_ENTITLEMENTS: EntitlementsResponse = {
   tier: 'free',
   trialMessagesUsed: 0,

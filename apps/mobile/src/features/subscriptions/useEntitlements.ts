@@ -7,7 +7,11 @@ import { useEffect } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
 import { useServices } from '../../services/ServicesContext';
-import { readCachedEntitlements, writeCachedEntitlements } from './entitlementsCache';
+import {
+  ENTITLEMENTS_QUERY_KEY,
+  readCachedEntitlements,
+  writeCachedEntitlements,
+} from './entitlementsCache';
 
 interface Entitlements extends EntitlementsResponse {
   /** Asks the server again, for example after a coach message. */
@@ -20,13 +24,13 @@ export function useEntitlements(): Entitlements {
   const { appLifecycle, keyValueStore } = useServices();
 
   const { data, refetch } = useQuery({
-    queryKey: ['entitlements'],
+    queryKey: ENTITLEMENTS_QUERY_KEY,
     initialData: () => readCachedEntitlements(keyValueStore, session.userId),
     networkMode: 'always',
     retry: false,
-    async queryFn() {
+    async queryFn({ signal }) {
       const entitlements = await api.request('GET /api/entitlements', entitlementsResponseSchema);
-      writeCachedEntitlements(keyValueStore, session.userId, entitlements);
+      if (!signal.aborted) writeCachedEntitlements(keyValueStore, session.userId, entitlements);
       return entitlements;
     },
   });

@@ -10,7 +10,7 @@ import { findProductTier } from '@workout-meal-log/domain/subscriptions';
 import type { StoreSubscription } from '../../services/StoreServices';
 
 interface AppStoreState {
-  status: Status | undefined;
+  status: Status;
   transaction: JWSTransactionDecodedPayload;
   renewalInfo: JWSRenewalInfoDecodedPayload;
 }

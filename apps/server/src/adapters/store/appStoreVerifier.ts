@@ -1,6 +1,7 @@
 import {
   Environment,
   SignedDataVerifier,
+  Status,
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
@@ -59,7 +60,7 @@ async function fetchCurrentState(
   const item = await client.fetchStatus(originalTransactionId);
   if (!item?.signedTransactionInfo || !item.signedRenewalInfo) return null;
   return convertAppStoreState({
-    status: item.status,
+    status: z.enum(Status).parse(item.status),
     transaction: await verifier.verifyAndDecodeTransaction(item.signedTransactionInfo),
     renewalInfo: await verifier.verifyAndDecodeRenewalInfo(item.signedRenewalInfo),
   });

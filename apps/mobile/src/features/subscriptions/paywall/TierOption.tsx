@@ -3,34 +3,43 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../../components/Badge';
 import { Selectable, type SelectableProps } from '../../../components/form/Selectable';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { radius, size, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { TIER_NAMES } from '../tierLabels';
+import { TIER_NAMES } from '../subscriptionText';
+import { TierPrice, type TierPriceProps } from './TierPrice';
 
 const BORDER_WIDTH = 2;
 
-const BENEFITS: Record<PaidTier, string[]> = {
+interface Benefit {
+  text: string;
+  condition?: string;
+}
+
+const BENEFITS: Record<PaidTier, Benefit[]> = {
   coach: [
-    'Plans your week from one sentence',
-    'Adjusts sessions after each workout',
-    'Estimates a meal from a photo',
-    'Everything in Connect',
+    { text: 'Plans your week from one sentence' },
+    { text: 'Adjusts sessions after each workout' },
+    { text: 'Estimates a meal from a photo' },
+    { text: 'Everything in Connect' },
   ],
   connect: [
-    'Links Claude, ChatGPT or Grok',
-    'Brings their plans into your week',
-    'Scans barcodes for label nutrition',
+    {
+      text: 'Links Claude, ChatGPT or Grok',
+      condition: 'If your plan there supports custom connectors',
+    },
+    { text: 'Brings their plans into your week' },
+    { text: 'Scans barcodes for label nutrition' },
   ],
 };
 
-interface TierOptionProps extends Pick<SelectableProps, 'isSelected' | 'onPress'> {
+interface TierOptionProps extends Pick<SelectableProps, 'isSelected' | 'onPress'>, TierPriceProps {
   tier: PaidTier;
-  badge?: ReactNode;
-  price?: ReactNode;
+  isCurrent: boolean;
 }
 
 function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
@@ -45,7 +54,31 @@ function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
   );
 }
 
-export function TierOption({ tier, badge, price, ...props }: TierOptionProps): ReactNode {
+function BenefitRow({ text, condition }: Benefit): ReactNode {
+  return (
+    <Row align="flex-start" style={styles.row}>
+      <View style={styles.mark}>
+        <Icon glyph={Check} size="small" color="textSecondary" />
+      </View>
+      <View style={styles.benefit}>
+        <Text>{text}</Text>
+        {condition !== undefined && (
+          <Text variant="footnote" color="textSecondary">
+            {condition}
+          </Text>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+export function TierOption({
+  tier,
+  isCurrent,
+  offer,
+  isLoading,
+  ...props
+}: TierOptionProps): ReactNode {
   const colors = useColors();
   const borderColor = props.isSelected ? colors.actionPrimary : colors.surface;
   return (
@@ -53,16 +86,13 @@ export function TierOption({ tier, badge, price, ...props }: TierOptionProps): R
       <Row style={[styles.row, styles.header]}>
         <RadioMark isSelected={props.isSelected} />
         <Text variant="title">{TIER_NAMES[tier]}</Text>
-        {badge}
-        <View style={styles.price}>{price}</View>
+        {isCurrent && <Badge label="Current" />}
+        <View style={styles.price}>
+          <TierPrice offer={offer} isLoading={isLoading} />
+        </View>
       </Row>
       {BENEFITS[tier].map((benefit) => (
-        <Row key={benefit} style={styles.row}>
-          <View style={styles.mark}>
-            <Icon glyph={Check} size="small" color="textSecondary" />
-          </View>
-          <Text style={styles.benefit}>{benefit}</Text>
-        </Row>
+        <BenefitRow key={benefit.text} {...benefit} />
       ))}
     </Selectable>
   );
@@ -87,5 +117,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   price: { marginLeft: 'auto' },
-  benefit: { flex: 1 },
+  benefit: { flex: 1, paddingTop: spacing.xxs },
 });
