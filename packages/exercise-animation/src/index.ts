@@ -3,6 +3,7 @@ export { ANIMATIONS, DEFINITIONS_BY_GROUP, findAnimation } from './animations/re
 export { createPalette, type Palette } from './drawing/palette';
 export type { Bounds, Shape } from './drawing/Shape';
 export { VOLUME_SHADER_SOURCE } from './drawing/volumeShader';
+export type { PhaseInterval } from './motion/Motion';
 export { getStepIndex, listStepIntervals, type StepInterval } from './motion/steps';
 export type { ExerciseAnimation } from './scene/AnimationDefinition';
 export { buildFrame } from './scene/buildFrame';

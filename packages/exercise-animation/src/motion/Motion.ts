@@ -13,10 +13,17 @@ export interface Keyframe {
   isMirrored?: boolean;
 }
 
+export interface PhaseInterval {
+  startPhase: number;
+  endPhase: number;
+}
+
 export interface Motion {
   keyframes: Keyframe[];
   /** The phase of the pose that differs most from the start pose. */
   peakPhase: number;
+  /** The part of the loop in the held pose, for a motion that enters and leaves that pose. */
+  holdInterval?: PhaseInterval;
   /** The number of repetitions in one loop. The default is 1. */
   repetitionCount?: number;
   /** Passes through evenly spaced keyframes on a spline, without stopping at them. */

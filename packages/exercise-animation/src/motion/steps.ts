@@ -1,9 +1,7 @@
-import type { Motion } from './Motion';
+import type { Motion, PhaseInterval } from './Motion';
 
-export interface StepInterval {
+export interface StepInterval extends PhaseInterval {
   stepIndex: number;
-  startPhase: number;
-  endPhase: number;
 }
 
 /** Returns consecutive intervals that cover the loop. An alternation repeats steps 1 and 2. */

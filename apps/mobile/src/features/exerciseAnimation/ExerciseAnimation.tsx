@@ -16,9 +16,15 @@ import type { FigureSpec } from './rendering/figureCache';
 import { useFigureSpec } from './rendering/useFigureSpec';
 import { usePlayback } from './usePlayback';
 
-function InlineFigure({ exercise, spec }: { exercise: Exercise; spec: FigureSpec }): ReactNode {
+interface InlineFigureProps {
+  exercise: Exercise;
+  spec: FigureSpec;
+  isHolding: boolean;
+}
+
+function InlineFigure({ exercise, spec, isHolding }: InlineFigureProps): ReactNode {
   const navigation = useNavigation();
-  const playback = usePlayback(spec);
+  const playback = usePlayback(spec, { isHolding });
   return (
     <>
       <FigureView exerciseName={exercise.name} playback={playback} />
@@ -43,15 +49,26 @@ function InlineFigure({ exercise, spec }: { exercise: Exercise; spec: FigureSpec
 interface ExerciseAnimationProps {
   exercise: Exercise;
   height: number;
+  /** Keeps the figure of a hold or yoga pose in the held pose, such as while its timer runs. */
+  isHolding?: boolean;
 }
 
 /** A whole card: the looping figure, with its own button that opens `ExerciseGuide`. */
-export function ExerciseAnimation({ exercise, height }: ExerciseAnimationProps): ReactNode {
+export function ExerciseAnimation({
+  exercise,
+  height,
+  isHolding = false,
+}: ExerciseAnimationProps): ReactNode {
   const spec = useFigureSpec(exercise);
   return (
     <Card style={[styles.card, { height }]}>
       {spec ? (
-        <InlineFigure key={exercise.animationId} exercise={exercise} spec={spec} />
+        <InlineFigure
+          key={exercise.animationId}
+          exercise={exercise}
+          spec={spec}
+          isHolding={isHolding}
+        />
       ) : (
         <IconBadge icon={WORKOUT_TYPE_ICONS[exercise.category]} tone="training" size="large" />
       )}

@@ -1,5 +1,5 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -13,8 +13,18 @@ import { useStillUri } from './rendering/useStillUri';
 export const THUMBNAIL_SIZE = 52;
 
 function StillImage({ spec, size }: { spec: FigureSpec; size: number }): ReactNode {
-  const uri = useStillUri(spec, PixelRatio.getPixelSizeForLayoutSize(size));
-  if (uri === undefined) return <View testID="pendingThumbnail" />;
+  // Rendering starts after the first layout, so that it does not delay the screen's content.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const uri = useStillUri(spec, PixelRatio.getPixelSizeForLayoutSize(size), isLaidOut);
+  if (uri === undefined) {
+    return (
+      <View
+        testID="pendingThumbnail"
+        onLayout={() => setIsLaidOut(true)}
+        style={{ width: size, height: size }}
+      />
+    );
+  }
   return (
     <Image
       testID="thumbnail"

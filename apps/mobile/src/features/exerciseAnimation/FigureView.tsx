@@ -1,6 +1,6 @@
 import { Canvas, FitBox, Picture, type SkSize } from '@shopify/react-native-skia';
-import { memo, type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../theme/tokens';
@@ -44,14 +44,22 @@ interface FigureViewProps {
 
 /** Fills its parent with the figure. A tap pauses or resumes it. */
 export function FigureView({ exerciseName, playback }: FigureViewProps): ReactNode {
-  const { recording, phase, isPaused, togglePause } = playback;
+  const { recording, phase, isPaused, togglePause, attachView } = playback;
   const [size, setSize] = useState<SkSize | null>(null);
+  const viewRef = useRef<View>(null);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setSize(nativeEvent.layout);
+    attachView(viewRef.current);
+  }
+
   return (
     <Pressable
+      ref={viewRef}
       role="button"
       aria-label={`${exerciseName} animation, ${isPaused ? 'paused' : 'playing'}`}
       onPress={togglePause}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={handleLayout}
       style={StyleSheet.absoluteFill}
     >
       <View style={styles.canvasContainer}>

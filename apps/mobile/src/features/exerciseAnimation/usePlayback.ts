@@ -1,69 +1,60 @@
-import { useIsFocused } from '@react-navigation/native';
 import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import {
-  cancelAnimation,
-  type DerivedValue,
-  Easing,
-  ReduceMotion,
-  type SharedValue,
-  useDerivedValue,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useState } from 'react';
+import type { View } from 'react-native';
+import { type DerivedValue, useReducedMotion } from 'react-native-reanimated';
 
-import { useServices } from '../../services/ServicesContext';
 import type { FigureSpec } from './rendering/figureCache';
 import { type Recording, useRecording } from './rendering/useRecording';
+import { useIsVisible } from './useIsVisible';
+import { usePhase } from './usePhase';
 
-const INFINITE_REPEAT_COUNT = -1;
+interface PlaybackOptions {
+  speed?: number;
+  /** Stays within the motion's `holdInterval`, if it has one. */
+  isHolding?: boolean;
+}
 
 export interface Playback {
-  /** From 0 to 1 over one loop. It advances on the UI thread, without a React render. */
+  /** From 0 to 1 over one loop. */
   phase: DerivedValue<number>;
   recording: Recording | null;
+  isAdvancing: boolean;
   isPaused: boolean;
   togglePause: () => void;
-}
-
-function useIsScreenVisible(): boolean {
-  const { appLifecycle } = useServices();
-  const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isInForeground);
-  return isFocused && isInForeground;
-}
-
-/** Repeats one loop from the current phase. Reduce Motion is ignored: it only starts paused. */
-function startLoop(loopPosition: SharedValue<number>, durationMs: number): void {
-  const reduceMotion = ReduceMotion.Never;
-  const startPhase = loopPosition.get() % 1;
-  const loop = withTiming(startPhase + 1, {
-    duration: durationMs,
-    easing: Easing.linear,
-    reduceMotion,
-  });
-  loopPosition.set(startPhase);
-  loopPosition.set(withRepeat(loop, INFINITE_REPEAT_COUNT, false, undefined, reduceMotion));
+  /** Recording starts when the laid-out view is attached, and playback runs while it is visible. */
+  attachView: (view: View | null) => void;
 }
 
 /** With Reduce Motion, playback starts paused on the frame that shows the exercise best. */
-export function usePlayback(spec: FigureSpec, speed = 1): Playback {
-  const { durationSec, stillPhase } = spec.animation;
-  const [isPaused, setIsPaused] = useState(useReducedMotion());
-  const isRunning = useIsScreenVisible() && !isPaused;
-  const loopPosition = useSharedValue(isPaused ? stillPhase : 0);
-  const phase = useDerivedValue(() => loopPosition.get() % 1);
-  const recording = useRecording(spec, phase, isRunning);
+export function usePlayback(
+  spec: FigureSpec,
+  { speed = 1, isHolding = false }: PlaybackOptions,
+): Playback {
+  const { durationSec, stillPhase, motion } = spec.animation;
+  const isMotionReduced = useReducedMotion();
+  const [isPaused, setIsPaused] = useState(isMotionReduced);
+  const [view, setView] = useState<View | null>(null);
+  const isRunning = useIsVisible(view) && !isPaused;
+  const initialPhase = isMotionReduced ? stillPhase : 0;
+  const recording = useRecording(spec, {
+    posterPhase: initialPhase,
+    isEnabled: view !== null,
+    isRunning,
+  });
   const isAdvancing = isRunning && recording !== null && recording.frames.length > 0;
-  const loopDurationMs = (durationSec * MS_PER_SECOND) / speed;
+  const phase = usePhase({
+    isAdvancing,
+    initialPhase,
+    loopDurationMs: (durationSec * MS_PER_SECOND) / speed,
+    holdInterval: isHolding ? motion.holdInterval : undefined,
+  });
 
-  useEffect(() => {
-    if (!isAdvancing) return;
-    startLoop(loopPosition, loopDurationMs);
-    return () => cancelAnimation(loopPosition);
-  }, [loopPosition, loopDurationMs, isAdvancing]);
-
-  return { phase, recording, isPaused, togglePause: () => setIsPaused(!isPaused) };
+  return {
+    phase,
+    recording,
+    isAdvancing,
+    isPaused,
+    togglePause: () => setIsPaused(!isPaused),
+    attachView: setView,
+  };
 }

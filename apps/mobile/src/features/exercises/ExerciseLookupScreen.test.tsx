@@ -1,12 +1,9 @@
-import { beforeAll, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { Skia } from '@shopify/react-native-skia';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { Profile } from '@workout-meal-log/domain/profile';
-import { enableSkiaGradients } from '@workout-meal-log/test/support/screens/enableSkiaGradients';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
-
-beforeAll(enableSkiaGradients);
 
 async function searchBackSquat(profile: Partial<Profile> = {}) {
   await renderApp({ profile });
@@ -15,6 +12,8 @@ async function searchBackSquat(profile: Partial<Profile> = {}) {
 }
 
 async function findThumbnailSource(): Promise<unknown> {
+  const placeholder = screen.queryByTestId('pendingThumbnail', { includeHiddenElements: true });
+  if (placeholder) await fireEventAsync(placeholder, 'layout');
   const thumbnail = await screen.findByTestId('thumbnail', { includeHiddenElements: true });
   return thumbnail.props.source;
 }

@@ -1,9 +1,10 @@
 import { toMerged } from 'es-toolkit';
 
-import type { Motion, Pose } from '../authoring';
+import type { Motion, PhaseInterval, Pose } from '../authoring';
 
 /** The catalog's tempo of a hold is the duration of one breath. */
 const BREATH_COUNT = 2;
+const HOLD_INTERVAL: PhaseInterval = { startPhase: 0.34, endPhase: 0.85 };
 const EXHALED_PHASE = 0.6;
 
 interface HoldSequenceOptions {
@@ -20,13 +21,14 @@ export function createHoldSequence(
 ): Motion {
   return {
     peakPhase: EXHALED_PHASE,
+    holdInterval: HOLD_INTERVAL,
     repetitionCount: BREATH_COUNT,
     keyframes: [
       { phase: 0, stepIndex: 0 },
       { phase: 0.13, stepIndex: 1, waypoint },
-      { phase: 0.34, stepIndex: 2, pose: heldPose },
+      { phase: HOLD_INTERVAL.startPhase, stepIndex: 2, pose: heldPose },
       { phase: EXHALED_PHASE, stepIndex: 2, pose: toMerged(heldPose, exhaledPose) },
-      { phase: 0.85, stepIndex: 2, pose: heldPose, waypoint },
+      { phase: HOLD_INTERVAL.endPhase, stepIndex: 2, pose: heldPose, waypoint },
     ],
   };
 }

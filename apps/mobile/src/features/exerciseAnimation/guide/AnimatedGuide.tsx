@@ -1,9 +1,8 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import { listStepIntervals } from '@workout-meal-log/exercise-animation';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -19,6 +18,7 @@ import { FigureView } from '../FigureView';
 import type { FigureSpec } from '../rendering/figureCache';
 import { usePlayback } from '../usePlayback';
 import { GuideSteps } from './GuideSteps';
+import { useStepTiming } from './useStepTiming';
 
 const HALF_SPEED = 0.5;
 
@@ -31,8 +31,8 @@ export function AnimatedGuide({
 }): ReactNode {
   const { cuePlayer } = useServices();
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);
-  const playback = usePlayback(spec, isHalfSpeed ? HALF_SPEED : 1);
-  const intervals = useMemo(() => listStepIntervals(spec.animation.motion), [spec]);
+  const playback = usePlayback(spec, { speed: isHalfSpeed ? HALF_SPEED : 1 });
+  const stepTiming = useStepTiming(spec.animation, playback);
 
   return (
     <Screen
@@ -73,7 +73,7 @@ export function AnimatedGuide({
       <View style={styles.figure}>
         <FigureView exerciseName={exercise.name} playback={playback} />
       </View>
-      <GuideSteps steps={exercise.steps} intervals={intervals} phase={playback.phase} />
+      <GuideSteps steps={exercise.steps} {...stepTiming} />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
-import { afterEach, beforeAll, expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOutput';
 import { FakeSafeAreaProvider } from '@workout-meal-log/dev/fakeUi/FakeSafeAreaProvider';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
-import { enableSkiaGradients } from '@workout-meal-log/test/support/screens/enableSkiaGradients';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { Profiler, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 jest.mock('react-native-reanimated', () => ({
@@ -20,11 +20,12 @@ jest.mock('react-native-reanimated', () => ({
 // The back squat's loop takes 3500 ms. Its steps start at 0, 560 and 2100 ms.
 const LOOP_DURATION_MS = 3500;
 const FRAME_DURATION_MS = 16;
-
-beforeAll(enableSkiaGradients);
+const POLL_INTERVAL_MS = 200;
+const FIGURE_SIZE = 300;
 
 afterEach(() => {
   jest.mocked(useReducedMotion).mockReturnValue(false);
+  jest.spyOn(View.prototype, 'measureInWindow').mockReset();
 });
 
 async function advanceTime(durationMs: number) {
@@ -43,10 +44,24 @@ async function advanceToStep(stepNumber: number) {
   }
 }
 
+async function openGuide(exerciseId: string) {
+  await openRoute('ExerciseGuide', { exerciseId });
+  await fireEventAsync(screen.getByLabelText(/ animation, /), 'layout', {
+    nativeEvent: { layout: { width: FIGURE_SIZE, height: FIGURE_SIZE } },
+  });
+}
+
+async function scrollFigureTo(windowY: number) {
+  jest
+    .spyOn(View.prototype, 'measureInWindow')
+    .mockImplementation((onMeasure) => onMeasure(0, windowY, FIGURE_SIZE, FIGURE_SIZE));
+  await advanceTime(POLL_INTERVAL_MS);
+}
+
 /** Returns at the start of the second repetition, when the loop is recorded. */
 async function renderPlayingGuide(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await openRoute('ExerciseGuide', { exerciseId: 'back-squat' });
+  await openGuide('back-squat');
   await advanceToStep(3);
   await advanceToStep(1);
   return app;
@@ -62,6 +77,16 @@ test.each([
   await advanceTime(elapsedMs);
 
   expect(getCurrentStepNumber()).toBe(expectedStepNumber);
+});
+
+test('keeps a step of running highlighted for several strides', async () => {
+  await renderApp();
+  await openGuide('running');
+  await advanceToStep(2);
+
+  await advanceTime(2800);
+
+  expect(getCurrentStepNumber()).toBe(2);
 });
 
 test('takes twice as long at half speed', async () => {
@@ -91,6 +116,25 @@ test('stops while another screen covers it', async () => {
   expect(getCurrentStepNumber()).toBe(1);
 });
 
+test('stops while it is scrolled out of view', async () => {
+  await renderPlayingGuide();
+
+  await scrollFigureTo(-FIGURE_SIZE);
+  await advanceTime(1500);
+
+  expect(getCurrentStepNumber()).toBe(1);
+});
+
+test('continues when it is scrolled back into view', async () => {
+  await renderPlayingGuide();
+  await scrollFigureTo(-FIGURE_SIZE);
+
+  await scrollFigureTo(0);
+  await advanceTime(1500);
+
+  expect(getCurrentStepNumber()).toBe(2);
+});
+
 test('stops while the app is in the background', async () => {
   const { device } = await renderPlayingGuide();
 
@@ -116,7 +160,7 @@ test('records no frame when a cached loop plays again', async () => {
   await pressButton('Close');
   const createRecorder = jest.spyOn(Skia, 'PictureRecorder');
 
-  await openRoute('ExerciseGuide', { exerciseId: 'back-squat' });
+  await openGuide('back-squat');
   await advanceToStep(3);
 
   expect(createRecorder).not.toHaveBeenCalled();
@@ -144,7 +188,7 @@ test('starts paused with Reduce Motion', async () => {
   jest.mocked(useReducedMotion).mockReturnValue(true);
   await renderApp();
 
-  await openRoute('ExerciseGuide', { exerciseId: 'back-squat' });
+  await openGuide('back-squat');
 
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
@@ -152,7 +196,7 @@ test('starts paused with Reduce Motion', async () => {
 test('plays with Reduce Motion after a tap on the figure', async () => {
   jest.mocked(useReducedMotion).mockReturnValue(true);
   await renderApp();
-  await openRoute('ExerciseGuide', { exerciseId: 'back-squat' });
+  await openGuide('back-squat');
 
   await pressButton('Back squat animation, paused');
   await advanceToStep(3);
@@ -162,7 +206,7 @@ test('plays with Reduce Motion after a tap on the figure', async () => {
 
 test('reads the steps aloud', async () => {
   const { services } = await renderApp();
-  await openRoute('ExerciseGuide', { exerciseId: 'back-squat' });
+  await openGuide('back-squat');
 
   await pressButton('Read the steps aloud');
 

@@ -10,10 +10,10 @@ import {
   type Scene,
 } from '@workout-meal-log/exercise-animation';
 import { invariant, once } from 'es-toolkit';
+import { type LRU, lru } from 'tiny-lru';
 
 import { COLORS_BY_SCHEME } from '../../../theme/colors';
 import { type AnimationLoop, createAnimationLoop } from './createAnimationLoop';
-import { createLruCache } from './createLruCache';
 
 /** Enough for a superset of three exercises. */
 const MAX_LOOP_COUNT = 3;
@@ -28,9 +28,15 @@ export interface FigureSpec {
 }
 
 // An evicted loop is left to the garbage collector, because a mounted canvas may still draw it.
-const loops = createLruCache<AnimationLoop>(MAX_LOOP_COUNT);
-const stillUris = createLruCache<string>(MAX_STILL_COUNT);
+const loops = lru<AnimationLoop>(MAX_LOOP_COUNT);
+const stillUris = lru<string>(MAX_STILL_COUNT);
 const getRenderer = once(() => createFrameRenderer(Skia));
+
+function getOrCreate<Value>(cache: LRU<Value>, key: string, createValue: () => Value): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
 
 function getLoopKey({ animation, figure, themeName }: FigureSpec): string {
   return `${animation.exerciseId}/${figure}/${themeName}`;
@@ -59,14 +65,14 @@ function renderStill(scene: Scene, sizePx: number): string {
 }
 
 export function getAnimationLoop(spec: FigureSpec): AnimationLoop {
-  return loops.getOrCreate(getLoopKey(spec), () =>
+  return getOrCreate(loops, getLoopKey(spec), () =>
     createAnimationLoop(createFigureScene(spec), Skia, getRenderer()),
   );
 }
 
 /** Returns a square PNG as a data URI, and renders it unless it is cached. */
 export function getStillUri(spec: FigureSpec, sizePx: number): string {
-  return stillUris.getOrCreate(getStillKey(spec, sizePx), () =>
+  return getOrCreate(stillUris, getStillKey(spec, sizePx), () =>
     renderStill(createFigureScene(spec), sizePx),
   );
 }

@@ -1,6 +1,5 @@
 import type { SkPicture, SkRect } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import type { DerivedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../../services/ServicesContext';
 import { type FigureSpec, getAnimationLoop } from './figureCache';
@@ -14,16 +13,22 @@ export interface Recording {
   poster: SkPicture;
 }
 
-/** Records one frame for a paused figure, and the whole loop while `isRunning`. */
+interface RecordingOptions {
+  posterPhase: number;
+  isEnabled: boolean;
+  isRunning: boolean;
+}
+
+/** Records one frame once `isEnabled`, and the whole loop while `isRunning`. */
 export function useRecording(
   spec: FigureSpec,
-  phase: DerivedValue<number>,
-  isRunning: boolean,
+  { posterPhase, isEnabled, isRunning }: RecordingOptions,
 ): Recording | null {
   const { reportError } = useServices();
   const [recording, setRecording] = useState<Recording | null>(null);
 
   useEffect(() => {
+    if (!isEnabled) return;
     let publishedFrames: SkPicture[] | null = null;
     return scheduleRenderTask(() => {
       const loop = getAnimationLoop(spec);
@@ -32,11 +37,11 @@ export function useRecording(
         return true;
       }
       publishedFrames = loop.getFrames();
-      const poster = loop.getFrameAtPhase(phase.get());
+      const poster = loop.getFrameAtPhase(posterPhase);
       setRecording({ viewport: loop.viewport, frames: publishedFrames, poster });
       return isRunning && !loop.isComplete();
     }, reportError);
-  }, [spec, phase, isRunning, reportError]);
+  }, [spec, posterPhase, isEnabled, isRunning, reportError]);
 
   return recording;
 }

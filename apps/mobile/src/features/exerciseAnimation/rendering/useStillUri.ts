@@ -5,19 +5,26 @@ import { useServices } from '../../../services/ServicesContext';
 import { type FigureSpec, findCachedStillUri, getStillUri } from './figureCache';
 import { scheduleRenderTask } from './renderQueue';
 
-/** Returns `undefined` until the still is rendered. A row that scrolls away cancels its render. */
-export function useStillUri(spec: FigureSpec, sizePx: number): string | undefined {
+/**
+ * Returns `undefined` until the still is cached, and renders it while `isEnabled`.
+ * A row that scrolls away cancels its render.
+ */
+export function useStillUri(
+  spec: FigureSpec,
+  sizePx: number,
+  isEnabled: boolean,
+): string | undefined {
   const { reportError } = useServices();
   const scheduleStill = useCallback(
     (onRendered: () => void) => {
-      if (findCachedStillUri(spec, sizePx) !== undefined) return noop;
+      if (!isEnabled || findCachedStillUri(spec, sizePx) !== undefined) return noop;
       return scheduleRenderTask(() => {
         getStillUri(spec, sizePx);
         onRendered();
         return false;
       }, reportError);
     },
-    [spec, sizePx, reportError],
+    [spec, sizePx, isEnabled, reportError],
   );
   return useSyncExternalStore(scheduleStill, () => findCachedStillUri(spec, sizePx));
 }
