@@ -1,11 +1,24 @@
-import { type ChangeDraft, draftDelete } from '@workout-meal-log/domain/changes';
+import { type ChangeDraft, draftDelete, draftSave } from '@workout-meal-log/domain/changes';
 import * as planCompletion from '@workout-meal-log/domain/planCompletion';
+import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
 import { readRow } from '../../database/rows';
 import { plannedWorkouts } from '../../database/tables/plans';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
+
+function readCompletedPlan(
+  database: SqliteDatabase,
+  { plannedId }: Workout,
+): PlannedWorkout | null {
+  return plannedId === null ? null : readRow(database, 'plannedWorkout', plannedId);
+}
+
+function hasSameDateAndType(workout: Workout, other: Workout | PlannedWorkout | null): boolean {
+  return workout.date === other?.date && workout.type === other.type;
+}
 
 /** Drafts `workout`, and the completion of that day's planned workout of the same type. */
 export function draftNewWorkout(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
@@ -17,11 +30,29 @@ export function draftNewWorkout(database: SqliteDatabase, workout: Workout): Cha
   return planCompletion.draftWorkoutCreation(workout, plans);
 }
 
+/** Drafts an edit. A new date or type reopens the completed plan and completes the matching one. */
+export function draftWorkoutUpdate(
+  database: SqliteDatabase,
+  before: Workout,
+  after: Workout,
+): ChangeDraft[] {
+  const plan = readCompletedPlan(database, before);
+  if (hasSameDateAndType(after, before) || hasSameDateAndType(after, plan)) {
+    return [draftSave('workout', before, after)];
+  }
+
+  // For the plans, the edit is the deletion of `before` and the creation of `after`.
+  const isPlanDraft = ({ entity }: ChangeDraft): boolean => entity === 'plannedWorkout';
+  const reopening = planCompletion.draftWorkoutDeletion(before, plan).find(isPlanDraft);
+  const completion = draftNewWorkout(database, { ...after, plannedId: null }).find(isPlanDraft);
+  const plannedId = completion?.entityId ?? null;
+  return compact([draftSave('workout', before, { ...after, plannedId }), completion, reopening]);
+}
+
 /** Drafts the deletion of `workout` and its samples, and reopens the plan that it completed. */
 export function draftWorkoutDeletion(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
-  const { id, plannedId } = workout;
-  const plan = plannedId === null ? null : readRow(database, 'plannedWorkout', plannedId);
-  const samples = readRow(database, 'workoutSamples', id);
+  const plan = readCompletedPlan(database, workout);
+  const samples = readRow(database, 'workoutSamples', workout.id);
   const drafts = planCompletion.draftWorkoutDeletion(workout, plan);
   return samples ? [...drafts, draftDelete('workoutSamples', samples)] : drafts;
 }

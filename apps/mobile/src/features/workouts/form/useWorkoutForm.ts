@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { draftSave } from '@workout-meal-log/domain/changes';
 import type { LocalDate } from '@workout-meal-log/domain/dates';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +13,7 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useServices } from '../../../services/ServicesContext';
 import { readNewRecords } from '../../records';
-import { draftNewWorkout, draftWorkoutDeletion } from '../workoutDrafts';
+import { draftNewWorkout, draftWorkoutDeletion, draftWorkoutUpdate } from '../workoutDrafts';
 import {
   createDefaultWorkout,
   createWorkoutFormSchema,
@@ -66,7 +65,7 @@ export function useWorkoutForm({ workoutId, date }: WorkoutFormOptions = {}): Wo
   }
 
   function updateWorkout(workout: Workout): void {
-    const drafts = [draftSave('workout', initialRow, workout)];
+    const drafts = draftWorkoutUpdate(database, initialWorkout, workout);
     if (commit(drafts, { confirmation: 'Workout saved' })) closeForm();
   }
 

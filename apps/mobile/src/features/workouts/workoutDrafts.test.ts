@@ -1,0 +1,60 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { createTestLog } from '@workout-meal-log/test/support/testLog';
+import { describe, expect, test } from 'vitest';
+
+import { commitChanges } from '../../database/commitChanges';
+import { draftWorkoutUpdate } from './workoutDrafts';
+
+const completedPlan = buildPlannedWorkout({ status: 'done' });
+const workout = buildWorkout({ plannedId: completedPlan.id });
+
+function draftEdit(changes: Partial<Workout>, otherPlans: PlannedWorkout[] = []) {
+  const log = createTestLog();
+  commitChanges(log, [
+    draftCreate('workout', workout),
+    ...[completedPlan, ...otherPlans].map((plan) => draftCreate('plannedWorkout', plan)),
+  ]);
+  return draftWorkoutUpdate(log.database, workout, { ...workout, ...changes });
+}
+
+describe.each([{ date: '2026-06-09' }, { type: 'run' }] as const)('a change to %o', (changes) => {
+  test('reopens the plan that the workout completed', () => {
+    expect(draftEdit(changes)).toMatchObject([
+      { entityId: workout.id, operation: 'update', after: { plannedId: null } },
+      { entityId: completedPlan.id, after: { status: 'planned' } },
+    ]);
+  });
+
+  test('completes the open plan that now matches', () => {
+    const matchingPlan = buildPlannedWorkout(changes);
+
+    expect(draftEdit(changes, [matchingPlan])).toMatchObject([
+      { entityId: workout.id, after: { plannedId: matchingPlan.id } },
+      { entityId: matchingPlan.id, after: { status: 'done' } },
+      { entityId: completedPlan.id },
+    ]);
+  });
+});
+
+test('keeps the plan when only the notes change', () => {
+  expect(draftEdit({ notes: 'Felt strong' }, [buildPlannedWorkout()])).toMatchObject([
+    { entityId: workout.id, after: { plannedId: completedPlan.id } },
+  ]);
+});
+
+test("keeps the plan when a workout done early moves to the plan's date", () => {
+  const log = createTestLog();
+  const earlyWorkout = { ...workout, date: '2026-06-09' };
+  commitChanges(log, [
+    draftCreate('workout', earlyWorkout),
+    draftCreate('plannedWorkout', completedPlan),
+  ]);
+
+  expect(draftWorkoutUpdate(log.database, earlyWorkout, workout)).toMatchObject([
+    { entityId: workout.id, after: { plannedId: completedPlan.id } },
+  ]);
+});
