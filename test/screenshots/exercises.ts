@@ -1,6 +1,8 @@
-import { draftSave } from '@workout-meal-log/domain/changes';
+import { draftCreate, draftSave } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
+import { buildCustomExercise } from '../builders/exercises';
+import { buildStep } from '../builders/plans';
 import { buildProfile } from '../builders/profile';
 import { fillField, openTab, pressButton, selectOption } from '../support/browser/appPage';
 import {
@@ -8,7 +10,10 @@ import {
   selectExercise,
   waitForThumbnails,
 } from '../support/browser/exercisePicker';
+import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+
+const customExercise = buildCustomExercise({ animationId: null });
 
 async function enterCustomExercise(page: Page, name: string) {
   await openExercisePicker(page);
@@ -56,6 +61,28 @@ export const scenarios: ScreenshotScenario[] = [
       await page.getByRole('checkbox', { name: 'Half speed' }).click();
       await pressButton(page, 'Play');
       await page.locator('[aria-label^="Step 1"][aria-selected="true"]').waitFor();
+    },
+  },
+  {
+    name: 'exercise-guide.running',
+    account: 'empty',
+    async prepare(page) {
+      await openGuide(page, 'Running');
+      await pressButton(page, 'Play');
+      await page.locator('[aria-label^="Step 2"][aria-selected="true"]').waitFor();
+    },
+  },
+  {
+    name: 'exercise-guide.no-animation',
+    account: 'empty',
+    drafts: [
+      draftCreate('customExercise', customExercise),
+      draftTodaysPlan({ steps: [buildStep({ exerciseId: customExercise.id })] }),
+    ],
+    async prepare(page) {
+      await openTab(page, 'Plan');
+      await pressButton(page, 'View steps');
+      await pressButton(page, /Landmine press/);
     },
   },
   {

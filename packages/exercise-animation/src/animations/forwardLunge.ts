@@ -1,4 +1,5 @@
-import { createRepetition, type Pose } from './authoring';
+import { createRepetition } from '../motion/motions';
+import type { Pose } from '../pose/Pose';
 
 export const LUNGE_BASE_POSE: Pose = {
   position: { x: 1, y: 94.2 },

@@ -1,4 +1,4 @@
-import type { ArmPose, Pose } from './authoring';
+import type { ArmPose, Pose } from '../pose/Pose';
 
 /** Straight arms that hang beside the hips at any lean of the trunk, with the palms facing in. */
 export const SIDE_CARRY_ARMS: ArmPose = {

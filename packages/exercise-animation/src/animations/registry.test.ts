@@ -1,3 +1,4 @@
+import { BUILT_IN_EXERCISES } from '@workout-meal-log/domain/exercises';
 import { SEXES } from '@workout-meal-log/domain/profile';
 import { buildScene } from '@workout-meal-log/test/builders/animationScenes';
 import { uniq } from 'es-toolkit';
@@ -18,6 +19,12 @@ describe.each(Object.entries(DEFINITIONS_BY_GROUP))('%s', (_group, definitions) 
       expect(uniq(motion.keyframes.map(({ stepIndex }) => stepIndex))).toEqual([0, 1, 2]);
     });
   });
+});
+
+test('animates every exercise of the catalog', () => {
+  const exerciseIds = BUILT_IN_EXERCISES.map(({ id }) => id);
+
+  expect(exerciseIds.filter((id) => !findAnimation(id))).toEqual([]);
 });
 
 test('defines each exercise in one group only', () => {

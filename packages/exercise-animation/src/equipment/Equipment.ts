@@ -3,6 +3,7 @@ import type { Material, Palette } from '../drawing/palette';
 import type { Shape } from '../drawing/Shape';
 import type { PoseContext } from '../figure/FigureContext';
 import type { Camera } from '../math/camera';
+import type { Capsule } from '../math/capsule';
 
 export interface View {
   camera: Camera;
@@ -15,6 +16,8 @@ export interface Part {
   buildShapes: (view: View) => Shape[];
   /** The height of the lowest point of a weight, which must not pass through the floor. */
   minHeight?: number;
+  /** The volume that hair must not pass through. */
+  collider?: Capsule;
 }
 
 /** Positions parts in world space, at fixed coordinates or from the solved skeleton. */

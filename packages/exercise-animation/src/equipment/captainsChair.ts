@@ -5,7 +5,7 @@ import { BACK_CLEARANCE } from './benches';
 import type { Equipment, Part } from './Equipment';
 import { createHandle, getGripOrder, listArms } from './grips';
 import { createPad, PAD_THICKNESS } from './primitives/machineParts';
-import { createTube, FLOOR_TUBE_HEIGHT } from './primitives/tubes';
+import { createTube, projectToFloor } from './primitives/tubes';
 
 const BACKREST_X = -BACK_CLEARANCE - PAD_THICKNESS / 2;
 const FRAME_X = BACKREST_X - PAD_THICKNESS;
@@ -32,7 +32,7 @@ export function createCaptainsChair(): Equipment {
     const arms = listArms(context.startSkeleton);
     const corners = arms.map(({ grip }) => ({ x: FRAME_X, y: chest.origin.y - 8, z: grip.z }));
     const uprights = corners.map((corner) => {
-      const base = { ...corner, y: FLOOR_TUBE_HEIGHT };
+      const base = projectToFloor(corner);
       return createTube([corner, base, { ...base, x: FRAME_FOOT_X }]);
     });
     return [

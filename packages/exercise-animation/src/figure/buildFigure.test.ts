@@ -18,3 +18,11 @@ test('highlights a muscle on both arms by default', () => {
 test('highlights one arm when the animation has a working side', () => {
   expect(countHighlights({ primaryMuscles: ['biceps'], workingSide: 'right' })).toBe(1);
 });
+
+test('highlights all of the abs when the animation has a working side', () => {
+  const frontView = { camera: { yawDeg: 90, pitchDeg: 0 }, primaryMuscles: ['abs'] } as const;
+
+  const frame = buildFrame(buildScene({ ...frontView, workingSide: 'right' }), 0);
+
+  expect(frame).toEqual(buildFrame(buildScene(frontView), 0));
+});

@@ -1,4 +1,5 @@
 import { type Layer, LAYER_ORDERS } from '../drawing/layers';
+import type { Capsule } from '../math/capsule';
 import type { Arm, Leg } from '../rig/Skeleton';
 import { buildArmpit } from './buildArmpit';
 import { buildFoot } from './buildFoot';
@@ -43,7 +44,7 @@ function buildLeg(context: FigureContext, leg: Leg): Layer[] {
   });
 }
 
-export function buildFigure(context: FigureContext): Layer[] {
+export function buildFigure(context: FigureContext, colliders: Capsule[]): Layer[] {
   const { skeleton } = context;
   const layers = [
     { order: LAYER_ORDERS.torso, shapes: buildTorso(context) },
@@ -53,6 +54,6 @@ export function buildFigure(context: FigureContext): Layer[] {
     ...buildArm(context, skeleton.leftArm),
     ...buildArm(context, skeleton.rightArm),
   ];
-  if (context.body.hair.hasPonytail) layers.push(buildPonytail(context));
+  if (context.body.hair.hasPonytail) layers.push(buildPonytail(context, colliders));
   return layers;
 }

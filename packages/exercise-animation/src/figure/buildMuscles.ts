@@ -12,6 +12,9 @@ import type { Shape } from '../drawing/Shape';
 import type { Volume } from '../drawing/volume';
 import type { FigureContext } from './FigureContext';
 
+/** These work as a whole, even in an exercise of one side. */
+const MIDLINE_MUSCLES: Muscle[] = ['abs', 'lowerBack'];
+
 interface SegmentSurface {
   segment: Segment;
   loft: Loft;
@@ -25,11 +28,12 @@ export function buildMuscles(context: FigureContext, surface: SegmentSurface): S
   const { body, palette } = context;
   const { segment, loft, silhouette, volume, darkness } = surface;
   const angleSigns = segment === 'torso' ? BOTH_SIDES : [1];
-  const highlightSigns = segment === 'torso' ? context.workingSides : angleSigns;
 
   function buildHighlight(muscles: readonly Muscle[], color: Color): Shape {
     const path: Path = [];
     for (const muscle of muscles) {
+      const isOneSided = segment === 'torso' && !MIDLINE_MUSCLES.includes(muscle);
+      const highlightSigns = isOneSided ? context.workingSides : angleSigns;
       for (const patch of MUSCLE_PATCHES[muscle][segment] ?? []) {
         for (const angleSign of highlightSigns) path.push(...createPatch(loft, patch, angleSign));
       }

@@ -8,7 +8,7 @@ import { smoothstep } from '../math/scalar';
 import { getMidpoint, type Vector } from '../math/vector';
 
 const FLOOR_RADIUS = 62;
-const LIMB_SHADOW_RADIUS = 16;
+const CONTACT_SHADOW_RADIUS = 16;
 const TRUNK_SHADOW_RADIUS = 34;
 /** A joint casts no shadow from above this height. */
 const MAX_SHADOW_HEIGHT = 36;
@@ -43,7 +43,8 @@ export function buildFloorShadows(context: FigureContext): Layer[] {
   }
 
   const feet = [rightLeg, leftLeg].map((leg) => getMidpoint(leg.end.origin, leg.toes.origin));
-  const limbJoints = [
+  const contactJoints = [
+    pelvis.origin,
     ...feet,
     rightLeg.lower.origin,
     leftLeg.lower.origin,
@@ -64,6 +65,6 @@ export function buildFloorShadows(context: FigureContext): Layer[] {
       order: LAYER_ORDERS.shadow,
       shapes: buildShadows([pelvis.origin, chest.origin], TRUNK_SHADOW_RADIUS),
     },
-    { order: LAYER_ORDERS.shadow, shapes: buildShadows(limbJoints, LIMB_SHADOW_RADIUS) },
+    { order: LAYER_ORDERS.shadow, shapes: buildShadows(contactJoints, CONTACT_SHADOW_RADIUS) },
   ];
 }

@@ -8,8 +8,8 @@ export const HOLD_EXERCISES: ExerciseDefinition[] = [
     equipment: 'bodyweight',
     loadType: 'bodyweight',
     measure: 'time',
-    primaryMuscles: ['abs'],
-    secondaryMuscles: ['obliques', 'shoulders', 'glutes'],
+    primaryMuscles: ['abs', 'obliques'],
+    secondaryMuscles: ['shoulders', 'glutes'],
     tempoSec: 4,
     steps: [
       'Rest on your forearms and toes.',

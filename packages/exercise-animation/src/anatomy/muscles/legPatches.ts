@@ -94,4 +94,16 @@ export const LEG_PATCHES = {
       ],
     ],
   },
+  shins: {
+    shin: [
+      [
+        { distance: 4, angleDeg: 30 },
+        { distance: 9, angleDeg: 72 },
+        { distance: 20, angleDeg: 66 },
+        { distance: 35, angleDeg: 12 },
+        { distance: 21, angleDeg: -12 },
+        { distance: 9, angleDeg: -10 },
+      ],
+    ],
+  },
 } satisfies Record<string, SegmentPatches>;

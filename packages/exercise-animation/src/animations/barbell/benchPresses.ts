@@ -1,4 +1,3 @@
-import { createSitUpBench } from '../../equipment/sitUpBench';
 import {
   type AnimationDefinitions,
   type ArmPose,
@@ -7,6 +6,7 @@ import {
   createBenchPose,
   createFlatBench,
   createRepetition,
+  createSitUpBench,
 } from '../authoring';
 
 const BARBELL = createBarbell({ plateRadius: 16 });

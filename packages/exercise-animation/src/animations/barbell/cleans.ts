@@ -1,10 +1,13 @@
-import { type AnimationDefinitions, createBarbell, type Motion, type Pose } from '../authoring';
 import {
+  type AnimationDefinitions,
   BAR_AT_KNEES_POSE,
   BAR_ON_FLOOR_POSE,
+  createBarbell,
   FRONT_RACK_ARMS,
   LOCKOUT_POSE,
-} from './barPositions';
+  type Motion,
+  type Pose,
+} from '../authoring';
 
 const KNEE_PASS_POSE: Pose = {
   ...BAR_AT_KNEES_POSE,

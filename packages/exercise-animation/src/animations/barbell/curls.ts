@@ -1,8 +1,8 @@
-import { createPreacherBench } from '../../equipment/specialtyBenches';
 import {
   type AnimationDefinitions,
   createBarbell,
   createEzBar,
+  createPreacherBench,
   createRepetition,
   SEATED_POSE,
 } from '../authoring';
@@ -18,22 +18,22 @@ export const BARBELL_CURLS: AnimationDefinitions = {
     stillPhase: 0.38,
   },
   'preacher-curl': {
-    camera: { yawDeg: 52, pitchDeg: 12 },
+    camera: { yawDeg: 62, pitchDeg: 8 },
     equipment: [createPreacherBench(), createEzBar({ plateRadius: 10, layer: 'nearArm' })],
     basePose: SEATED_POSE,
     startPose: {
       pelvis: { pitchDeg: 14 },
       neck: { flexionDeg: -4 },
       arms: {
-        elevationDeg: 64,
+        elevationDeg: 68,
         azimuthDeg: 0,
-        elbowFlexionDeg: 14,
+        elbowFlexionDeg: 20,
         protraction: 2,
         grip: 'underhand',
       },
       leftArm: { layer: 'overLegs' },
     },
-    motion: createRepetition({ arms: { elbowFlexionDeg: 112 } }),
+    motion: createRepetition({ arms: { elbowFlexionDeg: 108 } }),
     stillPhase: 0.24,
   },
 };

@@ -1,6 +1,13 @@
-import { type AnimationDefinitions, createBarbell, createRepetition } from '../authoring';
-import { HIP_HINGE_POSE } from '../freeWeightPoses';
-import { BACK_RACK_ARMS, BAR_AT_KNEES_POSE, BAR_ON_FLOOR_POSE, LOCKOUT_POSE } from './barPositions';
+import {
+  type AnimationDefinitions,
+  BACK_RACK_ARMS,
+  BAR_AT_KNEES_POSE,
+  BAR_ON_FLOOR_POSE,
+  createBarbell,
+  createRepetition,
+  HIP_HINGE_POSE,
+  LOCKOUT_POSE,
+} from '../authoring';
 
 export const BARBELL_HINGES: AnimationDefinitions = {
   deadlift: {

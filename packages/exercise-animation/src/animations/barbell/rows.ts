@@ -1,6 +1,10 @@
-import { createLandmine } from '../../equipment/landmine';
-import { type AnimationDefinitions, createBarbell, createRepetition } from '../authoring';
-import { createBentOverPose } from '../freeWeightPoses';
+import {
+  type AnimationDefinitions,
+  createBarbell,
+  createBentOverPose,
+  createLandmine,
+  createRepetition,
+} from '../authoring';
 
 export const BARBELL_ROWS: AnimationDefinitions = {
   'barbell-row': {

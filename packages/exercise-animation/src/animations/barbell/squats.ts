@@ -1,6 +1,12 @@
-import { type AnimationDefinitions, createBarbell, createRepetition } from '../authoring';
-import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
-import { BACK_RACK_ARMS, FRONT_RACK_ARMS } from './barPositions';
+import {
+  type AnimationDefinitions,
+  BACK_RACK_ARMS,
+  createBarbell,
+  createRepetition,
+  FORWARD_LUNGE,
+  FRONT_RACK_ARMS,
+  LUNGE_BASE_POSE,
+} from '../authoring';
 
 export const BARBELL_SQUATS: AnimationDefinitions = {
   'back-squat': {
@@ -41,6 +47,7 @@ export const BARBELL_SQUATS: AnimationDefinitions = {
   },
   'barbell-lunge': {
     camera: { yawDeg: 38, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [createBarbell({ plateRadius: 18 })],
     basePose: LUNGE_BASE_POSE,
     startPose: { pelvis: { pitchDeg: 5 }, arms: BACK_RACK_ARMS },

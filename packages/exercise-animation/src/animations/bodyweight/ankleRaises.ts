@@ -1,6 +1,10 @@
-import { createWall } from '../../equipment/wall';
-import { type AnimationDefinitions, createRepetition } from '../authoring';
-import { ARMS_AT_SIDES, HANDS_ON_HIPS } from './armPoses';
+import {
+  type AnimationDefinitions,
+  ARMS_AT_SIDES,
+  createRepetition,
+  createWall,
+  HANDS_ON_HIPS,
+} from '../authoring';
 
 export const ANKLE_RAISES: AnimationDefinitions = {
   'calf-raise': {

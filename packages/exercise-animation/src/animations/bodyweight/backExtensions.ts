@@ -1,13 +1,14 @@
-import { createBackExtensionBench } from '../../equipment/backExtensionBench';
 import {
   type AnimationDefinitions,
+  ARMS_OVERHEAD,
   createAlternation,
+  createBackExtensionBench,
   createMat,
   createRepetition,
+  HANDS_BEHIND_HEAD,
   PRONE_POSE,
   QUADRUPED_POSE,
 } from '../authoring';
-import { ARMS_OVERHEAD, HANDS_BEHIND_HEAD } from './armPoses';
 
 export const BACK_EXTENSIONS: AnimationDefinitions = {
   'bird-dog': {

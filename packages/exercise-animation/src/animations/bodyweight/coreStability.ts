@@ -1,15 +1,15 @@
-import { createAbWheel } from '../../equipment/abWheel';
 import {
   type AnimationDefinitions,
+  createAbWheel,
   createAlternation,
   createMat,
   createRepetition,
+  HANDS_CLASPED,
   HIGH_PLANK_POSE,
   KNEELING_POSE,
   type Pose,
   SUPINE_POSE,
 } from '../authoring';
-import { HANDS_CLASPED } from './armPoses';
 
 const RIGHT_TWIST_POSE: Pose = { spine: { twistDeg: 52 }, arms: { hand: { y: -26 } } };
 
@@ -23,10 +23,10 @@ const LEG_SWITCH_POSE: Pose = {
 
 export const CORE_STABILITY_EXERCISES: AnimationDefinitions = {
   'russian-twist': {
-    camera: { yawDeg: 24, pitchDeg: 16 },
+    camera: { yawDeg: 24, pitchDeg: 20 },
     equipment: [createMat()],
     startPose: {
-      position: { x: 0, y: 10.5 },
+      position: { x: 0, y: 7.8 },
       pelvis: { pitchDeg: -42 },
       spine: { flexionDeg: 10 },
       neck: { flexionDeg: 16 },

@@ -1,13 +1,13 @@
-import { createSitUpBench } from '../../equipment/sitUpBench';
-import { createStabilityBall } from '../../equipment/stabilityBall';
 import {
   type AnimationDefinitions,
   createMat,
   createRepetition,
+  createSitUpBench,
+  createStabilityBall,
+  HANDS_BEHIND_HEAD,
   SUPINE_KNEES_BENT_POSE,
   SUPINE_POSE,
 } from '../authoring';
-import { HANDS_BEHIND_HEAD } from './armPoses';
 
 export const CRUNCHES: AnimationDefinitions = {
   crunch: {

@@ -30,6 +30,7 @@ export const HIP_EXERCISES: AnimationDefinitions = {
   },
   'glute-kickback': {
     camera: { yawDeg: -10, pitchDeg: 14 },
+    workingSide: 'right',
     equipment: [createMat()],
     basePose: QUADRUPED_POSE,
     startPose: { anchor: 'pelvis', position: { x: 0, y: 48.3 } },
@@ -39,12 +40,14 @@ export const HIP_EXERCISES: AnimationDefinitions = {
   },
   'side-lying-leg-raise': {
     camera: { yawDeg: 6, pitchDeg: 24 },
+    workingSide: 'right',
     equipment: [createMat()],
     basePose: PROPPED_SIDE_POSE,
     motion: createRepetition({ rightLeg: { hipAbductionDeg: 40 } }),
   },
   clamshell: {
     camera: { yawDeg: -14, pitchDeg: 20 },
+    workingSide: 'right',
     equipment: [createMat()],
     basePose: PROPPED_SIDE_POSE,
     startPose: { legs: { hipFlexionDeg: 45, kneeFlexionDeg: 90 } },

@@ -1,11 +1,12 @@
 import {
   type AnimationDefinitions,
   type ArmPose,
+  ARMS_AT_SIDES,
+  ARMS_OVERHEAD,
   createRepetition,
   HIGH_PLANK_POSE,
   type Pose,
 } from '../authoring';
-import { ARMS_AT_SIDES, ARMS_OVERHEAD } from './armPoses';
 
 const PLANTED_HANDS: ArmPose = { ...HIGH_PLANK_POSE.arms, hand: { x: 38, y: 3, z: 25 } };
 

@@ -1,6 +1,6 @@
-import { createCaptainsChair } from '../../equipment/captainsChair';
 import {
   type AnimationDefinitions,
+  createCaptainsChair,
   createMat,
   createPullUpBar,
   createRepetition,

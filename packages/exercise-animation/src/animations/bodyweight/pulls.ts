@@ -1,6 +1,6 @@
-import { createLowBar } from '../../equipment/lowBar';
 import {
   type AnimationDefinitions,
+  createLowBar,
   createPullUpBar,
   createRepetition,
   HANGING_POSE,

@@ -1,6 +1,13 @@
-import { type AnimationDefinitions, createAlternation, createRepetition } from '../authoring';
-import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
-import { ARMS_AT_SIDES, HANDS_CLASPED, HANDS_ON_HIPS } from './armPoses';
+import {
+  type AnimationDefinitions,
+  ARMS_AT_SIDES,
+  createAlternation,
+  createRepetition,
+  FORWARD_LUNGE,
+  HANDS_CLASPED,
+  HANDS_ON_HIPS,
+  LUNGE_BASE_POSE,
+} from '../authoring';
 
 export const BODYWEIGHT_SQUATS: AnimationDefinitions = {
   'air-squat': {
@@ -20,6 +27,7 @@ export const BODYWEIGHT_SQUATS: AnimationDefinitions = {
   },
   lunge: {
     camera: { yawDeg: 20, pitchDeg: 8 },
+    workingSide: 'right',
     equipment: [],
     basePose: LUNGE_BASE_POSE,
     startPose: { arms: HANDS_ON_HIPS },

@@ -4,8 +4,8 @@ import {
   createCableTower,
   createRepetition,
   HALF_TOWER_WIDTH,
+  HANDS_ON_HIPS,
 } from '../authoring';
-import { RIGHT_HAND_ON_HIP } from './stances';
 
 export const CABLE_HIP_EXERCISES: AnimationDefinitions = {
   'cable-kickback': {
@@ -52,7 +52,7 @@ export const CABLE_HIP_EXERCISES: AnimationDefinitions = {
       position: { x: 0, y: 94, z: -2 },
       leftLeg: { foot: { z: -9 } },
       rightLeg: { hipFlexionDeg: 10, hipAbductionDeg: 0, plantarFlexionDeg: 6 },
-      rightArm: RIGHT_HAND_ON_HIP,
+      rightArm: HANDS_ON_HIPS,
       leftArm: {
         hand: { x: -1, y: 122, z: -67 },
         elbowDirection: { forward: -0.3, up: -1, out: 0 },

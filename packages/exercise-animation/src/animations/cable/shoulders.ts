@@ -3,8 +3,8 @@ import {
   createCableTower,
   createHandleAttachment,
   createRepetition,
+  LEFT_HAND_ON_HIP,
 } from '../authoring';
-import { LEFT_HAND_ON_HIP } from './stances';
 
 export const CABLE_SHOULDER_EXERCISES: AnimationDefinitions = {
   'cable-lateral-raise': {

@@ -59,6 +59,7 @@ export const DUMBBELL_CURLS: AnimationDefinitions = {
   },
   'concentration-curl': {
     camera: { yawDeg: 72, pitchDeg: 6 },
+    workingSide: 'right',
     equipment: [
       createFlatBench({ x: -2, length: 96, yawDeg: 90, layer: 'seat' }),
       createDumbbells('right'),

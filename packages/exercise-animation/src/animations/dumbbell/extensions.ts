@@ -2,13 +2,13 @@ import {
   type AnimationDefinitions,
   createAdjustableBench,
   createBenchPose,
+  createBentOverPose,
   createCuppedDumbbell,
   createDumbbells,
   createFlatBench,
   createRepetition,
   SEATED_POSE,
 } from '../authoring';
-import { createBentOverPose } from '../freeWeightPoses';
 
 export const DUMBBELL_EXTENSIONS: AnimationDefinitions = {
   'overhead-triceps-extension': {

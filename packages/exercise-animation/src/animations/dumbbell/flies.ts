@@ -3,12 +3,12 @@ import {
   type ArmPose,
   createAdjustableBench,
   createBenchPose,
+  createBentOverPose,
   createCuppedDumbbell,
   createDumbbells,
   createFlatBench,
   createRepetition,
 } from '../authoring';
-import { createBentOverPose } from '../freeWeightPoses';
 
 /** The arms are in front of the chest, with soft elbows that point out and the palms facing. */
 const CLOSED_ARMS: ArmPose = {

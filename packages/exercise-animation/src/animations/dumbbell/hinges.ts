@@ -1,5 +1,9 @@
-import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
-import { HIP_HINGE_POSE } from '../freeWeightPoses';
+import {
+  type AnimationDefinitions,
+  createDumbbells,
+  createRepetition,
+  HIP_HINGE_POSE,
+} from '../authoring';
 
 export const DUMBBELL_HINGES: AnimationDefinitions = {
   'dumbbell-romanian-deadlift': {

@@ -4,15 +4,17 @@ import {
   createDumbbells,
   createFlatBench,
   createRepetition,
+  FORWARD_LUNGE,
+  LUNGE_BASE_POSE,
+  SIDE_CARRY_ARMS,
 } from '../authoring';
-import { FORWARD_LUNGE, LUNGE_BASE_POSE } from '../forwardLunge';
-import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
 
 const BOX_HEIGHT = 38;
 
 export const DUMBBELL_LUNGES: AnimationDefinitions = {
   'dumbbell-lunge': {
     camera: { yawDeg: 20, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [createDumbbells()],
     basePose: LUNGE_BASE_POSE,
     startPose: { arms: SIDE_CARRY_ARMS },
@@ -20,6 +22,7 @@ export const DUMBBELL_LUNGES: AnimationDefinitions = {
   },
   'bulgarian-split-squat': {
     camera: { yawDeg: 20, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [
       createFlatBench({ x: -61, z: -8, length: 90, yawDeg: 90, layer: 'background' }),
       createDumbbells(),
@@ -39,6 +42,7 @@ export const DUMBBELL_LUNGES: AnimationDefinitions = {
   },
   'step-up': {
     camera: { yawDeg: 20, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [createBox({ x: 46, height: BOX_HEIGHT }), createDumbbells()],
     startPose: {
       position: { x: 5, y: 93.6 },

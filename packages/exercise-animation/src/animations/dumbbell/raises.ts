@@ -1,5 +1,9 @@
-import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
-import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
+import {
+  type AnimationDefinitions,
+  createDumbbells,
+  createRepetition,
+  SIDE_CARRY_ARMS,
+} from '../authoring';
 
 export const DUMBBELL_RAISES: AnimationDefinitions = {
   'lateral-raise': {

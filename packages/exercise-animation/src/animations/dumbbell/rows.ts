@@ -1,12 +1,12 @@
-import { createProneInclineBench } from '../../equipment/specialtyBenches';
 import {
   type AnimationDefinitions,
   type ArmPose,
+  createBentOverPose,
   createDumbbells,
   createFlatBench,
+  createProneInclineBench,
   createRepetition,
 } from '../authoring';
-import { createBentOverPose } from '../freeWeightPoses';
 
 /** The arms hang under the shoulders, which the weight pulls forward. */
 const STRETCHED_ARMS: ArmPose = {
@@ -20,6 +20,7 @@ const STRETCHED_ARMS: ArmPose = {
 export const DUMBBELL_ROWS: AnimationDefinitions = {
   'dumbbell-row': {
     camera: { yawDeg: -16, pitchDeg: 14 },
+    workingSide: 'right',
     equipment: [createFlatBench({ x: 16, z: -12, layer: 'background' }), createDumbbells('right')],
     startPose: {
       position: { x: -4, y: 89.6 },

@@ -1,9 +1,14 @@
-import { type AnimationDefinitions, createDumbbells, createRepetition } from '../authoring';
-import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
+import {
+  type AnimationDefinitions,
+  createDumbbells,
+  createRepetition,
+  SIDE_CARRY_ARMS,
+} from '../authoring';
 
 export const DUMBBELL_SIDE_BENDS: AnimationDefinitions = {
   'dumbbell-side-bend': {
     camera: { yawDeg: 84, pitchDeg: 6 },
+    workingSide: 'left',
     equipment: [createDumbbells('right')],
     startPose: {
       legs: { foot: { z: 18 } },

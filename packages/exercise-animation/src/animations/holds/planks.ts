@@ -3,12 +3,12 @@ import {
   type ArmPose,
   createFlatBench,
   createHold,
+  createHoldSequence,
   createMat,
+  HANDS_ON_HIPS,
   HIGH_PLANK_POSE,
   type Pose,
 } from '../authoring';
-import { HANDS_ON_HIPS } from '../bodyweight/armPoses';
-import { createHoldSequence } from './holdSequence';
 
 /** On the left hip and forearm, facing +z, with the ankles near x = 0. */
 const SIDE_PLANK_BASE_POSE: Pose = {
@@ -38,6 +38,7 @@ export const PLANKS: AnimationDefinitions = {
   },
   'side-plank': {
     camera: { yawDeg: -16, pitchDeg: 12 },
+    workingSide: 'left',
     equipment: [createMat()],
     basePose: SIDE_PLANK_BASE_POSE,
     startPose: {

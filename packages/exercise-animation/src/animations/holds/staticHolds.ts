@@ -1,14 +1,15 @@
-import { createWall } from '../../equipment/wall';
 import {
   type AnimationDefinitions,
+  ARMS_CROSSED,
+  ARMS_OVERHEAD,
   createHold,
+  createHoldSequence,
   createMat,
   createPullUpBar,
+  createWall,
   HANGING_POSE,
   SUPINE_POSE,
 } from '../authoring';
-import { ARMS_CROSSED, ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from './holdSequence';
 
 export const STATIC_HOLDS: AnimationDefinitions = {
   'hollow-hold': {

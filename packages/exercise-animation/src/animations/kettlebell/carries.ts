@@ -1,5 +1,10 @@
-import { type AnimationDefinitions, createCycle, createKettlebells, type Pose } from '../authoring';
-import { SIDE_CARRY_ARMS } from '../freeWeightPoses';
+import {
+  type AnimationDefinitions,
+  createCycle,
+  createKettlebells,
+  type Pose,
+  SIDE_CARRY_ARMS,
+} from '../authoring';
 
 /** One stride of the right leg, from the moment that its heel lands. */
 const STRIDE: Pose[] = [

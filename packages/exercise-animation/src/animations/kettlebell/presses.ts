@@ -3,6 +3,7 @@ import { type AnimationDefinitions, createKettlebells, createRepetition } from '
 export const KETTLEBELL_PRESSES: AnimationDefinitions = {
   'kettlebell-press': {
     camera: { yawDeg: 68, pitchDeg: 6 },
+    workingSide: 'right',
     equipment: [createKettlebells('right', 'racked')],
     startPose: {
       legs: { foot: { z: 18 } },

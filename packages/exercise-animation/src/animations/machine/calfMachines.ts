@@ -15,12 +15,12 @@ import {
   createSeat,
   createSeatHandles,
   createTube,
-  FLOOR_TUBE_HEIGHT,
   getDirection,
   getMidlinePoint,
   offsetPoint,
   type Part,
   type PoseContext,
+  projectToFloor,
   type Vector,
   X_AXIS,
 } from '../authoring';
@@ -54,7 +54,7 @@ function createCalfPedal({ skeleton }: PoseContext): Part[] {
   const foot = skeleton.rightLeg.end;
   const pivot = { ...foot.origin, z: PEDAL_LEVER_Z };
   const lowerEdge = getMidlinePoint(foot, { x: 7, y: -10 });
-  const base = { ...pivot, y: FLOOR_TUBE_HEIGHT };
+  const base = projectToFloor(pivot);
   return [
     createTube([base, { ...base, z: 0 }, { ...base, x: 0, z: 0 }]),
     ...createPost(pivot, { footAxis: X_AXIS, footWidth: 30 }),

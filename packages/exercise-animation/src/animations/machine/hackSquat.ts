@@ -14,6 +14,7 @@ import {
   listArms,
   type Part,
   type PoseContext,
+  projectToFloor,
   transformPoint,
 } from '../authoring';
 
@@ -31,7 +32,7 @@ function createRails({ startSkeleton: { pelvis, rightLeg } }: PoseContext): Part
       createRod(bottom, top, { diameter: 4 }),
       createTube([
         top,
-        { ...top, y: FLOOR_TUBE_HEIGHT },
+        projectToFloor(top),
         { x: platformMount.x, y: FLOOR_TUBE_HEIGHT, z },
         { ...platformMount, z },
       ]),

@@ -1,11 +1,11 @@
 import {
   type AnimationDefinitions,
+  type ArmPose,
   createAdjustableBench,
   createLever,
   createMachineStack,
   createPad,
   createRepetition,
-  createSeat,
   createSeatHandles,
   createTube,
   type Equipment,
@@ -25,6 +25,8 @@ import { HIGH_SEAT_POSE } from './seatedPoses';
 /** Distances from the thigh's axis to its pad, away from the midline. */
 const OUTER_PAD_OFFSET = 9;
 const INNER_PAD_OFFSET = -8.5;
+
+const HANDS_BEHIND_HIPS: ArmPose = { hand: { x: -6, z: 29 }, lowerLayer: 'behindTorso' };
 
 /** A lever that pivots under the hip and carries a knee pad and a footrest. */
 function createThighLever(context: PoseContext, leg: Leg, padOffset: number): Part[] {
@@ -58,36 +60,30 @@ function createThighLevers(padOffset: number): Equipment {
     );
 }
 
+function createHipMachine(padOffset: number): Equipment[] {
+  return [
+    createMachineStack({ x: -52, height: 140, getJoint: getRightAnkle }),
+    createSeatHandles(),
+    createAdjustableBench({ backrestLength: 62, seatLength: 16 }),
+    createThighLevers(padOffset),
+  ];
+}
+
 export const HIP_MACHINE_EXERCISES: AnimationDefinitions = {
   'hip-abduction': {
-    camera: { yawDeg: -80, pitchDeg: 20 },
-    equipment: [
-      createMachineStack({ x: 68, height: 112, getJoint: getRightAnkle }),
-      createThighLevers(OUTER_PAD_OFFSET),
-      createSeatHandles(),
-      createSeat({ seatLength: 16 }),
-    ],
+    camera: { yawDeg: 58, pitchDeg: 20 },
+    equipment: createHipMachine(OUTER_PAD_OFFSET),
     basePose: HIGH_SEAT_POSE,
-    startPose: {
-      pelvis: { pitchDeg: 6 },
-      neck: { flexionDeg: -6 },
-      legs: { hipFlexionDeg: 96, kneeFlexionDeg: 100 },
-      arms: { hand: { x: -4, z: 26 }, layer: 'nearArm' },
-    },
+    startPose: { arms: HANDS_BEHIND_HIPS },
     motion: createRepetition({ legs: { hipAbductionDeg: 42 } }),
   },
   'hip-adduction': {
     camera: { yawDeg: 82, pitchDeg: 18 },
-    equipment: [
-      createMachineStack({ x: -52, height: 140, getJoint: getRightAnkle }),
-      createSeatHandles(),
-      createAdjustableBench({ backrestLength: 62, seatLength: 16 }),
-      createThighLevers(INNER_PAD_OFFSET),
-    ],
+    equipment: createHipMachine(INNER_PAD_OFFSET),
     basePose: HIGH_SEAT_POSE,
     startPose: {
       legs: { hipAbductionDeg: 40 },
-      arms: { hand: { x: -6, z: 29 }, lowerLayer: 'behindTorso' },
+      arms: HANDS_BEHIND_HIPS,
     },
     motion: createRepetition({ legs: { hipAbductionDeg: 4 } }),
     stillPhase: 0,

@@ -9,11 +9,11 @@ import {
   createRod,
   createSeatHandles,
   createTube,
-  FLOOR_TUBE_HEIGHT,
   getMidlinePoint,
   normalizeVector,
   type Part,
   type PoseContext,
+  projectToFloor,
   type Vector,
 } from '../authoring';
 
@@ -27,7 +27,7 @@ function createRail(z: number): Part[] {
   const end = { ...RAIL_END, z };
   return [
     createRod(start, end, { diameter: 4 }),
-    createTube([start, { ...start, y: FLOOR_TUBE_HEIGHT }, { ...end, y: FLOOR_TUBE_HEIGHT }]),
+    createTube([start, projectToFloor(start), projectToFloor(end)]),
     ...createPost(end, { footWidth: 12 }),
   ];
 }

@@ -35,7 +35,7 @@ function createPreacherMachine(context: PoseContext): Part[] {
 
 export const MACHINE_PREACHER_CURL: AnimationDefinitions = {
   'machine-preacher-curl': {
-    camera: { yawDeg: 26, pitchDeg: 10 },
+    camera: { yawDeg: 38, pitchDeg: 10 },
     equipment: [
       createMachineStack({ x: 34, z: -56, height: 132, getJoint: getRightGrip }),
       createPreacherMachine,
@@ -45,9 +45,9 @@ export const MACHINE_PREACHER_CURL: AnimationDefinitions = {
     startPose: {
       pelvis: { pitchDeg: 12 },
       neck: { flexionDeg: -6 },
-      arms: { elevationDeg: 58, azimuthDeg: 0, elbowFlexionDeg: 12, grip: 'underhand' },
+      arms: { elevationDeg: 66, azimuthDeg: 0, elbowFlexionDeg: 20, grip: 'underhand' },
     },
-    motion: createRepetition({ arms: { elbowFlexionDeg: 112 } }),
+    motion: createRepetition({ arms: { elbowFlexionDeg: 108 } }),
     stillPhase: 0.42,
   },
 };

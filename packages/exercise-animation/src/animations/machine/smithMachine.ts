@@ -1,5 +1,6 @@
 import {
   type AnimationDefinitions,
+  BACK_RACK_ARMS,
   createAdjustableBench,
   createBenchPose,
   createRepetition,
@@ -15,12 +16,7 @@ export const SMITH_MACHINE_EXERCISES: AnimationDefinitions = {
       position: { x: 0, y: 142 },
       pelvis: { pitchDeg: 2 },
       legs: { foot: { x: 25, z: 20, toeOutDeg: 14 } },
-      arms: {
-        space: 'shoulders',
-        hand: { x: -9.5, y: 4, z: 39 },
-        grip: 'overhand',
-        elbowDirection: { forward: -0.5, up: -1, out: 0.2 },
-      },
+      arms: { ...BACK_RACK_ARMS, space: 'shoulders', hand: { x: -9.5, y: 4, z: 39 } },
     },
     motion: createRepetition({
       position: { y: 93 },

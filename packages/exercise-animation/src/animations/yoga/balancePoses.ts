@@ -1,11 +1,15 @@
-import { type AnimationDefinitions, createMat } from '../authoring';
-import { ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from '../holds/holdSequence';
+import {
+  type AnimationDefinitions,
+  ARMS_OVERHEAD,
+  createHoldSequence,
+  createMat,
+} from '../authoring';
 import { FEET_TOGETHER_POSE, PALMS_AT_CHEST, PALMS_OVERHEAD } from './sharedPoses';
 
 export const BALANCE_YOGA_POSES: AnimationDefinitions = {
   'tree-pose': {
     camera: { yawDeg: 82, pitchDeg: 7 },
+    workingSide: 'left',
     equipment: [createMat('z')],
     isBarefoot: true,
     startPose: {
@@ -40,6 +44,7 @@ export const BALANCE_YOGA_POSES: AnimationDefinitions = {
   },
   'quad-stretch': {
     camera: { yawDeg: 20, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [createMat()],
     isBarefoot: true,
     basePose: FEET_TOGETHER_POSE,

@@ -1,11 +1,11 @@
 import {
   type AnimationDefinitions,
   createHold,
+  createHoldSequence,
   createMat,
   PRONE_POSE,
   SUPINE_POSE,
 } from '../authoring';
-import { createHoldSequence } from '../holds/holdSequence';
 
 export const FLOOR_YOGA_POSES: AnimationDefinitions = {
   'downward-dog': {
@@ -64,6 +64,7 @@ export const FLOOR_YOGA_POSES: AnimationDefinitions = {
   },
   'pigeon-pose': {
     camera: { yawDeg: 38, pitchDeg: 16 },
+    workingSide: 'right',
     equipment: [createMat()],
     isBarefoot: true,
     startPose: {

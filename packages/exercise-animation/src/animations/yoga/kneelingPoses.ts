@@ -1,12 +1,13 @@
 import {
   type AnimationDefinitions,
+  ARMS_AT_SIDES,
+  ARMS_OVERHEAD,
+  createHoldSequence,
   createMat,
   KNEELING_POSE,
   type Pose,
   QUADRUPED_POSE,
 } from '../authoring';
-import { ARMS_AT_SIDES, ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from '../holds/holdSequence';
 
 const COW_POSE: Pose = {
   pelvis: { pitchDeg: 100 },
@@ -67,6 +68,7 @@ export const KNEELING_YOGA_POSES: AnimationDefinitions = {
   },
   'low-lunge': {
     camera: { yawDeg: 34, pitchDeg: 9 },
+    workingSide: 'right',
     equipment: [createMat()],
     isBarefoot: true,
     startPose: {

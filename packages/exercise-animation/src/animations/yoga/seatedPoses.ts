@@ -1,6 +1,11 @@
-import { type AnimationDefinitions, createMat, FLOOR_SEATED_POSE, type Pose } from '../authoring';
-import { ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from '../holds/holdSequence';
+import {
+  type AnimationDefinitions,
+  ARMS_OVERHEAD,
+  createHoldSequence,
+  createMat,
+  FLOOR_SEATED_POSE,
+  type Pose,
+} from '../authoring';
 
 const UPWARD_REACH_POSE: Pose = { spine: { flexionDeg: -4 }, arms: ARMS_OVERHEAD };
 
@@ -14,7 +19,7 @@ const SEATED_FOLD_POSE: Pose = {
 
 export const SEATED_YOGA_POSES: AnimationDefinitions = {
   'boat-pose': {
-    camera: { yawDeg: 16, pitchDeg: 12 },
+    camera: { yawDeg: 16, pitchDeg: 18 },
     equipment: [createMat()],
     isBarefoot: true,
     basePose: FLOOR_SEATED_POSE,
@@ -26,6 +31,7 @@ export const SEATED_YOGA_POSES: AnimationDefinitions = {
     },
     motion: createHoldSequence(
       {
+        position: { y: 7.8 },
         pelvis: { pitchDeg: -35 },
         legs: { hipFlexionDeg: 98, kneeFlexionDeg: 3 },
         arms: { elevationDeg: 56, azimuthDeg: 8, elbowFlexionDeg: 2, handShape: 'open' },

@@ -1,5 +1,4 @@
-import type { ArmPose, Pose } from '../authoring';
-import { ARMS_AT_SIDES } from '../bodyweight/armPoses';
+import { type ArmPose, ARMS_AT_SIDES, type Pose } from '../authoring';
 
 export const FEET_TOGETHER_POSE: Pose = {
   legs: { foot: { z: 7, toeOutDeg: 2 } },

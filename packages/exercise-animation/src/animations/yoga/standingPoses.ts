@@ -1,6 +1,10 @@
-import { type AnimationDefinitions, createHold, createMat } from '../authoring';
-import { ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from '../holds/holdSequence';
+import {
+  type AnimationDefinitions,
+  ARMS_OVERHEAD,
+  createHold,
+  createHoldSequence,
+  createMat,
+} from '../authoring';
 import { FEET_TOGETHER_POSE, PALMS_OVERHEAD } from './sharedPoses';
 
 export const STANDING_YOGA_POSES: AnimationDefinitions = {
@@ -59,6 +63,7 @@ export const STANDING_YOGA_POSES: AnimationDefinitions = {
   },
   'standing-side-stretch': {
     camera: { yawDeg: 78, pitchDeg: 7 },
+    workingSide: 'right',
     equipment: [createMat('z')],
     isBarefoot: true,
     basePose: FEET_TOGETHER_POSE,

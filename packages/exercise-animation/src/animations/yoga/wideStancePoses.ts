@@ -1,6 +1,10 @@
-import { type AnimationDefinitions, createMat } from '../authoring';
-import { ARMS_AT_SIDES, ARMS_OVERHEAD } from '../bodyweight/armPoses';
-import { createHoldSequence } from '../holds/holdSequence';
+import {
+  type AnimationDefinitions,
+  ARMS_AT_SIDES,
+  ARMS_OVERHEAD,
+  createHoldSequence,
+  createMat,
+} from '../authoring';
 
 export const WIDE_STANCE_YOGA_POSES: AnimationDefinitions = {
   'warrior-one': {

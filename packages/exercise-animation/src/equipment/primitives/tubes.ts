@@ -19,6 +19,11 @@ interface TubeOptions extends PartStyle {
   diameter?: number;
 }
 
+/** Returns the point under `point` on the axis of a tube that lies on the floor. */
+export function projectToFloor(point: Vector): Vector {
+  return { ...point, y: FLOOR_TUBE_HEIGHT };
+}
+
 /** A tube through `points` with rounded ends; by default, part of a machine's frame. */
 export function createTube(points: Vector[], options: TubeOptions = {}): Part {
   const { diameter = FRAME_DIAMETER, material = 'frame', layer } = options;

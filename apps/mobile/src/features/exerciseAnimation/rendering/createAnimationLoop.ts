@@ -71,7 +71,7 @@ export function createAnimationLoop(
 }
 
 /** The count is a multiple of `FIRST_PASS_STRIDE`, so that every pass is evenly spaced. */
-function countFrames(durationSec: number): number {
+export function countFrames(durationSec: number): number {
   const frameCount = Math.min(durationSec * FRAMES_PER_SECOND, MAX_FRAME_COUNT);
   return Math.ceil(frameCount / FIRST_PASS_STRIDE) * FIRST_PASS_STRIDE;
 }

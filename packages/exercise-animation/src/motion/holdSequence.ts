@@ -1,6 +1,7 @@
 import { toMerged } from 'es-toolkit';
 
-import type { Motion, PhaseInterval, Pose } from '../authoring';
+import type { Pose } from '../pose/Pose';
+import type { Motion, PhaseInterval } from './Motion';
 
 /** The catalog's tempo of a hold is the duration of one breath. */
 const BREATH_COUNT = 2;

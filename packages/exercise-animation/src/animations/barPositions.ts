@@ -1,4 +1,4 @@
-import type { ArmPose, Pose } from '../authoring';
+import type { ArmPose, Pose } from '../pose/Pose';
 
 /** Holds the bar on the upper back. */
 export const BACK_RACK_ARMS: ArmPose = {

@@ -1,4 +1,4 @@
-import type { ArmPose } from '../authoring';
+import type { ArmPose } from '../pose/Pose';
 
 /** Hanging, with an azimuth from which the arms rise in front of the body. */
 export const ARMS_AT_SIDES: ArmPose = { elevationDeg: 9, azimuthDeg: 50, handShape: 'open' };
@@ -37,3 +37,6 @@ export const HANDS_ON_HIPS: ArmPose = {
   handShape: 'closed',
   elbowDirection: { forward: -0.6, up: 0, out: 1 },
 };
+
+/** For `leftArm`, whose target is not mirrored. */
+export const LEFT_HAND_ON_HIP: ArmPose = { ...HANDS_ON_HIPS, hand: { x: 3, y: 10, z: -17 } };
