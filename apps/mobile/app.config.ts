@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 const DARK_BACKGROUND = '#0A0B0D';
 const LIGHT_BACKGROUND = '#F3F4F6';
+const CAMERA_PERMISSION_TEXT =
+  'The camera scans the barcodes of your food and takes photos of your plate to estimate a meal.';
 
 // A development build loads its code from `npm run dev:phone`, which supplies the addresses.
 const DEVELOPMENT_DEFAULTS = {
@@ -65,15 +67,25 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-apple-authentication',
+    'expo-iap',
     'expo-localization',
     'expo-sqlite',
     'expo-widgets',
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera scans the barcodes of your food.',
+        cameraPermission: CAMERA_PERMISSION_TEXT,
         microphonePermission: false,
         recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        photosPermission:
+          'The coach estimates a meal from the photo of your plate that you choose.',
+        microphonePermission: false,
       },
     ],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],

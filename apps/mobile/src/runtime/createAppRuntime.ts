@@ -1,7 +1,8 @@
 import { noop } from 'es-toolkit';
 
-import type { AccountManager } from '../account/Account';
+import type { Account, AccountManager } from '../account/Account';
 import { startPlayerDriver } from '../features/player';
+import { startPurchaseDelivery } from '../features/subscriptions';
 import type { AppServices } from '../services/AppServices';
 import { createAccountManager } from './createAccountManager';
 
@@ -10,20 +11,23 @@ export interface AppRuntime {
   accountManager: AccountManager;
 }
 
-/** Runs the player's timers, cues and GPS for as long as an account is open. */
-function drivePlayerWhileSignedIn(accountManager: AccountManager, services: AppServices): void {
-  let stopDriver = noop;
+/** Runs a task for as long as an account is open. `startTask` returns the function that stops it. */
+function runWhileSignedIn(
+  accountManager: AccountManager,
+  startTask: (account: Account) => () => void,
+): void {
+  let stopTask = noop;
   accountManager.state.subscribe((state) => {
-    stopDriver();
-    stopDriver =
-      state.status === 'signedIn' ? startPlayerDriver(state.account.log, services) : noop;
+    stopTask();
+    stopTask = state.status === 'signedIn' ? startTask(state.account) : noop;
   });
 }
 
 /** Starts the parts of the app that run outside React. */
 export function createAppRuntime(services: AppServices): AppRuntime {
   const accountManager = createAccountManager(services);
-  drivePlayerWhileSignedIn(accountManager, services);
+  runWhileSignedIn(accountManager, (account) => startPlayerDriver(account.log, services));
+  runWhileSignedIn(accountManager, (account) => startPurchaseDelivery({ account, services }));
   void accountManager.restoreSession();
   return { services, accountManager };
 }

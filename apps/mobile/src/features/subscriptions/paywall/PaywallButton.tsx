@@ -38,7 +38,7 @@ export function PaywallButton({ selection, offersState, checkout }: PaywallState
   if (action === 'manageElsewhere') return null;
   if (action === 'manage') return <ManageButton tier={subscription?.tier ?? tier} />;
   if (offersState.status === 'unavailable')
-    return <Button label="Try again" onPress={offersState.reload} />;
+    return <Button label="Try again" onPress={offersState.reloadOffers} />;
   if (checkout.lastStatus === 'pending') return <Button label="Done" onPress={closeScreen} />;
   if (checkout.lastStatus === 'unconfirmed') {
     return <Button label="Check again" onPress={() => checkout.start('restore')} />;

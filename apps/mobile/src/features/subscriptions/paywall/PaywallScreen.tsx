@@ -16,7 +16,11 @@ import { TierOption } from './TierOption';
 import { useCheckout } from './useCheckout';
 import { useOffers } from './useOffers';
 
-const LISTED_TIERS: PaidTier[] = ['coach', 'connect'];
+// The requested tier comes first, so that a small phone shows it without scrolling.
+const TIER_ORDERS: Record<PaidTier, PaidTier[]> = {
+  coach: ['coach', 'connect'],
+  connect: ['connect', 'coach'],
+};
 
 /** `tier` is selected at first: the lowest tier with the feature that the user asked for. */
 type PaywallScreenProps = StaticScreenProps<{ tier?: PaidTier } | undefined>;
@@ -50,7 +54,7 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactNode {
       footer={<PaywallFooter selection={selection} offersState={offersState} checkout={checkout} />}
     >
       <PaywallIntro currentTier={currentTier} requestedTier={requestedTier} offers={offers} />
-      {LISTED_TIERS.map((tier) => (
+      {TIER_ORDERS[requestedTier].map((tier) => (
         <TierOption
           key={tier}
           tier={tier}

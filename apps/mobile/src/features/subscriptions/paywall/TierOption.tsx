@@ -86,7 +86,6 @@ export function TierOption({
       <Row style={[styles.row, styles.header]}>
         <RadioMark isSelected={props.isSelected} />
         <Text variant="title">{TIER_NAMES[tier]}</Text>
-        {isCurrent && <Badge label="Current" />}
         <View style={styles.price}>
           <TierPrice offer={offer} isLoading={isLoading} />
         </View>
@@ -94,6 +93,11 @@ export function TierOption({
       {BENEFITS[tier].map((benefit) => (
         <BenefitRow key={benefit.text} {...benefit} />
       ))}
+      {isCurrent && (
+        <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+          <Badge label="Current plan" />
+        </View>
+      )}
     </Selectable>
   );
 }
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  badge: { position: 'absolute', top: -spacing.md, right: spacing.lg, borderRadius: radius.badge },
   price: { marginLeft: 'auto' },
   benefit: { flex: 1, paddingTop: spacing.xxs },
 });

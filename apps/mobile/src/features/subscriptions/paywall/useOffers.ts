@@ -8,7 +8,7 @@ export interface OffersState {
   status: 'offline' | 'loading' | 'unavailable' | 'ready';
   /** Present only when `status` is `ready`. */
   offers?: Offers;
-  reload: () => void;
+  reloadOffers: () => void;
 }
 
 export function useOffers(): OffersState {
@@ -27,11 +27,11 @@ export function useOffers(): OffersState {
     gcTime: 0,
   });
 
-  function reload(): void {
+  function reloadOffers(): void {
     void refetch();
   }
 
-  if (!isOnline) return { status: 'offline', reload };
-  if (data) return { status: 'ready', offers: data, reload };
-  return { status: isFetching ? 'loading' : 'unavailable', reload };
+  if (!isOnline) return { status: 'offline', reloadOffers };
+  if (data) return { status: 'ready', offers: data, reloadOffers };
+  return { status: isFetching ? 'loading' : 'unavailable', reloadOffers };
 }

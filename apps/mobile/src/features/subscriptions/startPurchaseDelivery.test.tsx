@@ -1,0 +1,60 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import {
+  renderTierCard,
+  stubRejectedReceipt,
+  stubVerifiedReceipt,
+} from '@workout-meal-log/test/support/screens/paywall';
+import { asyncNoop, noop } from 'es-toolkit';
+
+import type { SubscriptionStore } from '../../services/PurchaseServices';
+
+function createStoreWithUnfinishedPurchase(finish = asyncNoop): Partial<SubscriptionStore> {
+  return { listUnfinishedPurchases: async () => [{ purchaseToken: 'token', finish }] };
+}
+
+test('verifies and finishes an unfinished purchase after launch', async () => {
+  const finish = jest.fn(asyncNoop);
+
+  await renderTierCard({
+    store: createStoreWithUnfinishedPurchase(finish),
+    fetch: stubVerifiedReceipt({ tier: 'coach' }),
+  });
+
+  expect(await screen.findByText('Coach plan')).toBeOnTheScreen();
+  expect(finish).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  { reason: 'is unreachable', fetch: createStubFetch({}) },
+  { reason: 'rejects it', fetch: stubRejectedReceipt() },
+])('leaves a purchase unfinished when the server $reason', async ({ fetch }) => {
+  const finish = jest.fn(asyncNoop);
+
+  await renderTierCard({ store: createStoreWithUnfinishedPurchase(finish), fetch });
+
+  expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  expect(finish).not.toHaveBeenCalled();
+});
+
+test.each(['isOnline', 'isInForeground'])('delivers again when %s becomes true', async (field) => {
+  const fetch = jest.fn(createStubFetch({}));
+  const { device } = await renderTierCard({ store: createStoreWithUnfinishedPurchase(), fetch });
+  await act(async () => device.setState({ [field]: false }));
+  fetch.mockImplementation(stubVerifiedReceipt({ tier: 'coach' }));
+
+  await act(async () => device.setState({ [field]: true }));
+
+  expect(await screen.findByText('Coach plan')).toBeOnTheScreen();
+});
+
+test('delivers a purchase that is approved while the app is open', async () => {
+  const subscribe = jest.fn<SubscriptionStore['subscribe']>().mockReturnValue(noop);
+  await renderTierCard({ store: { subscribe }, fetch: stubVerifiedReceipt({ tier: 'coach' }) });
+  const emitPurchase = subscribe.mock.lastCall?.[0];
+
+  await act(async () => emitPurchase?.({ purchaseToken: 'token', finish: asyncNoop }));
+
+  expect(await screen.findByText('Coach plan')).toBeOnTheScreen();
+});
