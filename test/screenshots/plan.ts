@@ -1,10 +1,12 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
-import { type PlannedWorkout, STARTER_ROUTINES } from '@workout-meal-log/domain/plans';
+import { createSets, type PlannedWorkout, STARTER_ROUTINES } from '@workout-meal-log/domain/plans';
 import type { Page } from 'playwright-core';
 
 import { buildPlannedWorkout } from '../builders/plans';
+import { buildRunStep } from '../builders/player';
 import { buildWorkout } from '../builders/workouts';
 import { fillField, findVisibleText, openTab, pressButton } from '../support/browser/appPage';
+import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 function draftPlan(starterTitle: string, overrides: Partial<PlannedWorkout>) {
@@ -22,6 +24,12 @@ function draftRun(date: string, durationSec: number) {
   });
   return draftCreate('workout', run);
 }
+
+const RIDE_STEP = buildRunStep(1, {
+  exerciseId: 'cycling',
+  sets: createSets(1, { distanceM: 20_000 }),
+  paceSecPerKm: 120,
+});
 
 // Today is Thursday 2026-10-15.
 const MIXED_WEEK_DRAFTS = [
@@ -51,6 +59,14 @@ export const scenarios: ScreenshotScenario[] = [
   { name: 'plan.filled', account: 'demo', prepare: pressFromPlanTab() },
   { name: 'plan.empty', account: 'empty', prepare: pressFromPlanTab() },
   { name: 'plan.states', ...MIXED_WEEK, prepare: pressFromPlanTab() },
+  {
+    name: 'plan.last-day',
+    ...MIXED_WEEK,
+    async prepare(page) {
+      await openTab(page, 'Plan');
+      await page.getByRole('radio', { name: /^Sunday/ }).click();
+    },
+  },
   { name: 'plan.next-week', ...MIXED_WEEK, prepare: pressFromPlanTab('Next week') },
   { name: 'plan.add', account: 'empty', prepare: pressFromPlanTab('Add to plan') },
   { name: 'planned-workout.strength', account: 'demo', prepare: pressFromPlanTab('View steps') },
@@ -83,6 +99,12 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'plan-editor.intervals',
     ...MIXED_WEEK,
     prepare: pressFromPlanTab(/Track intervals/, 'Edit workout'),
+  },
+  {
+    name: 'plan-editor.ride',
+    account: 'empty',
+    drafts: [draftTodaysPlan({ title: 'Tempo ride', type: 'ride', steps: [RIDE_STEP] })],
+    prepare: pressFromPlanTab('View steps', /^Edit/, /Cycling/),
   },
   {
     name: 'plan-editor.superset',

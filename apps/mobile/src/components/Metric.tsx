@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Text, type TextProps } from './Text';
 
-// Captures a number with its sign and separators. U+202F groups thousands in French.
-const NUMBER_PATTERN = /([+\u2212]?\d+(?:[.,:’\u202F\u00A0]\d+)*)/;
+// Captures a number with its sign and separators, or the leading dash of an unknown value.
+// U+202F groups thousands in French.
+const NUMBER_PATTERN = /(^–|[+\u2212]?\d+(?:[.,:’\u202F\u00A0]\d+)*)/;
 
 const UNIT_VARIANTS = {
   timer: 'title',

@@ -48,3 +48,14 @@ test('splits more sets than a step can hold', () => {
 
   expect(steps.map(({ sets }) => sets.length)).toEqual([100, 1]);
 });
+
+test('keeps the order of a yoga flow that returns to a pose', () => {
+  const exerciseIds = ['plank', 'tree-pose', 'plank'];
+  const sets = exerciseIds.map((exerciseId) =>
+    buildSet({ exerciseId, reps: null, weightKg: null, durationSec: 30 }),
+  );
+
+  const steps = createStepsFromWorkout(buildWorkout({ type: 'yoga', sets }));
+
+  expect(steps.map(({ exerciseId }) => exerciseId)).toEqual(['plank', 'tree-pose', 'plank']);
+});

@@ -54,7 +54,12 @@ export function createStepsFromWorkout(workout: Workout): Step[] {
   const stepsFromTotals = createStepsFromTotals(workout);
   if (stepsFromTotals.length > 0) return stepsFromTotals;
 
-  const exerciseGroups = groupSetsByExercise(workout.sets.filter(isPerformedSet));
+  const performedSets = workout.sets.filter(isPerformedSet);
+  // A flow returns to its poses, so grouping them would change its order.
+  const exerciseGroups =
+    workout.type === 'yoga'
+      ? performedSets.map((set) => ({ exerciseId: set.exerciseId, sets: [set] }))
+      : groupSetsByExercise(performedSets);
   const steps = exerciseGroups.flatMap(({ exerciseId, sets }) =>
     chunk(sets, MAX_SET_COUNT).map((stepSets) =>
       createStepFromSets(exerciseId, stepSets, workout.type),

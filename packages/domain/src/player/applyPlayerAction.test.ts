@@ -26,6 +26,7 @@ const actionArbitrary: fc.Arbitrary<PlayerAction> = fc.oneof(
   }),
   fc.record({ type: fc.constantFrom('addSet', 'removeStep'), stepId: idArbitrary }),
   fc.record({ type: fc.constant('moveStep'), stepId: idArbitrary, offset: fc.constantFrom(1, -1) }),
+  fc.record({ type: fc.constant('linkStep'), stepId: idArbitrary, isLinkedToNext: fc.boolean() }),
   fc.record({
     type: fc.constant('swapStep'),
     stepId: idArbitrary,

@@ -19,7 +19,7 @@ export interface PlayerStep extends Omit<Step, 'sets'> {
   /** Unique among the steps of one workout. */
   id: number;
   sets: PlayerSet[];
-  /** The round of its group in which the first set is done. A swapped-in step joins late. */
+  /** The round of its group in which the first set is done. Above 0 for a step that joined late. */
   firstRoundIndex: number;
 }
 

@@ -164,3 +164,18 @@ test.each([
     expect(listPendingEntries(state).map(({ step }) => step.exerciseId)).toEqual(expectedIds);
   },
 );
+
+test('alternates at once when an exercise is linked after its first set', () => {
+  const state = applyActions(
+    buildPlayerState({ steps: [buildLiftStep(3), PULL_UPS] }),
+    [0, { type: 'completeSet', setId: 1 }],
+    [0, { type: 'linkStep', stepId: 1, isLinkedToNext: true }],
+  );
+
+  expect(listPendingEntries(state).map(({ step }) => step.exerciseId)).toEqual([
+    'bench-press',
+    'pull-up',
+    'bench-press',
+    'pull-up',
+  ]);
+});

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 
 import {
   changeStepLink,
+  groupLinkedSteps,
   MAX_SET_COUNT,
   MAX_STEP_COUNT,
   moveLinkedStep,
@@ -86,11 +87,24 @@ export function moveStep(state: PlayerState, stepId: number, offset: 1 | -1): Pl
   return selectSet({ ...state, steps }, findFirstPendingSetId(steps));
 }
 
+function countPastSets({ sets }: PlayerStep): number {
+  return sets.filter(({ status }) => status !== 'pending').length;
+}
+
+/** Puts the next set of every step in `group` in the same round. */
+function alignRounds(group: PlayerStep[]): PlayerStep[] {
+  const nextRoundIndex = Math.max(...group.map(countPastSets));
+  return group.map((step) => ({ ...step, firstRoundIndex: nextRoundIndex - countPastSets(step) }));
+}
+
 export function linkStep(state: PlayerState, stepId: number, isLinkedToNext: boolean): PlayerState {
   const steps = state.steps.map((step) =>
     step.id === stepId ? changeStepLink(step, isLinkedToNext) : step,
   );
-  return { ...state, steps };
+  const groups = groupLinkedSteps(steps).map((group) =>
+    group.some(({ id }) => id === stepId) ? alignRounds(group) : group,
+  );
+  return { ...state, steps: groups.flat() };
 }
 
 /** Puts `replacement` in the position of a step. Sets that are done stay with their exercise. */

@@ -129,3 +129,14 @@ describe('hold', () => {
     expect(state).toMatchObject({ currentSetId: 2, timer: { phase: 'countIn' } });
   });
 });
+
+test('does not start the next hold after a pause during its rest', () => {
+  const state = applyActions(
+    buildPlayerState({ type: 'yoga', steps: [buildHoldStep(2, { restSec: 30 })] }),
+    [0, { type: 'play' }],
+    [60, { type: 'pause' }],
+    [600, { type: 'tick' }],
+  );
+
+  expect(countSets(state, 'done')).toBe(1);
+});

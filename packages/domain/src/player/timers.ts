@@ -78,7 +78,13 @@ function shiftTimer(timer: PlayerTimer, offsetMs: number): PlayerTimer {
   return { ...timer, startedAtMs: timer.startedAtMs + offsetMs, endsAtMs };
 }
 
+function canPause(state: PlayerState): boolean {
+  return isEnduranceType(state.type) || isSetInProgress(state);
+}
+
+/** A rest between holds runs on, but the hold after it then waits for `playWorkout`. */
 export function pauseWorkout(state: PlayerState, nowMs: number): PlayerState {
+  if (!canPause(state)) return { ...state, isAutoAdvancing: false };
   return { ...state, pausedAtMs: getTimerNowMs(state, nowMs), isRouteInterrupted: true };
 }
 
@@ -92,7 +98,7 @@ function endPause(state: PlayerState, nowMs: number): PlayerState {
 
 /** Outside runs and rides only a hold can be paused, so leaving the hold ends the pause. */
 export function endObsoletePause(state: PlayerState, nowMs: number): PlayerState {
-  return isEnduranceType(state.type) || isSetInProgress(state) ? state : endPause(state, nowMs);
+  return canPause(state) ? state : endPause(state, nowMs);
 }
 
 /** Ends a pause, and starts the current timed set unless a timer is already running. */

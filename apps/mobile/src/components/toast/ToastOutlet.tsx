@@ -21,12 +21,8 @@ export function ToastOutlet(): ReactNode {
   const toast = use(CurrentToastContext);
   if (!toast) return null;
 
-  // A toast without a button must not block the controls that it covers.
-  const pointerEvents = toast.onUndo ? 'auto' : 'none';
   return (
-    <Animated.View
-      style={[styles.toast, { backgroundColor: colors.toast, pointerEvents }, FADE_IN]}
-    >
+    <Animated.View style={[styles.toast, { backgroundColor: colors.toast }, FADE_IN]}>
       <Icon glyph={toast.isError ? CircleAlert : (toast.icon ?? Check)} color="onToast" />
       <Text color="onToast" numberOfLines={3} style={styles.message}>
         {toast.message}

@@ -2,7 +2,6 @@ import {
   countSets,
   hasAnythingToLog,
   isEnduranceType,
-  isSetInProgress,
   type PlayerState,
 } from '@workout-meal-log/domain/player';
 import { type ReactNode, useState } from 'react';
@@ -35,8 +34,8 @@ function useTemporaryPause(state: PlayerState): {
   const [wasRunning, setWasRunning] = useState(false);
   return {
     pauseClock() {
-      const isRunning =
-        state.pausedAtMs === null && (isEnduranceType(state.type) || isSetInProgress(state));
+      const isAdvancing = state.timer !== null && state.isAutoAdvancing;
+      const isRunning = state.pausedAtMs === null && (isEnduranceType(state.type) || isAdvancing);
       setWasRunning(isRunning);
       if (isRunning) dispatch({ type: 'pause' });
     },

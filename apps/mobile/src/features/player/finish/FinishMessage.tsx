@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { SheetMessage } from '../../../components/sheet/Sheet';
+import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useNowMs } from '../hooks/useNowMs';
 
@@ -28,5 +29,13 @@ export function FinishMessage({
     idleSec > 0 && `The ${formatDuration(idleSec)} since your last set won’t be counted.`,
     changedRoutine && `This workout differs from your routine “${changedRoutine.title}”.`,
   ]);
-  return sentences.length > 0 && <SheetMessage>{sentences.join(' ')}</SheetMessage>;
+  return (
+    sentences.length > 0 && (
+      <Column gap="sm">
+        {sentences.map((sentence) => (
+          <SheetMessage key={sentence}>{sentence}</SheetMessage>
+        ))}
+      </Column>
+    )
+  );
 }
