@@ -1,4 +1,4 @@
-import { ImageFormat, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
+import { ClipOp, ImageFormat, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 import { invariant, range } from 'es-toolkit';
 
 const WIDTH_PX = 960;
@@ -57,20 +57,20 @@ function drawBroccoli(canvas: SkCanvas): void {
   }
 }
 
-function drawChicken(canvas: SkCanvas): void {
+function drawSalmon(canvas: SkCanvas): void {
+  const fillet = Skia.RRectXY(Skia.XYWHRect(335, 405, 300, 125), 46, 46);
   canvas.rotate(-10, 480, 470);
-  for (const [index, height] of [96, 132, 150, 150, 128, 92].entries()) {
-    const slice = Skia.XYWHRect(345 + index * 47, 475 - height / 2, 50, height);
-    canvas.drawRRect(Skia.RRectXY(slice, 22, 22), createPaint('#F0D6A8'));
-    const crust = Skia.XYWHRect(slice.x + 12, slice.y, 38, height);
-    canvas.drawRRect(Skia.RRectXY(crust, 18, 18), createPaint('#C9853E'));
-    for (const y of range(24, height - 16, 28)) {
-      canvas.drawOval(Skia.XYWHRect(crust.x + 3, crust.y + y, 32, 7), createPaint('#70401A'));
-    }
+  canvas.drawRRect(Skia.RRectXY(Skia.XYWHRect(335, 417, 302, 125), 46, 46), createPaint('#B85A32'));
+  canvas.clipRRect(fillet, ClipOp.Intersect, true);
+  canvas.drawPaint(createPaint('#F0875A'));
+  // Each pair of offset circles leaves one thin curved line.
+  for (const x of range(500, 240, -34)) {
+    canvas.drawCircle(x, 468, 110, createPaint('#FBD3BB'));
+    canvas.drawCircle(x - 5, 468, 110, createPaint('#F0875A'));
   }
 }
 
-/** Returns chicken, rice and broccoli on a plate, as a base64 JPEG. */
+/** Returns salmon, rice and broccoli on a plate, as a base64 JPEG. */
 export function drawPlateJpeg(): string {
   const surface = Skia.Surface.Make(WIDTH_PX, HEIGHT_PX);
   invariant(surface, `Skia could not create a surface of ${WIDTH_PX} × ${HEIGHT_PX} px`);
@@ -78,7 +78,7 @@ export function drawPlateJpeg(): string {
   drawEmptyPlate(canvas);
   drawRice(canvas);
   drawBroccoli(canvas);
-  drawChicken(canvas);
+  drawSalmon(canvas);
   const jpegBase64 = surface.makeImageSnapshot().encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
   surface.dispose();
   return jpegBase64;

@@ -1,12 +1,14 @@
 import { DEFAULT_DEVICE_STATE } from '@workout-meal-log/dev/fakeDevice';
 import type { ErrorCode } from '@workout-meal-log/domain/api';
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { addDays, toLocalDateTime } from '@workout-meal-log/domain/dates';
 import { noop } from 'es-toolkit';
 import type { Page, Route } from 'playwright-core';
 
 import { buildPlannedWorkout } from '../builders/plans';
 import { buildLiftStep } from '../builders/player';
 import {
+  BROWSER_CLOCK,
   fillField,
   findVisibleText,
   openTab,
@@ -14,7 +16,6 @@ import {
   setDeviceState,
 } from '../support/browser/appPage';
 import { restartWithTier, sendChatMessage } from '../support/browser/coach';
-import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 import { setTrialMessagesUsed } from '../support/entitlements';
 import type { TestUser } from '../support/testUser';
@@ -23,18 +24,19 @@ const MEAL_REQUEST = 'Two eggs and toast';
 const PLAN_REQUEST = 'Plan next week: two runs and a strength day';
 const EXERCISE_QUESTION = 'How do I bench press?';
 
-const steps = [buildLiftStep(1)];
-const planDrafts = [
-  draftTodaysPlan({ steps }),
-  draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-10-19', steps })),
-];
+// The server dates its replies by the real time, so the phone must use it too.
+const now = new Date().toISOString();
+const today = toLocalDateTime(now, BROWSER_CLOCK.timeZone).date;
+const planDrafts = [today, addDays(today, 4)].map((date) =>
+  draftCreate('plannedWorkout', buildPlannedWorkout({ date, steps: [buildLiftStep(1)] })),
+);
 
 function createScenario(
   name: string,
   prepare: ScreenshotScenario['prepare'],
   options: Partial<ScreenshotScenario> = {},
 ): ScreenshotScenario {
-  return { name, account: 'empty', prepare, ...options };
+  return { name, account: 'empty', now, prepare, ...options };
 }
 
 async function askCoach(page: Page, ...texts: string[]) {
@@ -146,6 +148,22 @@ export const scenarios: ScreenshotScenario[] = [
     },
     { drafts: planDrafts },
   ),
+  createScenario(
+    'workout-summary.adjustment',
+    async (page, user) => {
+      await finishPlannedWorkout(page, user);
+      await page.getByRole('button', { name: 'Accept' }).scrollIntoViewIfNeeded();
+    },
+    { drafts: planDrafts },
+  ),
+  createScenario(
+    'workout-summary.no-adjustment',
+    async (page, user) => {
+      await finishPlannedWorkout(page, user);
+      await findVisibleText(page, /^I compared/).waitFor();
+    },
+    { drafts: planDrafts.slice(0, 1) },
+  ),
   createScenario('plate-photo.source', openPhotoSheet),
   createScenario('plate-photo.denied', takePhoto, {
     device: { permissions: { ...DEFAULT_DEVICE_STATE.permissions, camera: 'denied' } },
@@ -166,6 +184,6 @@ export const scenarios: ScreenshotScenario[] = [
   }),
   createScenario('plate-photo.estimate', async (page, user) => {
     await takePhoto(page, user);
-    await findVisibleText(page, 'Add to dinner').waitFor();
+    await findVisibleText(page, 'On your plate').waitFor();
   }),
 ];

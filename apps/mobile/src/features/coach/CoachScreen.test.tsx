@@ -161,3 +161,11 @@ test.each<[Tier, string]>([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
+
+test('opens the paywall from a starter prompt while locked', async () => {
+  await renderCoach({ tier: 'connect' });
+
+  await pressButton('Log two eggs and toast');
+
+  expect(await screen.findByRole('radio', { name: /Coach/, checked: true })).toBeOnTheScreen();
+});

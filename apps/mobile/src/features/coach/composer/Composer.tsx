@@ -67,7 +67,7 @@ export function Composer({
               <View
                 style={[
                   styles.sendCircle,
-                  { backgroundColor: canSend ? colors.actionPrimary : colors.controlSelected },
+                  { backgroundColor: canSend ? colors.actionPrimary : colors.outline },
                 ]}
               >
                 <Icon glyph={ArrowUp} color={canSend ? 'onActionPrimary' : 'textPrimary'} />

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { canMessageCoach } from '@workout-meal-log/domain/subscriptions';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -17,6 +19,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { useIsOnline } from '../../../services/useIsOnline';
 import { spacing } from '../../../theme/tokens';
+import { useEntitlements } from '../../subscriptions';
 import type { ChatHistory } from '../useChatHistory';
 
 const STARTER_PROMPTS = [
@@ -51,6 +54,8 @@ interface EmptyConversationProps {
 }
 
 export function EmptyConversation({ history, onSend }: EmptyConversationProps): ReactNode {
+  const navigation = useNavigation();
+  const isLocked = !canMessageCoach(useEntitlements());
   const isOnline = useIsOnline();
   if (history.downloadStatus === 'loading') return <ConversationSkeleton />;
 
@@ -82,7 +87,7 @@ export function EmptyConversation({ history, onSend }: EmptyConversationProps): 
                 </View>
               }
               hasChevron={false}
-              onPress={() => onSend(text)}
+              onPress={() => (isLocked ? navigation.navigate('Paywall') : onSend(text))}
             />
           ))}
         </ListCard>

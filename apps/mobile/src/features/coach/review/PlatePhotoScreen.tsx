@@ -74,4 +74,4 @@ export function PlatePhotoScreen({ route }: StaticScreenProps<PlatePhotoParams>)
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 16 / 10 } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 16 / 9 } });

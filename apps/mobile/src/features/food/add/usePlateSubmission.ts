@@ -1,7 +1,7 @@
 import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 
 import type { MealSlot } from '../meals';
-import { findFoodError } from '../nutrients/findFoodError';
+import { findEstimateError, findFoodError } from '../nutrients/findFoodError';
 import { useLogFoods } from '../useLogFoods';
 import type { FoodText } from './useFoodText';
 import type { Plate } from './usePlate';
@@ -24,8 +24,8 @@ export function usePlateSubmission(
   const quickAddFood = interpretation.kind === 'quickAdd' ? interpretation.food : null;
   const chosenFoods = quickAddFood ? [...plate.foods, quickAddFood] : plate.foods;
   const estimatedFoods = estimate?.items.map(({ food }) => food) ?? [];
-  const typedFood = quickAddFood ?? estimate?.food;
-  const validationError = typedFood ? findFoodError(typedFood) : null;
+  const quickAddError = quickAddFood && findFoodError(quickAddFood);
+  const validationError = estimate?.food ? findEstimateError(estimate.food) : quickAddError;
 
   // A batch has one actor, so chosen foods and an estimate are written separately.
   function logItems(): boolean {

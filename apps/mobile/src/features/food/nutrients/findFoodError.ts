@@ -1,3 +1,4 @@
+import { MAX_ESTIMATED_KCAL } from '@workout-meal-log/domain/coach';
 import { textSchema } from '@workout-meal-log/domain/fields';
 import { nutrientsSchema, type PortionedFood } from '@workout-meal-log/domain/nutrition';
 
@@ -7,4 +8,9 @@ export const AMOUNT_TOO_LARGE_MESSAGE = 'That is more than one entry can hold. C
 export function findFoodError(food: PortionedFood): string | null {
   if (!nutrientsSchema.safeParse(food).success) return AMOUNT_TOO_LARGE_MESSAGE;
   return textSchema.safeParse(food.description).error?.issues[0]?.message ?? null;
+}
+
+/** An estimate is logged by the coach, whose entries are limited to `MAX_ESTIMATED_KCAL`. */
+export function findEstimateError(food: PortionedFood): string | null {
+  return food.kcal > MAX_ESTIMATED_KCAL ? AMOUNT_TOO_LARGE_MESSAGE : findFoodError(food);
 }

@@ -120,3 +120,11 @@ test('records each actor when a plate holds a chosen food and a sentence', async
     { actor: 'coach' },
   ]);
 });
+
+test('does not log an estimate above 5,000 kcal', async () => {
+  await renderApp();
+
+  await typeFoodText('80 eggs and toast');
+
+  expect(await screen.findByRole('button', { name: 'Add to lunch' })).toBeDisabled();
+});

@@ -1,4 +1,4 @@
-import { type CoachCardOf } from '@workout-meal-log/domain/coach';
+import type { CoachCardOf } from '@workout-meal-log/domain/coach';
 import {
   convertItemToFood,
   createPortionedFood,
@@ -19,7 +19,7 @@ import { useProposal } from '../../proposals';
 import { MealSlotButton } from '../add/MealSlotButton';
 import { PlateSummary } from '../add/PlateSummary';
 import { getMealName, type MealSlot, resolveMealSlot } from '../meals';
-import { findFoodError } from '../nutrients/findFoodError';
+import { findEstimateError } from '../nutrients/findFoodError';
 import { EstimateView } from './EstimateView';
 import { useEstimate } from './useEstimate';
 
@@ -52,7 +52,7 @@ export function ProposedFoodEditor({
   });
   invariant(estimate, 'useEstimate must return an estimate for a sentence');
   const { food, items } = estimate;
-  const validationError = food && findFoodError(food);
+  const validationError = food && findEstimateError(food);
   const mealName = getMealName(slot.meal);
 
   function acceptFood(editedFood: PortionedFood): void {

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Column, Row } from '../../../components/Stack';
+import { WorkoutAdjustment } from '../../proposals';
 import { readNewRecords, RECORD_DEPENDENCIES } from '../../records';
 import { ExerciseResults } from './ExerciseResults';
 import { FurtherRecords } from './FurtherRecords';
@@ -60,6 +61,7 @@ export function WorkoutSummaryScreen({
       {furtherRecords.length > 0 && <FurtherRecords records={furtherRecords} />}
       <RouteCard workoutId={workoutId} />
       {workout.distanceM === null && <ExerciseResults sets={workout.sets} records={records} />}
+      <WorkoutAdjustment workout={workout} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { DeletedWorkoutScreen } from '../workoutDetail/DeletedWorkoutScreen';
 import { ComparisonTable } from './ComparisonTable';
+import { ExerciseComparison } from './ExerciseComparison';
 import { HeartRateComparison } from './HeartRateComparison';
 import { SleepComparison } from './SleepComparison';
 import { useSession } from './useSession';
@@ -44,6 +45,7 @@ function Comparison({ earlierWorkout, laterWorkout, onSelect }: ComparisonProps)
       <ComparisonTable earlier={earlier} later={later} onSelect={onSelect} />
       <HeartRateComparison earlier={earlier} later={later} />
       <SleepComparison earlier={earlier} later={later} />
+      <ExerciseComparison earlier={earlier} later={later} />
     </Screen>
   );
 }
