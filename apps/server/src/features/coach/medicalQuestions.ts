@@ -2,7 +2,7 @@
 const URGENT_SYMPTOM_PATTERN =
   /\b(chest (pain|tightness)|pain in my chest|faint(ed|ing)|passed out|palpitations|can['’]?t breathe|suicid\w+|self[- ]harm|overdos\w+|make myself (sick|vomit|throw up))\b/i;
 const MEDICAL_TOPIC_PATTERN =
-  /\b(diagnos\w+|symptoms?|medications?|medicine(?! ball)|prescriptions?|dos(e|age)|ibuprofen|painkillers?|antibiotics?|insulin|metformin|ozempic|steroids?|diabet\w+|cancer|blood pressure|pregnan\w+|anorexi\w+|bulimi\w+|eating disorder|fractur\w+|sprain\w*|torn|swollen|infect\w+|dizzy|numb|pain|hurts?)\b/i;
+  /\b(diagnos\w+|symptoms?|medications?|medicine(?! ball)|prescriptions?|dos(e|age)|ibuprofen|painkillers?|antibiotics?|insulin|metformin|ozempic|steroids?|diabet\w+|cancer|blood pressure|pregnan\w+|anorexi\w+|bulimi\w+|eating disorder|fractur\w+|sprain\w*|torn|swollen|infect\w+|dizzy|numb|pain(?! aux?\b)|hurts?)\b/i;
 const QUESTION_PATTERN = /\?|^\s*(what|why|how|should|is|are|do|does|can|could|diagnose)\b/i;
 // "My knee hurts, can you move my run?" asks for a change to the plan, not for advice.
 const PLAN_EDIT_PATTERN = /\b(can|could|would) you (please )?(move|remove|cancel|replace|swap)\b/i;
