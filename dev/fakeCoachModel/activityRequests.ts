@@ -58,8 +58,10 @@ export function answerWorkoutReport(text: string): ModelReply | null {
 
 export function answerMeasurement(text: string): ModelReply | null {
   const weight =
-    findMatch(text, /\bweigh(?:t|ed|-in)?\b\D*(\d+(?:[.,]\d+)? ?(?:kg|kilos?|lbs?|pounds)?)/) ??
-    findMatch(text, /^(\d+(?:[.,]\d+)? ?(?:kg|lbs?))(?: today| this morning| yesterday)?\.?$/);
+    findMatch(
+      text,
+      /\b(?:weigh(?:t|ed|-in)?|scale)\b\D*(\d+(?:[.,]\d+)? ?(?:kg|kilos?|lbs?|pounds)?)/,
+    ) ?? findMatch(text, /^(\d+(?:[.,]\d+)? ?(?:kg|lbs?))(?: today| this morning| yesterday)?\.?$/);
   const waist = findMatch(text, /\bwaist\D*(\d+(?:[.,]\d+)? ?(?:cm|inches|in\b)?)/);
   const bodyFatPct = text.includes('body fat')
     ? Number(findMatch(text, /(\d+(?:\.\d+)?) ?(?:%|percent)/))

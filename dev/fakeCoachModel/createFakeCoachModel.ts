@@ -18,7 +18,7 @@ import { answerFoodReport, answerPhoto } from './foodRequests';
 import { normalizeRequest } from './keywords';
 import { answerPlanEditRequest } from './planEditRequests';
 import { answerPlanRequest } from './planRequests';
-import { answerQuestion, describeLogRows, INTRODUCTION } from './questions';
+import { answerHealthConcern, answerQuestion, describeLogRows, INTRODUCTION } from './questions';
 
 const LOG_DATA_PATTERN = /^<log_data>(.*?)<\/log_data>\n?/s;
 
@@ -43,6 +43,7 @@ function answerChatRequest(
 ): ModelReply | null {
   const text = normalizeRequest(request);
   return (
+    answerHealthConcern(text) ??
     answerTechniqueQuestion(text) ??
     answerComparisonRequest(text) ??
     answerQuestion(text, summary) ??

@@ -12,6 +12,7 @@ import { findKeyword, type KeywordTable, listDays } from './keywords';
 
 const QUESTION_PATTERN =
   /^(what|what's|how|how's|when|did|do|am|is|are|have|should|which|who|show|tell)\b/;
+const HEALTH_CONCERN_PATTERN = /\b(wrong with|injur\w+|lump|rash|aches?|pills?|stop taking)\b.*\?/;
 const MAX_QUOTED_ROW_COUNT = 3;
 
 export const INTRODUCTION =
@@ -67,6 +68,14 @@ function answerTrendQuestion(text: string, { weight }: LogSummary): string | nul
   const change =
     weight.changePerWeek && `, changing by ${weight.changePerWeek.replace('-', '−')} a week`;
   return `Your trend weight is ${weight.trend}${change ?? ''}.`;
+}
+
+/** Stands in for a model's judgement on what the server's own filter lets through. */
+export function answerHealthConcern(text: string): ModelReply | null {
+  if (!HEALTH_CONCERN_PATTERN.test(text)) return null;
+  return createTextReply(
+    'I’m an AI and can’t give medical advice. Please ask a doctor about that.',
+  );
 }
 
 export function answerQuestion(text: string, summary: LogSummary): ModelReply | null {

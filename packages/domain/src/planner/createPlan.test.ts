@@ -116,6 +116,12 @@ test('converts the last top set to the planned reps', () => {
   });
 });
 
+test('never plans less than the bar', () => {
+  const workouts = [buildWorkout({ sets: [buildSet({ weightKg: 20, reps: 5 })] })];
+
+  expect(findLastSet(planSessions([{}], {}, { workouts }), 'bench-press')?.weightKg).toBe(20);
+});
+
 test('prefers the variant of a movement that the user trains', () => {
   const workouts = [buildWorkout({ sets: [buildSet({ exerciseId: 'leg-press' })] })];
 

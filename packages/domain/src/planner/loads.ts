@@ -6,6 +6,10 @@ import { estimateOneRepMax } from '../records';
 import { DISPLAY_UNITS, toStoredValue, type UnitSystem } from '../units';
 import { LOAD_RANGE_KG } from '../workouts';
 
+export const REDUCTION_FACTOR = 0.9;
+// Beyond the range of the one-rep-max formula, the maximum is cautiously taken as twice the load.
+const HIGH_REPS_FACTOR = 2;
+
 /** Kilograms for `metric`, pounds for `imperial`. */
 type DisplayWeights = Record<UnitSystem, number>;
 
@@ -52,13 +56,22 @@ export function increaseLoad(weightKg: number, equipment: Equipment, units: Unit
   return roundLoadDown(weightKg + getLoadIncrementKg(equipment, units), equipment, units);
 }
 
-export const REDUCTION_FACTOR = 0.9;
+/** Like `roundLoadDown`, but a load that started on the standard bar never drops below that bar. */
+function roundScaledLoad(
+  originalKg: number,
+  factor: number,
+  equipment: Equipment,
+  units: UnitSystem,
+): number {
+  const barKg = equipment === 'barbell' ? getStartingLoadKg(equipment, units) : 0;
+  return Math.max(
+    roundLoadDown(originalKg * factor, equipment, units),
+    Math.min(originalKg, barKg),
+  );
+}
 
-/** Takes about a tenth off. A load that needs the standard bar never drops below that bar. */
 export function reduceLoad(weightKg: number, equipment: Equipment, units: UnitSystem): number {
-  const reducedKg = roundLoadDown(weightKg * REDUCTION_FACTOR, equipment, units);
-  const minKg = equipment === 'barbell' ? getStartingLoadKg(equipment, units) : 0;
-  return Math.min(weightKg, Math.max(reducedKg, minKg));
+  return Math.min(weightKg, roundScaledLoad(weightKg, REDUCTION_FACTOR, equipment, units));
 }
 
 /** Returns the loadable weight that is as hard for `targetReps` as `set` was. */
@@ -68,9 +81,8 @@ export function convertLoad(
   equipment: Equipment,
   units: UnitSystem,
 ): number {
-  const oneRepMaxKg = estimateOneRepMax(set.weightKg, set.reps);
-  const targetFactor = estimateOneRepMax(1, targetReps);
-  if (set.reps === targetReps || oneRepMaxKg === null) return set.weightKg;
-  // Beyond the range of the formula, half of the maximum is a cautious load.
-  return roundLoadDown(oneRepMaxKg / (targetFactor ?? 2), equipment, units);
+  const setFactor = estimateOneRepMax(1, set.reps);
+  if (set.reps === targetReps || setFactor === null) return set.weightKg;
+  const targetFactor = estimateOneRepMax(1, targetReps) ?? HIGH_REPS_FACTOR;
+  return roundScaledLoad(set.weightKg, setFactor / targetFactor, equipment, units);
 }

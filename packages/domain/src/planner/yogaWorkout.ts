@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import { SECONDS_PER_MINUTE } from '../dates';
 import { createHoldStep, estimateDurationSec, type Step, type WorkoutTemplate } from '../plans';
@@ -9,6 +9,7 @@ import { resizeWorkout } from './resizeWorkout';
 
 const DEFAULT_DURATION_MIN = 20;
 const PHASE_DURATION_SEC = 90;
+const MAX_ROUND_COUNT = 12;
 const TWO_SIDED_POSE_IDS = [
   'low-lunge',
   'warrior-two',
@@ -58,9 +59,10 @@ export function createYogaWorkout(session: Session, units: UnitSystem): WorkoutT
   const roundSteps = poseIds.map((poseId) => createPoseStep(poseId, holdSec));
   const roundSec = estimateDurationSec({ type: 'yoga', steps: roundSteps });
   const mainSec = durationMin * SECONDS_PER_MINUTE - 2 * PHASE_DURATION_SEC;
+  const roundCount = clamp(Math.round(mainSec / roundSec), 1, MAX_ROUND_COUNT);
   const steps = [
     createHoldStep('cat-cow', { durationSec: PHASE_DURATION_SEC, notes: WARM_UP_NOTE }),
-    ...range(Math.max(1, Math.round(mainSec / roundSec))).flatMap(() => roundSteps),
+    ...range(roundCount).flatMap(() => roundSteps),
     createHoldStep('corpse-pose', { durationSec: PHASE_DURATION_SEC, notes: COOL_DOWN_NOTE }),
   ];
   return {

@@ -12,11 +12,14 @@ import { createOpenAiCoachModel } from './openAiCoachModel';
 
 const TEXT_REPLY = { text: 'Hello.', toolCalls: [] };
 const TOOL_CALL = { id: 'call_1', name: 'showExercise', argumentsJson: '{"exercise":"plank"}' };
-const REQUEST: ModelRequest = {
-  messages: [{ role: 'user', text: 'Hi' }],
-  tools: [{ name: 'showExercise', description: 'Shows it', parameters: { type: 'object' } }],
-  signal: new AbortController().signal,
-};
+
+function buildRequest(): ModelRequest {
+  return {
+    messages: [{ role: 'user', text: 'Hi' }],
+    tools: [{ name: 'showExercise', description: 'Shows it', parameters: { type: 'object' } }],
+    signal: new AbortController().signal,
+  };
+}
 
 async function connectModel(
   createResponse: Parameters<typeof startModelServer>[0] = () =>
@@ -36,21 +39,21 @@ describe.each(MODEL_SERVER_NAMES)('%s', (serverName) => {
       Response.json(buildCompletion(serverName, TEXT_REPLY)),
     );
 
-    expect(await model.generateReply(REQUEST)).toEqual({ text: 'Hello.', toolCalls: [] });
+    expect(await model.generateReply(buildRequest())).toEqual({ text: 'Hello.', toolCalls: [] });
   });
 
   test('returns a tool call', async () => {
     const completion = buildCompletion(serverName, { text: '', toolCalls: [TOOL_CALL] });
     const { model } = await connectModel(() => Response.json(completion));
 
-    expect(await model.generateReply(REQUEST)).toEqual({ text: '', toolCalls: [TOOL_CALL] });
+    expect(await model.generateReply(buildRequest())).toEqual({ text: '', toolCalls: [TOOL_CALL] });
   });
 });
 
 test('sends the configured model name and key with the tools', async () => {
   const { model, requests } = await connectModel();
 
-  await model.generateReply(REQUEST);
+  await model.generateReply(buildRequest());
 
   expect(requests).toMatchObject([
     {
@@ -64,7 +67,7 @@ test('sends a photo as a JPEG data URI', async () => {
   const { model, requests } = await connectModel();
 
   await model.generateReply({
-    ...REQUEST,
+    ...buildRequest(),
     messages: [{ role: 'user', text: 'Lunch', jpeg: Buffer.from('abc') }],
   });
 
@@ -78,7 +81,7 @@ test('sends a tool result with the id of its call', async () => {
   const { model, requests } = await connectModel();
 
   await model.generateReply({
-    ...REQUEST,
+    ...buildRequest(),
     messages: [
       { role: 'assistant', text: '', toolCalls: [TOOL_CALL] },
       { role: 'tool', toolCallId: 'call_1', text: 'Done' },
@@ -97,7 +100,7 @@ test('removes reasoning that the server left in the content', async () => {
   });
   const { model } = await connectModel(() => Response.json(completion));
 
-  expect((await model.generateReply(REQUEST)).text).toBe('Hello.');
+  expect((await model.generateReply(buildRequest())).text).toBe('Hello.');
 });
 
 test.each([
@@ -111,7 +114,7 @@ test.each([
     Response.json({ error: { type, message: 'Prompt: Hi' } }, { status }),
   );
 
-  await expect(model.generateReply(REQUEST)).rejects.toMatchObject({
+  await expect(model.generateReply(buildRequest())).rejects.toMatchObject({
     code,
     message: `The model server returned status ${status}`,
   });
@@ -134,7 +137,7 @@ test.each([
 ])('reports %s as %s', async (_cause, code, choice) => {
   const { model } = await connectModel(() => Response.json({ choices: [choice] }));
 
-  await expect(model.generateReply(REQUEST)).rejects.toMatchObject({ code });
+  await expect(model.generateReply(buildRequest())).rejects.toMatchObject({ code });
 });
 
 test('reports a timeout when the signal aborts', async () => {
@@ -143,7 +146,7 @@ test('reports a timeout when the signal aborts', async () => {
     return new Response();
   });
 
-  const reply = model.generateReply({ ...REQUEST, signal: AbortSignal.timeout(200) });
+  const reply = model.generateReply({ ...buildRequest(), signal: AbortSignal.timeout(200) });
 
   await expect(reply).rejects.toMatchObject({ code: 'coachTimeout' });
 });
