@@ -1,8 +1,8 @@
 // Usage: COACH_MODEL_URL=http://127.0.0.1:8080/v1 COACH_MODEL_NAME=name npm run evaluate:coach
 // Sends each request through the real server, on a temporary database, and scores the replies.
+import { ApiError } from '@workout-meal-log/mobile/src/api/createApiClient';
 import { createConfiguredModel } from '@workout-meal-log/server/src/adapters/coach/createCoachServices';
 import { chatMessages } from '@workout-meal-log/server/src/database/tables/chatMessages';
-import { ApiError } from '@workout-meal-log/mobile/src/api/createApiClient';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
 import { startTestServer, type TestServer } from '@workout-meal-log/test/support/testServer';
 import { createTestUser, type TestUser } from '@workout-meal-log/test/support/testUser';

@@ -40,7 +40,7 @@ export const sendMessageRequestSchema = z
     photoId: idSchema.nullish(),
   })
   .refine(({ text, photoId }) => text.trim() !== '' || Boolean(photoId), {
-    message: 'text must not be blank without a photoId',
+    error: 'text must not be blank without a photoId',
   });
 
 export const sendMessageResponseSchema = z.object({

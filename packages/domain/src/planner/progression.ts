@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit';
 
 import type { Exercise } from '../exercises';
-import { isEnduranceType } from '../player';
 import type { Step, WorkoutTemplate } from '../plans';
+import { isEnduranceType } from '../player';
 import type { UnitSystem } from '../units';
 import { DURATION_RANGE_SEC, REPS_RANGE, type SetValues } from '../workouts';
 import { increaseLoad, reduceLoad, REDUCTION_FACTOR } from './loads';

@@ -1,7 +1,6 @@
 import { clamp, maxBy, range, sumBy } from 'es-toolkit';
 
 import { SECONDS_PER_MINUTE } from '../dates';
-import { isEnduranceType } from '../player';
 import {
   countRounds,
   estimateDurationSec,
@@ -11,6 +10,7 @@ import {
   type Step,
   type WorkoutTemplate,
 } from '../plans';
+import { isEnduranceType } from '../player';
 import type { UnitSystem } from '../units';
 import { DISTANCE_RANGE_M, DURATION_RANGE_SEC, type SetValues } from '../workouts';
 import { getDistanceIncrementM } from './enduranceWorkout';

@@ -13,8 +13,8 @@ import {
 } from '../dates';
 import {
   type PlanRequest,
-  UnfulfillableRequestError,
   type Session,
+  UnfulfillableRequestError,
   type Weekday,
   WEEKDAYS,
 } from './planRequest';

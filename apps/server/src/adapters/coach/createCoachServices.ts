@@ -28,7 +28,7 @@ export const coachEnvironmentSchema = z
   })
   .refine(({ COACH_MODEL_URL, COACH_MODEL_NAME }) => !COACH_MODEL_URL || COACH_MODEL_NAME, {
     path: ['COACH_MODEL_NAME'],
-    message: 'Required when COACH_MODEL_URL is set',
+    error: 'Required when COACH_MODEL_URL is set',
   });
 
 const UNCONFIGURED_MODEL: CoachModel = {

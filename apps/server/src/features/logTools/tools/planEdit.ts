@@ -5,10 +5,10 @@ import {
   changeDifficulty,
   insertExercise,
   overrideTargets,
-  UnfulfillableRequestError,
   resizeWorkout,
   sessionDurationSchema,
   substituteExercise,
+  UnfulfillableRequestError,
   WEEKDAYS,
 } from '@workout-meal-log/domain/planner';
 import {
