@@ -46,14 +46,14 @@ async function warmUpBundler(previewUrl: string): Promise<void> {
 }
 
 /** Starts a test server and the browser preview on free loopback ports. */
-export async function startTestPreview(): Promise<{
+export async function startTestPreview(expoFlags: string[] = []): Promise<{
   addresses: PreviewAddresses;
   stop: () => Promise<void>;
 }> {
   const server = await startTestServer();
   const port = String(await getPort({ host: 'localhost' }));
   const previewUrl = `http://localhost:${port}`;
-  const bundler = runPreviewExpo(['start', '--web', '--localhost', '--port', port], {
+  const bundler = runPreviewExpo(['start', '--web', '--localhost', '--port', port, ...expoFlags], {
     // CI turns file watching off, so an edit does not reload a page under test.
     env: { EXPO_PUBLIC_API_PORT: new URL(server.url).port, CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
