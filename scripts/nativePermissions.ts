@@ -22,5 +22,6 @@ export const ALLOWED_PERMISSIONS = {
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ],
 };

@@ -58,11 +58,11 @@ const config: ExpoConfig = {
     },
     // The log is health data, and a new phone restores it from the server.
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker needs it for the camera.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

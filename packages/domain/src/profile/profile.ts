@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import { BODY_WEIGHT_RANGE_KG } from '../body';
@@ -7,6 +6,10 @@ import { createRangeSchema, UNIT_SYSTEMS } from '../units';
 
 /** An account has one profile, so every device uses this id for it. */
 export const PROFILE_ID = deriveId('profile');
+
+// Only the syntax is checked. Devices know different zone names, and a profile that one phone
+// cannot parse would fail every pull on it.
+const TIME_ZONE_PATTERN = /^[A-Za-z][\w+/-]{1,63}$/;
 
 export const SEXES = ['male', 'female'] as const;
 export const GOALS = ['lose', 'maintain', 'gain'] as const;
@@ -33,7 +36,7 @@ export const profileSchema = z.object({
   paceKgPerWeek: createRangeSchema(PACE_RANGE_KG_PER_WEEK),
   activity: z.enum(ACTIVITY_LEVELS),
   targetMode: z.enum(TARGET_MODES),
-  timeZone: z.string().refine((name) => IANAZone.isValidZone(name), 'Expected an IANA time zone'),
+  timeZone: z.string().regex(TIME_ZONE_PATTERN, 'Expected an IANA time zone'),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

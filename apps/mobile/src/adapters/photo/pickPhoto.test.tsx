@@ -32,6 +32,9 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
+// On iOS, pickPhoto waits for the picker to close.
+jest.useRealTimers();
+
 function selectImage(width: number, height: number) {
   mockLaunchPicker.mockResolvedValue({ assets: [{ uri: 'original.heic', width, height }] });
 }

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -6,11 +7,13 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PhotoPickResult, PhotoSource } from '../../services/PhotoServices';
 
 const MAX_SIDE_PX = 1280;
 const JPEG_QUALITY = 0.8;
+const IOS_PICKER_DISMISSAL_MS = 600;
 
 /** Encoding writes only the pixels, which drops the EXIF data of `asset` and its location. */
 async function saveDownscaledJpeg({ uri, width, height }: ImagePickerAsset): Promise<File> {
@@ -36,6 +39,10 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   const { assets } = await launchPicker({ mediaTypes: 'images' });
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
+
+  // The picker resolves while it is still closing. A Modal below it that closes during that time
+  // stays on screen, invisible, and blocks every touch.
+  if (Platform.OS === 'ios') await delay(IOS_PICKER_DISMISSAL_MS);
 
   const jpegFile = await saveDownscaledJpeg(asset);
   const jpegBase64 = await jpegFile.base64();

@@ -17,20 +17,24 @@ export function InlineNumberInput({
       <Text aria-hidden variant={props.variant} style={styles.sizingText}>
         {props.value === '' ? placeholder : props.value}
       </Text>
-      <Input
-        inputMode="decimal"
-        maxLength={MAX_LENGTH}
-        placeholder={placeholder}
-        selectTextOnFocus
-        hitSlop={spacing.md}
-        style={[StyleSheet.absoluteFill, styles.input]}
-        {...props}
-      />
+      <View style={styles.inputFrame}>
+        <Input
+          inputMode="decimal"
+          maxLength={MAX_LENGTH}
+          placeholder={placeholder}
+          selectTextOnFocus
+          hitSlop={spacing.md}
+          style={styles.input}
+          {...props}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sizingText: { opacity: 0, paddingHorizontal: spacing.xs },
-  input: { width: '100%', textAlign: 'center' },
+  // An input uses the font's own line, which is taller than the text's. Android clips what overflows.
+  inputFrame: { position: 'absolute', top: -spacing.sm, bottom: -spacing.sm, left: 0, right: 0 },
+  input: { flex: 1, textAlign: 'center', includeFontPadding: false },
 });

@@ -1,16 +1,16 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { size, spacing } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { useControlColor } from '../SurfaceContext';
-import { Input } from './TextField';
+import { Input, type InputProps } from './TextField';
 
-interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+interface SearchFieldProps extends Omit<InputProps, 'style' | 'variant'> {
   /** Also the accessibility label. */
   placeholder: string;
   value: string;

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { InlineNumberInput } from '../../components/form/InlineNumberInput';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
+import { applyOpacity } from '../../theme/colors';
+import { opacity } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatBodyWeight } from './describeBodyMetric';
 import { useLatestTrend } from './useLatestTrend';
@@ -34,6 +37,9 @@ export function WeightField({ control, isNew, autoFocus, onSubmit }: WeightField
   const colors = useColors();
   const { units } = useFormatter();
   const { field, fieldState } = useController({ control, name: 'weight' });
+  // iOS lightens the highlight by itself. Android draws it as given.
+  const selectionColor =
+    Platform.OS === 'android' ? applyOpacity(colors.body, opacity.ringTrack) : colors.body;
   return (
     <Column gap="xs" align="center">
       <Row gap="xs" align="baseline">
@@ -43,7 +49,9 @@ export function WeightField({ control, isNew, autoFocus, onSubmit }: WeightField
           value={field.value}
           onChangeText={field.onChange}
           onSubmitEditing={() => onSubmit()}
-          selectionColor={colors.body}
+          selectionColor={selectionColor}
+          cursorColor={colors.body}
+          selectionHandleColor={colors.body}
           autoFocus={autoFocus}
         />
         <Text variant="headline" color="textSecondary">

@@ -8,6 +8,7 @@ import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { Metric } from '../../../components/Metric';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
+import { useSheetAutoFocus } from '../../../components/sheet/useSheetAutoFocus';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { describePortion } from '../nutrients/describePortion';
 import { MacroLine } from '../nutrients/MacroLine';
@@ -34,6 +35,7 @@ export function FoodPickerSheet({
 }: FoodPickerSheetProps): ReactNode {
   const formatter = useFormatter();
   const minHeight = useWindowDimensions().height * RESULTS_HEIGHT_RATIO;
+  const inputRef = useSheetAutoFocus();
   const sources = useFoodSources();
   const [query, setQuery] = useState(initialQuery);
   const foods = useMemo(() => searchAllFoods(sources, query), [sources, query]);
@@ -50,7 +52,7 @@ export function FoodPickerSheet({
         value={query}
         onChangeText={setQuery}
         maxLength={MAX_NAME_LENGTH}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
       />
       <View style={{ minHeight }}>

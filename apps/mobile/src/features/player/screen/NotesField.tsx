@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { TextField, type TextFieldProps } from '../../../components/form/TextField';
 
-interface NotesFieldProps extends Pick<TextFieldProps, 'label' | 'placeholder' | 'autoFocus'> {
+interface NotesFieldProps extends Pick<TextFieldProps, 'label' | 'placeholder' | 'ref'> {
   value: string;
   /** Called on every keystroke, and only with text that the log can store. */
   onChange: (notes: string) => void;

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
+import { useSheetAutoFocus } from '../../../components/sheet/useSheetAutoFocus';
 import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 import { NotesField } from '../screen/NotesField';
 
@@ -16,6 +17,7 @@ interface ExerciseNotesButtonProps {
 export function ExerciseNotesButton({ step, exerciseName }: ExerciseNotesButtonProps): ReactNode {
   const dispatch = usePlayerDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const inputRef = useSheetAutoFocus(isSheetOpen);
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
@@ -32,7 +34,7 @@ export function ExerciseNotesButton({ step, exerciseName }: ExerciseNotesButtonP
           footer={<Button label="Done" onPress={closeSheet} />}
         >
           <NotesField
-            autoFocus
+            ref={inputRef}
             label="Exercise notes"
             placeholder="Grip, seat height, how it felt"
             value={step.notes}
