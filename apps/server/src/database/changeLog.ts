@@ -1,6 +1,6 @@
 import { measureChangeSizeBytes } from '@workout-meal-log/domain/api';
 import { type Change, getRowKey } from '@workout-meal-log/domain/changes';
-import { and, eq, getTableColumns, inArray, max } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { QueryExecutor } from './connection';
@@ -11,9 +11,11 @@ export const changeColumns = omit(getTableColumns(changes), ['userId', 'sequence
 
 export async function readLastSequence(executor: QueryExecutor, userId: string): Promise<number> {
   const [result] = await executor
-    .select({ sequence: max(changes.sequence) })
+    .select({ sequence: changes.sequence })
     .from(changes)
-    .where(eq(changes.userId, userId));
+    .where(eq(changes.userId, userId))
+    .orderBy(desc(changes.sequence))
+    .limit(1);
   return result?.sequence ?? 0;
 }
 

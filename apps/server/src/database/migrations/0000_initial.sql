@@ -78,7 +78,7 @@ CREATE TABLE "changes" (
 	"before" json,
 	"after" json,
 	"undoes_change_id" uuid,
-	CONSTRAINT "changes_user_id_id_pk" PRIMARY KEY("user_id","id")
+	CONSTRAINT "changes_id_user_id_pk" PRIMARY KEY("id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "chat_messages" (
@@ -286,7 +286,7 @@ CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("i
 CREATE INDEX "verifications_expires_at_index" ON "verifications" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "body_metrics_user_id_date_index" ON "body_metrics" USING btree ("user_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "changes_user_id_entity_id_index" ON "changes" USING btree ("user_id","entity_id");--> statement-breakpoint
+CREATE INDEX "changes_entity_id_user_id_index" ON "changes" USING btree ("entity_id","user_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_sequence_index" ON "chat_messages" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "food_entries_user_id_date_index" ON "food_entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "planned_workouts_user_id_date_index" ON "planned_workouts" USING btree ("user_id","date");--> statement-breakpoint

@@ -5,12 +5,13 @@ import {
   integer,
   json,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { defineEntityKey, entityKeyColumns, instant } from '../columns';
+import { entityKeyColumns, instant } from '../columns';
 
 export const changes = pgTable(
   'changes',
@@ -30,8 +31,10 @@ export const changes = pgTable(
     undoesChangeId: uuid(),
   },
   (table) => [
-    ...defineEntityKey(table),
+    // Only one index starts with userId. Given several, the planner can underestimate a large
+    // account, choose the wrong one and scan that account's whole history.
+    primaryKey({ columns: [table.id, table.userId] }),
     uniqueIndex().on(table.userId, table.sequence),
-    index().on(table.userId, table.entityId),
+    index().on(table.entityId, table.userId),
   ],
 );
