@@ -16,6 +16,7 @@ import {
   setDeviceState,
 } from '../support/browser/appPage';
 import { restartWithTier, sendChatMessage } from '../support/browser/coach';
+import { advanceClock } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 import { setTrialMessagesUsed } from '../support/entitlements';
 import type { TestUser } from '../support/testUser';
@@ -81,7 +82,10 @@ async function takePhoto(page: Page, user: TestUser, tab?: string) {
 async function finishPlannedWorkout(page: Page, user: TestUser) {
   await restartWithTier(page, user, 'coach');
   await openTab(page, 'Today');
-  for (const name of ['Start', 'Complete set', 'Finish workout']) await pressButton(page, name);
+  await pressButton(page, 'Start');
+  await advanceClock(page, 480);
+  await pressButton(page, 'Complete set');
+  await pressButton(page, 'Finish workout');
 }
 
 export const scenarios: ScreenshotScenario[] = [

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton } from '../support/browser/appPage';
+import { findVisibleText, openTab, pressButton } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 async function compareLatestWorkout(page: Page, title: RegExp) {
@@ -19,6 +19,16 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'compare.strength',
     account: 'demo',
     prepare: (page) => compareLatestWorkout(page, /^Upper body/),
+  },
+  {
+    name: 'compare.exercises',
+    account: 'demo',
+    async prepare(page) {
+      await compareLatestWorkout(page, /^Upper body/);
+      await findVisibleText(page, /^Exercises$/).evaluate((element) =>
+        element.scrollIntoView({ block: 'center' }),
+      );
+    },
   },
   {
     name: 'compare.sessions',

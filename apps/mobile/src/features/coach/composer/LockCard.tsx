@@ -26,7 +26,7 @@ export function LockCard({ tier }: { tier: Tier }): ReactNode {
           {title}
         </Text>
         <Text color="textSecondary" align="center">
-          Your plans stay, and logging is always free.
+          Your plans stay, and logging is free.
         </Text>
       </Column>
       <Button label="Get Coach" onPress={() => navigation.navigate('Paywall')} />

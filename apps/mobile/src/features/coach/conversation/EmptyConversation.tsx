@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { canMessageCoach } from '@workout-meal-log/domain/subscriptions';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -54,7 +53,6 @@ interface EmptyConversationProps {
 }
 
 export function EmptyConversation({ history, onSend }: EmptyConversationProps): ReactNode {
-  const navigation = useNavigation();
   const isLocked = !canMessageCoach(useEntitlements());
   const isOnline = useIsOnline();
   if (history.downloadStatus === 'loading') return <ConversationSkeleton />;
@@ -74,7 +72,7 @@ export function EmptyConversation({ history, onSend }: EmptyConversationProps): 
         title="What can I help with?"
         message="Tell me what you ate or how you want to train. Nothing is saved until you accept it."
       />
-      {isOnline && (
+      {isOnline && !isLocked && (
         <ListCard>
           {STARTER_PROMPTS.map(({ icon, tone, text }) => (
             <ListRow
@@ -87,7 +85,7 @@ export function EmptyConversation({ history, onSend }: EmptyConversationProps): 
                 </View>
               }
               hasChevron={false}
-              onPress={() => (isLocked ? navigation.navigate('Paywall') : onSend(text))}
+              onPress={() => onSend(text)}
             />
           ))}
         </ListCard>

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
-import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
@@ -60,6 +60,19 @@ test('shows a missing night as not logged', async () => {
   await openComparison(latestRun, [draftNight('2026-06-09', 468)]);
 
   expect(screen.getByText('Not logged')).toBeOnTheScreen();
+});
+
+test('lists an exercise that only one session had', async () => {
+  const benchDay = buildWorkout({ sets: [buildSet({ weightKg: 80, reps: 5 })] });
+  const dayWithoutSets = buildWorkout({ date: '2026-06-03' });
+
+  await openComparison(benchDay, [
+    draftCreate('workout', benchDay),
+    draftCreate('workout', dayWithoutSets),
+  ]);
+
+  expect(screen.getByText('80 × 5')).toBeOnTheScreen();
+  expect(screen.getByText('Not done')).toBeOnTheScreen();
 });
 
 test('offers no comparison for the only workout of its type', async () => {
