@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { IconBadge } from '../../components/IconBadge';
@@ -22,7 +23,12 @@ const PRIVACY_FACTS = [
   {
     icon: Server,
     title: 'On our server',
-    text: 'Your email address, your profile and a copy of your log, including workout routes and the history of every change.',
+    text: 'Your email address, your profile, your subscription and a copy of your log, including workout routes and the history of every change.',
+  },
+  {
+    icon: Sparkles,
+    title: 'The coach',
+    text: 'Our server keeps your messages and plate photos. An AI model that we host reads them with a summary of your log, and reads meal text that your phone does not recognise.',
   },
   {
     icon: KeyRound,
