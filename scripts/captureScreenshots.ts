@@ -13,12 +13,14 @@ import {
   startTestPreview,
 } from '@workout-meal-log/test/support/browser/testPreview';
 import { createTestUser, type TestUser } from '@workout-meal-log/test/support/testUser';
+import { forEachAsync } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
 
 const SCENARIO_DIRECTORY = new URL('../test/screenshots/', import.meta.url);
 const OUTPUT_DIRECTORY = 'screenshots';
 const THEMES = ['dark', 'light'] as const;
-const REPAINT_DELAY_MS = 700;
+const REPAINT_DELAY_MS = 1200;
+const CONCURRENT_PAGE_COUNT = 2;
 
 const { values: flags, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -72,6 +74,8 @@ async function captureScenario(
     await scenario.prepare(page, user);
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
+      // The page learns of the new theme in its next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(REPAINT_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${colorScheme}.png` });
     }
@@ -93,7 +97,11 @@ const scenarios = await loadScenarios();
 const preview = await startTestPreview();
 const browser = await launchBrowser();
 try {
-  for (const scenario of scenarios) await captureScenario(browser, preview.addresses, scenario);
+  await forEachAsync(
+    scenarios,
+    (scenario) => captureScenario(browser, preview.addresses, scenario),
+    { concurrency: CONCURRENT_PAGE_COUNT },
+  );
 } finally {
   await browser.close();
   await preview.stop();
