@@ -23,5 +23,6 @@ export const ALLOWED_PERMISSIONS = {
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
     'android.permission.WRITE_EXTERNAL_STORAGE',
+    'com.android.vending.BILLING',
   ],
 };

@@ -9,6 +9,7 @@ import {
   createDatabaseIfMissing,
   DatabaseSetupError,
 } from '@workout-meal-log/dev/server/databases';
+import { createConfiguredModel } from '@workout-meal-log/server/src/adapters/coach/createCoachServices';
 import { createServer } from '@workout-meal-log/server/src/createServer';
 import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
 import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
@@ -29,9 +30,10 @@ async function prepareServices(): Promise<DevServices> {
   logger.level = 'warn';
   const database = connectDatabase(DATABASE_URL, logger);
   await migrateDatabase(database);
-  return createDevServices(database, logger, ({ email, code }) => {
+  const services = await createDevServices(database, logger, ({ email, code }) => {
     console.log(`Sign-in code for ${email}: ${code}`);
   });
+  return { ...services, coachModel: createConfiguredModel(process.env) ?? services.coachModel };
 }
 
 async function servePreview(services: DevServices): Promise<number | undefined> {
