@@ -213,7 +213,7 @@ export const BODYWEIGHT_CORE_EXERCISES: ExerciseDefinition[] = [
     loadType: 'bodyweight',
     measure: 'reps',
     primaryMuscles: ['abs', 'hipFlexors'],
-    secondaryMuscles: ['shoulders', 'quadriceps'],
+    secondaryMuscles: ['obliques', 'shoulders', 'quadriceps'],
     tempoSec: 1.2,
     steps: [
       'Start in a plank on straight arms.',
@@ -230,7 +230,7 @@ export const BODYWEIGHT_CORE_EXERCISES: ExerciseDefinition[] = [
     loadType: 'bodyweight',
     measure: 'reps',
     primaryMuscles: ['abs'],
-    secondaryMuscles: ['lats', 'shoulders'],
+    secondaryMuscles: ['obliques', 'lats', 'shoulders'],
     tempoSec: 4,
     steps: [
       'Kneel with the wheel under your shoulders.',

@@ -128,7 +128,7 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
     loadType: 'external',
     measure: 'reps',
     primaryMuscles: ['glutes'],
-    secondaryMuscles: [],
+    secondaryMuscles: ['hipFlexors'],
     tempoSec: 3,
     steps: [
       'Sit with the pads outside your knees.',

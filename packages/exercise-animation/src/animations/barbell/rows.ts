@@ -11,7 +11,14 @@ export const BARBELL_ROWS: AnimationDefinitions = {
     camera: { yawDeg: -40, pitchDeg: 14 },
     equipment: [createBarbell({ plateRadius: 17 })],
     basePose: createBentOverPose(58),
-    startPose: { arms: { space: 'shoulders', hand: { x: -8, y: -61, z: 28 }, grip: 'overhand' } },
+    startPose: {
+      arms: {
+        space: 'shoulders',
+        hand: { x: -8, y: -61, z: 28 },
+        grip: 'overhand',
+        elbowDirection: { forward: -1, up: -0.6, out: 0.35 },
+      },
+    },
     motion: createRepetition({ arms: { hand: { x: -11, y: -24.5 }, protraction: -2 } }),
     stillPhase: 0.42,
   },
@@ -45,7 +52,7 @@ export const BARBELL_ROWS: AnimationDefinitions = {
       },
     },
     motion: createRepetition({
-      arms: { hand: { x: 19, y: 124 }, shrug: 2, elbowDirection: { forward: 0, up: 0.6, out: 1 } },
+      arms: { hand: { x: 19, y: 129 }, shrug: 2, elbowDirection: { forward: 0, up: 0.6, out: 1 } },
     }),
   },
 };

@@ -14,7 +14,7 @@ export const ANKLE_RAISES: AnimationDefinitions = {
     motion: createRepetition({ stance: { leanDeg: 3 }, legs: { foot: { pitchDeg: 42 } } }),
   },
   'tibialis-raise': {
-    camera: { yawDeg: 16, pitchDeg: 6 },
+    camera: { yawDeg: 24, pitchDeg: 6 },
     equipment: [createWall(-12)],
     startPose: {
       position: { x: 0, y: 88.5 },

@@ -71,7 +71,7 @@ function createHipMachine(padOffset: number): Equipment[] {
 
 export const HIP_MACHINE_EXERCISES: AnimationDefinitions = {
   'hip-abduction': {
-    camera: { yawDeg: 58, pitchDeg: 20 },
+    camera: { yawDeg: 74, pitchDeg: 24 },
     equipment: createHipMachine(OUTER_PAD_OFFSET),
     basePose: HIGH_SEAT_POSE,
     startPose: { arms: HANDS_BEHIND_HIPS },

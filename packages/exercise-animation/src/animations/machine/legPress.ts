@@ -64,10 +64,10 @@ export const LEG_PRESS: AnimationDefinitions = {
     startPose: {
       position: { x: 0, y: 45 },
       pelvis: { pitchDeg: -58 },
-      neck: { flexionDeg: 10 },
+      neck: { flexionDeg: -7 },
       legs: { foot: { x: 54, y: 118.5, z: 14, pitchDeg: -122, toeOutDeg: 0 } },
       arms: { hand: { x: 8, y: 40, z: 28 }, grip: 'neutral' },
     },
-    motion: createRepetition({ legs: { foot: { x: 37, y: 101.5 } } }),
+    motion: createRepetition({ legs: { foot: { x: 34, y: 98.5 } } }),
   },
 };

@@ -64,7 +64,6 @@ export const FLOOR_YOGA_POSES: AnimationDefinitions = {
   },
   'pigeon-pose': {
     camera: { yawDeg: 38, pitchDeg: 16 },
-    workingSide: 'right',
     equipment: [createMat()],
     isBarefoot: true,
     startPose: {

@@ -70,6 +70,7 @@ export function createBlock(start: Vector, end: Vector, options: BlockOptions): 
   const widthAxis = orthogonalizeVector(options.widthAxis ?? Z_AXIS, lengthAxis);
   return {
     order: resolveOrder(options.layer),
+    collider: { start, end, radius: thickness / 2 },
     buildShapes({ camera, palette }) {
       const center = projectVector(camera, getMidpoint(start, end));
       const cap = createFace(camera, lengthAxis, getDistance(start, end) / 2 - cornerRadius);

@@ -10,15 +10,13 @@ export const PULLEY_RADIUS = 5;
 
 /** An upholstered pad. Its surfaces are half its thickness from the line from `start` to `end`. */
 export function createPad(start: Vector, end: Vector, options: Partial<BlockOptions> = {}): Part {
-  const { thickness = PAD_THICKNESS } = options;
-  const block = createBlock(start, end, {
+  return createBlock(start, end, {
     width: 28,
+    thickness: PAD_THICKNESS,
     cornerRadius: 1.6,
     material: 'pad',
     ...options,
-    thickness,
   });
-  return { ...block, collider: { start, end, radius: thickness / 2 } };
 }
 
 /** A thin plate for the feet. */
