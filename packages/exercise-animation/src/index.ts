@@ -1,10 +1,8 @@
 export type { Figure } from './anatomy/bodies';
 export { ANIMATIONS, DEFINITIONS_BY_GROUP, findAnimation } from './animations/registry';
-export { createPalette, type Palette } from './drawing/palette';
-export type { Bounds, Shape } from './drawing/Shape';
-export { VOLUME_SHADER_SOURCE } from './drawing/volumeShader';
+export { createPalette } from './drawing/palette';
 export type { PhaseInterval } from './motion/Motion';
-export { getStepIndex, listStepIntervals, type StepInterval } from './motion/steps';
+export { listStepIntervals, type StepInterval } from './motion/steps';
 export type { ExerciseAnimation } from './scene/AnimationDefinition';
 export { buildFrame } from './scene/buildFrame';
 export { measureLoopBounds, measureStillBounds } from './scene/measureBounds';

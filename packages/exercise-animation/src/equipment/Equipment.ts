@@ -5,7 +5,7 @@ import type { PoseContext } from '../figure/FigureContext';
 import type { Camera } from '../math/camera';
 import type { Capsule } from '../math/capsule';
 
-export interface View {
+interface View {
   camera: Camera;
   palette: Palette;
 }

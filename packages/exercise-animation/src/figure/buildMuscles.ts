@@ -32,9 +32,11 @@ export function buildMuscles(context: FigureContext, surface: SegmentSurface): S
   function buildHighlight(muscles: readonly Muscle[], color: Color): Shape {
     const path: Path = [];
     for (const muscle of muscles) {
+      const patches = MUSCLE_PATCHES[muscle][segment];
+      if (!patches) continue;
       const isOneSided = segment === 'torso' && !MIDLINE_MUSCLES.includes(muscle);
       const highlightSigns = isOneSided ? context.workingSides : angleSigns;
-      for (const patch of MUSCLE_PATCHES[muscle][segment] ?? []) {
+      for (const patch of patches) {
         for (const angleSign of highlightSigns) path.push(...createPatch(loft, patch, angleSign));
       }
     }

@@ -16,7 +16,6 @@ const ROOT: Vector = { x: -7, y: 18.6, z: 0 };
 const UPRIGHT_DIRECTION: Vector = { x: -1.8, y: 1, z: 0 };
 const ALONG_NECK_DIRECTION: Vector = { x: -1.8, y: -2.2, z: 0.6 };
 const PAST_CROWN_DIRECTION: Vector = { x: 0.1, y: 1, z: 0 };
-const INVERTED_DIRECTION: Vector = { x: -1.2, y: 2.4, z: 0 };
 
 interface PonytailLink {
   origin: Vector;
@@ -24,16 +23,23 @@ interface PonytailLink {
   radius: number;
 }
 
+function getInversionWeight(head: Transform): number {
+  return smoothstep(0.05, 0.55, -head.up.y);
+}
+
 function getFaceDownWeight(head: Transform): number {
-  return smoothstep(0.4, 0.95, -head.forward.y);
+  return smoothstep(0.4, 0.95, -head.forward.y) * (1 - getInversionWeight(head));
 }
 
 function getRootDirection(head: Transform): Vector {
   const faceUpWeight = smoothstep(0.4, 0.8, head.forward.y);
-  const inversionWeight = smoothstep(0.05, 0.55, -head.up.y);
-  let direction = mixVectors(UPRIGHT_DIRECTION, ALONG_NECK_DIRECTION, getFaceDownWeight(head));
-  direction = mixVectors(direction, INVERTED_DIRECTION, inversionWeight);
-  direction = mixVectors(direction, PAST_CROWN_DIRECTION, faceUpWeight);
+  const inversionWeight = getInversionWeight(head);
+  const backward = mixVectors(UPRIGHT_DIRECTION, ALONG_NECK_DIRECTION, getFaceDownWeight(head));
+  const direction = mixVectors(
+    backward,
+    PAST_CROWN_DIRECTION,
+    Math.max(faceUpWeight, inversionWeight),
+  );
   return normalizeVector(transformDirection(head, direction));
 }
 

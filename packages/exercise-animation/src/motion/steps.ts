@@ -15,8 +15,3 @@ export function listStepIntervals({ keyframes }: Motion): StepInterval[] {
     endPhase: stepStarts[index + 1]?.phase ?? 1,
   }));
 }
-
-/** Returns the index of the catalog step that describes the movement at `phase`. */
-export function getStepIndex({ keyframes }: Motion, phase: number): number {
-  return keyframes.findLast((keyframe) => keyframe.phase <= phase % 1)?.stepIndex ?? 0;
-}

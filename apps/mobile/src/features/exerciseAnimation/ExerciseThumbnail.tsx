@@ -12,15 +12,19 @@ import { useStillUri } from './rendering/useStillUri';
 
 export const THUMBNAIL_SIZE = 52;
 
-function StillImage({ spec, size }: { spec: FigureSpec; size: number }): ReactNode {
-  // Rendering starts after the first layout, so that it does not delay the screen's content.
-  const [isLaidOut, setIsLaidOut] = useState(false);
+interface StillImageProps {
+  spec: FigureSpec;
+  size: number;
+  isLaidOut: boolean;
+}
+
+function StillImage({ spec, size, isLaidOut }: StillImageProps): ReactNode {
   const uri = useStillUri(spec, PixelRatio.getPixelSizeForLayoutSize(size), isLaidOut);
   if (uri === undefined) {
     return (
       <View
         testID="pendingThumbnail"
-        onLayout={() => setIsLaidOut(true)}
+
         style={{ width: size, height: size }}
       />
     );
@@ -50,9 +54,12 @@ export function ExerciseThumbnail({
 }: ExerciseThumbnailProps): ReactNode {
   const backgroundColor = useControlColor();
   const spec = useFigureSpec(exercise);
+  // Rendering starts after the first layout, so that it does not delay the screen's content.
+  const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <View
       aria-hidden
+      onLayout={() => setIsLaidOut(true)}
       style={[
         styles.frame,
         { width: size, height: size },
@@ -60,7 +67,7 @@ export function ExerciseThumbnail({
       ]}
     >
       {spec ? (
-        <StillImage spec={spec} size={size - spacing.xs} />
+        <StillImage spec={spec} size={size - spacing.xs} isLaidOut={isLaidOut} />
       ) : (
         <Icon glyph={WORKOUT_TYPE_ICONS[exercise.category]} size="large" color="textSecondary" />
       )}

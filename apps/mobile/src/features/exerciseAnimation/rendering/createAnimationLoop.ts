@@ -8,7 +8,8 @@ import {
 import { memoize, range } from 'es-toolkit';
 
 const FRAMES_PER_SECOND = 60;
-const MAX_FRAME_COUNT = 240;
+/** Keeps the heaviest loop under 15 MB. */
+const MAX_FRAME_COUNT = 216;
 /** Playback starts with every fourth frame, and gets smoother as the others are recorded. */
 const FIRST_PASS_STRIDE = 4;
 /** In the figure's centimetres. The floor shadow extends beyond the measured bounds. */
