@@ -20,6 +20,7 @@ export const MUSCLE_LABELS: Record<Muscle, string> = {
   quadriceps: 'Quads',
   hamstrings: 'Hamstrings',
   calves: 'Calves',
+  shins: 'Shins',
 };
 
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {

@@ -20,6 +20,7 @@ export const MUSCLES = [
   'quadriceps',
   'hamstrings',
   'calves',
+  'shins',
 ] as const;
 export const EQUIPMENT_TYPES = [
   'barbell',

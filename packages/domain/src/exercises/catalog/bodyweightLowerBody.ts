@@ -144,7 +144,7 @@ export const BODYWEIGHT_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
     equipment: 'bodyweight',
     loadType: 'bodyweight',
     measure: 'reps',
-    primaryMuscles: ['calves'],
+    primaryMuscles: ['shins'],
     secondaryMuscles: [],
     tempoSec: 2.5,
     steps: [

@@ -1,4 +1,4 @@
-import type { PlayerState, SetEntry } from '@workout-meal-log/domain/player';
+import { isSetInProgress, type PlayerState, type SetEntry } from '@workout-meal-log/domain/player';
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -26,6 +26,7 @@ export function HoldView({ state, entry }: { state: PlayerState; entry: SetEntry
     <Screen header={<PlayerHeader state={state} />} footer={<PlayerControls state={state} />}>
       <ExerciseAnimation
         exercise={exercise}
+        isHolding={isSetInProgress(state)}
         height={clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT)}
       />
       <ExerciseHeading
