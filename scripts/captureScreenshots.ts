@@ -6,6 +6,7 @@ import { draftSave } from '@workout-meal-log/domain/changes';
 import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildProfile, draftOnboarding } from '@workout-meal-log/test/builders/profile';
 import { BROWSER_CLOCK, openAppPage } from '@workout-meal-log/test/support/browser/appPage';
+import { waitForThumbnails } from '@workout-meal-log/test/support/browser/exercisePicker';
 import type { ScreenshotScenario } from '@workout-meal-log/test/support/browser/ScreenshotScenario';
 import {
   launchBrowser,
@@ -77,6 +78,7 @@ async function captureScenario(
       // The page learns of the new theme in its next frame.
       await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(REPAINT_DELAY_MS);
+      await waitForThumbnails(page);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${colorScheme}.png` });
     }
     console.log(`Captured ${scenario.name}`);

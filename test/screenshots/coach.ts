@@ -25,9 +25,7 @@ const MEAL_REQUEST = 'Two eggs and toast';
 const PLAN_REQUEST = 'Plan next week: two runs and a strength day';
 const EXERCISE_QUESTION = 'How do I bench press?';
 
-// The server dates its replies by the real time, so the phone must use it too.
-const now = new Date().toISOString();
-const today = toLocalDateTime(now, BROWSER_CLOCK.timeZone).date;
+const today = toLocalDateTime(BROWSER_CLOCK.now, BROWSER_CLOCK.timeZone).date;
 const planDrafts = [today, addDays(today, 4)].map((date) =>
   draftCreate('plannedWorkout', buildPlannedWorkout({ date, steps: [buildLiftStep(1)] })),
 );
@@ -37,7 +35,7 @@ function createScenario(
   prepare: ScreenshotScenario['prepare'],
   options: Partial<ScreenshotScenario> = {},
 ): ScreenshotScenario {
-  return { name, account: 'empty', now, prepare, ...options };
+  return { name, account: 'empty', prepare, ...options };
 }
 
 async function askCoach(page: Page, ...texts: string[]) {

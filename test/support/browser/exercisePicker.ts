@@ -18,5 +18,10 @@ export async function selectExercise(page: Page, name: string): Promise<void> {
 }
 
 export async function waitForThumbnails(page: Page): Promise<void> {
-  await page.getByTestId('pendingThumbnail').first().waitFor({ state: 'detached' });
+  await page
+    .getByTestId('pendingThumbnail')
+    .locator('..')
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'detached' });
 }

@@ -6,6 +6,7 @@ import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 
 import { startTestServer } from '../testServer';
+import { BROWSER_CLOCK } from './appPage';
 
 const STARTUP_RETRY_OPTIONS = { retries: 600, delay: 500 };
 const COLD_BUNDLE_TIMEOUT_MS = 900_000;
@@ -50,7 +51,7 @@ export async function startTestPreview(expoFlags: string[] = []): Promise<{
   addresses: PreviewAddresses;
   stop: () => Promise<void>;
 }> {
-  const server = await startTestServer();
+  const server = await startTestServer({ getNow: () => BROWSER_CLOCK.now });
   const port = String(await getPort({ host: 'localhost' }));
   const previewUrl = `http://localhost:${port}`;
   const bundler = runPreviewExpo(['start', '--web', '--localhost', '--port', port, ...expoFlags], {
