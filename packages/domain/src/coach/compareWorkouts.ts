@@ -1,37 +1,27 @@
-import { sumBy } from 'es-toolkit';
-
 import { SECONDS_PER_MINUTE } from '../dates';
 import type { ExerciseContext } from '../planner';
 import { computePace } from '../routes';
 import { computeAsleepMin, selectOneNightPerDate, type SleepNight } from '../sleep';
 import { DISPLAY_UNITS, type UnitSystem } from '../units';
-import { computeVolumeKg, type HeartRateSample, isWorkingSet, type Workout } from '../workouts';
+import {
+  computeAverageBpm,
+  computeVolumeKg,
+  type HeartRateSample,
+  isWorkingSet,
+  type Workout,
+} from '../workouts';
 import type { ComparedSession, WorkoutComparison } from './comparison';
 import { describeDuration, describeQuantity, toDisplayPace } from './phrases';
 
 // Two GPS recordings of one route differ by about this share.
 const SAME_DISTANCE_TOLERANCE = 0.02;
 const SIMILAR_SLEEP_MIN = 15;
-// A longer interval means that the sensor lost contact.
-const MAX_SAMPLE_INTERVAL_SEC = 60;
 
 export interface SessionRecord {
   workout: Workout;
   heartRates: HeartRateSample[];
   /** Any nights; the preferred one whose wake date is `workout.date` is used. */
   nights: SleepNight[];
-}
-
-/** Weights each sample by its interval, so that a densely sampled part counts no more. */
-function computeAverageBpm(samples: HeartRateSample[]): number | null {
-  if (samples.length === 0) return null;
-  const intervals = samples.map(({ bpm, offsetSec }, index) => {
-    const neighbour = samples[index + 1] ?? samples[index - 1];
-    const intervalSec = Math.abs((neighbour?.offsetSec ?? offsetSec) - offsetSec);
-    return { bpm, durationSec: Math.min(intervalSec || 1, MAX_SAMPLE_INTERVAL_SEC) };
-  });
-  const totalSec = sumBy(intervals, ({ durationSec }) => durationSec);
-  return Math.round(sumBy(intervals, ({ bpm, durationSec }) => bpm * durationSec) / totalSec);
 }
 
 function summarizeSession(

@@ -1,3 +1,4 @@
+export * from './heartRate';
 export * from './setLog';
 export * from './workout';
 export * from './workoutSamples';

@@ -5,7 +5,7 @@ export const CHART_RANGES = ['month', 'quarter', 'halfYear', 'year', 'all'] as c
 export type ChartRange = (typeof CHART_RANGES)[number];
 
 /** `null` for the whole history. */
-const RANGE_DAY_COUNTS = { month: 30, quarter: 91, halfYear: 182, year: 365, all: null };
+export const RANGE_DAY_COUNTS = { month: 30, quarter: 91, halfYear: 182, year: 365, all: null };
 
 export function getHistoryDates(range: ChartRange, today: LocalDate): DateRange {
   const dayCount = RANGE_DAY_COUNTS[range];

@@ -34,13 +34,14 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, value, onPress, ...props }: ListRowProps): ReactNode {
   const colors = useColors();
-  const separator = use(SeparatorContext) && { borderTopWidth: 1, borderColor: colors.separator };
+  // Every row has the border, so that a recycled row keeps its height.
+  const borderColor = use(SeparatorContext) ? colors.separator : 'transparent';
   const isTwoLine = subtitle !== undefined || props.children !== undefined;
 
   const content = (
     <>
       {props.leading}
-      <Row gap="sm" style={[styles.content, isTwoLine && styles.twoLine, separator]}>
+      <Row gap="sm" style={[styles.content, isTwoLine && styles.twoLine, { borderColor }]}>
         <Column style={styles.titles}>
           <Text
             variant={isTwoLine ? 'bodyStrong' : 'body'}
@@ -84,7 +85,7 @@ export function ListRow({ title, subtitle, value, onPress, ...props }: ListRowPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  content: { flex: 1, minHeight: size.listRow, paddingVertical: 6 },
+  content: { flex: 1, borderTopWidth: 1, minHeight: size.listRow, paddingVertical: 6 },
   twoLine: { minHeight: size.listRowTwoLine, paddingVertical: 10 },
   titles: { flex: 1 },
   value: { maxWidth: '55%' },

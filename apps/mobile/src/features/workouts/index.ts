@@ -7,7 +7,7 @@ export { SetKindButton } from './setTable/SetKindButton';
 export { getSetMarker, SET_KIND_LABELS } from './setTable/setKinds';
 export { SetTableHeader, SetTableRow } from './setTable/SetTableLayout';
 export { SetValueInput } from './setTable/SetValueInput';
-export { draftWorkoutDeletion } from './workoutDrafts';
+export { draftNewWorkout, draftWorkoutDeletion } from './workoutDrafts';
 export { readWorkoutsInRange } from './workoutQueries';
 export { WorkoutRow } from './WorkoutRow';
 export { WorkoutTypeOptions } from './WorkoutTypeOptions';

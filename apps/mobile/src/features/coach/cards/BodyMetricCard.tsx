@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { CardHeader } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { describeOptionalMeasurements, formatBodyWeight } from '../../body/describeBodyMetric';
+import { describeOptionalMeasurements, formatBodyWeight } from '../../body';
 import { ProposalCard } from '../../proposals';
 import { EntrySummary } from './EntrySummary';
 

@@ -9,9 +9,7 @@ import { CardHeader } from '../../../components/Card';
 import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
-import { formatDateRange } from '../../plan/calendar/formatDateRange';
-import { describeTemplate } from '../../plan/describePlan';
-import { DateLabel } from '../../plan/week/DateLabel';
+import { DateLabel, describeTemplate, formatDateRange } from '../../plan';
 import { ProposalCard } from '../../proposals';
 
 function formatTitle(plans: PlannedWorkout[], formatter: Formatter): string {

@@ -7,7 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Screen } from '../../../components/screen/Screen';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { TemplateDetails } from '../../plan/steps/TemplateDetails';
+import { TemplateDetails } from '../../plan';
 
 export function ProposedWorkoutScreen({
   route,

@@ -11,7 +11,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import type { ColorName } from '../../../theme/colors';
-import { formatTimeAsleep, listSleepStages } from '../../sleep/describeNight';
+import { formatTimeAsleep, listSleepStages } from '../../sleep';
 import type { Session, SessionPair } from './useSession';
 
 const BAR_HEIGHT = 16;

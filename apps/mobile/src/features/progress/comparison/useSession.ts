@@ -7,7 +7,7 @@ import { useRow } from '../../../account/useLogQuery';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { NO_BREAK_SPACE } from '../../../formatting/quantityFormatter';
 import { useExercises } from '../../exercises';
-import { useNight } from '../../sleep/useNight';
+import { useNight } from '../../sleep';
 import { type HeartRateSummary, summarizeHeartRate } from '../workoutDetail/heartRateSummary';
 import { listWorkoutStats, type WorkoutStat } from '../workoutDetail/workoutStats';
 

@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useLogQuery } from '../../../account/useLogQuery';
 import { Card } from '../../../components/Card';
-import { SegmentedControl } from '../../../components/form/SegmentedControl';
+import { type ChartRange, RANGE_DAY_COUNTS } from '../../../components/charts/chartRanges';
+import { RangeControl } from '../../../components/charts/RangeControl';
 import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { RECORD_DEPENDENCIES } from '../../records';
@@ -13,18 +14,13 @@ import { ExerciseChart } from './ExerciseChart';
 
 const PERIODS = ['quarter', 'halfYear', 'year', 'all'] as const;
 
-type Period = (typeof PERIODS)[number];
-
-const PERIOD_LABELS = { quarter: '3M', halfYear: '6M', year: '1Y', all: 'All' };
-const PERIOD_DAY_COUNTS = { quarter: 91, halfYear: 182, year: 365, all: null };
-
 export function ExerciseChartCard({ exercise }: { exercise: Exercise }): ReactNode {
   const formatter = useFormatter();
-  const [period, setPeriod] = useState<Period>('halfYear');
+  const [period, setPeriod] = useState<ChartRange>('halfYear');
   const results = useLogQuery({
     key: ['exerciseResults', exercise.id, period],
     dependsOn: RECORD_DEPENDENCIES,
-    read: (database) => readExerciseResults(database, exercise.id, PERIOD_DAY_COUNTS[period]),
+    read: (database) => readExerciseResults(database, exercise.id, RANGE_DAY_COUNTS[period]),
   });
 
   return (
@@ -35,13 +31,7 @@ export function ExerciseChartCard({ exercise }: { exercise: Exercise }): ReactNo
           results={results}
           measures={listChartMeasures(exercise, results, formatter)}
         />
-        <SegmentedControl
-          accessibilityLabel="Chart period"
-          options={PERIODS}
-          labels={PERIOD_LABELS}
-          value={period}
-          onChange={setPeriod}
-        />
+        <RangeControl options={PERIODS} value={period} onChange={setPeriod} />
       </Column>
     </Card>
   );

@@ -9,7 +9,6 @@ import { Button } from '../../../components/Button';
 import { Card, CardHeader } from '../../../components/Card';
 import { Column } from '../../../components/Stack';
 import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
-import { formatSpeedValue, getSpeedSymbol } from './formatSpeed';
 import { SplitRow } from './SplitRow';
 
 const COLLAPSED_SPLIT_COUNT = 12;
@@ -49,14 +48,14 @@ export function SplitsCard({ route, workoutType }: SplitsCardProps): ReactNode {
     return {
       label: formatSplitLabel(split, index, formatter),
       value: isRide
-        ? formatSpeedValue(split.paceSecPerKm, formatter)
+        ? formatter.formatSpeedValue(split.paceSecPerKm)
         : formatSplitPace(split, formatter),
       barFraction: Math.max(relativeSpeed ** BAR_CONTRAST_EXPONENT, MIN_BAR_FRACTION),
       isFastest: split === fastestSplit,
     };
   });
   const maxLabelLength = Math.max(...rows.map(({ label }) => label.length));
-  const detail = isRide ? `Speed in ${getSpeedSymbol(formatter)}` : `Pace per ${unit.symbol}`;
+  const detail = isRide ? `Speed in ${formatter.speedUnit.symbol}` : `Pace per ${unit.symbol}`;
 
   return (
     <Card>

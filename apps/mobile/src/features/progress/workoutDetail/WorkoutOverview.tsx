@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { Metric } from '../../../components/Metric';
 import { Column, Row } from '../../../components/Stack';
+import { Statistic } from '../../../components/Statistic';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
@@ -28,15 +28,12 @@ const SOURCE_LABELS: Record<Workout['source'], string | null> = {
 
 function StatItem({ label, value, isRecord }: WorkoutStat & { isRecord: boolean }): ReactNode {
   return (
-    <Column accessible aria-label={compact([label, value, isRecord && 'record']).join(', ')}>
-      <Row gap="xs">
-        <Text variant="footnote" color="textSecondary">
-          {label}
-        </Text>
-        {isRecord && <Icon glyph={Trophy} size="small" color="record" />}
-      </Row>
-      <Metric>{value}</Metric>
-    </Column>
+    <Statistic
+      label={label}
+      value={value}
+      aria-label={compact([label, value, isRecord && 'record']).join(', ')}
+      labelIcon={isRecord && <Icon glyph={Trophy} size="small" color="record" />}
+    />
   );
 }
 

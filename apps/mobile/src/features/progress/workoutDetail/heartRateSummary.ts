@@ -1,5 +1,5 @@
 import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
-import type { HeartRateSample } from '@workout-meal-log/domain/workouts';
+import { computeAverageBpm, type HeartRateSample } from '@workout-meal-log/domain/workouts';
 import { groupBy, meanBy, median, sortBy } from 'es-toolkit';
 
 import type { ChartPoint } from '../../../components/charts/chartLayout';
@@ -25,7 +25,7 @@ function insertGaps(points: ChartPoint[]): ChartPoint[] {
   });
 }
 
-/** Averages `samples` in equal time buckets, so that a densely sampled part weighs no more. */
+/** The points average `samples` in equal time buckets. */
 export function summarizeHeartRate(samples: HeartRateSample[]): HeartRateSummary {
   const lastOffsetSec = computeInterval(samples.map(({ offsetSec }) => offsetSec)).max;
   const bucketSec = Math.max(1, lastOffsetSec / BUCKET_COUNT);
@@ -35,7 +35,7 @@ export function summarizeHeartRate(samples: HeartRateSample[]): HeartRateSummary
     y: meanBy(bucket, ({ bpm }) => bpm),
   }));
   return {
-    averageBpm: Math.round(meanBy(points, ({ y }) => y)),
+    averageBpm: computeAverageBpm(samples) ?? 0,
     maxBpm: computeInterval(samples.map(({ bpm }) => bpm)).max,
     points: insertGaps(sortBy(points, ['x'])),
   };

@@ -3,8 +3,8 @@ import type { RecordMetric } from '@workout-meal-log/domain/records';
 import { computePace } from '@workout-meal-log/domain/routes';
 import { computeVolumeKg, isWorkingSet, type Workout } from '@workout-meal-log/domain/workouts';
 
+import { getPaceDisplay } from '../../../formatting/intensity';
 import type { QuantityFormatter } from '../../../formatting/quantityFormatter';
-import { formatSpeed } from './formatSpeed';
 
 export interface WorkoutStat {
   label: string;
@@ -28,10 +28,9 @@ export function listWorkoutStats(
   stats.push({ label: 'Time', value: time, recordMetrics: ['fastest', 'longest'] });
 
   const paceSecPerKm = computePace(durationSec, distanceM);
-  if (paceSecPerKm !== null && type === 'ride') {
-    stats.push({ label: 'Speed', value: formatSpeed(paceSecPerKm, formatter) });
-  } else if (paceSecPerKm !== null) {
-    stats.push({ label: 'Pace', value: formatter.formatPace(paceSecPerKm) });
+  if (paceSecPerKm !== null) {
+    const { label, format } = getPaceDisplay(type, formatter);
+    stats.push({ label, value: format(paceSecPerKm) });
   }
 
   const volumeKg = computeVolumeKg(sets, getExercise);
