@@ -1,75 +1,23 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { findLastSet, MONDAY, planSessions } from '@workout-meal-log/test/support/planner';
 import { sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { addDays } from '../dates';
 import { EQUIPMENT_TYPES, resolveExercise } from '../exercises';
-import {
-  estimateDurationSec,
-  type PlannedWorkout,
-  plannedWorkoutSchema,
-  type Step,
-} from '../plans';
+import { estimateDurationSec, plannedWorkoutSchema, type Step } from '../plans';
 import { UNIT_SYSTEMS } from '../units';
-import { createPlan, type PlannerContext } from './createPlan';
-import {
-  ENDURANCE_FOCUSES,
-  type PlanRequest,
-  type SessionRequest,
-  sessionRequestSchema,
-  STRENGTH_FOCUSES,
-  WEEKDAYS,
-} from './planRequest';
+import { ENDURANCE_FOCUSES, sessionRequestSchema, STRENGTH_FOCUSES, WEEKDAYS } from './planRequest';
 import { getWeekday } from './schedule';
 
-const MONDAY = '2026-06-08';
 const RECENT_RUN = buildWorkout({
   type: 'run',
   date: '2026-06-01',
   durationSec: 1800,
   distanceM: 6000,
 });
-
-function planSessions(
-  sessions: Partial<SessionRequest>[],
-  options: Partial<PlanRequest> = {},
-  context: Partial<PlannerContext> = {},
-) {
-  const defaultSession: SessionRequest = {
-    type: 'strength',
-    count: 1,
-    weekdays: [],
-    durationMin: null,
-    distanceM: null,
-    focus: null,
-  };
-  return createPlan(
-    {
-      period: 'next7Days',
-      excludedWeekdays: [],
-      equipment: [],
-      ...options,
-      sessions: sessions.map((session) => ({ ...defaultSession, ...session })),
-    },
-    {
-      today: MONDAY,
-      units: 'metric',
-      workouts: [],
-      existingPlans: [],
-      createdBy: 'coach',
-      createId: randomUUID,
-      ...context,
-    },
-  );
-}
-
-function findLastSet([plan]: PlannedWorkout[], exerciseId: string) {
-  return plan?.steps.find((step) => step.exerciseId === exerciseId)?.sets.at(-1);
-}
 
 test('separates two runs with a strength day and rest days', () => {
   const plans = planSessions([{ type: 'run', count: 2 }, { type: 'strength' }]);
@@ -128,6 +76,45 @@ test('prefers the variant of a movement that the user trains', () => {
   const [plan] = planSessions([{}], {}, { workouts });
 
   expect(plan?.steps[1]?.exerciseId).toBe('leg-press');
+});
+
+test.for([
+  ['barbell-row', 45],
+  ['dumbbell-curl', 8],
+] as const)('scales a first %s from the bench press', ([exerciseId, expectedKg]) => {
+  const workouts = [buildWorkout({ sets: [buildSet({ weightKg: 80, reps: 5 })] })];
+
+  const plans = planSessions([{ focus: 'upperBody' }], {}, { workouts });
+
+  expect(findLastSet(plans, exerciseId)?.weightKg).toBe(expectedKg);
+});
+
+test('does not scale a first squat from the bench press', () => {
+  const workouts = [buildWorkout({ sets: [buildSet({ weightKg: 80, reps: 5 })] })];
+
+  const plans = planSessions([{ focus: 'lowerBody' }], {}, { workouts });
+
+  expect(findLastSet(plans, 'back-squat')?.weightKg).toBe(20);
+});
+
+test('uses an exercise once when it suits two movements', () => {
+  const workouts = [buildWorkout({ sets: [buildSet({ exerciseId: 'leg-press' })] })];
+
+  const [plan] = planSessions([{ focus: 'lowerBody' }], {}, { workouts });
+
+  expect(plan?.steps.filter(({ exerciseId }) => exerciseId === 'leg-press')).toHaveLength(1);
+});
+
+test('needs no fixed bar in a workout without equipment', () => {
+  const plans = planSessions([{ focus: 'pull' }], { equipment: ['bodyweight'] });
+
+  expect(plans[0]?.steps[1]?.exerciseId).toBe('superman');
+});
+
+test('plans a single session soon', () => {
+  const existingPlans = [buildPlannedWorkout({ date: MONDAY })];
+
+  expect(planSessions([{ type: 'yoga' }], {}, { existingPlans })[0]?.date).toBe('2026-06-09');
 });
 
 test('paces a tempo run a little faster than recent runs', () => {

@@ -21,11 +21,15 @@ const SQUAT = defineCompound(
   'front-squat',
   'goblet-squat',
   'bulgarian-split-squat',
+  'hack-squat',
+  'smith-squat',
+  'seated-leg-press',
   'air-squat',
 );
 const HINGE = defineCompound(
   'romanian-deadlift',
   'deadlift',
+  'sumo-deadlift',
   'dumbbell-romanian-deadlift',
   'kettlebell-deadlift',
   'glute-bridge',
@@ -39,6 +43,8 @@ const CHEST_PRESS = defineCompound(
 const SHOULDER_PRESS = defineCompound(
   'overhead-press',
   'dumbbell-shoulder-press',
+  'standing-dumbbell-press',
+  'arnold-press',
   'machine-shoulder-press',
   'kettlebell-press',
   'pike-push-up',
@@ -47,6 +53,9 @@ const ROW = defineCompound(
   'barbell-row',
   'seated-cable-row',
   'dumbbell-row',
+  't-bar-row',
+  'bent-over-dumbbell-row',
+  'chest-supported-row',
   'machine-row',
   'kettlebell-high-pull',
   'inverted-row',
@@ -57,14 +66,26 @@ const PULLDOWN = defineCompound(
   'superman',
   'pull-up',
   'chin-up',
+  'assisted-pull-up',
 );
 const INCLINE_PRESS = defineAccessory(
   'incline-dumbbell-press',
   'incline-bench-press',
   'cable-crossover',
   'decline-push-up',
+  'dip',
+  'dumbbell-fly',
+  'pec-deck',
 );
-const LUNGE = defineAccessory('dumbbell-lunge', 'lunge', 'barbell-lunge');
+const LUNGE = defineAccessory(
+  'dumbbell-lunge',
+  'lunge',
+  'barbell-lunge',
+  'bulgarian-split-squat',
+  'step-up',
+  'leg-press',
+  'leg-extension',
+);
 const LEG_CURL = defineAccessory(
   'seated-leg-curl',
   'lying-leg-curl',
@@ -73,13 +94,27 @@ const LEG_CURL = defineAccessory(
   'glute-kickback',
 );
 const CALF_RAISE = defineAccessory('seated-calf-raise', 'dumbbell-calf-raise', 'calf-raise');
-const LATERAL_RAISE = defineAccessory('lateral-raise', 'machine-lateral-raise', 'upright-row');
+const LATERAL_RAISE = defineAccessory(
+  'lateral-raise',
+  'machine-lateral-raise',
+  'upright-row',
+  'cable-lateral-raise',
+);
 const REAR_RAISE = defineAccessory('face-pull', 'reverse-fly', 'reverse-pec-deck', 'bird-dog');
-const CURL = defineAccessory('dumbbell-curl', 'cable-curl', 'barbell-curl', 'hammer-curl');
+const CURL = defineAccessory(
+  'dumbbell-curl',
+  'cable-curl',
+  'barbell-curl',
+  'hammer-curl',
+  'preacher-curl',
+  'incline-curl',
+);
 const TRICEPS_EXTENSION = defineAccessory(
   'triceps-pushdown',
   'overhead-triceps-extension',
   'bench-dip',
+  'skull-crusher',
+  'cable-overhead-extension',
 );
 const PLANK = defineAccessory('plank', 'hollow-hold');
 const CRUNCH = defineAccessory('crunch', 'cable-crunch', 'sit-up');
@@ -121,6 +156,9 @@ export const STRENGTH_PROGRAMS: Record<StrengthFocus, { title: string; movements
       PLANK,
     ],
   },
-  pull: { title: 'Pull', movements: [ROW, PULLDOWN, REAR_RAISE, CURL, HINGE, LEG_RAISE] },
+  pull: {
+    title: 'Pull',
+    movements: [ROW, PULLDOWN, REAR_RAISE, CURL, LEG_RAISE, TWIST, STABILIZATION],
+  },
   core: { title: 'Core', movements: [PLANK, STABILIZATION, CRUNCH, TWIST, LEG_RAISE] },
 };

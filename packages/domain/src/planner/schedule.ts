@@ -1,4 +1,4 @@
-import { capitalize, difference, minBy, partition, sortBy, sumBy, uniq, zipWith } from 'es-toolkit';
+import { capitalize, differenceBy, minBy, partition, sortBy, uniq, zipWith } from 'es-toolkit';
 import pluralize from 'pluralize';
 
 import {
@@ -11,23 +11,28 @@ import {
   listDates,
   type LocalDate,
 } from '../dates';
-import {
-  type PlanRequest,
-  type Session,
-  UnfulfillableRequestError,
-  type Weekday,
-  WEEKDAYS,
-} from './planRequest';
+import type { PlannedWorkout, WorkoutTemplate } from '../plans';
+import type { Workout } from '../workouts';
+import { type PlanRequest, UnfulfillableRequestError, type Weekday, WEEKDAYS } from './planRequest';
+import { listLoadedMuscles } from './recovery';
+import { computeScheduleCost, type TrainingDay } from './scheduleCost';
 
-const SAME_DAY_COST = 100;
-const SAME_TYPE_COST_FACTOR = 2;
+// More than even spacing can save, so that sessions change order only to avoid a conflict.
+const REORDERING_COST = 10;
 
-interface TrainingDay {
-  date: LocalDate;
-  type: string;
+interface SessionDraft {
+  weekday: Weekday | null;
+  template: WorkoutTemplate;
 }
 
-type ScheduledSession = Session & { date: LocalDate };
+type Session = SessionDraft & Omit<TrainingDay, 'dayIndex'>;
+
+interface Day {
+  date: LocalDate;
+  dayIndex: number;
+}
+
+type ScheduledSession = Session & Day;
 
 export function getWeekday(date: LocalDate): Weekday {
   return WEEKDAYS[getWeekdayIndex(date)] ?? WEEKDAYS[0];
@@ -44,49 +49,65 @@ function getPeriodRange(period: PlanRequest['period'], today: LocalDate): DateRa
   }
 }
 
-function listCombinations(dates: LocalDate[], size: number): LocalDate[][] {
+function listCombinations(days: Day[], size: number): Day[][] {
   if (size === 0) return [[]];
-  return dates.flatMap((date, index) =>
-    listCombinations(dates.slice(index + 1), size - 1).map((laterDates) => [date, ...laterDates]),
+  return days.flatMap((day, index) =>
+    listCombinations(days.slice(index + 1), size - 1).map((laterDays) => [day, ...laterDays]),
   );
 }
 
-function computePairCost(first: TrainingDay, second: TrainingDay, gapDays: number): number {
-  const cost = gapDays === 0 ? SAME_DAY_COST : 1 / gapDays ** 2;
-  return first.type === second.type ? cost * SAME_TYPE_COST_FACTOR : cost;
+/** Returns every order of `sessions` in which exactly two are swapped. */
+function listSwappedOrders(sessions: Session[]): Session[][] {
+  return sessions.flatMap((first, firstIndex) =>
+    sessions.slice(0, firstIndex).map((second, secondIndex) => {
+      const order = [...sessions];
+      order[firstIndex] = second;
+      order[secondIndex] = first;
+      return order;
+    }),
+  );
 }
 
-/** Grows as sessions come closer to each other and to `existingDays`. */
-function computeScheduleCost(schedule: TrainingDay[], existingDays: TrainingDay[]): number {
-  return sumBy(schedule, (session) => {
-    const countGapDays = (other: TrainingDay): number =>
-      Math.abs(countDaysBetween(session.date, other.date));
-    const laterSessions = schedule.filter(({ date }) => date > session.date);
-    // A week is usually repeated, so its last day is adjacent to its first.
-    const internalCost = sumBy(laterSessions, (other) => {
-      const gapDays = countGapDays(other);
-      return computePairCost(session, other, Math.min(gapDays, DAYS_PER_WEEK - gapDays));
-    });
-    const externalCost = sumBy(existingDays, (day) =>
-      computePairCost(session, day, countGapDays(day)),
-    );
-    return internalCost + externalCost;
-  });
+function assignDay(
+  { weekday, template, type, loadedMuscles }: Session,
+  { date, dayIndex }: Day,
+): ScheduledSession {
+  return { weekday, template, type, loadedMuscles, date, dayIndex };
 }
 
-function scheduleNamedSessions(sessions: Session[], dates: LocalDate[]): ScheduledSession[] {
+function scheduleNamedSessions(sessions: Session[], days: Day[]): ScheduledSession[] {
   if (uniq(sessions.map(({ weekday }) => weekday)).length < sessions.length) {
     throw new UnfulfillableRequestError(
       'I plan one session a day. Which day should each one be on?',
     );
   }
   return sessions.map((session) => {
-    const date = dates.find((candidate) => getWeekday(candidate) === session.weekday);
-    if (date) return { ...session, date };
+    const day = days.find(({ date }) => getWeekday(date) === session.weekday);
+    if (day) return assignDay(session, day);
     throw new UnfulfillableRequestError(
       `${capitalize(session.weekday ?? '')} isn’t among the days left to plan. Try another day, or next week.`,
     );
   });
+}
+
+function findBestSchedule(
+  sessions: Session[],
+  days: Day[],
+  existingDays: TrainingDay[],
+): ScheduledSession[] | undefined {
+  const [namedSessions, openSessions] = partition(sessions, ({ weekday }) => weekday !== null);
+  const fixedSchedule = scheduleNamedSessions(namedSessions, days);
+  const openDays = differenceBy(days, fixedSchedule, ({ date }) => date);
+  const combinations = listCombinations(openDays, openSessions.length);
+
+  const candidates = [openSessions, ...listSwappedOrders(openSessions)].flatMap((order) =>
+    combinations.map((combination) => {
+      const schedule = [...fixedSchedule, ...zipWith(order, combination, assignDay)];
+      const orderCost = order === openSessions ? 0 : REORDERING_COST;
+      return { schedule, cost: computeScheduleCost(schedule, existingDays) + orderCost };
+    }),
+  );
+  return minBy(candidates, ({ cost }) => cost)?.schedule;
 }
 
 /**
@@ -95,31 +116,32 @@ function scheduleNamedSessions(sessions: Session[], dates: LocalDate[]): Schedul
  * @throws UnfulfillableRequestError when the allowed days cannot hold the sessions.
  */
 export function scheduleSessions(
-  sessions: Session[],
+  drafts: SessionDraft[],
   { period, excludedWeekdays }: PlanRequest,
   today: LocalDate,
-  existingDays: TrainingDay[],
+  otherWorkouts: (PlannedWorkout | Workout)[],
 ): ScheduledSession[] {
-  const range = getPeriodRange(period, today);
-  const dates = listDates(range).filter((date) => !excludedWeekdays.includes(getWeekday(date)));
-  const nearbyDays = existingDays.filter(
-    ({ date }) => date >= addDays(range.firstDate, -1) && date <= addDays(range.lastDate, 1),
-  );
+  const { firstDate, lastDate } = getPeriodRange(period, today);
+  const days = listDates({ firstDate, lastDate })
+    .map((date, dayIndex) => ({ date, dayIndex }))
+    .filter(({ date }) => !excludedWeekdays.includes(getWeekday(date)));
+  const [dateBefore, dateAfter] = [addDays(firstDate, -1), addDays(lastDate, 1)];
+  const existingDays = otherWorkouts
+    .filter(({ date }) => date >= dateBefore && date <= dateAfter)
+    .map((workout) => ({
+      dayIndex: countDaysBetween(firstDate, workout.date),
+      type: workout.type,
+      loadedMuscles: listLoadedMuscles(workout),
+    }));
+  const sessions = drafts.map((draft) => ({
+    ...draft,
+    type: draft.template.type,
+    loadedMuscles: listLoadedMuscles(draft.template),
+  }));
 
-  const [namedSessions, openSessions] = partition(sessions, ({ weekday }) => weekday !== null);
-  const fixedSchedule = scheduleNamedSessions(namedSessions, dates);
-  const openDates = difference(
-    dates,
-    fixedSchedule.map(({ date }) => date),
-  );
-  const schedules = listCombinations(openDates, openSessions.length).map((combination) => [
-    ...fixedSchedule,
-    ...zipWith(openSessions, combination, (session, date) => ({ ...session, date })),
-  ]);
-
-  const bestSchedule = minBy(schedules, (schedule) => computeScheduleCost(schedule, nearbyDays));
+  const bestSchedule = findBestSchedule(sessions, days, existingDays);
   if (bestSchedule) return sortBy(bestSchedule, ['date']);
   throw new UnfulfillableRequestError(
-    `That’s ${pluralize('session', sessions.length, true)} for ${pluralize('day', dates.length, true)}, and I plan one a day. Try fewer sessions or more days.`,
+    `That’s ${pluralize('session', sessions.length, true)} for ${pluralize('day', days.length, true)}, and I plan one a day. Try fewer sessions or more days.`,
   );
 }

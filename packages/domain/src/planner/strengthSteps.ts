@@ -1,6 +1,7 @@
 import type { Exercise } from '../exercises';
 import { createDefaultStep, createSets, type Step } from '../plans';
 import type { SetValues } from '../workouts';
+import { estimateFirstLoadKg } from './firstLoad';
 import { convertLoad, getStartingLoadKg, roundLoadDown } from './loads';
 import { findLastTopSet, type TrainingHistory } from './trainingHistory';
 
@@ -26,13 +27,13 @@ function computeSetValues(
     return { weightKg, [field]: lastSet?.[field] || defaultSet?.[field] };
   }
   if (exercise.loadType !== 'external') return { weightKg, reps: lastSet?.reps ?? reps };
-  if (!weightKg) return { reps, weightKg: getStartingLoadKg(exercise.equipment, history.units) };
+  if (!weightKg) return { reps, weightKg: estimateFirstLoadKg(exercise, reps, history) };
 
   const lastLift = { weightKg, reps: lastSet?.reps ?? reps };
   return { reps, weightKg: convertLoad(lastLift, reps, exercise.equipment, history.units) };
 }
 
-/** The targets follow the user's last top set of `exercise`, and are light without one. */
+/** The targets follow the user's last top set of `exercise`, and are cautious without one. */
 export function createExerciseStep(
   exercise: Exercise,
   { setCount, reps, restSec }: StepTargets,

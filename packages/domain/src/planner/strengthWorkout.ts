@@ -20,7 +20,16 @@ const DEFAULT_EXERCISE_COUNT = 5;
 const DEFAULT_SET_COUNT = 3;
 const SET_COUNTS = [2, 3, 4, 5];
 // Each set more or fewer than the default must bring the duration this much closer to its target.
-const SET_COUNT_PENALTY_SEC = 120;
+const SET_COUNT_PENALTY_SEC = 240;
+// These need a fixed bar, which a list of equipment does not imply.
+const FIXED_BAR_EXERCISE_IDS = [
+  'pull-up',
+  'chin-up',
+  'inverted-row',
+  'dip',
+  'hanging-leg-raise',
+  'hanging-knee-raise',
+];
 
 const WARM_UP_STEP = createStep({
   kind: 'reps',
@@ -35,17 +44,29 @@ interface Selection {
   exercise: Exercise;
 }
 
-/** Prefers an exercise that the user has done. An empty `equipment` allows everything. */
-function selectExercise(
-  movement: Movement,
+/** An empty `equipment` stands for a full gym. */
+function isAvailable(exercise: Exercise, equipment: Equipment[]): boolean {
+  if (equipment.length === 0) return true;
+  if (FIXED_BAR_EXERCISE_IDS.includes(exercise.id)) return false;
+  return exercise.equipment === 'bodyweight' || equipment.includes(exercise.equipment);
+}
+
+/** Prefers exercises that the user has done, and repeats none. */
+function selectExercises(
+  movements: Movement[],
   equipment: Equipment[],
   history: TrainingHistory,
-): Exercise | undefined {
-  const allowedEquipment = [...equipment, 'bodyweight'];
-  const exercises = movement.exerciseIds
-    .map((id) => resolveExercise(id, null))
-    .filter((exercise) => equipment.length === 0 || allowedEquipment.includes(exercise.equipment));
-  return exercises.find(({ id }) => findLastTopSet(history, id)) ?? exercises[0];
+): Selection[] {
+  const selections: Selection[] = [];
+  for (const movement of movements) {
+    const candidates = movement.exerciseIds
+      .filter((id) => selections.every(({ exercise }) => exercise.id !== id))
+      .map((id) => resolveExercise(id, null))
+      .filter((candidate) => isAvailable(candidate, equipment));
+    const exercise = candidates.find(({ id }) => findLastTopSet(history, id)) ?? candidates[0];
+    if (exercise) selections.push({ movement, exercise });
+  }
+  return selections;
 }
 
 function createWorkSteps(
@@ -83,10 +104,7 @@ export function createStrengthWorkout(
 ): WorkoutTemplate {
   const { title, movements } =
     STRENGTH_PROGRAMS[STRENGTH_FOCUSES.find((name) => name === focus) ?? 'fullBody'];
-  const selections = movements.flatMap((movement) => {
-    const exercise = selectExercise(movement, equipment, history);
-    return exercise ? [{ movement, exercise }] : [];
-  });
+  const selections = selectExercises(movements, equipment, history);
   const steps =
     durationMin === null
       ? addPhases(
