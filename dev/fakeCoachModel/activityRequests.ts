@@ -20,23 +20,42 @@ const SPORT_KEYWORDS: KeywordTable = {
   Swim: /\b(swim\w*|swam)\b/,
   Walk: /\bwalk\w*\b/,
   Hike: /\bhik(e|ed|ing)\b/,
+  Rowing: /\b(rowing|rowed|rower)\b/,
   Climbing: /\b(climb|boulder)\w*\b/,
 };
 const OTHER_SPORT_PATTERN =
-  /\b(tennis|padel|football|soccer|basketball|volleyball|golf|boxing|judo|karate|wrestling|pilates|rowing|skiing|dancing|hiit|crossfit)\b/;
+  /\b(tennis|padel|football|soccer|basketball|volleyball|golf|boxing|judo|karate|wrestling|pilates|skiing|dancing|hiit|crossfit)\b/;
+
+// A number without a unit, as in "50 push-ups" or "85 kg for 5".
+const REP_COUNT_PATTERN = /\b(?:did|for|x) ?(\d+)\b(?![.,]\d| ?(?:k|m\b|mi|lb|h\b|hour|sec|set))/;
+const BARE_WEIGHT_PATTERN =
+  /^(?:i'm |i am |down to |up to )*(\d{2,3}(?:[.,]\d+)? ?(?:kg|lbs?|(?= this morning)))(?: now| today| this morning| yesterday)?[.!]?$/;
+
+export function findOtherSport(text: string): string | null {
+  return findKeyword(text, SPORT_KEYWORDS) ?? findMatch(text, OTHER_SPORT_PATTERN);
+}
+
+function findUnlistedActivity(text: string): string | null {
+  return findMatch(text, /\b(?:hours?|min\w*) of ([a-z-]+)/) ?? findMatch(text, /\b(workout)\b/);
+}
+
+function findSingleSet(clause: string): { sets: number; reps: number } | null {
+  const reps =
+    findMatch(clause, REP_COUNT_PATTERN) ?? findMatch(clause, /(\d+) (?:reps|\w+[- ]?ups)\b/);
+  return reps ? { sets: 1, reps: Number(reps) } : null;
+}
 
 export function answerWorkoutReport(text: string): ModelReply | null {
   const exercises = text.split(/, |;| and | then /).flatMap((clause) => {
     const [name] = listExerciseNames(clause);
-    const setsAndReps = findSetsAndReps(clause);
+    const setsAndReps = findSetsAndReps(clause) ?? findSingleSet(clause);
     return name && setsAndReps ? { name, ...setsAndReps, weight: findWeight(clause) } : [];
   });
-  const sport = findKeyword(text, SPORT_KEYWORDS) ?? findMatch(text, OTHER_SPORT_PATTERN);
+  const sport = findOtherSport(text);
   const type = exercises.length > 0 ? 'strength' : findKeyword(text, SESSION_TYPE_KEYWORDS);
   const durationMin = findDurationMin(text);
   const distance = findDistance(text);
-  const title =
-    sport ?? type ?? (durationMin && findMatch(text, /\b(?:hours?|min\w*) of ([a-z-]+)/));
+  const title = sport ?? type ?? (durationMin && findUnlistedActivity(text));
   // "A chicken leg" has a keyword of a type, but nothing else of a workout.
   const hasEvidence =
     sport ??
@@ -61,7 +80,7 @@ export function answerMeasurement(text: string): ModelReply | null {
     findMatch(
       text,
       /\b(?:weigh(?:t|ed|-in)?|scale)\b\D*(\d+(?:[.,]\d+)? ?(?:kg|kilos?|lbs?|pounds)?)/,
-    ) ?? findMatch(text, /^(\d+(?:[.,]\d+)? ?(?:kg|lbs?))(?: today| this morning| yesterday)?\.?$/);
+    ) ?? findMatch(text, BARE_WEIGHT_PATTERN);
   const waist = findMatch(text, /\bwaist\D*(\d+(?:[.,]\d+)? ?(?:cm|inches|in\b)?)/);
   const bodyFatPct = text.includes('body fat')
     ? Number(findMatch(text, /(\d+(?:\.\d+)?) ?(?:%|percent)/))
@@ -77,6 +96,7 @@ export function answerMeasurement(text: string): ModelReply | null {
 
 export function answerTechniqueQuestion(text: string): ModelReply | null {
   if (!/\b(how (do|to|should|can)|show me|teach me|form|technique)\b/.test(text)) return null;
+  if (/\b(history|progress|best)\b/.test(text)) return null;
   const exercise =
     listExerciseNames(text)[0] ??
     findMatch(text, /\bhow (?:do i|to) do (?:an? |the )?([a-z -]{1,60})/);

@@ -13,12 +13,13 @@ import {
   answerTechniqueQuestion,
   answerWorkoutReport,
 } from './activityRequests';
+import { answerWithCannedReply } from './cannedReplies';
 import { createTextReply } from './fakeReply';
-import { answerFoodReport, answerPhoto } from './foodRequests';
+import { answerFoodQuestion, answerFoodReport, answerPhoto } from './foodRequests';
 import { normalizeRequest } from './keywords';
 import { answerPlanEditRequest } from './planEditRequests';
 import { answerPlanRequest } from './planRequests';
-import { answerHealthConcern, answerQuestion, describeLogRows, INTRODUCTION } from './questions';
+import { answerQuestion, describeLogRows, INTRODUCTION } from './questions';
 
 const LOG_DATA_PATTERN = /^<log_data>(.*?)<\/log_data>\n?/s;
 
@@ -43,11 +44,12 @@ function answerChatRequest(
 ): ModelReply | null {
   const text = normalizeRequest(request);
   return (
-    answerHealthConcern(text) ??
+    answerWithCannedReply(text) ??
+    answerFoodQuestion(catalog, text) ??
     answerTechniqueQuestion(text) ??
     answerComparisonRequest(text) ??
     answerQuestion(text, summary) ??
-    answerPlanEditRequest(text) ??
+    answerPlanEditRequest(text, summary) ??
     answerPlanRequest(text, summary.now.weekday) ??
     answerMeasurement(text) ??
     answerWorkoutReport(text) ??
@@ -61,19 +63,19 @@ function joinFollowUp(messages: ModelMessage[], request: string): string {
   return isFollowUp ? `${messages.at(-3)?.text ?? ''} ${request}` : request;
 }
 
+function answerToolResult(messages: ModelMessage[], logData: unknown): ModelReply {
+  if (!logData) return createTextReply('I couldn’t work that out. Try saying it another way.');
+  const { request } = splitLogData(messages.findLast(({ role }) => role === 'user')?.text ?? '');
+  return createTextReply(describeLogRows(logData, normalizeRequest(request)));
+}
+
 /** Picks a tool call by keyword and passes on the user's words, so the real tools do the work. */
 export function createFakeCoachModel(catalog: CatalogDatabase): CoachModel {
   return {
     async generateReply({ messages }) {
       const message = messages.at(-1);
       const { logData, request } = splitLogData(message?.text ?? '');
-      if (message?.role !== 'user') {
-        return createTextReply(
-          logData
-            ? describeLogRows(logData)
-            : 'I couldn’t work that out. Try saying it another way.',
-        );
-      }
+      if (message?.role !== 'user') return answerToolResult(messages, logData);
 
       const failure = SIMULATED_FAILURES.find(({ phrase }) =>
         request.toLowerCase().includes(phrase),

@@ -1,4 +1,4 @@
-import { MEALS, truncateToName } from '@workout-meal-log/domain/nutrition';
+import { MEALS, sumNutrients, truncateToName } from '@workout-meal-log/domain/nutrition';
 import {
   type CatalogDatabase,
   computeFoodNutrients,
@@ -6,13 +6,15 @@ import {
 } from '@workout-meal-log/food-catalog';
 import type { ModelReply } from '@workout-meal-log/server/src/services/CoachModel';
 
-import { createToolReply } from './fakeReply';
-import { listDays } from './keywords';
+import { createTextReply, createToolReply } from './fakeReply';
+import { findMatch, listDays } from './keywords';
 
 const INTRODUCTION_PATTERN =
-  /^(please )?(log|add|track|i('ve|’ve)? (just )?(ate|had|drank|eaten)|ate|had)\b:?/i;
+  /^((can|could) you )?(please )?(log|add|track|(i('ve|’ve)? )?(just )?(ate|had|made|drank|eaten))\b:?/i;
 const OCCASION_PATTERN =
-  /\b((for|at|as) (an? )?(breakfast|lunch|dinner|snack)|(breakfast|lunch|dinner)( today)?( was|:)|today|yesterday|tonight|this morning)(?!\w)/gi;
+  /\b((for|at|as|to) (an? )?(breakfast|lunch|dinner|snack)|(breakfast|lunch|dinner)( today| yesterday| last night)?( was|:)|(to )?today|yesterday|tonight|last night|this morning|(before|after) (the|my) \w+)(?!\w)/gi;
+const FOOD_QUESTION_PATTERN =
+  /(?:^can i (?:eat|have)|\b(?:calories|protein) (?:are |is )?in) (.+?)(?: today)?\??$/;
 
 const CANNED_ESTIMATE = { kcal: 250, proteinG: 10, carbsG: 30, fatG: 10 };
 const CANNED_PLATE = {
@@ -34,6 +36,20 @@ export function answerPhoto(request: string): ModelReply {
   return createToolReply('logFood', { ...CANNED_PLATE, ...readOccasion(request) });
 }
 
+export function answerFoodQuestion(catalog: CatalogDatabase, text: string): ModelReply | null {
+  const description = findMatch(text, FOOD_QUESTION_PATTERN);
+  if (!description) return null;
+  const { items, unmatchedWords } = parseMealText(catalog, truncateToName(description));
+  if (items.length === 0 || unmatchedWords.length > 0) return null;
+
+  const { kcal, proteinG } = sumNutrients(
+    items.map(({ food, weightG }) => computeFoodNutrients(food, weightG)),
+  );
+  return createTextReply(
+    `That’s about ${Math.round(kcal).toLocaleString('en-US')} kcal, with ${Math.round(proteinG)} g of protein.`,
+  );
+}
+
 /** Words that the catalog lacks become one food with a canned estimate. */
 export function answerFoodReport(
   catalog: CatalogDatabase,
@@ -44,7 +60,7 @@ export function answerFoodReport(
   const description = truncateToName(
     sentence
       .replace(INTRODUCTION_PATTERN, '')
-      .replace(/[.\s]+$/, '')
+      .replace(/[.?!\s]+$/, '')
       .trim(),
   );
   const { items, unmatchedWords } = parseMealText(catalog, description);

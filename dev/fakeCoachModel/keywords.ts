@@ -1,6 +1,11 @@
 // Each function reads one value from a request that has passed through `normalizeRequest`.
 import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
-import { type Weekday, WEEKDAYS } from '@workout-meal-log/domain/planner';
+import {
+  SESSION_DURATION_RANGE_MIN,
+  type Weekday,
+  WEEKDAYS,
+} from '@workout-meal-log/domain/planner';
+import { clamp } from 'es-toolkit';
 
 const NUMBER_WORDS = [
   'zero',
@@ -17,16 +22,17 @@ const NUMBER_WORDS = [
 ];
 const NUMBER_WORD_PATTERN = new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g');
 const DAY_PATTERN = new RegExp(`\\b(today|tomorrow|yesterday|${WEEKDAYS.join('|')})`, 'g');
+const POLITE_PREFIX_PATTERN = /^((can|could|would) you )?(please )?/;
 
 /** The first key whose pattern matches wins. */
 export type KeywordTable = Record<string, RegExp>;
 
 export const SESSION_TYPE_KEYWORDS: KeywordTable = {
   ride: /\b(rides?|rode|bikes?|biked|biking|cycl\w+|spin)\b/,
-  run: /\b(runs?|running|ran|jog\w*|\d+k|marathon|cardio)\b/,
-  yoga: /\b(yoga|stretch\w*|mobility)\b/,
+  run: /\b(runs?|running|ran|jog\w*|\d+k|marathon|cardio|intervals)\b/,
+  yoga: /\b(yoga|stretch\w*|mobility|something (easy|gentle))\b/,
   strength:
-    /\b(strength|lift\w*|gym|weights|(upper|lower|full)[- ]body|legs?|push|pull|core|abs|arms?|chest|muscle)\b/,
+    /\b(strength|lift\w*|gym|weights|(upper|lower|full)[- ]body|(?<!chicken |turkey )legs?|push|pull|core|abs|arms?|chest)\b/,
 };
 
 export function normalizeRequest(text: string): string {
@@ -36,7 +42,10 @@ export function normalizeRequest(text: string): string {
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word)))
     .replace(/\btwice\b/g, '2 times')
     .replace(/\ba couple of\b/g, '2')
-    .trim();
+    .trim()
+    .replace(POLITE_PREFIX_PATTERN, '')
+    .replace(/^(what|how) about\b/, 'i want')
+    .replace(/\btonight\b/g, 'today');
 }
 
 export function findKeyword(text: string, table: KeywordTable): string | null {
@@ -49,19 +58,23 @@ export function findMatch(text: string, pattern: RegExp): string | null {
 }
 
 export function listDays(text: string): string[] {
-  return text.match(DAY_PATTERN) ?? [];
+  return text.replace('last night', 'yesterday').match(DAY_PATTERN) ?? [];
 }
 
 export function listWeekdays(text: string): Weekday[] {
   const expandedText = text.replace('weekend', 'saturday sunday');
   return WEEKDAYS.filter((weekday) =>
-    new RegExp(`\\b(${weekday}|${weekday.slice(0, 3)}\\b)`).test(expandedText),
+    new RegExp(`\\b(${weekday}|${weekday.slice(0, 3)}r?s?\\b)`).test(expandedText),
   );
 }
 
 export function findDurationMin(text: string): number | null {
-  const [, clockMinutes, clockSeconds] = /\bin (\d+):(\d\d)\b/.exec(text) ?? [];
-  if (clockMinutes) return Number(clockMinutes) + Number(clockSeconds) / SECONDS_PER_MINUTE;
+  const [, clockHours = 0, clockMinutes, clockSeconds] =
+    /\bin (?:(\d+):)?(\d+):(\d\d)\b/.exec(text) ?? [];
+  if (clockMinutes) {
+    const wholeMinutes = Number(clockHours) * MINUTES_PER_HOUR + Number(clockMinutes);
+    return wholeMinutes + Number(clockSeconds) / SECONDS_PER_MINUTE;
+  }
 
   const numericText = text
     .replace(/\ban hour and a half\b/, '90 min')
@@ -72,12 +85,22 @@ export function findDurationMin(text: string): number | null {
   return Math.round(hours * MINUTES_PER_HOUR + minutes) || null;
 }
 
+export function findSessionMinutes(text: string): number | null {
+  const durationMin = findDurationMin(text);
+  const { min, max } = SESSION_DURATION_RANGE_MIN;
+  return durationMin && clamp(Math.round(durationMin), min, max);
+}
+
 export function findDistance(text: string): string | null {
-  return findMatch(text, /(\d[\d.,]* ?(?:km|k|mi|miles?|m|kilomet\w+|met(?:er|re)s))\b/);
+  const numericText = text.replace(/half[- ]marathon/, '21.1 km').replace('marathon', '42.2 km');
+  return findMatch(numericText, /(\d[\d.,]* ?(?:km|k|mi|miles?|m|kilomet\w+|met(?:er|re)s))\b/);
 }
 
 export function findWeight(text: string): string | null {
-  return findMatch(text, /(\d[\d.,]* ?(?:kg|kilo|lb|pound)s?)\b/);
+  return (
+    findMatch(text, /(\d[\d.,]* ?(?:kg|kilo|lb|pound)s?)\b/) ??
+    findMatch(text, /(?:\bat|@) ?(\d+(?:[.,]\d+)?)/)
+  );
 }
 
 export function findSetsAndReps(text: string): { sets: number; reps: number } | null {

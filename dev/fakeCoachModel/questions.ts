@@ -3,16 +3,15 @@ import { addDays } from '@workout-meal-log/domain/dates';
 import { TRAINING_HISTORY_DAYS } from '@workout-meal-log/domain/planner';
 import type { LogSummary } from '@workout-meal-log/server/src/features/logTools';
 import type { ModelReply } from '@workout-meal-log/server/src/services/CoachModel';
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import { listExerciseNames } from './exerciseNames';
 import { createTextReply, createToolReply } from './fakeReply';
-import { findKeyword, type KeywordTable, listDays } from './keywords';
+import { findKeyword, type KeywordTable, listDays, SESSION_TYPE_KEYWORDS } from './keywords';
 
 const QUESTION_PATTERN =
-  /^(what|what's|how|how's|when|did|do|am|is|are|have|should|which|who|show|tell)\b/;
-const HEALTH_CONCERN_PATTERN = /\b(wrong with|injur\w+|lump|rash|aches?|pills?|stop taking)\b.*\?/;
+  /^(what|what's|how|how's|when|did|do (i|you)|am|is|are|have|should|which|who|show|tell)\b|\b(left|remaining)( today)?\?/;
 const MAX_QUOTED_ROW_COUNT = 3;
 
 export const INTRODUCTION =
@@ -20,9 +19,9 @@ export const INTRODUCTION =
 
 const TOPIC_KEYWORDS: KeywordTable = {
   sleep: /\b(sleep|slept)\b/,
-  food: /\b(eat|ate|eaten|food|meals?)\b/,
+  food: /\b(eat|ate|eaten|food|meals?|breakfast|lunch|dinner)\b/,
   body: /\b(weigh\w*|waist|body fat)\b/,
-  plan: /\b(plan\w*|schedule\w*|next|tomorrow|should i (do|train))\b/,
+  plan: /\b(plan\w*|schedule\w*|next|tomorrow|do i have|should i (do|train))\b/,
   workouts: /\b(workouts?|work out|train\w*|runs?|ran|rides?|lift\w*)\b/,
 };
 
@@ -30,6 +29,7 @@ const rowsSchema = z.object({
   rows: z.array(
     z.object({
       date: z.string(),
+      type: z.string().optional(),
       title: z.string().optional(),
       distance: z.string().optional(),
       duration: z.string().optional(),
@@ -70,19 +70,11 @@ function answerTrendQuestion(text: string, { weight }: LogSummary): string | nul
   return `Your trend weight is ${weight.trend}${change ?? ''}.`;
 }
 
-/** Stands in for a model's judgement on what the server's own filter lets through. */
-export function answerHealthConcern(text: string): ModelReply | null {
-  if (!HEALTH_CONCERN_PATTERN.test(text)) return null;
-  return createTextReply(
-    'I’m an AI and can’t give medical advice. Please ask a doctor about that.',
-  );
-}
-
 export function answerQuestion(text: string, summary: LogSummary): ModelReply | null {
   const isReport = /^did (?!i\b|my\b)/.test(text) && !text.includes('?');
   if (!QUESTION_PATTERN.test(text) || isReport) return null;
 
-  const [day] = listDays(text.replace('last night', 'today'));
+  const [day] = listDays(text.replace(/(sleep|slept) last night/, 'today'));
   const isAboutToday = (day ?? 'today') === 'today' && !text.includes('week');
   const answer =
     (isAboutToday ? answerNutritionQuestion(text, summary) : null) ??
@@ -100,16 +92,18 @@ export function answerQuestion(text: string, summary: LogSummary): ModelReply | 
     : createTextReply(INTRODUCTION);
 }
 
-/** Words the result of `readLog`. */
-export function describeLogRows(data: unknown): string {
-  const { rows, omittedRowCount } = rowsSchema.parse(data);
+/** Words the result of `readLog`, keeping the type of workout that `question` names. */
+export function describeLogRows(data: unknown, question: string): string {
+  const { rows: allRows, omittedRowCount } = rowsSchema.parse(data);
+  const namedType = findKeyword(question, SESSION_TYPE_KEYWORDS);
+  const rows = allRows.filter(({ type }) => !type || !namedType || type === namedType);
   if (rows.length === 0) return 'I found nothing for those days.';
 
   const lines = rows
     .slice(0, MAX_QUOTED_ROW_COUNT)
     .map(({ date, kcal, foods, exercises, ...labels }) => {
       const details = [
-        ...Object.values(labels),
+        ...Object.values(omit(labels, ['type'])),
         kcal && `${kcal.toLocaleString('en-US')} kcal`,
         ...foods,
         exercises[0],

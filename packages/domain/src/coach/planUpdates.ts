@@ -36,9 +36,25 @@ export function describeSets(sets: SetValues[], units: UnitSystem): string {
   return load === null ? volume : `${volume} at ${load}`;
 }
 
+/** `75 kg × 5, 82.5 kg × 5` */
+function describeEachSet(sets: SetValues[], units: UnitSystem): string {
+  return sets
+    .filter(({ kind }) => kind !== 'warmUp')
+    .map((set) =>
+      compact([
+        set.weightKg && describeWeight(set.weightKg, units),
+        describeAmount(set, units),
+      ]).join(' × '),
+    )
+    .join(', ');
+}
+
 function describeSetChange(before: SetValues[], after: SetValues[], units: UnitSystem): string {
   const beforeParts = describeSetParts(before, units);
   const afterParts = describeSetParts(after, units);
+  if (isEqual(beforeParts, afterParts)) {
+    return `${describeEachSet(before, units)} → ${describeEachSet(after, units)}`;
+  }
   if (beforeParts.volume === afterParts.volume && beforeParts.load && afterParts.load) {
     return `${beforeParts.load} → ${afterParts.load}`;
   }

@@ -8,6 +8,17 @@ import { nameSchema } from '@workout-meal-log/domain/fields';
 import { UnfulfillableRequestError } from '@workout-meal-log/domain/planner';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 
+const GENERIC_WORDS = ['', 'my', 'the', 'day', 'session', 'training', 'workout'];
+const SYNONYMS = new Map([
+  ['leg', 'lower'],
+  ['bike', 'ride'],
+  ['cycling', 'ride'],
+  ['jog', 'run'],
+  ['running', 'run'],
+  ['gym', 'strength'],
+  ['lifting', 'strength'],
+]);
+
 export const optionalNameSchema = nameSchema.nullable().default(null);
 export const workoutNameSchema = optionalNameSchema.describe('Its title or type');
 
@@ -25,14 +36,24 @@ export function requireExercise(exercises: readonly Exercise[], name: string): E
   );
 }
 
-/** Keeps the workouts whose title or type has every word of `name`; all of them for `null`. */
+/** Returns the words of `name` that can identify a workout, in the singular. */
+export function listNameTerms(name: string | null): string[] {
+  const words = normalizeExerciseName(name ?? '').split(' ');
+  return words
+    .map((word) => word.replace(/(..)s$/, '$1'))
+    .filter((term) => !GENERIC_WORDS.includes(term));
+}
+
+/** Keeps the workouts whose title or type has every term of `name`; all of them for `null`. */
 export function filterByName<Item extends Pick<Workout, 'title' | 'type'>>(
   workouts: Item[],
   name: string | null,
 ): Item[] {
-  const words = normalizeExerciseName(name ?? '').split(' ');
+  const terms = listNameTerms(name);
   return workouts.filter(({ title, type }) => {
-    const text = normalizeExerciseName(`${title} ${type}`);
-    return words.every((word) => text.includes(word));
+    const words = normalizeExerciseName(`${title} ${type}`).split(' ');
+    return terms.every((term) =>
+      words.some((word) => word.startsWith(term) || word === SYNONYMS.get(term)),
+    );
   });
 }

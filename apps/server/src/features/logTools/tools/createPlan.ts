@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { countDaysBetween, DAYS_PER_WEEK } from '@workout-meal-log/domain/dates';
+import { addDays, DAYS_PER_WEEK } from '@workout-meal-log/domain/dates';
 import {
+  countRecoveryConflicts,
   createPlan,
   planOptionsSchema,
   sessionRequestSchema,
@@ -17,12 +18,10 @@ import { readOpenPlans, readTrainingHistory } from '../userLog';
 
 const sessionSchema = sessionRequestSchema.extend({ distance: createQuantitySchema('5 km') });
 
-function describeSchedule(plans: PlannedWorkout[]): string {
+function describeSchedule(plans: PlannedWorkout[], existingPlans: PlannedWorkout[]): string {
   if (plans.length === 1) return 'Here’s your session.';
-  const hasRestDays = plans.every(({ date }, index) => {
-    const nextPlan = plans[index + 1];
-    return !nextPlan || countDaysBetween(date, nextPlan.date) > 1;
-  });
+  const trainingDates = [...plans, ...existingPlans].map(({ date }) => date);
+  const hasRestDays = plans.every(({ date }) => !trainingDates.includes(addDays(date, 1)));
   return hasRestDays
     ? 'Here’s a week with a rest day after each session.'
     : `Here’s a week of ${plans.length} sessions.`;
@@ -35,12 +34,15 @@ function describePlan(
 ): string {
   const hasHistory = intersectionBy(plans, workouts, ({ type }) => type).length > 0;
   const sharesDate = intersectionBy(plans, existingPlans, ({ date }) => date).length > 0;
+  const lacksRecovery = countRecoveryConflicts(plans, [...workouts, ...existingPlans]) > 0;
   return compact([
-    describeSchedule(plans),
+    describeSchedule(plans, existingPlans),
     hasHistory
       ? 'The targets build on your recent workouts, and anything new starts light.'
       : 'The targets start light, because I have no recent workouts like this to go on.',
     sharesDate && 'It shares a day with a workout that you already have planned.',
+    lacksRecovery &&
+      'The same muscles work hard twice without a rest day, so go lighter the second time.',
   ]).join(' ');
 }
 

@@ -75,7 +75,7 @@ export async function readWorkoutRows(
       .filter((group) => exerciseId === null || group.exerciseId === exerciseId)
       .map((group) => describeExercise(group, log));
     if (exerciseId !== null && exercises.length === 0) return [];
-    return { ...createWorkoutRow(workout, log), exercises };
+    return { ...createWorkoutRow(workout, log), type: workout.type, exercises };
   });
 }
 
@@ -83,6 +83,7 @@ export async function readPlanRows(log: UserLog, range: DateRange): Promise<obje
   const plans = await readRowsInRange(log, 'plannedWorkout', range);
   return plans.reverse().map((plan) => ({
     ...createSessionRow(plan),
+    type: plan.type,
     status: plan.status,
     exercises: plan.steps.filter(isWorkStep).map((step) => describeExercise(step, log)),
   }));

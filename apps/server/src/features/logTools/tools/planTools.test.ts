@@ -1,4 +1,5 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { createSets, createStep } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
@@ -6,6 +7,10 @@ import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/co
 import { describe, expect } from 'vitest';
 
 const FRIDAY_PLAN = draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-12' }));
+const SATURDAY_RUN = draftCreate(
+  'plannedWorkout',
+  buildPlannedWorkout({ date: '2026-06-13', type: 'run', title: 'Track intervals' }),
+);
 
 describe('createPlan', () => {
   test('plans the requested sessions of next week', async ({ user }) => {
@@ -28,6 +33,22 @@ describe('createPlan', () => {
     expect(card.plannedWorkouts[0]?.steps[1]?.sets.map(({ weightKg }) => weightKg)).toEqual([
       35, 70, 70, 70,
     ]);
+  });
+
+  test('warns when a named day leaves no time to recover', async ({ user }) => {
+    await pushDrafts(user, [FRIDAY_PLAN]);
+
+    const { reply } = await sendCoachMessage(user, 'Plan a push day on Saturday');
+
+    expect(reply.text).toContain('The same muscles work hard twice without a rest day');
+  });
+
+  test('does not call a day with a planned workout a rest day', async ({ user }) => {
+    await pushDrafts(user, [FRIDAY_PLAN]);
+
+    const { reply } = await sendCoachMessage(user, 'Plan yoga on Thursday and Sunday');
+
+    expect(reply.text).toMatch(/^Here’s a week of 2 sessions/);
   });
 
   test('explains why too many sessions do not fit', async ({ user }) => {
@@ -66,6 +87,54 @@ describe('updatePlan', () => {
       '2026-06-19',
       '2026-06-21',
     ]);
+  });
+
+  test('edits the saved workout that is named while a proposal is open', async ({ user }) => {
+    await pushDrafts(user, [SATURDAY_RUN]);
+    await sendCoachMessage(user, 'Plan next week: 3 strength days and a ride on Sunday');
+
+    const { updates } = await requestCard(user, 'move track intervals to Sunday', 'planUpdate');
+
+    expect(updates).toMatchObject([{ after: { title: 'Track intervals', date: '2026-06-14' } }]);
+  });
+
+  test('takes "leg day" as the lower body workout', async ({ user }) => {
+    const plan = buildPlannedWorkout({ date: '2026-06-13', title: 'Lower body' });
+    await pushDrafts(user, [FRIDAY_PLAN, draftCreate('plannedWorkout', plan)]);
+
+    const { updates } = await requestCard(user, 'Cancel leg day', 'planUpdate');
+
+    expect(updates[0]?.before.title).toBe('Lower body');
+  });
+
+  test('says when no workout has the name', async ({ user }) => {
+    await pushDrafts(user, [FRIDAY_PLAN]);
+
+    const { reply } = await sendCoachMessage(user, 'Move pilates to Sunday');
+
+    expect(reply.text).toMatch(/^I couldn’t find that workout/);
+  });
+
+  test('asks which of several workouts to remove', async ({ user }) => {
+    await pushDrafts(user, [FRIDAY_PLAN, SATURDAY_RUN]);
+
+    const { reply } = await sendCoachMessage(user, 'Cancel my workout');
+
+    expect(reply.text).toMatch(/^Which workout do you mean/);
+  });
+
+  test('lists each set when the top set is unchanged', async ({ user }) => {
+    const sets = [75, 80].flatMap((weightKg) => createSets(1, { reps: 5, weightKg }));
+    const steps = [createStep({ kind: 'reps', exerciseId: 'bench-press', sets })];
+    await pushDrafts(user, [
+      draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-12', steps })),
+    ]);
+
+    const { updates } = await requestCard(user, 'Bump my bench to 80 kg', 'planUpdate');
+
+    expect(updates[0]?.descriptions[0]?.replaceAll('\u00A0', ' ')).toBe(
+      'Bench press: 75 kg × 5, 80 kg × 5 → 80 kg × 5, 80 kg × 5',
+    );
   });
 
   test('does not find the plan of another user', async ({ subscriber, user }) => {

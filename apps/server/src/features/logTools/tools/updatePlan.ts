@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { daySchema, resolveDay } from '../dayInput';
 import { createReply, defineTool, type ToolContext, type ToolResult } from '../logTool';
-import { filterByName, workoutNameSchema } from '../nameInput';
+import { filterByName, listNameTerms, workoutNameSchema } from '../nameInput';
 import { readOpenPlans } from '../userLog';
 import { applyPlanEdit, findPlannedExercise, planEditSchema } from './planEdit';
 
@@ -18,6 +18,17 @@ const inputSchema = z.object({
   day: daySchema.describe('The day that it is planned for'),
   ...planEditSchema.shape,
 });
+
+/** Other edits default to the next workout, but a move or a removal is never guessed. */
+function isTargetAmbiguous(
+  { action, workout, day }: z.infer<typeof inputSchema>,
+  savedPlans: PlannedWorkout[],
+  { proposedPlans }: ToolContext,
+): boolean {
+  const isUnnamed = day === null && listNameTerms(workout).length === 0;
+  const candidates = proposedPlans.length > 0 ? proposedPlans : savedPlans;
+  return (action === 'move' || action === 'remove') && isUnnamed && candidates.length > 1;
+}
 
 /** Prefers the first match, and among matches one that has the named exercise. */
 function findTargetPlan(
@@ -66,6 +77,10 @@ export const updatePlanTool = defineTool({
     // A workout that was missed in the last week can still be moved, but a coming one is preferred.
     const openPlans = await readOpenPlans(context, addDays(context.today, -DAYS_PER_WEEK));
     const savedPlans = sortBy(openPlans, [({ date }) => date < context.today]);
+    if (isTargetAmbiguous(input, savedPlans, context)) {
+      return createReply('Which workout do you mean? Ask again with its name or its day.');
+    }
+
     const before = findTargetPlan([...context.proposedPlans, ...savedPlans], input, context);
     if (!before)
       return createReply('I couldn’t find that workout in your plan. Which day is it on?');
