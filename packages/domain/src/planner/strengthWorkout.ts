@@ -21,7 +21,7 @@ const DEFAULT_SET_COUNT = 3;
 const SET_COUNTS = [2, 3, 4, 5];
 // Each set more or fewer than the default must bring the duration this much closer to its target.
 const SET_COUNT_PENALTY_SEC = 240;
-// These need a fixed bar, which a list of equipment does not imply.
+// These need a fixed bar, which only a barbell's rack implies.
 const FIXED_BAR_EXERCISE_IDS = [
   'pull-up',
   'chin-up',
@@ -47,7 +47,7 @@ interface Selection {
 /** An empty `equipment` stands for a full gym. */
 function isAvailable(exercise: Exercise, equipment: Equipment[]): boolean {
   if (equipment.length === 0) return true;
-  if (FIXED_BAR_EXERCISE_IDS.includes(exercise.id)) return false;
+  if (FIXED_BAR_EXERCISE_IDS.includes(exercise.id)) return equipment.includes('barbell');
   return exercise.equipment === 'bodyweight' || equipment.includes(exercise.equipment);
 }
 
