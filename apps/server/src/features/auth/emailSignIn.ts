@@ -3,12 +3,16 @@ import {
   type Session,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@workout-meal-log/domain/api';
+import { isAPIError } from 'better-auth/api';
+import { retry } from 'es-toolkit';
 
 import { ApiError } from '../../http/errors';
 import type { Mail } from '../../services/Mailer';
 import type { ServerServices } from '../../services/ServerServices';
 import { completeSignIn } from './completeSignIn';
 import type { Auth } from './createAuth';
+
+const MAX_CODE_RETRY_COUNT = 5;
 
 function buildSignInMail(email: string, code: string): Mail {
   const paragraphs = [
@@ -24,7 +28,11 @@ function buildSignInMail(email: string, code: string): Mail {
 }
 
 export function createSignInCode(auth: Auth, email: string): Promise<string> {
-  return auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+  // better-auth fails when a concurrent request for the same address replaces the new code.
+  return retry(() => auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }), {
+    retries: MAX_CODE_RETRY_COUNT,
+    shouldRetry: isAPIError,
+  });
 }
 
 export async function sendSignInCode(
