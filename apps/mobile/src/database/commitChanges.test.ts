@@ -1,5 +1,6 @@
 import { draftCreate, draftDelete, draftSave } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { createTestLog, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 import { expect, test } from 'vitest';
 
@@ -50,4 +51,14 @@ test('ignores an automatic create of a row that was deleted', () => {
   commitChanges(log, [creation], 'health');
 
   expect(readAllRows(log, 'bodyMetric')).toEqual([]);
+});
+
+test('keeps a later edit when an untouched copy of the row is saved', () => {
+  const log = createTestLog();
+  const entry = buildFoodEntry({ kcal: 240 });
+  commitChanges(log, [draftCreate('foodEntry', { ...entry, kcal: 300 })]);
+
+  commitChanges(log, [draftSave('foodEntry', entry, entry)]);
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 300 }]);
 });

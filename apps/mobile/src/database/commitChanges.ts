@@ -24,6 +24,8 @@ function commitDraft(
   batch: BatchFields,
 ): Change[] {
   const requestedChange = changeSchema.parse({ ...draft, ...batch, id: createId() });
+  // Saving an untouched form must not restore its values over an edit that was pulled meanwhile.
+  if (!hasEffect(requestedChange)) return [];
   if (isAutomaticCreate(requestedChange) && hasRowHistory(database, draft)) return [];
 
   const before = readRow(database, draft.entity, draft.entityId);
