@@ -1,6 +1,7 @@
 import {
   canUndoChange,
   draftUndo,
+  findParentChanges,
   getRowKey,
   inferOperation,
   type Row,
@@ -39,7 +40,16 @@ function planUndo(database: SqliteDatabase, changes: StoredChange[]): UndoPlan {
       blockedChanges.push(change);
     }
   }
-  return { undoableChanges: undoableChanges.reverse(), blockedChanges: blockedChanges.reverse() };
+
+  const parentsById = findParentChanges(changes);
+  const blockedIds = new Set<string | undefined>(blockedChanges.map(({ id }) => id));
+  const independentChanges = undoableChanges.filter(
+    ({ id }) => !blockedIds.has(parentsById.get(id)?.id),
+  );
+  return {
+    undoableChanges: independentChanges.reverse(),
+    blockedChanges: blockedChanges.reverse(),
+  };
 }
 
 /** Undoes `changes` in reverse order as a new batch. Writes nothing when any of them is blocked. */

@@ -1,6 +1,6 @@
 import { measureChangeSizeBytes } from '@workout-meal-log/domain/api';
 import { type Change, getRowKey } from '@workout-meal-log/domain/changes';
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { QueryExecutor } from './connection';
@@ -31,7 +31,7 @@ export async function readChangesById(
   return new Map(storedChanges.map((change) => [change.id, change]));
 }
 
-/** Returns the row keys of those `entityIds` that have at least one change. */
+/** Returns the row keys of those `entityIds` whose row has ever existed. */
 export async function readRowKeysWithHistory(
   executor: QueryExecutor,
   userId: string,
@@ -41,7 +41,13 @@ export async function readRowKeysWithHistory(
   const references = await executor
     .selectDistinct({ entity: changes.entity, entityId: changes.entityId })
     .from(changes)
-    .where(and(eq(changes.userId, userId), inArray(changes.entityId, entityIds)));
+    .where(
+      and(
+        eq(changes.userId, userId),
+        inArray(changes.entityId, entityIds),
+        isNotNull(changes.after),
+      ),
+    );
   return new Set(references.map(getRowKey));
 }
 

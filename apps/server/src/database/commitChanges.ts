@@ -5,6 +5,7 @@ import { chunk, compact } from 'es-toolkit';
 
 import { appendChanges, readChangesById, readRowKeysWithHistory } from './changeLog';
 import type { Database, QueryExecutor } from './connection';
+import { readAdjustmentReferences } from './outdatedAdjustments';
 import { type LogState, resolveChanges } from './resolveChanges';
 import { readRows, replaceRows } from './rows';
 import { users } from './tables/auth';
@@ -24,8 +25,9 @@ async function readLogState(
 ): Promise<LogState> {
   const changeIds = compact(changes.flatMap(({ id, undoesChangeId }) => [id, undoesChangeId]));
   const automaticIds = changes.filter(isAutomaticCreate).map(({ entityId }) => entityId);
+  const adjustmentReferences = await readAdjustmentReferences(transaction, userId, changes);
   return {
-    rowsByKey: await readRows(transaction, userId, changes),
+    rowsByKey: await readRows(transaction, userId, [...changes, ...adjustmentReferences]),
     changesById: await readChangesById(transaction, userId, changeIds),
     rowKeysWithHistory: await readRowKeysWithHistory(transaction, userId, automaticIds),
   };

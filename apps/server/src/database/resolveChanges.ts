@@ -4,10 +4,12 @@ import {
   canUndoChange,
   type Change,
   draftUndo,
+  findParentChanges,
   getRowKey,
   isAutomaticCreate,
 } from '@workout-meal-log/domain/changes';
 
+import { isOutdatedAdjustment } from './outdatedAdjustments';
 import type { RowsByKey } from './rows';
 
 /** The part of a user's log that a list of changes depends on. */
@@ -37,14 +39,23 @@ function resolveChange(change: Change, state: LogState): Change | null {
 
   const rowKey = getRowKey(change);
   const before = state.rowsByKey.get(rowKey) ?? null;
-  const isIgnored = isAutomaticCreate(change) && state.rowKeysWithHistory.has(rowKey);
+  const isIgnored =
+    isAutomaticCreate(change) &&
+    (state.rowKeysWithHistory.has(rowKey) || isOutdatedAdjustment(change, state.rowsByKey));
   return { ...change, before, after: isIgnored ? before : applyChange(before, change) };
+}
+
+/** An undo of a workout's samples or plan arrives before that of the workout, which decides. */
+function isStaleParent(parent: Change | undefined, state: LogState): boolean {
+  if (!parent || state.changesById.has(parent.id)) return false;
+  return resolveChange(parent, state) === null;
 }
 
 /** Applies `changes` in order to `state`, skipping those that `state` already has. */
 export function resolveChanges(changes: Change[], state: LogState): Resolution {
   const resolution: Resolution = { acceptedChanges: [], rejections: [] };
   const lastStoredIndex = changes.findLastIndex(({ id }) => state.changesById.has(id));
+  const parentsById = findParentChanges(changes);
 
   for (const [index, change] of changes.entries()) {
     if (state.changesById.has(change.id)) continue;
@@ -52,7 +63,8 @@ export function resolveChanges(changes: Change[], state: LogState): Resolution {
     // An unstored undo before lastStoredIndex was rejected by a push whose response was lost.
     // Accepting it now would apply it after the changes that followed it.
     const wasRejected = change.undoesChangeId !== null && index < lastStoredIndex;
-    const acceptedChange = wasRejected ? null : resolveChange(change, state);
+    const isRejected = wasRejected || isStaleParent(parentsById.get(change.id), state);
+    const acceptedChange = isRejected ? null : resolveChange(change, state);
     if (acceptedChange === null) {
       resolution.rejections.push({ changeId: change.id, reason: 'staleUndo' });
       continue;
@@ -61,7 +73,7 @@ export function resolveChanges(changes: Change[], state: LogState): Resolution {
     resolution.acceptedChanges.push(acceptedChange);
     state.changesById.set(change.id, acceptedChange);
     state.rowsByKey.set(getRowKey(change), acceptedChange.after);
-    state.rowKeysWithHistory.add(getRowKey(change));
+    if (acceptedChange.after) state.rowKeysWithHistory.add(getRowKey(change));
   }
   return resolution;
 }

@@ -1,3 +1,4 @@
+import { listLinkedChanges } from '@workout-meal-log/domain/changes';
 import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
@@ -71,7 +72,8 @@ export function useUndo(): UndoActions {
   }
 
   return {
-    undoChange: (change) => attemptUndo([change]),
+    undoChange: (change) =>
+      attemptUndo(listLinkedChanges(change, readBatchChanges(log.database, change.batchId))),
     undoBatch: (batchId) => attemptUndo(readBatchChanges(log.database, batchId)),
     blockedUndoPrompt: blockedPlan && (
       <BlockedUndoSheet
