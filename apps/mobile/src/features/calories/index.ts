@@ -2,6 +2,6 @@ export { LIMIT_EXPLANATIONS } from './describeAdjustment';
 export { draftTodayTarget } from './draftTodayTarget';
 export { MacroTargetsCard } from './MacroTargetsCard';
 export { calorieRoutes } from './routes';
-export { readDailyTarget } from './targetQueries';
+export { readBaseTarget, readDailyTarget } from './targetQueries';
 export { useDailyTarget } from './useDailyTarget';
 export { useTargetInputs } from './useTargetInputs';

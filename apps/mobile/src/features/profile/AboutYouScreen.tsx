@@ -12,7 +12,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionFootnote } from '../../components/SectionHeader';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { useLatestTrend } from '../body';
-import { draftTodayTarget, readDailyTarget } from '../calories';
+import { draftTodayTarget, readBaseTarget } from '../calories';
 import { AboutYouFields } from './AboutYouFields';
 import type { AboutYou } from './aboutYouForm';
 import { useAboutYouForm } from './useAboutYouForm';
@@ -29,7 +29,7 @@ export function AboutYouScreen(): ReactNode {
   function saveProfile(aboutYou: AboutYou): void {
     const newProfile = { ...profile, ...aboutYou };
     const drafts = [draftSave('profile', profile, newProfile)];
-    const hasManualTarget = readDailyTarget(log.database, today)?.reason === 'manual';
+    const hasManualTarget = readBaseTarget(log.database, today)?.reason === 'manual';
     if (drafts.some(hasEffect) && !hasManualTarget) {
       const weightKg = trendWeightKg ?? newProfile.startWeightKg;
       const target = computeFormulaTarget({ profile: newProfile, weightKg, date: today });

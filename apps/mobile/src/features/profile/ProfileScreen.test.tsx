@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildDailyTarget } from '@workout-meal-log/test/builders/targets';
 import {
   fillField,
   pressButton,
@@ -45,6 +47,24 @@ test('keeps the exact height when only the birth year is edited in imperial unit
   await pressButton('Save');
 
   expect(readAllRows(log, 'profile')).toMatchObject([{ birthYear: 1990, heightCm: 180 }]);
+});
+
+test('keeps an adjusted manual target when the height is edited', async () => {
+  const manualTarget = buildDailyTarget({ date: '2026-06-03', reason: 'manual', proteinG: 190 });
+  const adjustedTarget = buildDailyTarget({
+    date: '2026-06-08',
+    reason: 'weeklyAdjust',
+    proteinG: 190,
+  });
+  const { log } = await renderProfile({
+    drafts: [draftCreate('dailyTarget', manualTarget), draftCreate('dailyTarget', adjustedTarget)],
+  });
+  await pressButton('About you');
+  await fillField('Height', '182');
+
+  await pressButton('Save');
+
+  expect(readDailyTarget(log.database, '2026-06-10')).toEqual(adjustedTarget);
 });
 
 test('asks before going back discards typed input', async () => {
