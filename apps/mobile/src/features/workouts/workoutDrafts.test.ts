@@ -58,3 +58,18 @@ test("keeps the plan when a workout done early moves to the plan's date", () => 
     { entityId: workout.id, after: { plannedId: completedPlan.id } },
   ]);
 });
+
+test('completes no second plan when a move is saved twice', () => {
+  const log = createTestLog();
+  const movedWorkout = { ...workout, date: '2026-06-09' };
+  commitChanges(log, [
+    draftCreate('workout', workout),
+    draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-09' })),
+    draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-09' })),
+  ]);
+  commitChanges(log, draftWorkoutUpdate(log.database, workout, movedWorkout));
+
+  const changes = commitChanges(log, draftWorkoutUpdate(log.database, workout, movedWorkout));
+
+  expect(changes).toEqual([]);
+});

@@ -20,14 +20,22 @@ function hasSameDateAndType(workout: Workout, other: Workout | PlannedWorkout | 
   return workout.date === other?.date && workout.type === other.type;
 }
 
-/** Drafts `workout`, and the completion of that day's planned workout of the same type. */
-export function draftNewWorkout(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
+function draftCreation(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
   const plans = database
     .select()
     .from(plannedWorkouts)
     .where(eq(plannedWorkouts.date, workout.date))
     .all();
   return planCompletion.draftWorkoutCreation(workout, plans);
+}
+
+/**
+ * Drafts `workout`, and the completion of that day's planned workout of the same type. Drafts
+ * nothing when `workout` is already stored, so a repeated save completes no second plan.
+ */
+export function draftNewWorkout(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
+  const isStored = readRow(database, 'workout', workout.id) !== null;
+  return isStored ? [] : draftCreation(database, workout);
 }
 
 /** Drafts an edit. A new date or type reopens the completed plan and completes the matching one. */
@@ -37,14 +45,16 @@ export function draftWorkoutUpdate(
   after: Workout,
 ): ChangeDraft[] {
   const plan = readCompletedPlan(database, before);
-  if (hasSameDateAndType(after, before) || hasSameDateAndType(after, plan)) {
+  // After a repeated save, the stored row already has the new date and type, and its plan.
+  const storedWorkout = readRow(database, 'workout', after.id);
+  if ([before, storedWorkout, plan].some((other) => hasSameDateAndType(after, other))) {
     return [draftSave('workout', before, after)];
   }
 
   // For the plans, the edit is the deletion of `before` and the creation of `after`.
   const isPlanDraft = ({ entity }: ChangeDraft): boolean => entity === 'plannedWorkout';
   const reopening = planCompletion.draftWorkoutDeletion(before, plan).find(isPlanDraft);
-  const completion = draftNewWorkout(database, { ...after, plannedId: null }).find(isPlanDraft);
+  const completion = draftCreation(database, { ...after, plannedId: null }).find(isPlanDraft);
   const plannedId = completion?.entityId ?? null;
   return compact([draftSave('workout', before, { ...after, plannedId }), completion, reopening]);
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
@@ -79,6 +79,24 @@ test('completes the planned workout of the same day and type', async () => {
   await pressButton('Save workout');
 
   expect(readAllRows(log, 'plannedWorkout')).toMatchObject([{ status: 'done' }]);
+});
+
+test('completes one of two plans on a double tap', async () => {
+  const plans = [buildPlannedWorkout(), buildPlannedWorkout()];
+  const log = await renderWorkoutForm({
+    drafts: plans.map((plan) => draftCreate('plannedWorkout', plan)),
+  });
+  const saveButton = screen.getByRole('button', { name: 'Save workout' });
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  const completedPlans = readAllRows(log, 'plannedWorkout').filter(
+    ({ status }) => status === 'done',
+  );
+  expect(completedPlans).toHaveLength(1);
 });
 
 test('saves a bodyweight set without a weight', async () => {
