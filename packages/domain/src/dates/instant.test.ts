@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { countMinutesBetween, toInstant, toLocalDateTime } from './instant';
+import { countMinutesBetween, moveByDays, toInstant, toLocalDateTime } from './instant';
 
 test('dates an evening west of UTC by the local day', () => {
   const dateTime = toLocalDateTime('2026-06-11T03:30:00.000Z', 'America/Los_Angeles');
@@ -44,4 +44,16 @@ test('reads a local time as UTC when the device does not know the time zone', ()
   const instant = toInstant({ date: '2026-06-11', time: '03:30' }, 'Europe/Unknown');
 
   expect(instant).toBe('2026-06-11T03:30:00.000Z');
+});
+
+test('keeps the local time in a move across a clock change', () => {
+  expect(moveByDays('2026-03-28T11:00:00.000Z', 1, 'Europe/Berlin')).toBe(
+    '2026-03-29T10:00:00.000Z',
+  );
+});
+
+test('keeps the seconds in a move by zero days', () => {
+  expect(moveByDays('2026-06-10T06:00:41.000Z', 0, 'America/Los_Angeles')).toBe(
+    '2026-06-10T06:00:41.000Z',
+  );
 });

@@ -1,7 +1,7 @@
 import { DateTime, FixedOffsetZone, Info, type Zone } from 'luxon';
 import { z } from 'zod';
 
-import { type LocalDate, MIN_DATE } from './localDate';
+import { addDays, type LocalDate, MIN_DATE } from './localDate';
 import { MS_PER_MINUTE } from './timeUnits';
 
 /** A point in time in the format of `Date.toISOString`. String order is time order. */
@@ -47,4 +47,13 @@ export function countMinutesBetween(start: Instant, end: Instant): number {
 export function moveToDate(instant: Instant, date: LocalDate, timeZone: string): Instant {
   const dateTime = toLocalDateTime(instant, timeZone);
   return dateTime.date === date ? instant : toInstant({ date, time: dateTime.time }, timeZone);
+}
+
+/**
+ * Returns the instant with the same local time `dayCount` days later. Use it to move a stored
+ * entry: after travel, the date of its instant in `timeZone` may differ from its stored date.
+ */
+export function moveByDays(instant: Instant, dayCount: number, timeZone: string): Instant {
+  const { date } = toLocalDateTime(instant, timeZone);
+  return moveToDate(instant, addDays(date, dayCount), timeZone);
 }

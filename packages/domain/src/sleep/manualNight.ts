@@ -1,4 +1,12 @@
-import { addDays, countMinutesBetween, type LocalDate, type LocalTime, toInstant } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  countMinutesBetween,
+  type LocalDate,
+  type LocalTime,
+  toInstant,
+  toLocalDateTime,
+} from '../dates';
 import { deriveSleepNightId, type SleepNight } from './sleepNight';
 
 export interface SleepTimes {
@@ -7,14 +15,30 @@ export interface SleepTimes {
   wakeTime: LocalTime;
 }
 
-/** The duration is the time between two instants, so it is right on the night of a clock change. */
+/** After travel, `initialNight` may end on another date in `timeZone` than its stored wake date. */
+function resolveEndDate(
+  wakeDate: LocalDate,
+  timeZone: string,
+  initialNight: SleepNight | null,
+): LocalDate {
+  if (!initialNight) return wakeDate;
+  const initialEndDate = toLocalDateTime(initialNight.end, timeZone).date;
+  return addDays(initialEndDate, countDaysBetween(initialNight.date, wakeDate));
+}
+
+/**
+ * The duration is the time between two instants, so it is right on the night of a clock change.
+ * `initialNight` is the night being edited, or `null` for a new one.
+ */
 export function createManualNight(
   { wakeDate, bedtime, wakeTime }: SleepTimes,
   timeZone: string,
+  initialNight: SleepNight | null,
 ): SleepNight {
-  const bedDate = bedtime > wakeTime ? addDays(wakeDate, -1) : wakeDate;
+  const endDate = resolveEndDate(wakeDate, timeZone, initialNight);
+  const bedDate = bedtime > wakeTime ? addDays(endDate, -1) : endDate;
   const start = toInstant({ date: bedDate, time: bedtime }, timeZone);
-  const end = toInstant({ date: wakeDate, time: wakeTime }, timeZone);
+  const end = toInstant({ date: endDate, time: wakeTime }, timeZone);
   return {
     id: deriveSleepNightId(wakeDate, 'manual'),
     date: wakeDate,

@@ -52,6 +52,23 @@ test('backdates a weigh-in', async () => {
   ]);
 });
 
+test('moves a weigh-in by one day after travel', async () => {
+  const metric = buildBodyMetric({ date: '2026-06-10', measuredAt: '2026-06-10T05:30:00.000Z' });
+  const { log } = await renderApp({
+    timeZone: 'America/Los_Angeles',
+    drafts: [draftCreate('bodyMetric', metric)],
+  });
+  await openRoute('WeighIn', { metricId: metric.id });
+
+  await pressButton('Date: Today');
+  await pressButton('2026-06-09');
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'bodyMetric')).toMatchObject([
+    { date: '2026-06-09', measuredAt: '2026-06-09T05:30:00.000Z' },
+  ]);
+});
+
 test('keeps 180 lb exact when it is saved unchanged in kilograms', async () => {
   const metric = buildBodyMetric({ weightKg: 81.6466266 });
   const { log } = await renderApp({ drafts: [draftCreate('bodyMetric', metric)] });

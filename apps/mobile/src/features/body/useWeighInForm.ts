@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { draftDelete, draftSave } from '@workout-meal-log/domain/changes';
-import { moveToDate } from '@workout-meal-log/domain/dates';
+import { countDaysBetween, moveByDays, moveToDate } from '@workout-meal-log/domain/dates';
 import { type Control, useForm } from 'react-hook-form';
 
 import { useCommit } from '../../account/useCommit';
@@ -35,10 +35,9 @@ export function useWeighInForm(metricId: string | undefined, onDone: () => void)
   });
 
   function saveWeighIn(values: WeighInValues): void {
-    const measuredAt =
-      initialRow?.date === values.date
-        ? initialRow.measuredAt
-        : moveToDate(initialRow?.measuredAt ?? clock.getNow(), values.date, timeZone);
+    const measuredAt = initialRow
+      ? moveByDays(initialRow.measuredAt, countDaysBetween(initialRow.date, values.date), timeZone)
+      : moveToDate(clock.getNow(), values.date, timeZone);
     const metric = { ...values, id: rowId, measuredAt, source: initialRow?.source ?? 'app' };
     const drafts = [draftSave('bodyMetric', initialRow, metric)];
     if (commit(drafts, { confirmation: 'Weigh-in saved' })) onDone();

@@ -70,6 +70,22 @@ test.each([
   },
 );
 
+test('keeps the end of a night whose bedtime is edited after travel', async () => {
+  const night = buildSleepNight({ end: '2026-06-10T05:00:00.000Z' });
+  const { log } = await renderApp({
+    timeZone: 'America/Los_Angeles',
+    drafts: [draftCreate('sleepNight', night)],
+  });
+  await openRoute('SleepEntry', { nightId: night.id });
+
+  await pickBedtime('14:05');
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'sleepNight')).toMatchObject([
+    { date: '2026-06-10', start: '2026-06-09T21:05:00.000Z', end: '2026-06-10T05:00:00.000Z' },
+  ]);
+});
+
 test('refuses a bedtime that equals the wake time', async () => {
   await openNight(buildSleepNight());
 

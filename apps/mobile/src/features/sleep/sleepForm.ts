@@ -30,9 +30,12 @@ export function getClockTimes(night: SleepNight | null, timeZone: string): Clock
   };
 }
 
-export function createSleepSchema(timeZone: string): z.ZodType<SleepTimes, SleepTimes> {
+export function createSleepSchema(
+  initialNight: SleepNight | null,
+  timeZone: string,
+): z.ZodType<SleepTimes, SleepTimes> {
   function hasPlausibleDuration(times: SleepTimes): boolean {
-    const asleepMin = computeAsleepMin(createManualNight(times, timeZone));
+    const asleepMin = computeAsleepMin(createManualNight(times, timeZone, initialNight));
     return asleepMin > 0 && asleepMin <= MAX_NIGHT_HOURS * MINUTES_PER_HOUR;
   }
   return z

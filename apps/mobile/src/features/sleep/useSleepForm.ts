@@ -41,7 +41,7 @@ export function useSleepForm({ nightId, date }: SleepEntryParams, onDone: () => 
   const { initialRow } = useEditedRow('sleepNight', nightId);
   const latestNight = useLatestNight();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createSleepSchema(timeZone)),
+    resolver: zodResolver(createSleepSchema(initialRow, timeZone)),
     defaultValues: {
       ...getClockTimes(initialRow ?? latestNight, timeZone),
       wakeDate: initialRow?.date ?? date ?? today,
@@ -57,7 +57,7 @@ export function useSleepForm({ nightId, date }: SleepEntryParams, onDone: () => 
   const night =
     !formState.isDirty && initialRow
       ? initialRow
-      : createManualNight({ wakeDate, bedtime, wakeTime }, timeZone);
+      : createManualNight({ wakeDate, bedtime, wakeTime }, timeZone, initialRow);
 
   function saveNight(): void {
     const drafts = night === initialRow ? [] : draftManualNight(database, initialRow, night);

@@ -1,5 +1,5 @@
 import { draftDelete, draftSave } from '@workout-meal-log/domain/changes';
-import { moveToDate } from '@workout-meal-log/domain/dates';
+import { countDaysBetween, moveByDays } from '@workout-meal-log/domain/dates';
 import type { FoodEntry, PortionedFood } from '@workout-meal-log/domain/nutrition';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
@@ -32,7 +32,7 @@ export function FoodEntryEditor({ entry, onClose }: FoodEntryEditorProps): React
   const [isRenaming, setIsRenaming] = useState(false);
 
   function saveEntry(food: PortionedFood): void {
-    const eatenAt = date === entry.date ? entry.eatenAt : moveToDate(entry.eatenAt, date, timeZone);
+    const eatenAt = moveByDays(entry.eatenAt, countDaysBetween(entry.date, date), timeZone);
     const draft = draftSave('foodEntry', entry, { ...food, id: entry.id, meal, date, eatenAt });
     if (commit([draft], { confirmation: 'Entry saved' })) onClose();
   }

@@ -121,3 +121,20 @@ test('says so when the entry no longer exists', async () => {
 
   expect(screen.getByText('This entry was deleted')).toBeOnTheScreen();
 });
+
+test('moves an entry by one day after travel', async () => {
+  const entry = buildFoodEntry({ date: '2026-06-10', eatenAt: '2026-06-10T06:00:00.000Z' });
+  const { log } = await renderApp({
+    timeZone: 'America/Los_Angeles',
+    drafts: [draftCreate('foodEntry', entry)],
+  });
+  await openRoute('FoodEntry', { entryId: entry.id });
+
+  await pressButton('Date: Today');
+  await pressButton('2026-06-09');
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { date: '2026-06-09', eatenAt: '2026-06-09T06:00:00.000Z' },
+  ]);
+});

@@ -27,6 +27,24 @@ test('keeps the start of a winter workout whose note is edited in summer', async
   expect(readAllRows(log, 'workout')).toMatchObject([{ ...start, notes: 'Late session' }]);
 });
 
+test('moves the start by five minutes after travel', async () => {
+  const workout = buildWorkout({ date: '2026-06-10', startedAt: '2026-06-10T06:00:00.000Z' });
+  const { log } = await renderApp({
+    timeZone: 'America/Los_Angeles',
+    drafts: [draftCreate('workout', workout)],
+  });
+  await openRoute('LogWorkout', { workoutId: workout.id });
+
+  await pressButton(/^Start time/);
+  await fillField('Time of day', '23:05');
+  await pressButton('Done');
+  await pressButton('Save workout');
+
+  expect(readAllRows(log, 'workout')).toMatchObject([
+    { date: '2026-06-10', startedAt: '2026-06-10T06:05:00.000Z' },
+  ]);
+});
+
 test('changes only the edited value of an imported superset', async () => {
   const untouchedSets = [
     buildSet({ weightKg: 102.05828325, rpe: 6.5, notes: 'Paused' }),

@@ -1,9 +1,11 @@
 import {
+  countDaysBetween,
   type Instant,
   type LocalDate,
   localDateSchema,
   type LocalTime,
   localTimeSchema,
+  moveByDays,
   moveToDate,
   MS_PER_SECOND,
   SECONDS_PER_MINUTE,
@@ -124,9 +126,10 @@ function resolveStart(
   initialWorkout: Workout,
   timeZone: string,
 ): Instant {
-  const initialTime = toLocalDateTime(initialWorkout.startedAt, timeZone).time;
-  const isUnchanged = start.date === initialWorkout.date && start.time === initialTime;
-  return isUnchanged ? initialWorkout.startedAt : toInstant(start, timeZone);
+  const dayCount = countDaysBetween(initialWorkout.date, start.date);
+  const movedStart = moveByDays(initialWorkout.startedAt, dayCount, timeZone);
+  const { date, time } = toLocalDateTime(movedStart, timeZone);
+  return start.time === time ? movedStart : toInstant({ date, time: start.time }, timeZone);
 }
 
 /** Converts the typed fields to a copy of `initialWorkout` in which only the edited values differ. */
