@@ -45,6 +45,15 @@ export const scenarios: ScreenshotScenario[] = [
     drafts: [draftProfileChange({ birthYear: 2010 })],
     prepare: openCalories,
   },
+  {
+    name: 'calories.raised-to-maintenance',
+    account: 'empty',
+    drafts: [draftProfileChange({ birthYear: 2010, targetMode: 'followWeight' })],
+    async prepare(page) {
+      await openCalories(page);
+      await pressButton(page, /Raised to maintenance/);
+    },
+  },
   { name: 'calorie-target.filled', account: 'empty', prepare: openTargetSheet },
   {
     name: 'calorie-target.error',

@@ -18,7 +18,8 @@ const ADJUSTMENT_LIMITS = [
 const adjustmentSchema = z.object({
   previousKcal: z.number(),
   paceKgPerWeek: z.number(),
-  observedKgPerWeek: z.number(),
+  /** `null` when there were too few weigh-ins, and only a deficit restriction applied. */
+  observedKgPerWeek: z.number().nullable(),
   /** The safety rule that determined the result. Absent when none did. */
   limit: z.enum(ADJUSTMENT_LIMITS).optional(),
 });

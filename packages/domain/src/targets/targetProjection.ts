@@ -1,6 +1,6 @@
 import type { WeighIn } from '../body';
 import { addDays, DAYS_PER_WEEK } from '../dates';
-import type { DailyTarget } from './dailyTarget';
+import type { Adjustment, DailyTarget } from './dailyTarget';
 import {
   computeMinDeficitWeightKg,
   type DeficitRestriction,
@@ -18,6 +18,13 @@ export interface TargetProjection {
   restriction: DeficitRestriction | null;
 }
 
+function computeFormulaErrorKgPerWeek(inputs: TargetInputs, adjustment: Adjustment | null): number {
+  if (!adjustment) return 0;
+  const { observedKgPerWeek, previousKcal } = adjustment;
+  if (observedKgPerWeek === null) return 0;
+  return observedKgPerWeek - predictRateKgPerWeek(inputs, previousKcal);
+}
+
 /**
  * Projects the weight when eating `kcal` a day. Maintenance follows the weight from week to week.
  * After an adjustment, the rate that it observed corrects the formula's estimate.
@@ -26,9 +33,7 @@ export function projectWeightAtTarget(
   inputs: TargetInputs,
   { kcal, adjustment }: Pick<DailyTarget, 'kcal' | 'adjustment'>,
 ): TargetProjection {
-  const formulaErrorKgPerWeek = adjustment
-    ? adjustment.observedKgPerWeek - predictRateKgPerWeek(inputs, adjustment.previousKcal)
-    : 0;
+  const formulaErrorKgPerWeek = computeFormulaErrorKgPerWeek(inputs, adjustment);
   const currentRestriction = findDeficitRestriction(inputs);
   const minWeightKg = currentRestriction
     ? inputs.weightKg

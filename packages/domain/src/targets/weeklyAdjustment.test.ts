@@ -122,3 +122,37 @@ test('raises a deficit to maintenance below a BMI of 18.5', () => {
     adjustment: { paceKgPerWeek: 0, limit: 'underweight' },
   });
 });
+
+test('raises a deficit under the age of 18 without any weigh-in', () => {
+  const inputs = buildInputs({ profile: buildProfile({ birthYear: 2010 }), trend: [] });
+
+  expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+    kcal: 2544,
+    adjustment: { observedKgPerWeek: null, limit: 'underage' },
+  });
+});
+
+test.each([-1, -20])(
+  'raises a deficit below a BMI of 18.5 from one weigh-in on day %i',
+  (dayOffset) => {
+    const inputs = buildInputs({
+      trend: buildTrend({ rateKgPerWeek: 0, weightKg: 58, dayOffsets: [dayOffset] }),
+      previousKcal: 1600,
+    });
+
+    expect(computeWeeklyAdjustment(inputs)).toMatchObject({
+      kcal: 2124,
+      adjustment: { observedKgPerWeek: null, limit: 'underweight' },
+    });
+  },
+);
+
+test('makes no adjustment without weigh-ins when a restricted target is at maintenance', () => {
+  const inputs = buildInputs({
+    profile: buildProfile({ birthYear: 2010 }),
+    trend: [],
+    previousKcal: 2544,
+  });
+
+  expect(computeWeeklyAdjustment(inputs)).toBeNull();
+});

@@ -11,14 +11,18 @@ import type { Profile } from '../profile';
 import { applyAdjustmentLimits } from './adjustmentLimits';
 import { type Adjustment, type DailyTarget, deriveDailyTargetId } from './dailyTarget';
 import { computeMacroSplit } from './macroSplit';
-import { computeSignedPaceKgPerWeek, convertRateToDailyKcal } from './targetFormula';
+import {
+  computeSignedPaceKgPerWeek,
+  convertRateToDailyKcal,
+  findDeficitRestriction,
+} from './targetFormula';
 
 const OBSERVATION_WINDOW_DAYS = 14;
 
 export interface AdjustmentInputs {
   monday: LocalDate;
   profile: Profile;
-  /** In time order. It must cover the 14 days before `monday`. */
+  /** In time order. It must cover the 14 days before `monday`, and the last weigh-in before it. */
   trend: TrendPoint[];
   previousKcal: number;
   /** The latest target that is not an adjustment. */
@@ -36,10 +40,12 @@ export function selectObservedPoints(trend: TrendPoint[], monday: LocalDate): Tr
 }
 
 /** Returns the change that would bring the observed rate to the pace, before any limit. */
-export function computeCorrectionKcal(
-  rates: Pick<Adjustment, 'paceKgPerWeek' | 'observedKgPerWeek'>,
-): number {
-  return Math.round(convertRateToDailyKcal(rates.paceKgPerWeek - rates.observedKgPerWeek));
+export function computeCorrectionKcal({
+  paceKgPerWeek,
+  observedKgPerWeek,
+}: Pick<Adjustment, 'paceKgPerWeek' | 'observedKgPerWeek'>): number {
+  if (observedKgPerWeek === null) return 0;
+  return Math.round(convertRateToDailyKcal(paceKgPerWeek - observedKgPerWeek));
 }
 
 // The raw weights are fitted, because the trend lags and would push the target too low.
@@ -50,7 +56,10 @@ function computeObservedKgPerWeek(points: TrendPoint[]): number | null {
   );
 }
 
-/** Returns the target from `monday` on, or `null` when there are too few weigh-ins. */
+/**
+ * Returns the target from `monday` on. With too few weigh-ins it returns `null`, unless a deficit
+ * restriction raises the target.
+ */
 export function computeWeeklyAdjustment({
   monday,
   profile,
@@ -58,15 +67,15 @@ export function computeWeeklyAdjustment({
   previousKcal,
   baseTarget,
 }: AdjustmentInputs): DailyTarget | null {
-  const points = selectObservedPoints(trend, monday);
-  const observedKgPerWeek = computeObservedKgPerWeek(points);
-  const lastPoint = points.at(-1);
-  if (observedKgPerWeek === null || !lastPoint) return null;
-
-  const inputs = { profile, weightKg: lastPoint.trendKg, date: monday };
+  const observedKgPerWeek = computeObservedKgPerWeek(selectObservedPoints(trend, monday));
+  const lastPoint = trend.filter(({ date }) => date < monday).at(-1);
+  const inputs = { profile, weightKg: lastPoint?.trendKg ?? profile.startWeightKg, date: monday };
   const rates = { paceKgPerWeek: computeSignedPaceKgPerWeek(inputs), observedKgPerWeek };
   const proposedKcal = previousKcal + computeCorrectionKcal(rates);
   const { kcal, limit } = applyAdjustmentLimits(proposedKcal, previousKcal, inputs);
+  const isRaisedByRestriction = limit === findDeficitRestriction(inputs);
+  if (observedKgPerWeek === null && !isRaisedByRestriction) return null;
+
   return {
     ...computeMacroSplit(kcal, inputs.weightKg, baseTarget),
     id: deriveDailyTargetId(monday, 'weeklyAdjust'),

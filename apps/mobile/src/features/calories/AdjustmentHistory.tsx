@@ -8,7 +8,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { AdjustmentSheet } from './AdjustmentSheet';
-import { describeObservedRate } from './describeAdjustment';
+import { describeAdjustment } from './describeAdjustment';
 import { type AdjustedTarget, readAdjustedTargets } from './targetQueries';
 
 const INITIAL_ROW_COUNT = 4;
@@ -25,7 +25,7 @@ function AdjustmentRow({ target, onPress }: AdjustmentRowProps): ReactNode {
   return (
     <ListRow
       title={formatter.formatRelativeDate(target.date)}
-      subtitle={describeObservedRate(target.adjustment.observedKgPerWeek, formatter)}
+      subtitle={describeAdjustment(target.adjustment, formatter)}
       trailing={
         <Column align="flex-end">
           <Text variant="bodyStrong">{formatter.formatNumber(target.kcal)}</Text>

@@ -26,6 +26,7 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
   const { previousKcal, paceKgPerWeek, observedKgPerWeek, limit } = target.adjustment;
   const correctionKcal = computeCorrectionKcal(target.adjustment);
   const limitKcal = target.kcal - previousKcal - correctionKcal;
+  const hasObservedRate = observedKgPerWeek !== null;
   const unitWeightKg = toStoredValue(1, units.weight);
 
   function formatRate(rateKgPerWeek: number): string {
@@ -36,11 +37,17 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
     <ModalSheet title={formatDate(target.date, 'long')} onClose={onClose}>
       <Column style={{ paddingHorizontal: spacing.xs }}>
         <List>
-          <ListRow title="Your pace" value={formatRate(paceKgPerWeek)} />
-          <ListRow title="Your weigh-ins" value={formatRate(observedKgPerWeek)} />
-          <ListRow title="Difference" value={formatRate(paceKgPerWeek - observedKgPerWeek)} />
+          {hasObservedRate && <ListRow title="Your pace" value={formatRate(paceKgPerWeek)} />}
+          {hasObservedRate && (
+            <ListRow title="Your weigh-ins" value={formatRate(observedKgPerWeek)} />
+          )}
+          {hasObservedRate && (
+            <ListRow title="Difference" value={formatRate(paceKgPerWeek - observedKgPerWeek)} />
+          )}
           <ListRow title="Previous target" value={formatKcal(previousKcal)} />
-          <ListRow title="Correction" value={formatKcal(correctionKcal, { isSigned: true })} />
+          {hasObservedRate && (
+            <ListRow title="Correction" value={formatKcal(correctionKcal, { isSigned: true })} />
+          )}
           {limit && (
             <ListRow title="Safety limit" value={formatKcal(limitKcal, { isSigned: true })} />
           )}
@@ -51,11 +58,18 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
         </List>
       </Column>
       {limit && <Banner icon={ShieldCheck} title="Limited." message={LIMIT_EXPLANATIONS[limit]} />}
-      <SectionFootnote>
-        The weigh-ins are those of the two weeks before. A difference of{' '}
-        {formatWeight(unitWeightKg)} a week equals about{' '}
-        {formatKcal(convertRateToDailyKcal(unitWeightKg))} a day.
-      </SectionFootnote>
+      {hasObservedRate ? (
+        <SectionFootnote>
+          The weigh-ins are those of the two weeks before. A difference of{' '}
+          {formatWeight(unitWeightKg)} a week equals about{' '}
+          {formatKcal(convertRateToDailyKcal(unitWeightKg))} a day.
+        </SectionFootnote>
+      ) : (
+        <SectionFootnote>
+          The two weeks before had too few weigh-ins to follow your weight, so your target was only
+          raised to maintenance.
+        </SectionFootnote>
+      )}
     </ModalSheet>
   );
 }

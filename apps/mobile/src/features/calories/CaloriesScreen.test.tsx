@@ -45,3 +45,13 @@ test('says why no deficit is planned under the age of 18', async () => {
 
   expect(screen.getByText(/Under 18 your body is still growing/)).toBeOnTheScreen();
 });
+
+test('explains a target that was raised without enough weigh-ins', async () => {
+  await renderApp({ profile: { birthYear: 2010, goal: 'maintain', targetMode: 'followWeight' } });
+  await openRoute('Calories');
+
+  await pressButton(/Raised to maintenance/);
+
+  expect(screen.getByText(/Under 18 your body is still growing/)).toBeOnTheScreen();
+  expect(screen.getByText(/too few weigh-ins/)).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { measureCoverage } from '@workout-meal-log/domain/body';
 import {
   CALORIE_FLOOR_KCAL,
+  findDeficitRestriction,
   getNextMonday,
   MAX_FORMULA_DEVIATION_KCAL,
   MAX_WEEKLY_CHANGE_KCAL,
@@ -18,6 +19,7 @@ import { SectionFootnote, SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { NeedMoreWeighInsCard, useLatestTrend } from '../body';
 import { AdjustmentHistory } from './AdjustmentHistory';
+import { useTargetInputs } from './useTargetInputs';
 
 function FixedTargetCard(): ReactNode {
   const navigation = useNavigation();
@@ -38,6 +40,10 @@ export function WeeklyAdjustments({ targetKcal }: { targetKcal: number }): React
   const { today, formatDate, formatKcal } = useFormatter();
   const nextMonday = getNextMonday(today);
   const coverage = measureCoverage(selectObservedPoints(useLatestTrend(), nextMonday));
+  const restriction = findDeficitRestriction(useTargetInputs());
+  const interimText = restriction
+    ? 'Until then, each Monday only raises it if it is below maintenance.'
+    : `Until then it stays at ${formatKcal(targetKcal)}.`;
 
   if (targetMode === 'fixed') {
     return (
@@ -57,7 +63,7 @@ export function WeeklyAdjustments({ targetKcal }: { targetKcal: number }): React
       {!coverage.isSufficient && (
         <NeedMoreWeighInsCard
           coverage={coverage}
-          message={`With four in two weeks, spread over a week or more, your target can follow your weight. Until then it stays at ${formatKcal(targetKcal)}.`}
+          message={`With four in two weeks, spread over a week or more, your target can follow your weight. ${interimText}`}
         />
       )}
       <AdjustmentHistory />

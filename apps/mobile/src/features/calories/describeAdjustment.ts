@@ -1,4 +1,5 @@
 import {
+  type Adjustment,
   type AdjustmentLimit,
   MAX_FORMULA_DEVIATION_KCAL,
   MAX_WEEKLY_CHANGE_KCAL,
@@ -18,7 +19,11 @@ export const LIMIT_EXPLANATIONS: Record<AdjustmentLimit, string> = {
   floor: 'The app sets no lower target, so you may lose weight more slowly than your pace.',
 };
 
-export function describeObservedRate(rateKgPerWeek: number, { formatWeight }: Formatter): string {
+export function describeAdjustment(
+  { observedKgPerWeek: rateKgPerWeek }: Adjustment,
+  { formatWeight }: Formatter,
+): string {
+  if (rateKgPerWeek === null) return 'Raised to maintenance';
   if (Math.abs(rateKgPerWeek) < STEADY_RATE_KG_PER_WEEK) return 'Weight held steady';
   const weightText = formatWeight(Math.abs(rateKgPerWeek), { fractionDigits: 2 });
   return `${rateKgPerWeek < 0 ? 'Lost' : 'Gained'} ${weightText} a week`;
