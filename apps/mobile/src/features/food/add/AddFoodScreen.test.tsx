@@ -17,6 +17,13 @@ import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
 import { disableWrites, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 
+async function addManualFood(name: string, kcal: string) {
+  await pressButton('Manual');
+  await fillField('Name', name);
+  await fillField('Calories', kcal);
+  await pressButton('Add to plate');
+}
+
 test('logs a searched food with the actor user', async () => {
   const { log } = await renderApp();
   await typeFoodText('banana');
@@ -67,6 +74,37 @@ test('logs a manual entry with empty macros as 0', async () => {
 
   expect(readAllRows(log, 'foodEntry')).toMatchObject([
     { description: 'Plum cake', kcal: 310, proteinG: 0, fatG: 12.5 },
+  ]);
+});
+
+test('logs two manual entries that have the same name', async () => {
+  const { log } = await renderApp();
+  await pressButton('Add meal');
+
+  await addManualFood('Pizza', '300');
+  await addManualFood('Pizza', '400');
+  await pressButton('Add to lunch');
+
+  expect(readAllChanges(log).slice(-2)).toMatchObject([
+    { after: { kcal: 300 } },
+    { after: { kcal: 400 } },
+  ]);
+});
+
+test('edits one of two foods on the plate that have the same name', async () => {
+  const { log } = await renderApp();
+  await pressButton('Add meal');
+  await addManualFood('Pizza', '300');
+  await addManualFood('Pizza', '400');
+
+  await pressButton(/^400\s*kcal/);
+  await fillField('Calories', '450');
+  await pressButton('Update plate');
+  await pressButton('Add to lunch');
+
+  expect(readAllChanges(log).slice(-2)).toMatchObject([
+    { after: { kcal: 300 } },
+    { after: { kcal: 450 } },
   ]);
 });
 

@@ -89,7 +89,7 @@ export function AddFoodScreen({ route }: StaticScreenProps<AddFoodParams | undef
           initialName={foodText.interpretation.kind === 'quickAdd' ? '' : foodText.text}
           onSubmit={(food) => {
             // The manual entry replaces what was typed.
-            plate.putFood(food);
+            plate.addFood(food);
             foodText.setText('');
           }}
           onClose={() => setIsManualOpen(false)}

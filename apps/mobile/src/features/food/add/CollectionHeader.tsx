@@ -1,5 +1,5 @@
-import { getFoodKey, type PortionedFood } from '@workout-meal-log/domain/nutrition';
-import { differenceBy } from 'es-toolkit';
+import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
+import { compact, difference } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,8 +34,8 @@ export function CollectionHeader({
   plate,
   onAdjust,
 }: CollectionHeaderProps): ReactNode {
-  const listedFoods = rows.map(({ food }) => food);
-  const unlistedFoods = differenceBy(plate.foods, listedFoods, getFoodKey);
+  const listedFoods = compact(rows.map(({ food }) => plate.findFood(food)));
+  const unlistedFoods = difference(plate.foods, listedFoods);
   return (
     <Column gap="sm" style={styles.header}>
       {unlistedFoods.length > 0 && (
@@ -44,7 +44,7 @@ export function CollectionHeader({
           <View>
             {unlistedFoods.map((food, index) => (
               <FoodRow
-                key={getFoodKey(food)}
+                key={index}
                 food={food}
                 plate={plate}
                 hasSeparator={index > 0}

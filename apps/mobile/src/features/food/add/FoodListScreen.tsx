@@ -44,10 +44,16 @@ export function FoodListScreen({
   const [collection, setCollection] = useState<Collection>('recent');
   const [adjustedFood, setAdjustedFood] = useState<PortionedFood | null>(null);
   const rows = selectRows(interpretation, useCollection(collection, meal));
+  const adjustedPlateFood = adjustedFood && plate.findFood(adjustedFood);
 
   function adjustFood(food: PortionedFood): void {
     Keyboard.dismiss();
     setAdjustedFood(food);
+  }
+
+  function submitPortion(food: PortionedFood): void {
+    if (adjustedPlateFood) plate.replaceFood(adjustedPlateFood, food);
+    else plate.addFood(food);
   }
 
   return (
@@ -105,8 +111,8 @@ export function FoodListScreen({
       {adjustedFood && (
         <PortionSheet
           food={adjustedFood}
-          submitLabel={plate.findFood(adjustedFood) ? 'Update plate' : 'Add to plate'}
-          onSubmit={plate.putFood}
+          submitLabel={adjustedPlateFood ? 'Update plate' : 'Add to plate'}
+          onSubmit={submitPortion}
           onClose={() => setAdjustedFood(null)}
         />
       )}

@@ -73,7 +73,7 @@ export function FoodRow({
           role="checkbox"
           accessibilityLabel={food.description}
           isSelected={isOnPlate}
-          onPress={() => (isOnPlate ? plate.removeFood(food) : plate.putFood(food))}
+          onPress={() => (isOnPlate ? plate.removeFood(food) : plate.addFood(food))}
           style={styles.checkbox}
         >
           <View

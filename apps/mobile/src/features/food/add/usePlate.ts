@@ -1,19 +1,18 @@
 import { getFoodKey, type PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { useState } from 'react';
 
-/** The foods that are chosen but not logged yet. It holds each food once. */
+/**
+ * The foods that are chosen but not logged yet. Two of them may have the same food key, so a
+ * `plateFood` parameter is an element of `foods`, compared by reference.
+ */
 export interface Plate {
   foods: PortionedFood[];
-  /** Returns `food` in the amount that is on the plate. */
+  /** Returns `food` if it is in `foods`, and otherwise the first element with its food key. */
   findFood: (food: PortionedFood) => PortionedFood | undefined;
-  /** Adds `food`, or replaces its amount. */
-  putFood: (food: PortionedFood) => void;
-  removeFood: (food: PortionedFood) => void;
+  addFood: (food: PortionedFood) => void;
+  replaceFood: (plateFood: PortionedFood, newFood: PortionedFood) => void;
+  removeFood: (plateFood: PortionedFood) => void;
   clearFoods: () => void;
-}
-
-function isSameFood(first: PortionedFood, second: PortionedFood): boolean {
-  return getFoodKey(first) === getFoodKey(second);
 }
 
 /** Each new value of `scannedFood`, which the scanner passes as a route parameter, is added once. */
@@ -22,24 +21,29 @@ export function usePlate(scannedFood: PortionedFood | undefined): Plate {
   const [lastScannedFood, setLastScannedFood] = useState<PortionedFood>();
 
   function findFood(food: PortionedFood): PortionedFood | undefined {
-    return foods.find((plateFood) => isSameFood(plateFood, food));
+    if (foods.includes(food)) return food;
+    return foods.find((plateFood) => getFoodKey(plateFood) === getFoodKey(food));
   }
 
-  function putFood(food: PortionedFood): void {
-    if (!findFood(food)) setFoods([...foods, food]);
-    else setFoods(foods.map((plateFood) => (isSameFood(plateFood, food) ? food : plateFood)));
+  function addFood(food: PortionedFood): void {
+    setFoods([...foods, food]);
+  }
+
+  function replaceFood(plateFood: PortionedFood, newFood: PortionedFood): void {
+    setFoods(foods.map((food) => (food === plateFood ? newFood : food)));
   }
 
   if (scannedFood && scannedFood !== lastScannedFood) {
     setLastScannedFood(scannedFood);
-    putFood(scannedFood);
+    addFood(scannedFood);
   }
 
   return {
     foods,
     findFood,
-    putFood,
-    removeFood: (food) => setFoods(foods.filter((plateFood) => !isSameFood(plateFood, food))),
+    addFood,
+    replaceFood,
+    removeFood: (plateFood) => setFoods(foods.filter((food) => food !== plateFood)),
     clearFoods: () => setFoods([]),
   };
 }

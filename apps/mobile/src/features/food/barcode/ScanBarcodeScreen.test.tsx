@@ -24,6 +24,12 @@ async function scanCode(code: string) {
   await fireEventAsync(screen.getByLabelText('Barcode digits'), 'submitEditing');
 }
 
+async function scanSampleToPlate() {
+  await pressButton('Scan barcode');
+  await pressButton('Scan known sample');
+  await pressButton('Add to plate');
+}
+
 test.each([
   ['UPC-A', '012345678905', 'Greek yogurt, plain'],
   ['EAN-13', '0012345678905', 'Greek yogurt, plain'],
@@ -121,15 +127,28 @@ test('adds a scanned food to a plate that already has food', async () => {
   await pressButton('Add meal');
   await toggleCheckbox('Lentil soup');
 
-  await pressButton('Scan barcode');
-  await pressButton('Scan known sample');
-  await pressButton('Add to plate');
+  await scanSampleToPlate();
   await pressButton('Add to lunch');
 
   expect(readAllChanges(log).slice(-2)).toMatchObject([
     { after: { description: 'Lentil soup' } },
     { after: { description: 'Greek yogurt, plain' } },
   ]);
+});
+
+test('logs a product twice when it is scanned to the plate twice', async () => {
+  const { log } = await renderPaidApp({
+    drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
+  });
+  await pressButton('Add meal');
+  await toggleCheckbox('Lentil soup');
+
+  await scanSampleToPlate();
+  await scanSampleToPlate();
+  await pressButton('Add to lunch');
+
+  const scannedEntries = readAllRows(log, 'foodEntry').filter(({ source }) => source === 'barcode');
+  expect(scannedEntries).toHaveLength(2);
 });
 
 test('links to Settings when the camera is denied', async () => {
