@@ -54,3 +54,18 @@ export function useFormatter(): Formatter {
   invariant(formatter, 'useFormatter must be called below FormatterProvider');
   return formatter;
 }
+
+/**
+ * Keeps the units that applied when it mounted. A form holds its numbers as text, which would
+ * change meaning if a pull changed the units.
+ */
+export function FixedUnitsProvider({ children }: { children: ReactNode }): ReactNode {
+  const { locale } = useServices().localization;
+  const parentFormatter = useFormatter();
+  const [unitSystem] = useState(parentFormatter.unitSystem);
+  const formatter = useMemo(
+    () => ({ ...parentFormatter, ...createQuantityFormatter(locale, unitSystem) }),
+    [parentFormatter, locale, unitSystem],
+  );
+  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+}

@@ -33,6 +33,7 @@ interface NumberOptions {
 
 /** Every function takes a stored (metric) value and returns text in the user's units and locale. */
 export interface QuantityFormatter {
+  unitSystem: UnitSystem;
   units: DisplayUnits;
   speedUnit: Unit;
   /** Metres for a track distance such as 400 m, and otherwise `units.distance`. */
@@ -135,6 +136,7 @@ export function createQuantityFormatter(locale: string, unitSystem: UnitSystem):
   }
 
   return {
+    unitSystem,
     units,
     speedUnit,
     getDistanceUnit,

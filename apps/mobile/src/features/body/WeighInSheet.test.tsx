@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { pullProfileEdit } from '@workout-meal-log/test/support/screens/pullDrafts';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -77,6 +78,17 @@ test('keeps 180 lb exact when it is saved unchanged in kilograms', async () => {
   await pressButton('Save');
 
   expect(readAllRows(log, 'bodyMetric')).toEqual([metric]);
+});
+
+test('keeps the weight when a units change is pulled', async () => {
+  const metric = buildBodyMetric({ weightKg: 80 });
+  const { log } = await renderApp({ drafts: [draftCreate('bodyMetric', metric)] });
+  await openRoute('WeighIn', { metricId: metric.id });
+
+  await pullProfileEdit(log, { units: 'imperial' });
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'bodyMetric')).toMatchObject([{ weightKg: 80 }]);
 });
 
 test('restores a deleted weigh-in from the toast', async () => {

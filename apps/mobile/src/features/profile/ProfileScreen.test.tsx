@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
 } from '@workout-meal-log/test/support/screens/interactions';
+import { pullProfileEdit } from '@workout-meal-log/test/support/screens/pullDrafts';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -65,6 +66,19 @@ test('keeps an adjusted manual target when the height is edited', async () => {
   await pressButton('Save');
 
   expect(readDailyTarget(log.database, '2026-06-10')).toEqual(adjustedTarget);
+});
+
+test('keeps the height and weight when a units change is pulled', async () => {
+  const { log } = await renderProfile();
+  await pressButton('About you');
+  await fillField('Birth year', '1990');
+
+  await pullProfileEdit(log, { units: 'imperial' });
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'profile')).toMatchObject([
+    { birthYear: 1990, heightCm: 180, startWeightKg: 80 },
+  ]);
 });
 
 test('asks before going back discards typed input', async () => {

@@ -1,3 +1,4 @@
+import { FORM_ROUTE } from '../../components/screen/routePresentation';
 import { AboutYouScreen } from './AboutYouScreen';
 import { GoalScreen } from './GoalScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -6,6 +7,6 @@ import { ProfileScreen } from './ProfileScreen';
 export const profileRoutes = {
   Profile: ProfileScreen,
   Goal: GoalScreen,
-  AboutYou: AboutYouScreen,
+  AboutYou: { screen: AboutYouScreen, ...FORM_ROUTE },
   Privacy: PrivacyScreen,
 };

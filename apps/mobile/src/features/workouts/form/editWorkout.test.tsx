@@ -8,6 +8,7 @@ import {
   pressButton,
   selectOption,
 } from '@workout-meal-log/test/support/screens/interactions';
+import { pullProfileEdit } from '@workout-meal-log/test/support/screens/pullDrafts';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -83,6 +84,23 @@ test('refuses a weight above the range and names the range', async () => {
 
   expect(screen.getByLabelText('Bench press set 1 weight')).toHaveDisplayValue('180');
   expect(screen.getByText('Enter a number from 0 to 1500')).toBeOnTheScreen();
+});
+
+test('keeps the distance when a units change is pulled', async () => {
+  const log = await renderWorkoutEditor(buildWorkout({ type: 'run', distanceM: 5000 }));
+
+  await pullProfileEdit(log, { units: 'imperial' });
+  await pressButton('Save workout');
+
+  expect(readAllRows(log, 'workout')).toMatchObject([{ distanceM: 5000 }]);
+});
+
+test('keeps the unit label when a units change is pulled', async () => {
+  const log = await renderWorkoutEditor(buildWorkout({ type: 'run', distanceM: 5000 }));
+
+  await pullProfileEdit(log, { units: 'imperial' });
+
+  expect(screen.getByText('km')).toBeOnTheScreen();
 });
 
 test('marks a set as a warm-up', async () => {

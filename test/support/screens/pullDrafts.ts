@@ -1,0 +1,21 @@
+import { act } from '@testing-library/react-native';
+import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
+import type { Profile } from '@workout-meal-log/domain/profile';
+import type { Log } from '@workout-meal-log/mobile/src/database/Log';
+import { applyPullResponse } from '@workout-meal-log/mobile/src/sync/applyServerResponse';
+import { readSyncCursor } from '@workout-meal-log/mobile/src/sync/syncCursor';
+
+import { buildChange } from '../../builders/changes';
+import { buildProfile } from '../../builders/profile';
+
+/** Applies `draft` to a rendered app as if it had been pulled from the server. */
+export async function pullDraft(log: Log, draft: ChangeDraft): Promise<void> {
+  const sequence = readSyncCursor(log.database).cursor + 1;
+  const changes = [{ sequence, change: buildChange(draft) }];
+  await act(async () => applyPullResponse(log, { changes, lastSequence: sequence }));
+}
+
+/** Pulls an edit of the default test profile. */
+export function pullProfileEdit(log: Log, fields: Partial<Profile>): Promise<void> {
+  return pullDraft(log, draftSave('profile', buildProfile(), buildProfile(fields)));
+}
