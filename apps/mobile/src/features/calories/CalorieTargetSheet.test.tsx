@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
 } from '@workout-meal-log/test/support/screens/interactions';
+import { pullDraft, pullProfileEdit } from '@workout-meal-log/test/support/screens/pullDrafts';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -87,4 +88,29 @@ test('changes the mode without writing a target', async () => {
 
   expect(readAllRows(log, 'profile')).toMatchObject([{ targetMode: 'followWeight' }]);
   expect(readAllRows(log, 'dailyTarget')).toHaveLength(1);
+});
+
+test('keeps an adjustment that is pulled while the form is open', async () => {
+  const { log } = await renderApp();
+  await openRoute('CalorieTarget');
+  const adjustedTarget = buildDailyTarget({
+    date: '2026-06-08',
+    reason: 'weeklyAdjust',
+    kcal: 2100,
+  });
+
+  await pullDraft(log, draftCreate('dailyTarget', adjustedTarget));
+  await pressButton('Save');
+
+  expect(readDailyTarget(log.database, TODAY)).toEqual(adjustedTarget);
+});
+
+test('keeps a mode that is pulled while the form is open', async () => {
+  const { log } = await renderApp();
+  await openRoute('CalorieTarget');
+
+  await pullProfileEdit(log, { targetMode: 'followWeight' });
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'profile')).toMatchObject([{ targetMode: 'followWeight' }]);
 });

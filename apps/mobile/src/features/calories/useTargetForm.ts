@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { draftSave } from '@workout-meal-log/domain/changes';
-import type { Nutrients } from '@workout-meal-log/domain/nutrition';
+import { type Nutrients, pickNutrients } from '@workout-meal-log/domain/nutrition';
 import { computeFormulaTarget, computeMacroSplit } from '@workout-meal-log/domain/targets';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
@@ -43,6 +43,9 @@ export function useTargetForm(onDone: () => void): TargetForm {
   const inputs = useTargetInputs();
   const currentTarget = useDailyTarget(inputs.date);
   const suggestedTarget = computeFormulaTarget(inputs);
+  // Saving compares with these, so untouched fields do not revert a change that arrived meanwhile.
+  const [initialProfile] = useState(profile);
+  const [initialNutrients] = useState(() => pickNutrients(currentTarget));
   const [hasTypedMacro, setHasTypedMacro] = useState(false);
   const {
     control,
@@ -51,7 +54,10 @@ export function useTargetForm(onDone: () => void): TargetForm {
     formState: { isSubmitted },
   } = useForm({
     resolver: zodResolver(createTargetSchema(profile.sex)),
-    defaultValues: { ...createNutrientInput(currentTarget), targetMode: profile.targetMode },
+    defaultValues: {
+      ...createNutrientInput(initialNutrients),
+      targetMode: initialProfile.targetMode,
+    },
   });
 
   function setField(field: keyof Nutrients, text: string): void {
@@ -82,8 +88,8 @@ export function useTargetForm(onDone: () => void): TargetForm {
   }
 
   function saveTarget({ targetMode, ...nutrients }: TargetValues): void {
-    const drafts = [draftSave('profile', profile, { ...profile, targetMode })];
-    if (!isEqual(nutrients, pick(currentTarget, ['kcal', 'proteinG', 'carbsG', 'fatG']))) {
+    const drafts = [draftSave('profile', initialProfile, { ...initialProfile, targetMode })];
+    if (!isEqual(nutrients, initialNutrients)) {
       const reason = isEqual(nutrients, suggestedTarget) ? 'formula' : 'manual';
       drafts.unshift(draftTodayTarget(log, nutrients, reason));
     }

@@ -1,6 +1,7 @@
 import { draftSave, hasEffect } from '@workout-meal-log/domain/changes';
 import { computeFormulaTarget } from '@workout-meal-log/domain/targets';
-import type { ReactNode } from 'react';
+import { pickBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
 import { useCommit } from '../../account/useCommit';
@@ -20,14 +21,17 @@ import { useAboutYouForm } from './useAboutYouForm';
 export function AboutYouScreen(): ReactNode {
   const { log } = useAccount();
   const profile = useProfile();
+  const [initialProfile] = useState(profile);
   const { today } = useFormatter();
   const trendWeightKg = useLatestTrend().at(-1)?.trendKg;
   const { commit, commitError } = useCommit();
-  const { control, handleSubmit, formState } = useAboutYouForm(profile);
+  const { control, handleSubmit, formState } = useAboutYouForm(initialProfile);
   const { discardPrompt, closeForm } = useDiscardGuard(formState.isDirty);
 
   function saveProfile(aboutYou: AboutYou): void {
-    const newProfile = { ...profile, ...aboutYou };
+    // An untouched field must not revert a change that was pulled while the form was open.
+    const edits = pickBy(aboutYou, (value, field) => value !== initialProfile[field]);
+    const newProfile = { ...profile, ...edits };
     const drafts = [draftSave('profile', profile, newProfile)];
     const hasManualTarget = readBaseTarget(log.database, today)?.reason === 'manual';
     if (drafts.some(hasEffect) && !hasManualTarget) {

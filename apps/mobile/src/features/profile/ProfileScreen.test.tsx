@@ -81,6 +81,17 @@ test('keeps the height and weight when a units change is pulled', async () => {
   ]);
 });
 
+test('keeps a height that is pulled while the birth year is edited', async () => {
+  const { log } = await renderProfile();
+  await pressButton('About you');
+  await fillField('Birth year', '1990');
+
+  await pullProfileEdit(log, { heightCm: 185 });
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'profile')).toMatchObject([{ birthYear: 1990, heightCm: 185 }]);
+});
+
 test('asks before going back discards typed input', async () => {
   await renderProfile();
   await pressButton('About you');
