@@ -35,7 +35,8 @@ export function runExpo(
   return execa('expo', args, {
     ...options,
     cwd: path.join(ROOT_DIRECTORY, projectDirectory),
-    env: { ...OFFLINE_ENVIRONMENT, ...options.env },
+    // The repository has one tsconfig.json, so the CLI must not generate another.
+    env: { ...OFFLINE_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1', ...options.env },
     preferLocal: true,
   });
 }
