@@ -20,6 +20,10 @@ interface Match {
   isPartialAlias: boolean;
 }
 
+function isWholeWord(database: CatalogDatabase, term: string): boolean {
+  return term.length >= MIN_WHOLE_WORD_LENGTH && isKnownTerm(database, term);
+}
+
 /** FTS4 reads every match of a prefix before it returns the first, so finished words stay whole. */
 function toPrefixTerms(database: CatalogDatabase, terms: string[]): string[] {
   return terms.map((term, index) => {
@@ -39,7 +43,6 @@ function matchesOnlyByAlias(food: CatalogFood, terms: string[]): boolean {
 function findMatches(database: CatalogDatabase, query: string, limit: number): Match[] {
   const phrase = toPhrase(query);
   const terms = uniq(extractSearchTerms(query)).slice(0, MAX_TERM_COUNT);
-  const endsInWholeWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
   const phraseRows = database
     .select()
     .from(foodPhrases)
@@ -50,7 +53,7 @@ function findMatches(database: CatalogDatabase, query: string, limit: number): M
   const exactRanks = phraseRows.filter((row) => row.phrase === phrase).map((row) => row.foodRank);
   const foods = readFoodsByRank(database, [
     ...exactRanks,
-    ...(endsInWholeWord ? matchIndex(database, terms, limit) : []),
+    ...(isWholeWord(database, terms.at(-1) ?? '') ? matchIndex(database, terms, limit) : []),
     ...phraseRows.map((row) => row.foodRank),
     ...matchIndex(database, toPrefixTerms(database, terms), limit),
   ]);
