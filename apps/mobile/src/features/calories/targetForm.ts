@@ -1,34 +1,18 @@
 import { KCAL_PER_GRAM, type Nutrients } from '@workout-meal-log/domain/nutrition';
 import { type Profile, TARGET_MODES } from '@workout-meal-log/domain/profile';
 import { CALORIE_FLOOR_KCAL } from '@workout-meal-log/domain/targets';
-import {
-  createNumberInputSchema,
-  formatNumberInput,
-  parseDecimal,
-  UNITS,
-} from '@workout-meal-log/domain/units';
+import { createNumberInputSchema, parseDecimal, UNITS } from '@workout-meal-log/domain/units';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MACROS } from '../../components/macros';
+import type { NutrientInput } from '../../formatting/nutrientInput';
 
 const MAX_TARGET_KCAL = 10_000;
 const MACRO_TARGET_RANGE_G = { min: 0, max: 2000 };
 
-/** The fields as typed. */
-type NutrientInput = Record<keyof Nutrients, string>;
-
 export type TargetInput = NutrientInput & Pick<Profile, 'targetMode'>;
 export type TargetValues = Nutrients & Pick<Profile, 'targetMode'>;
-
-export function createNutrientInput(target: Nutrients): NutrientInput {
-  return {
-    kcal: formatNumberInput(target.kcal, UNITS.kilocalorie),
-    proteinG: formatNumberInput(target.proteinG, UNITS.gram),
-    carbsG: formatNumberInput(target.carbsG, UNITS.gram),
-    fatG: formatNumberInput(target.fatG, UNITS.gram),
-  };
-}
 
 export function createKcalSchema(sex: Profile['sex']): z.ZodType<number, string> {
   const range = { min: CALORIE_FLOOR_KCAL[sex], max: MAX_TARGET_KCAL };

@@ -11,10 +11,10 @@ import { useCommit } from '../../account/useCommit';
 import { useProfile } from '../../account/useProfile';
 import type { FormActionsProps } from '../../components/form/FormActions';
 import { MACROS } from '../../components/macros';
+import { createNutrientInput } from '../../formatting/nutrientInput';
 import { draftTodayTarget } from './draftTodayTarget';
 import {
   createKcalSchema,
-  createNutrientInput,
   createTargetSchema,
   type TargetInput,
   type TargetValues,

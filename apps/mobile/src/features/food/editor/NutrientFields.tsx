@@ -9,9 +9,9 @@ import { InlineNumberInput } from '../../../components/form/InlineNumberInput';
 import { MACROS } from '../../../components/macros';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import type { NutrientInput } from '../../../formatting/nutrientInput';
 import { spacing } from '../../../theme/tokens';
 import { TONES } from '../../../theme/tones';
-import type { NutrientInput } from './nutrientInput';
 
 /** Needs a `FormProvider`. `children` appear at the end of the row. */
 export function CaloriesField({ children }: PropsWithChildren): ReactNode {

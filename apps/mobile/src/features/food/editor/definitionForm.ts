@@ -7,12 +7,8 @@ import {
 } from '@workout-meal-log/domain/units';
 import { z } from 'zod';
 
-import {
-  createNutrientInput,
-  createNutrientSchemas,
-  FOOD_WEIGHT_RANGE_G,
-  type NutrientInput,
-} from './nutrientInput';
+import { createNutrientInput, type NutrientInput } from '../../../formatting/nutrientInput';
+import { createNutrientSchemas, FOOD_WEIGHT_RANGE_G } from './nutrientSchemas';
 
 /** The fields that define one portion of a food, as typed. */
 export interface DefinitionInput extends NutrientInput {

@@ -14,14 +14,10 @@ import {
 import { mapValues, omit } from 'es-toolkit';
 import { z } from 'zod';
 
+import { createNutrientInput, type NutrientInput } from '../../../formatting/nutrientInput';
 import { COUNT_UNIT } from '../nutrients/describePortion';
 import { AMOUNT_TOO_LARGE_MESSAGE } from '../nutrients/findFoodError';
-import {
-  createNutrientInput,
-  createNutrientSchemas,
-  FOOD_WEIGHT_RANGE_G,
-  type NutrientInput,
-} from './nutrientInput';
+import { createNutrientSchemas, FOOD_WEIGHT_RANGE_G } from './nutrientSchemas';
 
 const PORTION_COUNT_RANGE = { min: 0.01, max: 1000 };
 

@@ -6,24 +6,11 @@ import {
 import {
   createNumberInputSchema,
   createOptionalNumberInputSchema,
-  formatNumberInput,
   UNITS,
 } from '@workout-meal-log/domain/units';
 import type { z } from 'zod';
 
 export const FOOD_WEIGHT_RANGE_G = { min: 0.1, max: 10_000 };
-
-/** The nutrient fields as typed. */
-export type NutrientInput = Record<keyof Nutrients, string>;
-
-export function createNutrientInput(nutrients: Partial<Nutrients>): NutrientInput {
-  return {
-    kcal: formatNumberInput(nutrients.kcal, UNITS.kilocalorie),
-    proteinG: formatNumberInput(nutrients.proteinG, UNITS.gram),
-    carbsG: formatNumberInput(nutrients.carbsG, UNITS.gram),
-    fatG: formatNumberInput(nutrients.fatG, UNITS.gram),
-  };
-}
 
 function createMacroSchema(initialValue: number | undefined): z.ZodType<number, string> {
   const rule = { unit: UNITS.gram, range: MACRO_RANGE_G, initialValue };
