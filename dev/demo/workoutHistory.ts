@@ -23,6 +23,7 @@ const ACTORS_BY_SOURCE: Record<Workout['source'], Actor> = {
   app: 'user',
   health: 'health',
   watch: 'health',
+  garmin: 'health',
   import: 'import',
   assistant: 'assistant',
 };
@@ -110,6 +111,7 @@ function buildWorkout(context: DemoContext, date: LocalDate): Workout | null {
   return {
     id: deriveId('demoWorkout', date),
     plannedId: null,
+    sourceName: null,
     date,
     startedAt: context.getInstantNear(date, time, 10),
     notes: '',
@@ -126,7 +128,15 @@ function draftSamples(context: DemoContext, workout: Workout): ChangeDraft[] {
   if (distanceM === null || countDaysBetween(date, context.today) > SAMPLED_DAY_COUNT) return [];
   const route = buildRoute(distanceM, durationSec);
   const heartRates = buildHeartRates(context, durationSec, type === 'run' ? 149 : 130);
-  return [draftCreate('workoutSamples', { id, route, heartRates })];
+  return [
+    draftCreate('workoutSamples', {
+      source: workout.source,
+      sourceName: workout.sourceName,
+      id,
+      route,
+      heartRates,
+    }),
+  ];
 }
 
 function buildWorkoutBatch(context: DemoContext, workout: Workout): DemoBatch {

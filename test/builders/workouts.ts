@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SetLog, Workout } from '@workout-meal-log/domain/workouts';
+import type { SetLog, Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
 
 export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
   const { date = '2026-06-10' } = overrides;
@@ -17,6 +17,7 @@ export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
     kcal: null,
     sets: [],
     source: 'app',
+    sourceName: null,
     ...overrides,
   };
 }
@@ -32,6 +33,17 @@ export function buildSet(overrides: Partial<SetLog> = {}): SetLog {
     rpe: null,
     notes: '',
     done: true,
+    ...overrides,
+  };
+}
+
+export function buildWorkoutSamples(overrides: Partial<WorkoutSamples> = {}): WorkoutSamples {
+  return {
+    id: randomUUID(),
+    route: [],
+    heartRates: [],
+    source: 'app',
+    sourceName: null,
     ...overrides,
   };
 }

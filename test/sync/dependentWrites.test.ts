@@ -5,14 +5,18 @@ import { expect } from 'vitest';
 import { buildChange } from '../builders/changes';
 import { draftOnboarding } from '../builders/profile';
 import { buildDailyTarget } from '../builders/targets';
-import { buildWorkout } from '../builders/workouts';
+import { buildWorkout, buildWorkoutSamples } from '../builders/workouts';
 import { test } from '../support/serverTest';
 import { readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { readServerRows } from '../support/testServer';
 
 const run = buildWorkout({ type: 'run' });
-const samples = { id: run.id, route: [], heartRates: [{ offsetSec: 0, bpm: 140 }] };
+const samples = buildWorkoutSamples({
+  id: run.id,
+  route: [],
+  heartRates: [{ offsetSec: 0, bpm: 140 }],
+});
 const RUN_DRAFTS = [draftCreate('workout', run), draftCreate('workoutSamples', samples)];
 const noteEdit = draftSave('workout', run, { ...run, notes: 'Windy' });
 

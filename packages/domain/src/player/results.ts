@@ -36,6 +36,7 @@ export function createFinishedWorkout(state: PlayerState, nowMs: number): Workou
     kcal: null,
     sets: listSetEntries(state.steps).flatMap((entry) => createSetLog(entry) ?? []),
     source: 'app',
+    sourceName: null,
   };
 }
 

@@ -7,7 +7,7 @@ import { createRangeSchema } from '../units';
 import { DISTANCE_RANGE_M, DURATION_RANGE_SEC, setLogSchema } from './setLog';
 
 export const WORKOUT_TYPES = ['strength', 'run', 'ride', 'yoga', 'hold', 'other'] as const;
-export const WORKOUT_SOURCES = ['app', 'health', 'watch', 'import', 'assistant'] as const;
+export const WORKOUT_SOURCES = ['app', 'health', 'watch', 'garmin', 'import', 'assistant'] as const;
 
 export const workoutSchema = z.object({
   id: idSchema,
@@ -22,6 +22,8 @@ export const workoutSchema = z.object({
   kcal: createRangeSchema(ENERGY_RANGE_KCAL).nullable(),
   sets: z.array(setLogSchema),
   source: z.enum(WORKOUT_SOURCES),
+  /** The outside device or app that recorded it, such as `Garmin Forerunner 265`. */
+  sourceName: nameSchema.nullable(),
 });
 
 export type WorkoutType = (typeof WORKOUT_TYPES)[number];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../fields';
+import { workoutSchema } from './workout';
 
 export const MAX_SAMPLE_COUNT = 20_000;
 
@@ -26,6 +27,9 @@ export const workoutSamplesSchema = z.object({
   id: idSchema,
   route: z.array(routePointSchema).max(MAX_SAMPLE_COUNT),
   heartRates: z.array(heartRateSampleSchema).max(MAX_SAMPLE_COUNT),
+  /** Differs from the workout's when another device recorded a workout that was already logged. */
+  source: workoutSchema.shape.source,
+  sourceName: workoutSchema.shape.sourceName,
 });
 
 export type RoutePoint = z.infer<typeof routePointSchema>;

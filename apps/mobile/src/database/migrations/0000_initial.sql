@@ -238,7 +238,9 @@ CREATE INDEX `daily_targets_date` ON `daily_targets` (`date`,`set_at`,`id`);--> 
 CREATE TABLE `workout_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`route` text NOT NULL,
-	`heart_rates` text NOT NULL
+	`heart_rates` text NOT NULL,
+	`source` text NOT NULL,
+	`source_name` text
 );
 --> statement-breakpoint
 CREATE TABLE `workouts` (
@@ -253,6 +255,7 @@ CREATE TABLE `workouts` (
 	`distance_m` real,
 	`kcal` real,
 	`source` text NOT NULL,
+	`source_name` text,
 	`sets` text NOT NULL
 );
 --> statement-breakpoint

@@ -21,6 +21,7 @@ export const workouts = sqliteTable(
     distanceM: real(),
     kcal: real(),
     source: text({ enum: WORKOUT_SOURCES }).notNull(),
+    sourceName: text(),
     sets: text({ mode: 'json' }).$type<SetLog[]>().notNull(),
   },
   (table) => [
@@ -33,4 +34,6 @@ export const workoutSamples = sqliteTable('workout_samples', {
   id: text().primaryKey(),
   route: text({ mode: 'json' }).$type<RoutePoint[]>().notNull(),
   heartRates: text({ mode: 'json' }).$type<HeartRateSample[]>().notNull(),
+  source: text({ enum: WORKOUT_SOURCES }).notNull(),
+  sourceName: text(),
 });

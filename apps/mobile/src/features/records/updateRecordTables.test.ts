@@ -3,7 +3,7 @@ import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
 import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import { buildRoute } from '@workout-meal-log/test/builders/routes';
-import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import { createTestLog, readAllChanges } from '@workout-meal-log/test/support/testLog';
 import { createWorkoutLog } from '@workout-meal-log/test/support/workoutLog';
 import { expect, test } from 'vitest';
@@ -73,7 +73,11 @@ test('follows a workout that is pulled from the server', () => {
 test('improves a fastest time when the route arrives after the run', () => {
   const run = buildWorkout({ type: 'run', distanceM: 2000, durationSec: 600 });
   const log = createWorkoutLog(run);
-  const samples = { id: run.id, route: buildRoute([330, 270]), heartRates: [] };
+  const samples = buildWorkoutSamples({
+    id: run.id,
+    route: buildRoute([330, 270]),
+    heartRates: [],
+  });
 
   commitChanges(log, [draftCreate('workoutSamples', samples)]);
 

@@ -242,6 +242,8 @@ CREATE TABLE "workout_samples" (
 	"id" uuid NOT NULL,
 	"route" jsonb NOT NULL,
 	"heart_rates" jsonb NOT NULL,
+	"source" text NOT NULL,
+	"source_name" text,
 	CONSTRAINT "workout_samples_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -258,6 +260,7 @@ CREATE TABLE "workouts" (
 	"distance_m" double precision,
 	"kcal" double precision,
 	"source" text NOT NULL,
+	"source_name" text,
 	"sets" jsonb NOT NULL,
 	CONSTRAINT "workouts_user_id_id_pk" PRIMARY KEY("user_id","id")
 );

@@ -32,6 +32,7 @@ export const workouts = pgTable(
     distanceM: doublePrecision(),
     kcal: doublePrecision(),
     source: text({ enum: WORKOUT_SOURCES }).notNull(),
+    sourceName: text(),
     sets: jsonb().$type<SetLog[]>().notNull(),
   },
   (table) => [...defineEntityKey(table), index().on(table.userId, table.date)],
@@ -43,6 +44,8 @@ export const workoutSamples = pgTable(
     ...entityKeyColumns,
     route: jsonb().$type<RoutePoint[]>().notNull(),
     heartRates: jsonb().$type<HeartRateSample[]>().notNull(),
+    source: text({ enum: WORKOUT_SOURCES }).notNull(),
+    sourceName: text(),
   },
   defineEntityKey,
 );

@@ -36,7 +36,15 @@ function endWorkout(log: Log, drafts: ChangeDraft[]): void {
 function draftSamples(database: SqliteDatabase, { workoutId }: PlayerState): ChangeDraft[] {
   const route = downsampleSeries(readActiveRoute(database));
   if (route.length < MIN_ROUTE_POINT_COUNT) return [];
-  return [draftCreate('workoutSamples', { id: workoutId, route, heartRates: [] })];
+  return [
+    draftCreate('workoutSamples', {
+      id: workoutId,
+      route,
+      heartRates: [],
+      source: 'app',
+      sourceName: null,
+    }),
+  ];
 }
 
 function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): ChangeDraft[] {

@@ -13,6 +13,8 @@ const run = buildWorkout({ type: 'run', distanceM: 2000, durationSec: 610 });
 const samples = {
   id: run.id,
   route: buildRoute([320, 290]),
+  source: 'app' as const,
+  sourceName: null,
   heartRates: [
     { offsetSec: 0, bpm: 140 },
     { offsetSec: 600, bpm: 170 },

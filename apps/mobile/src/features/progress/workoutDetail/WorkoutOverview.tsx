@@ -22,6 +22,7 @@ const SOURCE_LABELS: Record<Workout['source'], string | null> = {
   app: null,
   health: 'Health',
   watch: 'Watch',
+  garmin: 'Garmin',
   import: 'Imported',
   assistant: 'Assistant',
 };
@@ -58,7 +59,7 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
             {workout.title}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {compact([start, SOURCE_LABELS[workout.source]]).join(' · ')}
+            {compact([start, workout.sourceName ?? SOURCE_LABELS[workout.source]]).join(' · ')}
           </Text>
         </Column>
         <CompareButton workout={workout} />

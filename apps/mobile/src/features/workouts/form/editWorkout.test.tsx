@@ -2,7 +2,11 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
 import type { Workout } from '@workout-meal-log/domain/workouts';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import {
+  buildSet,
+  buildWorkout,
+  buildWorkoutSamples,
+} from '@workout-meal-log/test/builders/workouts';
 import {
   fillField,
   pressButton,
@@ -159,7 +163,11 @@ test('removes an exercise with all of its sets', async () => {
 
 test('deletes a workout together with its samples', async () => {
   const workout = buildWorkout();
-  const samples = { id: workout.id, route: [], heartRates: [{ offsetSec: 0, bpm: 120 }] };
+  const samples = buildWorkoutSamples({
+    id: workout.id,
+    route: [],
+    heartRates: [{ offsetSec: 0, bpm: 120 }],
+  });
   const log = await renderWorkoutEditor(workout, [draftCreate('workoutSamples', samples)]);
 
   await pressButton('Delete');

@@ -86,6 +86,7 @@ export function createDefaultWorkout(
     kcal: null,
     sets: [],
     source: 'app',
+    sourceName: null,
   };
 }
 

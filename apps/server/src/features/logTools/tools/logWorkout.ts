@@ -99,6 +99,7 @@ export const logWorkoutTool = defineTool({
       kcal: null,
       sets: steps.flatMap(listSetLogs),
       source: getRowSource(context),
+      sourceName: null,
     };
     const text =
       input.durationMin === null

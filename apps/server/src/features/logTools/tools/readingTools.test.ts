@@ -2,7 +2,7 @@ import { createToolReply } from '@workout-meal-log/dev/fakeCoachModel/fakeReply'
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
-import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
 import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
 import { range } from 'es-toolkit';
@@ -18,7 +18,10 @@ function draftRun({
   const run = buildWorkout({ type: 'run', date, title, durationSec, distanceM: 5000 });
   return [
     draftCreate('workout', run),
-    draftCreate('workoutSamples', { id: run.id, route: [], heartRates: [{ offsetSec: 0, bpm }] }),
+    draftCreate(
+      'workoutSamples',
+      buildWorkoutSamples({ id: run.id, route: [], heartRates: [{ offsetSec: 0, bpm }] }),
+    ),
     draftCreate('sleepNight', buildSleepNight({ date, unstagedMin: asleepMin })),
   ];
 }
