@@ -1,12 +1,18 @@
 import type { AppServices } from '@workout-meal-log/mobile/src/services/AppServices';
 
 import type { FakeCoreServices } from './createFakeCoreServices';
+import { createFakeAssistantServices } from './fakeAssistant/createFakeAssistantServices';
+import { createFakeExportServices } from './fakeExport/createFakeExportServices';
 import { createFakeFoodServices } from './fakeFood/createFakeFoodServices';
+import { createFakeGarminServices } from './fakeGarmin/createFakeGarminServices';
+import { createFakeHealthServices } from './fakeHealth/createFakeHealthServices';
+import { createFakeImportServices } from './fakeImport/createFakeImportServices';
 import { createFakeMapServices } from './fakeMap/createFakeMapServices';
 import { createFakePhotoServices } from './fakePhoto/createFakePhotoServices';
 import { createFakePlayerServices } from './fakePlayer/createFakePlayerServices';
 import { createFakePurchaseServices } from './fakePurchase/createFakePurchaseServices';
 import { createFakeUiServices } from './fakeUi/createFakeUiServices';
+import { createFakeWatchServices } from './fakeWatch/createFakeWatchServices';
 
 export function createFakeServices(
   core: FakeCoreServices,
@@ -21,5 +27,11 @@ export function createFakeServices(
     ...createFakeMapServices(core),
     ...createFakePurchaseServices(core),
     ...createFakePhotoServices(core),
+    ...createFakeHealthServices(core),
+    ...createFakeWatchServices(core),
+    ...createFakeGarminServices(core),
+    ...createFakeImportServices(core),
+    ...createFakeExportServices(core),
+    ...createFakeAssistantServices(core),
   };
 }

@@ -66,6 +66,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@bacons/apple-targets',
     'expo-apple-authentication',
     'expo-iap',
     'expo-localization',

@@ -5,6 +5,7 @@ import type {
 } from '@workout-meal-log/server/src/services/ServerServices';
 
 import { createFakeEntitlements, type FakeEntitlements } from '../fakeEntitlements';
+import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeCoachServices } from './createFakeCoachServices';
 import { createFakeStoreServices } from './createFakeStoreServices';
 import { createFakeAppleIssuer, type FakeAppleIssuer } from './fakeAppleIssuer';
@@ -41,6 +42,7 @@ export async function createDevServices(
     }),
     appleKeys: appleIssuer.keys,
     entitlements: createFakeEntitlements(database),
+    ...createFakeAccountServices(),
     ...createFakeCoachServices(),
     ...createFakeStoreServices(),
     appleIssuer,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { accountEnvironmentSchema } from './adapters/account/createAccountServices';
 import { coachEnvironmentSchema } from './adapters/coach/createCoachServices';
 import { storeEnvironmentSchema } from './adapters/store/createStoreServices';
 
@@ -23,6 +24,7 @@ type Environment = z.infer<typeof environmentSchema>;
 /** Throws one error that names every missing or invalid variable, and none of their values. */
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
   const { data, error } = environmentSchema
+    .and(accountEnvironmentSchema)
     .and(coachEnvironmentSchema)
     .and(storeEnvironmentSchema)
     .safeParse(variables);

@@ -1,3 +1,4 @@
+import { createAccountServices } from './adapters/account/createAccountServices';
 import { createAppleKeys } from './adapters/appleKeys';
 import { createCoachServices } from './adapters/coach/createCoachServices';
 import { createDatabaseEntitlements } from './adapters/databaseEntitlements';
@@ -31,6 +32,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     appleKeys: createAppleKeys(),
     entitlements: createDatabaseEntitlements(database),
+    ...createAccountServices(environment),
     ...createStoreServices(environment),
     ...createCoachServices(environment),
   });

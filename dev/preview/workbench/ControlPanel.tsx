@@ -15,8 +15,11 @@ import { useStore } from 'zustand';
 
 import { previewDevice } from '../previewDevice';
 import { fetchLatestCode, fetchTier, grantTier, signInToDemoAccount } from './devServerApi';
+import { GarminCard } from './GarminCard';
+import { HealthStoreCard } from './HealthStoreCard';
 import { LockScreenCard } from './LockScreenCard';
 import { SelectRow } from './SelectRow';
+import { WatchCard } from './WatchCard';
 
 const POLLING = { refetchInterval: 1500 };
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
@@ -73,6 +76,12 @@ export function ControlPanel(): ReactNode {
       </ListCard>
       <SectionHeader title="Lock screen" />
       <LockScreenCard />
+      <SectionHeader title="Health store" />
+      <HealthStoreCard />
+      <SectionHeader title="Watch" />
+      <WatchCard />
+      <SectionHeader title="Garmin" />
+      <GarminCard />
       <SectionHeader title="Permissions" />
       <ListCard>
         {PERMISSION_NAMES.map((name) => (

@@ -1,8 +1,10 @@
 import { noop } from 'es-toolkit';
 
 import type { Account, AccountManager } from '../account/Account';
+import { startHealthSync } from '../features/health';
 import { startPlayerDriver } from '../features/player';
 import { startPurchaseDelivery } from '../features/subscriptions';
+import { startWatchSync } from '../features/watch';
 import type { AppServices } from '../services/AppServices';
 import { createAccountManager } from './createAccountManager';
 
@@ -28,6 +30,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const accountManager = createAccountManager(services);
   runWhileSignedIn(accountManager, (account) => startPlayerDriver(account.log, services));
   runWhileSignedIn(accountManager, (account) => startPurchaseDelivery({ account, services }));
+  runWhileSignedIn(accountManager, (account) => startHealthSync(account, services));
+  runWhileSignedIn(accountManager, (account) => startWatchSync(account, services));
   void accountManager.restoreSession();
   return { services, accountManager };
 }

@@ -2,6 +2,7 @@ import type { JWTVerifyGetKey } from 'jose';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/connection';
+import type { AccountServices } from './AccountServices';
 import type { CoachServices } from './CoachServices';
 import type { Entitlements } from './Entitlements';
 import type { Mailer } from './Mailer';
@@ -17,7 +18,7 @@ export interface ServerConfig {
   trustedProxyCount: number;
 }
 
-export interface ServerServices extends CoachServices, StoreServices {
+export interface ServerServices extends AccountServices, CoachServices, StoreServices {
   config: ServerConfig;
   database: Database;
   logger: Logger;

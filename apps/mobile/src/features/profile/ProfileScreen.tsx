@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Shield from 'lucide-react-native/icons/shield';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +17,7 @@ import { useFormatter } from '../../formatting/FormatterContext';
 import { spacing } from '../../theme/tokens';
 import { TierCard } from '../subscriptions';
 import { Avatar } from './Avatar';
+import { DataCard } from './DataCard';
 import { PreferencesCard } from './PreferencesCard';
 import { SettingsRow } from './SettingsRow';
 
@@ -51,16 +51,16 @@ export function ProfileScreen(): ReactNode {
       <AccountSummary />
       <TierCard />
       <PreferencesCard />
-      <ListCard>
-        <SettingsRow
-          icon={History}
-          title="Activity log"
-          onPress={() => navigation.navigate('ActivityLog')}
-        />
-        <SettingsRow icon={Shield} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
-      </ListCard>
+      <DataCard />
       <ListCard>
         <SettingsRow icon={LogOut} title="Sign out" hasChevron={false} onPress={signOut} />
+        <SettingsRow
+          icon={Trash}
+          title="Delete account"
+          titleColor="danger"
+          hasChevron={false}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListCard>
       {problem !== null && pendingCount > 0 && (
         <SectionFootnote>

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { AssistantServices } from '../../services/AssistantServices';
+
+export function createNativeAssistantServices(): AssistantServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ExportServices } from '../../services/ExportServices';
+
+export function createNativeExportServices(): ExportServices {
+  return {};
+}

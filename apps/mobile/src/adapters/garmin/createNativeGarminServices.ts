@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { GarminServices } from '../../services/GarminServices';
+
+export function createNativeGarminServices(): GarminServices {
+  return {};
+}

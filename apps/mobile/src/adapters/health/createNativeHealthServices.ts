@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { HealthServices } from '../../services/HealthServices';
+
+export function createNativeHealthServices(): HealthServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ImportServices } from '../../services/ImportServices';
+
+export function createNativeImportServices(): ImportServices {
+  return {};
+}

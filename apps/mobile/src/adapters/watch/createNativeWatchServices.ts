@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { WatchServices } from '../../services/WatchServices';
+
+export function createNativeWatchServices(): WatchServices {
+  return {};
+}

@@ -1,0 +1,2 @@
+export { AssistantSection } from './AssistantSection';
+export { assistantRoutes } from './routes';

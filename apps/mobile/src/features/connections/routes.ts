@@ -1,0 +1,3 @@
+import { ConnectionsScreen } from './ConnectionsScreen';
+
+export const connectionRoutes = { Connections: ConnectionsScreen };

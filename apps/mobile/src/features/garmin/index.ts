@@ -1,0 +1,2 @@
+export { GarminConnectionRow } from './GarminConnectionRow';
+export { garminRoutes } from './routes';

@@ -1,0 +1,4 @@
+export { HealthConnectionRow } from './HealthConnectionRow';
+export { healthRoutes } from './routes';
+export { startHealthSync } from './startHealthSync';
+export { useConnectedStoreName } from './useConnectedStoreName';

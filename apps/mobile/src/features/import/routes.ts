@@ -1,0 +1,4 @@
+// SCAFFOLD
+import { ImportScreen } from './ImportScreen';
+
+export const importRoutes = { Import: ImportScreen };

@@ -1,0 +1,2 @@
+export { startWatchSync } from './startWatchSync';
+export { WatchConnectionRow } from './WatchConnectionRow';

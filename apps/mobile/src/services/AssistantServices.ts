@@ -1,0 +1,2 @@
+// SCAFFOLD
+export type AssistantServices = object;

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+
+export function WatchCard(): ReactNode {
+  return null;
+}
