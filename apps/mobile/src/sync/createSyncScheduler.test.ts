@@ -15,11 +15,11 @@ function createScheduler(status = 200) {
   return { scheduler, fetch, device: services.device };
 }
 
-test('polls every 10 s in the foreground', async () => {
+test('polls every 5 s in the foreground', async () => {
   const { scheduler, fetch } = createScheduler();
   await scheduler.requestSync();
 
-  await vi.advanceTimersByTimeAsync(30_000);
+  await vi.advanceTimersByTimeAsync(15_000);
 
   expect(fetch).toHaveBeenCalledTimes(4);
 });
@@ -37,7 +37,7 @@ test('doubles the delay after each failure', async () => {
   const { scheduler, fetch } = createScheduler(502);
   await scheduler.requestSync();
 
-  await vi.advanceTimersByTimeAsync(20_000 + 40_000 + 79_000);
+  await vi.advanceTimersByTimeAsync(10_000 + 20_000 + 39_000);
 
   expect(fetch).toHaveBeenCalledTimes(3);
 });

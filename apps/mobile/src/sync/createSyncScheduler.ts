@@ -7,7 +7,8 @@ import type { CoreServices } from '../services/CoreServices';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 
-const POLL_INTERVAL_MS = 10_000;
+// Leaves time for the request, so that a write on the server shows within 10 s.
+const POLL_INTERVAL_MS = 5000;
 const MAX_RETRY_DELAY_MS = 160_000;
 
 export interface SyncStatus {
