@@ -3,6 +3,7 @@ import type { EntityName, RowByEntity } from '@workout-meal-log/domain/changes';
 import { bodyMetrics } from './tables/body';
 import { customExercises } from './tables/exercises';
 import { foodEntries, savedFoods } from './tables/food';
+import { importBatches } from './tables/importBatches';
 import { plannedWorkouts, routines } from './tables/plans';
 import { profiles } from './tables/profiles';
 import { sleepNights } from './tables/sleep';
@@ -22,4 +23,5 @@ export const ENTITY_TABLES = {
   routine: routines,
   plannedWorkout: plannedWorkouts,
   customExercise: customExercises,
+  importBatch: importBatches,
 } satisfies { [Entity in EntityName]: { $inferSelect: RowByEntity[Entity] } };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bodyMetricSchema } from '../body';
 import { customExerciseSchema } from '../exercises';
+import { importBatchSchema } from '../importBatches';
 import { foodEntrySchema, savedFoodSchema } from '../nutrition';
 import { plannedWorkoutSchema, routineSchema } from '../plans';
 import { profileSchema } from '../profile';
@@ -25,6 +26,7 @@ const entitiesSchema = z.object({
   plannedWorkout: plannedWorkoutSchema,
   routine: routineSchema,
   customExercise: customExerciseSchema,
+  importBatch: importBatchSchema,
 });
 
 export const ROW_SCHEMAS = entitiesSchema.shape;

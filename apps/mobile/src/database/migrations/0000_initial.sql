@@ -108,6 +108,12 @@ CREATE TABLE `saved_foods` (
 );
 --> statement-breakpoint
 CREATE INDEX `saved_foods_barcode` ON `saved_foods` (`barcode`);--> statement-breakpoint
+CREATE TABLE `import_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`row_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`local_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -4,6 +4,7 @@ import { invariant } from 'es-toolkit';
 import type { BatchSummary } from '../activityQueries';
 import { describeBodyMetric, describeProfile, describeSleepNight } from './bodyDescriptions';
 import { getBatchTitle, getChangeTitle } from './changeTitles';
+import { describeImportBatch } from './importDescriptions';
 import { describeDailyTarget, describeFoodEntry, describeSavedFood } from './nutritionDescriptions';
 import type { DescriptionContext, RowDescription } from './RowDescription';
 import {
@@ -30,6 +31,7 @@ const ROW_DESCRIBERS: {
   plannedWorkout: describePlannedWorkout,
   routine: describeRoutine,
   customExercise: describeCustomExercise,
+  importBatch: describeImportBatch,
 };
 
 /** A side is empty when the field had no value. */
