@@ -13,16 +13,13 @@ import { appendChange, hasRowHistory } from './changeLog';
 import { type Log, runWriteTransaction } from './Log';
 import { readRow, writeRow } from './rows';
 
-type BatchFields = Pick<Change, 'batchId' | 'actor' | 'createdAt'>;
+/** What the changes of one batch share. */
+export type Batch = Pick<Change, 'batchId' | 'actor' | 'createdAt'>;
 
 /** The row of an update was deleted after the edit began, for example by a pull. */
 export class RowDeletedError extends Error {}
 
-function commitDraft(
-  { database, createId }: Log,
-  draft: ChangeDraft,
-  batch: BatchFields,
-): Change[] {
+function commitDraft({ database, createId }: Log, draft: ChangeDraft, batch: Batch): Change[] {
   const requestedChange = changeSchema.parse({ ...draft, ...batch, id: createId() });
   // Saving an untouched form must not restore its values over an edit that was pulled meanwhile.
   if (!hasEffect(requestedChange)) return [];
@@ -41,15 +38,23 @@ function commitDraft(
   return [change];
 }
 
-/**
- * Validates, applies and queues `drafts` as one batch, all or nothing. Returns the changes that
- * had an effect; the other drafts are not recorded.
- */
-export function commitChanges(log: Log, drafts: ChangeDraft[], actor: Actor = 'user'): Change[] {
-  const batch = { batchId: log.createId(), actor, createdAt: log.clock.getNow() };
+export function createBatch(log: Log, actor: Actor): Batch {
+  return { batchId: log.createId(), actor, createdAt: log.clock.getNow() };
+}
+
+/** Like `commitChanges`, for a batch that spans several transactions. */
+export function commitToBatch(log: Log, drafts: ChangeDraft[], batch: Batch): Change[] {
   const changes = runWriteTransaction(log, () =>
     drafts.flatMap((draft) => commitDraft(log, draft, batch)),
   );
   if (changes.length > 0) log.onCommit();
   return changes;
+}
+
+/**
+ * Validates, applies and queues `drafts` as one batch, all or nothing. Returns the changes that
+ * had an effect; the other drafts are not recorded.
+ */
+export function commitChanges(log: Log, drafts: ChangeDraft[], actor: Actor = 'user'): Change[] {
+  return commitToBatch(log, drafts, createBatch(log, actor));
 }
