@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { type Change, changeSchema } from '@workout-meal-log/domain/changes';
 import { readLastSequence } from '@workout-meal-log/server/src/database/changeLog';
-import { commitChanges } from '@workout-meal-log/server/src/database/commitChanges';
-import type { Database } from '@workout-meal-log/server/src/database/connection';
+import {
+  commitChanges,
+  type CommitServices,
+} from '@workout-meal-log/server/src/database/commitChanges';
 import { sortBy } from 'es-toolkit';
 
 import { buildBodyHistory } from './bodyHistory';
@@ -30,15 +32,15 @@ function createChanges({ drafts, ...batch }: DemoBatch): Change[] {
 
 /** Writes six months of history to an account that has no changes yet. */
 export async function seedDemoHistory(
-  database: Database,
+  services: CommitServices,
   userId: string,
   clock: DemoClock,
 ): Promise<void> {
-  if ((await readLastSequence(database, userId)) > 0) return;
+  if ((await readLastSequence(services.database, userId)) > 0) return;
 
   const batches = HISTORY_BUILDERS.flatMap((buildHistory) =>
     buildHistory(createDemoContext(clock)),
   );
   const pastBatches = batches.filter(({ createdAt }) => createdAt <= clock.now);
-  await commitChanges(database, userId, sortBy(pastBatches, ['createdAt']).flatMap(createChanges));
+  await commitChanges(services, userId, sortBy(pastBatches, ['createdAt']).flatMap(createChanges));
 }

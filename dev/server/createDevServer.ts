@@ -32,7 +32,7 @@ function createDevRoutes(services: DevServices): Hono {
     const { email, demo } = sessionRequestSchema.parse(await context.req.json());
     const code = await createSignInCode(auth, email);
     const session = await signInWithEmailCode(auth, { email, code });
-    if (demo) await seedDemoHistory(services.database, session.userId, demo);
+    if (demo) await seedDemoHistory(services, session.userId, demo);
     return context.json(session);
   });
 

@@ -35,6 +35,7 @@ export async function createDevServices(
   return {
     config: DEV_SERVER_CONFIG,
     database,
+    commitHandlers: [],
     logger,
     mailer: createFakeMailer((sentCode) => {
       sentCodes.push(sentCode);

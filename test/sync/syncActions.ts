@@ -107,7 +107,7 @@ function undoBatch({ log }: TestPhone, value: number): void {
 async function editAsAssistant({ server, user }: Simulation, value: number): Promise<void> {
   const drafts = draftWorkoutEdit(await readServerRows(server, user, 'workout'), value);
   const changes = drafts.map((draft) => buildChange(draft, { actor: 'assistant' }));
-  await commitChanges(server.services.database, user.session.userId, changes);
+  await commitChanges(server.services, user.session.userId, changes);
 }
 
 export async function runAction(simulation: Simulation, action: Action): Promise<void> {

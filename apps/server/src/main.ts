@@ -28,6 +28,7 @@ async function main(): Promise<void> {
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     },
     database,
+    commitHandlers: [],
     logger,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     appleKeys: createAppleKeys(),

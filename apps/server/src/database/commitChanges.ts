@@ -4,13 +4,27 @@ import { eq } from 'drizzle-orm';
 import { chunk, compact } from 'es-toolkit';
 
 import { appendChanges, readChangesById, readRowKeysWithHistory } from './changeLog';
-import type { Database, QueryExecutor } from './connection';
+import type { QueryExecutor } from './connection';
 import { readAdjustmentReferences } from './outdatedAdjustments';
 import { type LogState, resolveChanges } from './resolveChanges';
 import { readRows, replaceRows } from './rows';
 import { users } from './tables/auth';
 
-async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
+/** Runs inside the transaction of a commit. `changes` hold the rows that the server observed. */
+export type CommitHandler = (
+  transaction: QueryExecutor,
+  userId: string,
+  changes: Change[],
+) => Promise<void>;
+
+export interface CommitServices {
+  /** A transaction may stand in for the database, to read and commit under one `lockUser`. */
+  database: QueryExecutor;
+  commitHandlers: CommitHandler[];
+}
+
+/** Blocks the user's other commits until `transaction` ends. */
+export async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
   await transaction
     .select({ id: users.id })
     .from(users)
@@ -38,7 +52,7 @@ async function readLogState(
  * `changeSchema`, in one transaction. Committing a change again has no effect.
  */
 export function commitChanges(
-  database: Database,
+  { database, commitHandlers }: CommitServices,
   userId: string,
   changes: Change[],
 ): Promise<Rejection[]> {
@@ -52,6 +66,8 @@ export function commitChanges(
       const { acceptedChanges, rejections } = resolveChanges(page, state);
       await replaceRows(transaction, userId, acceptedChanges, state.rowsByKey);
       await appendChanges(transaction, userId, acceptedChanges);
+      for (const handleCommit of commitHandlers)
+        await handleCommit(transaction, userId, acceptedChanges);
       allRejections.push(...rejections);
     }
     return allRejections;

@@ -1,6 +1,7 @@
 import type { JWTVerifyGetKey } from 'jose';
 import type { Logger } from 'pino';
 
+import type { CommitHandler } from '../database/commitChanges';
 import type { Database } from '../database/connection';
 import type { AccountServices } from './AccountServices';
 import type { CoachServices } from './CoachServices';
@@ -21,6 +22,7 @@ export interface ServerConfig {
 export interface ServerServices extends AccountServices, CoachServices, StoreServices {
   config: ServerConfig;
   database: Database;
+  commitHandlers: CommitHandler[];
   logger: Logger;
   mailer: Mailer;
   /** Resolves the public key that signed an Apple identity token. */

@@ -4,6 +4,7 @@ import { idSchema } from '../fields';
 import { workoutSchema } from './workout';
 
 export const MAX_SAMPLE_COUNT = 20_000;
+export const MAX_BPM = 300;
 
 /** Seconds since the start of the workout, excluding pauses. */
 const offsetSecSchema = z.number().nonnegative();
@@ -18,7 +19,7 @@ const routePointSchema = z.object({
 
 const heartRateSampleSchema = z.object({
   offsetSec: offsetSecSchema,
-  bpm: z.int().min(1).max(300),
+  bpm: z.int().min(1).max(MAX_BPM),
 });
 
 /** Stored apart from the workout, so that lists and edits never copy the series. */

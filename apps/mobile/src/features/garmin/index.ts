@@ -1,2 +1,3 @@
 export { GarminConnectionRow } from './GarminConnectionRow';
+export { isGarminLinked } from './garminStatusCache';
 export { garminRoutes } from './routes';

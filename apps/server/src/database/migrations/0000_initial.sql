@@ -145,6 +145,48 @@ CREATE TABLE "saved_foods" (
 	CONSTRAINT "saved_foods_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "garmin_activities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"payload" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "garmin_authorizations" (
+	"user_id" uuid NOT NULL,
+	"state_hash" text NOT NULL,
+	"encrypted_code_verifier" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "garmin_authorizations_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "garmin_links" (
+	"user_id" uuid NOT NULL,
+	"garmin_user_id" text NOT NULL,
+	"encrypted_tokens" text NOT NULL,
+	"tokens_issued_at" timestamp (3) with time zone NOT NULL,
+	"access_token_expires_at" timestamp (3) with time zone NOT NULL,
+	"permissions" text[] NOT NULL,
+	"allows_sending_workouts" boolean NOT NULL,
+	"allows_ai_access" boolean NOT NULL,
+	"device_name" text,
+	"last_synced_at" timestamp (3) with time zone,
+	"error" text,
+	CONSTRAINT "garmin_links_user_id_pk" PRIMARY KEY("user_id"),
+	CONSTRAINT "garmin_links_garmin_user_id_unique" UNIQUE("garmin_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "garmin_workouts" (
+	"user_id" uuid NOT NULL,
+	"planned_id" uuid NOT NULL,
+	"workout_id" text NOT NULL,
+	"owner_id" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"schedule_id" text,
+	"date" date NOT NULL,
+	CONSTRAINT "garmin_workouts_user_id_planned_id_pk" PRIMARY KEY("user_id","planned_id")
+);
+--> statement-breakpoint
 CREATE TABLE "import_batches" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -281,6 +323,10 @@ ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" F
 ALTER TABLE "custom_exercises" ADD CONSTRAINT "custom_exercises_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_entries" ADD CONSTRAINT "food_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "garmin_activities" ADD CONSTRAINT "garmin_activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "garmin_authorizations" ADD CONSTRAINT "garmin_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "garmin_links" ADD CONSTRAINT "garmin_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "garmin_workouts" ADD CONSTRAINT "garmin_workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "planned_workouts" ADD CONSTRAINT "planned_workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routines" ADD CONSTRAINT "routines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +347,8 @@ CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("
 CREATE INDEX "changes_entity_id_user_id_index" ON "changes" USING btree ("entity_id","user_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_sequence_index" ON "chat_messages" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "food_entries_user_id_date_index" ON "food_entries" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "garmin_activities_user_id_index" ON "garmin_activities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "garmin_workouts_user_id_date_index" ON "garmin_workouts" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "planned_workouts_user_id_date_index" ON "planned_workouts" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sleep_nights_user_id_date_index" ON "sleep_nights" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint

@@ -1,1 +1,2 @@
+export { pullChanges } from './pullChanges';
 export { createSyncRoutes } from './syncRoutes';

@@ -1,15 +1,14 @@
 import type { PushRequest, PushResponse, Rejection } from '@workout-meal-log/domain/api';
 import { type Change, changeSchema, inferOperation } from '@workout-meal-log/domain/changes';
 
-import { commitChanges } from '../../database/commitChanges';
-import type { Database } from '../../database/connection';
+import { commitChanges, type CommitServices } from '../../database/commitChanges';
 
 const pushedChangeSchema = changeSchema
   .refine((change) => change.actor !== 'assistant', 'A phone cannot push the actor assistant')
   .refine((change) => change.operation === inferOperation(change), 'operation must match the rows');
 
 export async function pushChanges(
-  database: Database,
+  services: CommitServices,
   userId: string,
   request: PushRequest,
 ): Promise<PushResponse> {
@@ -21,6 +20,6 @@ export async function pushChanges(
     else validationRejections.push({ changeId: candidate.id, reason: 'invalid' });
   }
 
-  const commitRejections = await commitChanges(database, userId, validChanges);
+  const commitRejections = await commitChanges(services, userId, validChanges);
   return { rejections: [...validationRejections, ...commitRejections] };
 }

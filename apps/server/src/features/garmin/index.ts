@@ -1,0 +1,1 @@
+export { matchAiReadable } from './aiConsent';

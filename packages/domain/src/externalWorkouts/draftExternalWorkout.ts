@@ -1,0 +1,93 @@
+import { clamp, pick } from 'es-toolkit';
+
+import { type ChangeDraft, draftSave } from '../changes';
+import { draftWorkoutCreation } from '../planCompletion';
+import type { PlannedWorkout } from '../plans';
+import { DURATION_RANGE_SEC, type Workout, type WorkoutSamples, workoutSchema } from '../workouts';
+import { createSampleSeries, type SampleSeries } from './createSampleSeries';
+import { type ExternalWorkout, getExternalWorkoutId } from './externalWorkout';
+import { findLoggedWorkout } from './loggedWorkout';
+
+const FALLBACK_TITLE = 'Workout';
+const EMPTY_SERIES: SampleSeries = { route: [], heartRates: [] };
+
+/** The part of the log around an external workout. */
+export interface NearbyLog {
+  /** The stored workouts from the day before its date to the day after. */
+  workouts: Workout[];
+  /** The planned workouts of its date. */
+  plannedWorkouts: PlannedWorkout[];
+  /** The stored samples of the workout that `findStoredWorkout` returns. Others are ignored. */
+  samples: WorkoutSamples[];
+  /** Whether a workout with its id has ever existed. If so, it is not created again. */
+  hasHistory: boolean;
+}
+
+/** Returns the row that `external` created earlier, else the same session from another source. */
+export function findStoredWorkout(external: ExternalWorkout, workouts: Workout[]): Workout | null {
+  const ownId = getExternalWorkoutId(external);
+  return workouts.find(({ id }) => id === ownId) ?? findLoggedWorkout(external, workouts);
+}
+
+/** An invalid optional value is dropped, so that it does not cost the whole workout. */
+function createWorkout(external: ExternalWorkout): Workout {
+  const { title, distanceM, kcal, sourceName } = workoutSchema.shape;
+  const { min, max } = DURATION_RANGE_SEC;
+  return {
+    ...pick(external, ['type', 'date', 'startedAt', 'source']),
+    id: getExternalWorkoutId(external),
+    plannedId: null,
+    title: title.safeParse(external.title).data ?? FALLBACK_TITLE,
+    notes: '',
+    durationSec: clamp(Math.round(external.durationSec), min, max),
+    distanceM: distanceM.safeParse(external.distanceM).data ?? null,
+    kcal: kcal.safeParse(external.kcal).data ?? null,
+    sets: [],
+    sourceName: sourceName.safeParse(external.sourceName).data ?? null,
+  };
+}
+
+/** A longer series replaces one from an earlier delivery, but never one from another device. */
+function selectSeries<Sample>(stored: Sample[], received: Sample[], isOwn: boolean): Sample[] {
+  const canReplace = isOwn || stored.length === 0;
+  return canReplace && received.length > stored.length ? received : stored;
+}
+
+function draftSamples(
+  external: ExternalWorkout,
+  workout: Workout,
+  before: WorkoutSamples | null,
+): ChangeDraft[] {
+  const recording = createWorkout(external);
+  const isOwn = workout.id === recording.id;
+  const stored = before ?? EMPTY_SERIES;
+  // The start of a workout that was typed in is a guess, so offsets count from the recording's own.
+  const received = createSampleSeries(external, external.startedAt);
+  const route = selectSeries(stored.route, received.route, isOwn);
+  const heartRates = selectSeries(stored.heartRates, received.heartRates, isOwn);
+  if (route === stored.route && heartRates === stored.heartRates) return [];
+
+  // A row that holds Garmin data stays marked: attribution and the AI consent depend on it.
+  const { source, sourceName } = before?.source === 'garmin' ? before : recording;
+  const after = { id: workout.id, route, heartRates, source, sourceName };
+  return [draftSave('workoutSamples', before, after)];
+}
+
+/**
+ * Drafts a new workout with its samples and the completion of its plan. For one that is already
+ * stored, drafts only the samples that it lacks, so a repeated delivery drafts nothing.
+ */
+export function draftExternalWorkout(external: ExternalWorkout, log: NearbyLog): ChangeDraft[] {
+  const storedWorkout = findStoredWorkout(external, log.workouts);
+  if (storedWorkout) {
+    const storedSamples = log.samples.find(({ id }) => id === storedWorkout.id) ?? null;
+    return draftSamples(external, storedWorkout, storedSamples);
+  }
+  if (log.hasHistory) return [];
+
+  const workout = createWorkout(external);
+  return [
+    ...draftWorkoutCreation(workout, log.plannedWorkouts),
+    ...draftSamples(external, workout, null),
+  ];
+}

@@ -1,0 +1,3 @@
+export * from './draftExternalWorkout';
+export * from './externalWorkout';
+export * from './loggedWorkout';
