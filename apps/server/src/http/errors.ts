@@ -20,6 +20,8 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   coachBusy: 503,
   coachUnavailable: 503,
   coachTimeout: 504,
+  garminUnavailable: 503,
+  garminLinkFailed: 422,
 };
 
 /** An expected failure. Its message is sent to the client. */

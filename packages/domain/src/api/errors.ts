@@ -18,6 +18,8 @@ export const errorResponseSchema = z.object({
     'coachBusy',
     'coachUnavailable',
     'coachTimeout',
+    'garminUnavailable',
+    'garminLinkFailed',
   ]),
   /** Technical English for developers. The app chooses its own text by `code`. */
   message: z.string(),
