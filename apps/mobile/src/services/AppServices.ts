@@ -20,4 +20,9 @@ export type AppServices = CoreServices &
   MapServices &
   PhotoServices &
   PurchaseServices &
+  HealthServices &
+  WatchServices &
+  GarminServices &
+  ImportServices &
+  ExportServices &
   AssistantServices;
