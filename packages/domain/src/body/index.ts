@@ -1,5 +1,6 @@
 export * from './bodyMetric';
 export * from './linearFit';
+export * from './loggedMeasurements';
 export * from './trendProjection';
 export * from './weighInCoverage';
 export * from './weightTrend';

@@ -42,3 +42,15 @@ export function draftDelete<Entity extends EntityName>(
     undoesChangeId: null,
   };
 }
+
+/** Returns the rows of `entity` that `drafts` create or update. */
+export function listDraftedRows<Entity extends EntityName>(
+  drafts: Pick<ChangeDraft, 'entity' | 'after'>[],
+  entity: Entity,
+): RowByEntity[Entity][] {
+  const rows = drafts
+    .filter((draft) => draft.entity === entity)
+    .flatMap(({ after }) => after ?? []);
+  // The `entity` of a draft determines the type of its rows.
+  return rows as RowByEntity[Entity][];
+}

@@ -1,0 +1,107 @@
+import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { expect, test } from 'vitest';
+
+import { type ChangeDraft, draftCreate, listDraftedRows } from '../changes';
+import type { Workout } from '../workouts';
+import { selectNewDrafts } from './selectNewDrafts';
+
+function selectDrafts(fileDrafts: ChangeDraft[], storedDrafts: ChangeDraft[]) {
+  return selectNewDrafts(fileDrafts, {
+    readStoredIds: async (entity) => listDraftedRows(storedDrafts, entity).map(({ id }) => id),
+    readWorkouts: async () => listDraftedRows(storedDrafts, 'workout'),
+    readPlannedWorkouts: async () => listDraftedRows(storedDrafts, 'plannedWorkout'),
+    readBodyMetrics: async () => listDraftedRows(storedDrafts, 'bodyMetric'),
+  });
+}
+
+function draftWorkout(overrides: Partial<Workout> = {}): ChangeDraft {
+  return draftCreate('workout', buildWorkout({ source: 'import', ...overrides }));
+}
+
+function draftWeighIn(date: string, weightKg: number, bodyFatPct: number | null = null) {
+  return draftCreate('bodyMetric', buildBodyMetric({ date, weightKg, bodyFatPct }));
+}
+
+test('leaves out a row whose id is stored', async () => {
+  const storedDraft = draftCreate('foodEntry', buildFoodEntry());
+  const newDraft = draftCreate('foodEntry', buildFoodEntry());
+
+  const result = await selectDrafts([storedDraft, newDraft], [storedDraft]);
+
+  expect(result).toEqual({ drafts: [newDraft], loggedCount: 1 });
+});
+
+test('leaves out a workout that another source logged', async () => {
+  const watchRun = draftWorkout({ source: 'garmin', startedAt: '2026-06-10T06:04:00.000Z' });
+
+  const result = await selectDrafts([draftWorkout()], [watchRun]);
+
+  expect(result).toEqual({ drafts: [], loggedCount: 1 });
+});
+
+test('finds a logged workout that another time zone put on the previous date', async () => {
+  const startedAt = '2026-06-10T01:00:00.000Z';
+  const storedDraft = draftWorkout({ source: 'health', date: '2026-06-09', startedAt });
+
+  const { drafts } = await selectDrafts([draftWorkout({ startedAt })], [storedDraft]);
+
+  expect(drafts).toEqual([]);
+});
+
+test('adds the sets to a logged workout that has none', async () => {
+  const storedDraft = draftWorkout({ source: 'health' });
+
+  const { drafts } = await selectDrafts([draftWorkout({ sets: [buildSet()] })], [storedDraft]);
+
+  expect(drafts).toMatchObject([
+    { operation: 'update', entityId: storedDraft.entityId, after: { sets: [{ weightKg: 80 }] } },
+  ]);
+});
+
+test('completes a planned workout with only the first of two workouts', async () => {
+  const plan = buildPlannedWorkout({ date: '2026-06-10', type: 'strength' });
+
+  const result = await selectDrafts(
+    [draftWorkout(), draftWorkout({ startedAt: '2026-06-10T16:00:00.000Z' })],
+    [draftCreate('plannedWorkout', plan)],
+  );
+
+  expect(result).toMatchObject({
+    loggedCount: 0,
+    drafts: [
+      { after: { plannedId: plan.id } },
+      { entityId: plan.id, after: { status: 'done' } },
+      { after: { plannedId: null } },
+    ],
+  });
+});
+
+test('leaves out a weigh-in with the date and rounded value of a stored one', async () => {
+  const result = await selectDrafts(
+    [draftWeighIn('2026-06-10', 80.014)],
+    [draftWeighIn('2026-06-10', 80)],
+  );
+
+  expect(result).toEqual({ drafts: [], loggedCount: 1 });
+});
+
+test.each([
+  ['date', draftWeighIn('2026-06-09', 80)],
+  ['value', draftWeighIn('2026-06-10', 80.1)],
+])('keeps a weigh-in with another %s', async (_, draft) => {
+  const { drafts } = await selectDrafts([draft], [draftWeighIn('2026-06-10', 80)]);
+
+  expect(drafts).toEqual([draft]);
+});
+
+test('keeps the body fat of a weigh-in whose weight is logged', async () => {
+  const { drafts } = await selectDrafts(
+    [draftWeighIn('2026-06-10', 80, 18.5)],
+    [draftWeighIn('2026-06-10', 80)],
+  );
+
+  expect(drafts).toMatchObject([{ after: { weightKg: null, bodyFatPct: 18.5 } }]);
+});
