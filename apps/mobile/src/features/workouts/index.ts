@@ -1,3 +1,4 @@
+export { draftNewWorkout, draftWorkoutDeletion } from '../../database/workoutDrafts';
 export { describeSet, describeSets } from './describeSets';
 export { describeWorkout } from './describeWorkout';
 export { workoutRoutes } from './routes';
@@ -7,7 +8,6 @@ export { SetKindButton } from './setTable/SetKindButton';
 export { getSetMarker, SET_KIND_LABELS } from './setTable/setKinds';
 export { SetTableHeader, SetTableRow } from './setTable/SetTableLayout';
 export { SetValueInput } from './setTable/SetValueInput';
-export { draftNewWorkout, draftWorkoutDeletion } from './workoutDrafts';
 export { readWorkoutsInRange } from './workoutQueries';
 export { WorkoutRow } from './WorkoutRow';
 export { WorkoutTypeOptions } from './WorkoutTypeOptions';

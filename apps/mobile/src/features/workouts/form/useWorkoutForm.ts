@@ -13,7 +13,7 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useServices } from '../../../services/ServicesContext';
 import { readNewRecords } from '../../records';
-import { draftNewWorkout, draftWorkoutDeletion, draftWorkoutUpdate } from '../workoutDrafts';
+import { draftNewWorkout, draftWorkoutDeletion, draftWorkoutUpdate } from '../../../database/workoutDrafts';
 import {
   createDefaultWorkout,
   createWorkoutFormSchema,

@@ -5,9 +5,9 @@ import type { Workout } from '@workout-meal-log/domain/workouts';
 import { eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
-import { readRow } from '../../database/rows';
-import { plannedWorkouts } from '../../database/tables/plans';
-import type { SqliteDatabase } from '../../services/SqliteDatabase';
+import { readRow } from './rows';
+import { plannedWorkouts } from './tables/plans';
+import type { SqliteDatabase } from '../services/SqliteDatabase';
 
 function readCompletedPlan(
   database: SqliteDatabase,

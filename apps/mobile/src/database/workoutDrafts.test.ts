@@ -6,7 +6,7 @@ import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { createTestLog } from '@workout-meal-log/test/support/testLog';
 import { describe, expect, test } from 'vitest';
 
-import { commitChanges } from '../../database/commitChanges';
+import { commitChanges } from './commitChanges';
 import { draftWorkoutUpdate } from './workoutDrafts';
 
 const completedPlan = buildPlannedWorkout({ status: 'done' });
