@@ -30,7 +30,7 @@ export function findStoredWorkout(external: ExternalWorkout, workouts: Workout[]
 }
 
 /** An invalid optional value is dropped, so that it does not cost the whole workout. */
-function createWorkout(external: ExternalWorkout): Workout {
+export function createWorkoutRow(external: ExternalWorkout): Workout {
   const { title, distanceM, kcal, sourceName } = workoutSchema.shape;
   const { min, max } = DURATION_RANGE_SEC;
   return {
@@ -53,18 +53,22 @@ function selectSeries<Sample>(stored: Sample[], received: Sample[], isOwn: boole
   return canReplace && received.length > stored.length ? received : stored;
 }
 
-function draftSamples(
+/** Drafts the series of `external` that `before`, the stored samples of `workout`, lacks. */
+export function draftExternalSamples(
   external: ExternalWorkout,
   workout: Workout,
   before: WorkoutSamples | null,
 ): ChangeDraft[] {
-  const recording = createWorkout(external);
-  const isOwn = workout.id === recording.id;
+  const recording = createWorkoutRow(external);
+  const isOwnWorkout = workout.id === recording.id;
+  const isSameDevice =
+    before?.source === recording.source && before.sourceName === recording.sourceName;
   const stored = before ?? EMPTY_SERIES;
   // The start of a workout that was typed in is a guess, so offsets count from the recording's own.
   const received = createSampleSeries(external, external.startedAt);
-  const route = selectSeries(stored.route, received.route, isOwn);
-  const heartRates = selectSeries(stored.heartRates, received.heartRates, isOwn);
+  // In another workout, the phone may have recorded the route before this device added heart rates.
+  const route = selectSeries(stored.route, received.route, isOwnWorkout);
+  const heartRates = selectSeries(stored.heartRates, received.heartRates, isSameDevice);
   if (route === stored.route && heartRates === stored.heartRates) return [];
 
   // A row that holds Garmin data stays marked: attribution and the AI consent depend on it.
@@ -81,13 +85,13 @@ export function draftExternalWorkout(external: ExternalWorkout, log: NearbyLog):
   const storedWorkout = findStoredWorkout(external, log.workouts);
   if (storedWorkout) {
     const storedSamples = log.samples.find(({ id }) => id === storedWorkout.id) ?? null;
-    return draftSamples(external, storedWorkout, storedSamples);
+    return draftExternalSamples(external, storedWorkout, storedSamples);
   }
   if (log.hasHistory) return [];
 
-  const workout = createWorkout(external);
+  const workout = createWorkoutRow(external);
   return [
     ...draftWorkoutCreation(workout, log.plannedWorkouts),
-    ...draftSamples(external, workout, null),
+    ...draftExternalSamples(external, workout, null),
   ];
 }
