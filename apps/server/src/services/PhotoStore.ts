@@ -9,5 +9,6 @@ export interface PhotoStore {
   savePhoto: (key: PhotoKey, jpeg: Buffer) => Promise<void>;
   /** Returns `null` when there is no such photo. */
   readPhoto: (key: PhotoKey) => Promise<Buffer | null>;
+  listPhotoIds: (userId: string) => Promise<string[]>;
   deleteUserPhotos: (userId: string) => Promise<void>;
 }

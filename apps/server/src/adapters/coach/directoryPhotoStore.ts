@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { PhotoKey, PhotoStore } from '../../services/PhotoStore';
 
+const EXTENSION = '.jpg';
 const OWNER_ONLY_DIRECTORY_MODE = 0o700;
 
 function isMissingFileError(error: unknown): boolean {
@@ -16,8 +17,12 @@ export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
     return path.join(rootDirectory, 'users', userId);
   }
 
+  function getPhotoDirectory(userId: string): string {
+    return path.join(getUserDirectory(userId), 'photos');
+  }
+
   function getPhotoPath({ userId, photoId }: PhotoKey): string {
-    return path.join(getUserDirectory(userId), 'photos', `${photoId}.jpg`);
+    return path.join(getPhotoDirectory(userId), `${photoId}${EXTENSION}`);
   }
 
   return {
@@ -35,6 +40,18 @@ export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
         return await readFile(getPhotoPath(key));
       } catch (error) {
         if (isMissingFileError(error)) return null;
+        throw error;
+      }
+    },
+
+    async listPhotoIds(userId) {
+      try {
+        const fileNames = await readdir(getPhotoDirectory(userId));
+        return fileNames
+          .filter((fileName) => fileName.endsWith(EXTENSION))
+          .map((fileName) => path.basename(fileName, EXTENSION));
+      } catch (error) {
+        if (isMissingFileError(error)) return [];
         throw error;
       }
     },

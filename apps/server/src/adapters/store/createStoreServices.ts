@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import type { StoreServices } from '../../services/StoreServices';
+import { requireVariablesTogether } from '../variableGroup';
 import { type AppStoreConfig, createAppStoreVerifier } from './appStoreVerifier';
 import { createGooglePlayVerifier, type GooglePlayConfig } from './googlePlayVerifier';
 
@@ -22,24 +23,11 @@ const googlePlaySchema = z.object({
 
 const serviceAccountSchema = z.object({ client_email: z.email(), private_key: z.string() });
 
-/** A store is optional, but one of its variables requires all the others. */
 export const storeEnvironmentSchema = z
   .object({ ...appStoreSchema.shape, ...googlePlaySchema.shape })
   .partial()
-  .superRefine((variables, context) => {
-    for (const storeSchema of [appStoreSchema, googlePlaySchema]) {
-      const names = storeSchema.keyof().options;
-      const setName = names.find((name) => variables[name] !== undefined);
-      if (!setName) continue;
-      for (const missingName of names.filter((name) => variables[name] === undefined)) {
-        context.addIssue({
-          code: 'custom',
-          path: [missingName],
-          message: `Required with ${setName}`,
-        });
-      }
-    }
-  });
+  .superRefine(requireVariablesTogether(appStoreSchema))
+  .superRefine(requireVariablesTogether(googlePlaySchema));
 
 interface StoreEnvironment extends z.infer<typeof storeEnvironmentSchema> {
   APP_BUNDLE_ID: string;
