@@ -9,7 +9,9 @@ export function createFakeAppleSignIn(services: CoreServices): AppleSignIn {
   const api = createApiClient(services);
   return {
     Button: ({ onPress }) => <Button label="Continue with Apple" onPress={onPress} />,
-    requestIdentityToken: (nonce) =>
-      api.request(`GET /dev/apple-identity-token/${nonce}`, z.string()),
+    async requestCredential(nonce) {
+      const identityToken = await api.request(`GET /dev/apple-identity-token/${nonce}`, z.string());
+      return { identityToken, authorizationCode: identityToken };
+    },
   };
 }

@@ -1,8 +1,10 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
+import { appleNonceResponseSchema } from '@workout-meal-log/domain/api';
 import { invariant } from 'es-toolkit';
 
 import type { TestServer } from './testServer';
+import { createTestEmail } from './testUser';
 
 /** Returns an address in a random /64 of the IPv6 documentation range, for use in a header. */
 export function createClientAddress(): string {
@@ -27,4 +29,23 @@ export function createSignInClient(server: TestServer, forwardedFor = createClie
   }
 
   return { postRequest, requestCode };
+}
+
+/** Builds the body of an Apple sign-in. `claims` override those of a valid identity token. */
+export async function buildAppleRequest(
+  server: TestServer,
+  claims = {},
+  issuer = server.services.appleIssuer,
+) {
+  const nonceResponse = await createSignInClient(server).postRequest('apple-nonce');
+  const { nonce } = appleNonceResponseSchema.parse(await nonceResponse.json());
+  const identityToken = await issuer.signIdentityToken({
+    sub: randomUUID(),
+    email: createTestEmail(),
+    email_verified: 'true',
+    nonce,
+    ...claims,
+  });
+  // The stand-ins for Apple accept an identity token as the code of its account.
+  return { identityToken, authorizationCode: identityToken, nonce };
 }

@@ -1,3 +1,4 @@
+import type { AppleSignInRequest } from '@workout-meal-log/domain/api';
 import type { LocalDate, LocalTime } from '@workout-meal-log/domain/dates';
 import type { UnitSystem } from '@workout-meal-log/domain/units';
 import type { ComponentType, PropsWithChildren } from 'react';
@@ -11,10 +12,12 @@ interface Localization {
   defaultUnits: UnitSystem;
 }
 
+export type AppleCredential = Omit<AppleSignInRequest, 'nonce'>;
+
 export interface AppleSignIn {
   Button: ComponentType<{ onPress: () => void }>;
   /** Resolves to `null` when the user cancels. */
-  requestIdentityToken: (nonce: string) => Promise<string | null>;
+  requestCredential: (nonce: string) => Promise<AppleCredential | null>;
 }
 
 /** A picker is a dialog that is open while it is mounted. */

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 
 import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, like } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { Database } from '../database/connection';
+import type { Database, QueryExecutor } from '../database/connection';
 import { rateLimits } from '../database/tables/auth';
 import { ApiError } from './errors';
 
@@ -17,6 +17,16 @@ interface RateLimit {
 interface RateLimiter {
   /** Counts one request for `key`; throws `rateLimited` above the limit. */
   consume: (key: string) => Promise<void>;
+}
+
+/** Keeps plain user ids, email addresses and IP addresses out of the table. */
+function hashKey(key: string): string {
+  return hash('sha256', key);
+}
+
+/** Deletes the counters of `key` in every limit. */
+export async function deleteRateLimitCounters(executor: QueryExecutor, key: string): Promise<void> {
+  await executor.delete(rateLimits).where(like(rateLimits.key, `%:${hashKey(key)}`));
 }
 
 /** Counts in PostgreSQL, so that all server instances share the limit. */
@@ -34,8 +44,7 @@ export function createRateLimiter(database: Database, limit: RateLimit): RateLim
   return {
     async consume(key) {
       try {
-        // The hash keeps plain email and IP addresses out of the table.
-        await limiter.consume(hash('sha256', key));
+        await limiter.consume(hashKey(key));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const message = `At most ${limit.maxCount} ${limit.name} in ${limit.windowSec} s`;

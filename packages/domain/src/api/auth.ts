@@ -24,7 +24,15 @@ export const emailSignInRequestSchema = z.object({
 
 export const appleNonceResponseSchema = z.object({ nonce: z.uuid() });
 
-export const appleSignInRequestSchema = z.object({ identityToken: z.string(), nonce: z.uuid() });
+export const appleSignInRequestSchema = z.object({
+  identityToken: z.string(),
+  authorizationCode: z.string(),
+  nonce: z.uuid(),
+});
+
+export const accountStatusRequestSchema = z.object({ userId: idSchema });
+
+export const accountStatusResponseSchema = z.object({ isDeleted: z.boolean() });
 
 export const sessionSchema = z.object({
   token: z.string(),

@@ -8,6 +8,7 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: { EMAIL: 1 },
   signInAsync: jest.fn(async ({ nonce }: { nonce: string }) => ({
     identityToken: `token for ${nonce}`,
+    authorizationCode: 'code-1',
   })),
 }));
 
@@ -15,18 +16,21 @@ function rejectSignIn(code: string) {
   jest.mocked(signInAsync).mockRejectedValueOnce(Object.assign(new Error(code), { code }));
 }
 
-test('returns the identity token for the nonce', async () => {
-  expect(await appleSignIn.requestIdentityToken('nonce-1')).toBe('token for nonce-1');
+test('returns the identity token for the nonce, with the authorization code', async () => {
+  expect(await appleSignIn.requestCredential('nonce-1')).toEqual({
+    identityToken: 'token for nonce-1',
+    authorizationCode: 'code-1',
+  });
 });
 
 test('returns null when the user cancels', async () => {
   rejectSignIn('ERR_REQUEST_CANCELED');
 
-  expect(await appleSignIn.requestIdentityToken('nonce-1')).toBeNull();
+  expect(await appleSignIn.requestCredential('nonce-1')).toBeNull();
 });
 
 test('rejects after any other failure', async () => {
   rejectSignIn('ERR_REQUEST_FAILED');
 
-  await expect(appleSignIn.requestIdentityToken('nonce-1')).rejects.toThrow('ERR_REQUEST_FAILED');
+  await expect(appleSignIn.requestCredential('nonce-1')).rejects.toThrow('ERR_REQUEST_FAILED');
 });

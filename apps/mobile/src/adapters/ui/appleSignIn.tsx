@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
@@ -7,7 +8,7 @@ import {
 } from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
 
-import type { AppleSignIn } from '../../services/UiServices';
+import type { AppleCredential, AppleSignIn } from '../../services/UiServices';
 import { size } from '../../theme/tokens';
 import { useThemeName } from '../../theme/useColors';
 
@@ -28,13 +29,17 @@ function AppleButton({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
-async function requestIdentityToken(nonce: string): Promise<string | null> {
+async function requestCredential(nonce: string): Promise<AppleCredential | null> {
   try {
-    const credential = await signInAsync({
+    const { identityToken, authorizationCode } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.EMAIL],
     });
-    return credential.identityToken;
+    invariant(
+      identityToken && authorizationCode,
+      'signInAsync returned no identityToken or authorizationCode',
+    );
+    return { identityToken, authorizationCode };
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
       return null;
@@ -43,4 +48,4 @@ async function requestIdentityToken(nonce: string): Promise<string | null> {
   }
 }
 
-export const appleSignIn: AppleSignIn = { Button: AppleButton, requestIdentityToken };
+export const appleSignIn: AppleSignIn = { Button: AppleButton, requestCredential };

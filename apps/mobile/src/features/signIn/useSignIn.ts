@@ -68,9 +68,9 @@ export function useSignIn(): SignInActions {
           'POST /api/sign-in/apple-nonce',
           appleNonceResponseSchema,
         );
-        const identityToken = await appleSignIn.requestIdentityToken(nonce);
-        if (identityToken === null) return;
-        const request = { identityToken, nonce };
+        const credential = await appleSignIn.requestCredential(nonce);
+        if (credential === null) return;
+        const request = { ...credential, nonce };
         await signIn(await api.request('POST /api/sign-in/apple', sessionSchema, request));
       }),
   };

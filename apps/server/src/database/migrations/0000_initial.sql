@@ -93,6 +93,10 @@ CREATE TABLE "chat_messages" (
 	CONSTRAINT "chat_messages_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_accounts" (
+	"user_id_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "custom_exercises" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,

@@ -1,4 +1,4 @@
-import { errors, jwtVerify } from 'jose';
+import { errors, type JWTPayload, jwtVerify } from 'jose';
 
 import type { ServerServices } from '../../services/ServerServices';
 
@@ -7,24 +7,34 @@ export const APPLE_ISSUER = 'https://appleid.apple.com';
 // better-auth requires an address for every user. The .invalid domain never receives mail.
 const PLACEHOLDER_EMAIL_SUFFIX = '@apple-account.invalid';
 
-export async function verifyAppleIdentityToken(
-  identityToken: string,
-  nonce: string | undefined,
+/** Returns the claims of a token that Apple signed for this app, and `null` for any other. */
+export async function verifyAppleToken(
+  token: string,
+  requiredClaims: string[],
   { appleKeys, config, logger }: ServerServices,
-): Promise<boolean> {
+): Promise<JWTPayload | null> {
   try {
-    const { payload } = await jwtVerify(identityToken, appleKeys, {
+    const { payload } = await jwtVerify(token, appleKeys, {
       algorithms: ['RS256'],
       issuer: APPLE_ISSUER,
       audience: config.appleBundleId,
-      requiredClaims: ['exp', 'sub', 'nonce'],
+      requiredClaims,
     });
-    return payload.nonce === nonce;
+    return payload;
   } catch (error) {
     if (!(error instanceof errors.JOSEError)) throw error;
-    logger.warn({ code: error.code }, 'Apple identity token refused');
-    return false;
+    logger.warn({ code: error.code }, 'Apple token refused');
+    return null;
   }
+}
+
+export async function verifyAppleIdentityToken(
+  identityToken: string,
+  nonce: string | undefined,
+  services: ServerServices,
+): Promise<boolean> {
+  const claims = await verifyAppleToken(identityToken, ['exp', 'sub', 'nonce'], services);
+  return claims !== null && claims.nonce === nonce;
 }
 
 /** Managed Apple accounts can have no email claim. */

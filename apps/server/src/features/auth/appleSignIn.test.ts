@@ -1,32 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeAppleIssuer } from '@workout-meal-log/dev/server/fakeAppleIssuer';
-import { appleNonceResponseSchema, sessionSchema } from '@workout-meal-log/domain/api';
+import { sessionSchema } from '@workout-meal-log/domain/api';
 import { test } from '@workout-meal-log/test/support/serverTest';
-import { createSignInClient } from '@workout-meal-log/test/support/signInClient';
+import { buildAppleRequest, createSignInClient } from '@workout-meal-log/test/support/signInClient';
 import type { TestServer } from '@workout-meal-log/test/support/testServer';
-import { createTestEmail } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
-
-async function buildRequest(server: TestServer, claims = {}, issuer = server.services.appleIssuer) {
-  const nonceResponse = await createSignInClient(server).postRequest('apple-nonce');
-  const { nonce } = appleNonceResponseSchema.parse(await nonceResponse.json());
-  const identityToken = await issuer.signIdentityToken({
-    sub: randomUUID(),
-    email: createTestEmail(),
-    email_verified: 'true',
-    nonce,
-    ...claims,
-  });
-  return { identityToken, nonce };
-}
 
 function signIn(server: TestServer, request: unknown) {
   return createSignInClient(server).postRequest('apple', request);
 }
 
 test('opens the account that has the same verified email', async ({ server, user }) => {
-  const request = await buildRequest(server, { email: user.session.email });
+  const request = await buildAppleRequest(server, { email: user.session.email });
 
   const response = await signIn(server, request);
 
@@ -34,7 +20,7 @@ test('opens the account that has the same verified email', async ({ server, user
 });
 
 test('does not open an account through an unverified email', async ({ server, user }) => {
-  const request = await buildRequest(server, {
+  const request = await buildAppleRequest(server, {
     email: user.session.email,
     email_verified: 'false',
   });
@@ -44,16 +30,16 @@ test('does not open an account through an unverified email', async ({ server, us
 
 test('recognizes a returning user whose token has no email', async ({ server }) => {
   const sub = randomUUID();
-  const firstResponse = await signIn(server, await buildRequest(server, { sub }));
+  const firstResponse = await signIn(server, await buildAppleRequest(server, { sub }));
   const { userId } = sessionSchema.parse(await firstResponse.json());
 
-  const response = await signIn(server, await buildRequest(server, { sub, email: undefined }));
+  const response = await signIn(server, await buildAppleRequest(server, { sub, email: undefined }));
 
   expect(await response.json()).toMatchObject({ userId });
 });
 
 test('creates an account for a token without an email', async ({ server }) => {
-  const response = await signIn(server, await buildRequest(server, { email: undefined }));
+  const response = await signIn(server, await buildAppleRequest(server, { email: undefined }));
 
   expect(await response.json()).toMatchObject({ email: null, signInMethod: 'apple' });
 });
@@ -64,20 +50,20 @@ test.for([
   ['another nonce', { nonce: randomUUID() }],
   ['a past expiry', { exp: 1 }],
 ] as const)('refuses a token with %s', async ([, claims], { server }) => {
-  const request = await buildRequest(server, claims);
+  const request = await buildAppleRequest(server, claims);
 
   expect((await signIn(server, request)).status).toBe(401);
 });
 
 test('refuses a token that another key signed', async ({ server }) => {
   const otherIssuer = await createFakeAppleIssuer(server.services.config.appleBundleId);
-  const request = await buildRequest(server, {}, otherIssuer);
+  const request = await buildAppleRequest(server, {}, otherIssuer);
 
   expect((await signIn(server, request)).status).toBe(401);
 });
 
 test('refuses a token that was already used', async ({ server }) => {
-  const request = await buildRequest(server);
+  const request = await buildAppleRequest(server);
   await signIn(server, request);
 
   expect((await signIn(server, request)).status).toBe(401);

@@ -4,6 +4,8 @@ import type { AppleSignInRequest, Session } from '@workout-meal-log/domain/api';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 
 import { ApiError } from '../../http/errors';
+import type { ServerServices } from '../../services/ServerServices';
+import { storeAppleRefreshToken } from './appleTokens';
 import { completeSignIn } from './completeSignIn';
 import type { Auth } from './createAuth';
 
@@ -27,7 +29,8 @@ export async function createAppleNonce(auth: Auth): Promise<string> {
 
 export async function signInWithApple(
   auth: Auth,
-  { identityToken, nonce }: AppleSignInRequest,
+  { identityToken, authorizationCode, nonce }: AppleSignInRequest,
+  services: ServerServices,
 ): Promise<Session> {
   const { internalAdapter } = await auth.$context;
   const verification = await internalAdapter.consumeVerificationValue(getNonceIdentifier(nonce));
@@ -37,5 +40,7 @@ export async function signInWithApple(
     body: { provider: 'apple', idToken: { token: identityToken, nonce } },
     returnHeaders: true,
   });
-  return completeSignIn(auth, signInResult, 'apple');
+  const session = await completeSignIn(auth, signInResult, 'apple');
+  await storeAppleRefreshToken(services, session.userId, authorizationCode);
+  return session;
 }
