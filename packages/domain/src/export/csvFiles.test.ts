@@ -35,7 +35,9 @@ function readFile(csv: string, parseDate: DateParser = () => null) {
   const table = findExportTable(header);
   invariant(table, `No table has the header ${header.join()}`);
   const rows = lines.map((cells, index) => ({ lineNumber: index + 2, cells }));
-  const { drafts, skippedRows } = readExportRows(table, { header, rows, parseDate });
+  const result = readExportRows(table, { header, rows, parseDate }).next();
+  invariant(result.done, 'A small file is read in one step');
+  const { drafts, skippedRows } = result.value;
   return { drafts, skippedRows, entries: drafts.map(({ after }) => after) };
 }
 

@@ -12,6 +12,8 @@ import {
 import { normalizeColumnName } from './exportTables';
 import { type DateParser, parseCell } from './parseCell';
 
+const ROWS_PER_PROGRESS_REPORT = 1000;
+
 interface CsvRow {
   lineNumber: number;
   /** Neither trimmed nor unescaped. */
@@ -85,11 +87,19 @@ function findInvalidColumnName(table: ExportTable, error: z.ZodError): string {
   return findColumnName(table.columns, rowField) ?? table.idColumnName;
 }
 
-/** Reads a file that `findExportTable` has recognized. Its rows may be in any order. */
-export function readExportRows(table: ExportTable, file: ExportFile): ExportRows {
+/**
+ * Reads a file that `findExportTable` has recognized. Its rows may be in any order. Yields the
+ * progress from 0 to 1, so that the caller can keep the screen responsive.
+ */
+export function* readExportRows(
+  table: ExportTable,
+  file: ExportFile,
+): Generator<number, ExportRows, void> {
   const reader = createCellReader(file);
   const rowsById = groupRowsById(file.rows, (row) => reader.getCell(row, table.idColumnName));
   const result: ExportRows = { drafts: [], skippedRows: [] };
+  let readRowCount = 0;
+  let reportedRowCount = 0;
 
   for (const [id, rows] of rowsById) {
     const fields = reader.readFields(rows[0], table.columns);
@@ -102,6 +112,11 @@ export function readExportRows(table: ExportTable, file: ExportFile): ExportRows
     } else {
       result.drafts.push(draftCreate(table.entity, entry));
     }
+
+    readRowCount += rows.length;
+    if (readRowCount - reportedRowCount < ROWS_PER_PROGRESS_REPORT) continue;
+    reportedRowCount = readRowCount;
+    yield readRowCount / file.rows.length;
   }
   return result;
 }
