@@ -44,3 +44,11 @@ test('keeps a track distance in metres in imperial units', () => {
 test('keeps half a mile in miles', () => {
   expect(imperial.formatDistance(804.672)).toBe('0.5\u00A0mi');
 });
+
+test.for([
+  [200, '1\u00A0KB'],
+  [18_400, '18\u00A0KB'],
+  [2_440_000, '2.4\u00A0MB'],
+] as const)('displays %i bytes as %s', ([sizeBytes, expected]) => {
+  expect(metric.formatFileSize(sizeBytes)).toBe(expected);
+});

@@ -24,6 +24,9 @@ const SPEED_UNITS: Record<UnitSystem, Unit> = {
   },
 };
 
+const KILOBYTE: Unit = { symbol: 'KB', storedValuePerUnit: 1000, maxFractionDigits: 0 };
+const MEGABYTE: Unit = { symbol: 'MB', storedValuePerUnit: 1_000_000, maxFractionDigits: 1 };
+
 interface NumberOptions {
   /** Shows exactly this many decimals. By default, trailing zeros are omitted. */
   fractionDigits?: number;
@@ -60,6 +63,8 @@ export interface QuantityFormatter {
   formatSpeedValue: (paceSecPerKm: number | null) => string;
   /** `26.4 km/h`, `16.4 mph`, or `– km/h` for `null`. */
   formatSpeed: (paceSecPerKm: number | null) => string;
+  /** `18 KB` or `2.4 MB`, and at least `1 KB`. */
+  formatFileSize: (sizeBytes: number) => string;
 }
 
 export function convertPaceToKmPerHour(paceSecPerKm: number): number {
@@ -153,6 +158,10 @@ export function createQuantityFormatter(locale: string, unitSystem: UnitSystem):
     formatSpeed: (paceSecPerKm) => joinWords(formatSpeedValue(paceSecPerKm), speedUnit.symbol),
     formatDistance: (distanceM, options) =>
       formatQuantity(distanceM, options ? units.distance : getDistanceUnit(distanceM), options),
+    formatFileSize: (sizeBytes) =>
+      sizeBytes < MEGABYTE.storedValuePerUnit
+        ? formatQuantity(Math.max(sizeBytes, KILOBYTE.storedValuePerUnit), KILOBYTE)
+        : formatQuantity(sizeBytes, MEGABYTE),
     formatPace(paceSecPerKm) {
       const kilometresPerUnit = toDisplayValue(units.distance.storedValuePerUnit, UNITS.kilometre);
       const pace = paceSecPerKm ? formatStopwatch(paceSecPerKm * kilometresPerUnit) : UNKNOWN_VALUE;
