@@ -9,7 +9,7 @@ export const REPS_RANGE = { min: 0, max: 10_000 };
 export const LOAD_RANGE_KG = { min: 0, max: 1500 };
 export const DURATION_RANGE_SEC = { min: 0, max: 2_592_000 };
 export const DISTANCE_RANGE_M = { min: 0, max: 2_000_000 };
-const RPE_RANGE = { min: 1, max: 10 };
+export const RPE_RANGE = { min: 1, max: 10 };
 
 /** The slug of a built-in exercise, or the UUID of a custom one. */
 export const exerciseIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);

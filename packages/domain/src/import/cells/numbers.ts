@@ -1,0 +1,71 @@
+import type { Answer } from '../questions';
+
+type DecimalSeparator = Answer<'decimalSeparator'>;
+
+const MAX_QUANTITY_LENGTH = 50;
+
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  point: /^[-+]?(\d*|[1-9]\d{0,2}([,'’ ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/,
+  comma: /^[-+]?(\d*|[1-9]\d{0,2}([.'’ ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/,
+};
+const TERM_PATTERN = /([-+]?[.,]?\d[\d.,'’ ]*(?:e[-+]?\d+)?)(\D*)/g;
+
+/** A number and the unit written after it, which is empty when there is none. */
+export interface Term {
+  value: number;
+  unitName: string;
+}
+
+/** Splits `1h 41m` into two terms. Returns none when the text does not start with a number. */
+function splitTerms(text: string): { numberText: string; unitName: string }[] {
+  if (text.length > MAX_QUANTITY_LENGTH) return [];
+  const normalizedText = text.normalize('NFKC').toLowerCase().replace('−', '-');
+  const matches = [...normalizedText.matchAll(TERM_PATTERN)];
+  if (matches[0]?.index !== 0) return [];
+  return matches.map(([, numberText = '', unitName = '']) => ({
+    numberText: numberText.trim(),
+    unitName: unitName.trim(),
+  }));
+}
+
+function parseNumber(numberText: string, separator: DecimalSeparator): number | null {
+  if (!NUMBER_PATTERNS[separator].test(numberText)) return null;
+  const groupSeparators = separator === 'point' ? /[,'’ ]/g : /[.'’ ]/g;
+  return Number(numberText.replace(groupSeparators, '').replace(',', '.'));
+}
+
+/** Returns the only separator with which `text` is a number, or `null`. */
+export function inferDecimalSeparator(text: string): DecimalSeparator | null {
+  const [term] = splitTerms(text);
+  if (!term) return null;
+  const isPointNumber = NUMBER_PATTERNS.point.test(term.numberText);
+  if (isPointNumber === NUMBER_PATTERNS.comma.test(term.numberText)) return null;
+  return isPointNumber ? 'point' : 'comma';
+}
+
+/** `getSeparator` is called only for a number that has two readings, such as `1,240`. */
+export function parseTerms(text: string, getSeparator: () => DecimalSeparator): Term[] | null {
+  const terms: Term[] = [];
+  for (const { numberText, unitName } of splitTerms(text)) {
+    const point = parseNumber(numberText, 'point');
+    const comma = parseNumber(numberText, 'comma');
+    const isAmbiguous = point !== null && comma !== null && point !== comma;
+    const value = isAmbiguous ? parseNumber(numberText, getSeparator()) : (point ?? comma);
+    if (value === null || !Number.isFinite(value)) return null;
+    terms.push({ value, unitName });
+  }
+  const isUnitMissing = terms.length > 1 && terms.some(({ unitName }) => unitName === '');
+  return terms.length === 0 || isUnitMissing ? null : terms;
+}
+
+/** Parses `1:05:30.5`. `getFormat` is called only for two whole numbers, such as `1:30`. */
+export function parseClockTerms(
+  text: string,
+  getFormat: () => Answer<'clockFormat'>,
+): Term[] | null {
+  if (!/^\d{1,4}(:[0-5]?\d){1,2}([.,]\d+)?$/.test(text)) return null;
+  const values = text.replace(',', '.').split(':').map(Number);
+  const startsWithHours = values.length === 3 || (!/[.,]/.test(text) && getFormat() === 'h:mm');
+  const unitNames = startsWithHours ? ['h', 'min', 's'] : ['min', 's'];
+  return unitNames.map((unitName, index) => ({ value: values[index] ?? 0, unitName }));
+}

@@ -1,0 +1,83 @@
+import { memoize } from 'es-toolkit';
+
+import {
+  DAYS_PER_WEEK,
+  fromEpochDay,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toLocalDateTime,
+} from '../../dates';
+
+/** No zone changes its offset and changes it back within this interval. */
+const OFFSET_INTERVAL_MS = 2 * DAYS_PER_WEEK * MS_PER_DAY;
+
+export interface Timestamp {
+  epochMs: number;
+  instant: Instant;
+  date: LocalDate;
+  time: LocalTime;
+  /** The minute as the file writes it. It is the same in every time zone, so ids derive from it. */
+  writtenMinute: number;
+}
+
+export interface TimestampParts {
+  epochDay: number;
+  timeMs: number;
+  offsetMin: number | null;
+}
+
+export type TimestampResolver = (parts: TimestampParts) => Timestamp;
+
+export function toTimeMs(time: LocalTime): number {
+  return Date.parse(`${fromEpochDay(0)}T${time}Z`);
+}
+
+/** A zone lookup is slow, so it is made per instant only in an interval with a clock change. */
+function createOffsetLookup(timeZone: string): (epochMs: number) => number {
+  function computeOffsetMs(epochMs: number): number {
+    const minuteMs = Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+    const { date, time } = toLocalDateTime(new Date(minuteMs).toISOString(), timeZone);
+    return Date.parse(`${date}T${time}Z`) - minuteMs;
+  }
+  const getIntervalOffsetMs = memoize((index: number) =>
+    computeOffsetMs(index * OFFSET_INTERVAL_MS),
+  );
+
+  return (epochMs) => {
+    const index = Math.floor(epochMs / OFFSET_INTERVAL_MS);
+    const offsetMs = getIntervalOffsetMs(index);
+    return offsetMs === getIntervalOffsetMs(index + 1) ? offsetMs : computeOffsetMs(epochMs);
+  };
+}
+
+/**
+ * A time without an offset is in `timeZone`. A time keeps the date that the file writes, unless it
+ * is in UTC: that says nothing about where the user was, so it takes its date in `timeZone`.
+ */
+export function createTimestampResolver(timeZone: string): TimestampResolver {
+  const getOffsetMs = createOffsetLookup(timeZone);
+
+  function toEpochMs(writtenMs: number, offsetMin: number | null): number {
+    if (offsetMin !== null) return writtenMs - offsetMin * MS_PER_MINUTE;
+    // The offset depends on the instant, so a first pass estimates the instant.
+    const estimatedEpochMs = writtenMs - getOffsetMs(writtenMs);
+    return writtenMs - getOffsetMs(estimatedEpochMs);
+  }
+
+  return ({ epochDay, timeMs, offsetMin }) => {
+    const writtenMs = epochDay * MS_PER_DAY + timeMs;
+    const epochMs = toEpochMs(writtenMs, offsetMin);
+    const localMs = offsetMin === 0 ? epochMs + getOffsetMs(epochMs) : writtenMs;
+    const [date = '', time = ''] = new Date(localMs).toISOString().split('T');
+    return {
+      epochMs,
+      instant: new Date(epochMs).toISOString(),
+      date,
+      time: time.slice(0, 'HH:mm'.length),
+      writtenMinute: Math.floor(writtenMs / MS_PER_MINUTE),
+    };
+  };
+}

@@ -1,0 +1,51 @@
+import type { SetKind, SetLog } from '../../workouts';
+import type { RowReader } from '../cells/RowReader';
+import { isAssistedExerciseName } from '../exercises/createCustomExercise';
+import { findSetKind } from '../cells/keywords';
+import { QUANTITY_RULES } from './quantityRules';
+
+/** A set number can be a letter in any language. A longer word names another kind of row. */
+const MAX_SET_LETTER_COUNT = 2;
+
+/** Strong writes `Rest Timer` or `Note`, translated, in place of the set number. */
+export function isRestOrNoteRow(row: RowReader): boolean {
+  const label = row.readLabel('setOrder');
+  const isOtherWord = label.length > MAX_SET_LETTER_COUNT && findSetKind(label) === undefined;
+  return isOtherWord && !row.peekNumber('reps');
+}
+
+function readSetKind(row: RowReader): SetKind {
+  if (row.hasColumn('isWarmUp') && row.readBoolean('isWarmUp')) return 'warmUp';
+  return findSetKind(row.readLabel('setKind') || row.readLabel('setOrder')) ?? 'normal';
+}
+
+function readWeightKg(row: RowReader): number | null {
+  const weightKg = row.readQuantity('weight', QUANTITY_RULES.signedLoad);
+  if (weightKg === null || weightKg > 0) return weightKg;
+  return isAssistedExerciseName(row.readLabel('exercise'))
+    ? -weightKg
+    : row.rejectCell('weight', 'is below zero');
+}
+
+function roundToCount(value: number | null): number | null {
+  return Math.round(value ?? 0) || null;
+}
+
+/** Returns `null` for a row with no reps, time or distance. `exerciseId` is assigned later. */
+export function readSet(row: RowReader): SetLog | null {
+  const reps = roundToCount(row.readQuantity('reps', QUANTITY_RULES.reps));
+  const durationSec = roundToCount(row.readQuantity('setDuration', QUANTITY_RULES.duration));
+  const distanceM = row.readQuantity('distance', QUANTITY_RULES.distance);
+  if (reps === null && durationSec === null && distanceM === null) return null;
+  return {
+    kind: readSetKind(row),
+    reps,
+    weightKg: readWeightKg(row),
+    durationSec,
+    distanceM,
+    exerciseId: '',
+    rpe: row.readQuantity('rpe', QUANTITY_RULES.rpe),
+    notes: '',
+    done: true,
+  };
+}

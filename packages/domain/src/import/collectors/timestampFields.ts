@@ -1,0 +1,29 @@
+import { parseUtcOffset, type WrittenDateTime } from '../cells/dateTimes';
+import type { RowReader } from '../cells/RowReader';
+import type { TimestampParts } from '../cells/timestamps';
+import type { CollectorContext } from './collector';
+
+export function readOffsetMin(
+  row: RowReader,
+  dateTime: WrittenDateTime | null,
+  { preset }: CollectorContext,
+): number | null {
+  const offsetMin = dateTime?.offsetMin ?? parseUtcOffset(row.getCell('utcOffset'));
+  return offsetMin ?? (preset?.isUtc ? 0 : null);
+}
+
+/** Reads `date` and `time`. A row without a time is at `defaultTimeMs` in the user's zone. */
+export function readTimestampParts(
+  row: RowReader,
+  defaultTimeMs: number,
+  context: CollectorContext,
+): TimestampParts | null {
+  const date = row.readDateTime('date');
+  if (!date || date.epochDay === null) return null;
+  const time = row.readDateTime('time') ?? date;
+  if (time.timeMs === null) {
+    return { epochDay: date.epochDay, timeMs: defaultTimeMs, offsetMin: null };
+  }
+  const offsetMin = readOffsetMin(row, time, context);
+  return { epochDay: date.epochDay, timeMs: time.timeMs, offsetMin };
+}

@@ -1,0 +1,65 @@
+import { UNITS } from '../../units';
+import { DISTANCE_RANGE_M, type Workout } from '../../workouts';
+import type { RowReader } from '../cells/RowReader';
+import {
+  type Collector,
+  type CollectorContext,
+  draftEntries,
+  IMPORTED,
+  MISSING_DATE,
+  type RowOutcome,
+} from './collector';
+import { findWorkoutType } from '../cells/keywords';
+import { QUANTITY_RULES } from './quantityRules';
+import { createWorkoutReader } from './workoutFields';
+
+const MIN_METRE_DISTANCE = 50;
+const MAX_PLAUSIBLE_SPEED_M_PER_SEC = 35;
+
+/**
+ * Returns the distance if the row states it in metres. Of two distance columns, the one in metres
+ * has the larger number. A single number is in metres when kilometres would be impossibly fast,
+ * which identifies swims, rows and track runs in every language.
+ */
+function findMetreDistance(row: RowReader, durationSec: number): number | null {
+  const distance = row.peekNumber('distance') ?? 0;
+  const repeatedDistance = row.peekNumber('repeatedDistance') ?? 0;
+  if (distance > 0 && repeatedDistance > 0) return Math.max(distance, repeatedDistance);
+
+  const speedMPerSec = (distance * UNITS.kilometre.storedValuePerUnit) / durationSec;
+  const isInMetres = distance >= MIN_METRE_DISTANCE && speedMPerSec > MAX_PLAUSIBLE_SPEED_M_PER_SEC;
+  return isInMetres ? distance : null;
+}
+
+function readDistanceM(
+  row: RowReader,
+  durationSec: number,
+  { preset }: CollectorContext,
+): number | null {
+  const distanceM = preset?.hasMixedDistanceUnits ? findMetreDistance(row, durationSec) : null;
+  if (distanceM !== null && distanceM <= DISTANCE_RANGE_M.max) return distanceM;
+  return (
+    row.readQuantity('distance', QUANTITY_RULES.distance) ??
+    row.readQuantity('repeatedDistance', QUANTITY_RULES.distance)
+  );
+}
+
+/** Collects a file that has one row per workout. */
+export function createWorkoutCollector(context: CollectorContext): Collector {
+  const readWorkout = createWorkoutReader(context);
+  const workouts: Workout[] = [];
+
+  function addRow(row: RowReader): RowOutcome {
+    const workout = readWorkout(row);
+    if (!workout) return MISSING_DATE;
+    workouts.push({
+      ...workout,
+      type: findWorkoutType(row.readLabel('activityType') || row.readLabel('title')) ?? 'other',
+      distanceM: readDistanceM(row, workout.durationSec, context),
+      kcal: row.readQuantity('energy', QUANTITY_RULES.energy),
+    });
+    return IMPORTED;
+  }
+
+  return { addRow, finishEntries: () => draftEntries('workout', workouts) };
+}

@@ -1,0 +1,58 @@
+import { maxBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { isKnownHeader } from '../mapping/suggestMapping';
+import { type CsvDialect, type CsvRow, unwrapRecord } from './parseRows';
+
+// A delimiter with a space comes first, so that it wins a tie and quotes after it are recognized.
+const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+const INSPECTED_CHARACTER_COUNT = 50_000;
+const INSPECTED_ROW_COUNT = 30;
+const KNOWN_HEADER_SCORE = 3;
+const NUMBER_OR_DATE = /^\s*([-+]?\d[\d.,:\s]*$|\d{1,4}[-/.]\d{1,2}[-/.]\d)/;
+
+/** Returns 0 for a row that cannot be a header, and more for each label that it has. */
+function scoreHeader(cells: string[]): number {
+  const labels = cells.filter((cell) => cell.trim() !== '');
+  if (labels.length < 2 || labels.some((label) => NUMBER_OR_DATE.test(label))) return 0;
+  return labels.length + KNOWN_HEADER_SCORE * labels.filter(isKnownHeader).length;
+}
+
+/** Without a header, a delimiter scores 1 if it occurs in every line. */
+function scoreDialect(prefix: string, dialect: CsvDialect): number {
+  const config = { ...dialect, preview: INSPECTED_ROW_COUNT, skipEmptyLines: 'greedy' } as const;
+  const records = Papa.parse<string[]>(prefix, config).data.map((record) =>
+    unwrapRecord(record, dialect),
+  );
+  const headerScore = Math.max(0, ...records.map(scoreHeader));
+  const isEveryLineSplit = records.every((cells) => cells.length > 1);
+  return headerScore > 0 ? headerScore : Number(isEveryLineSplit);
+}
+
+/**
+ * Returns the dialect that yields the best header. Papa's own guess compares cell counts, which a
+ * title row and decimal commas mislead.
+ */
+export function detectDialect(text: string): CsvDialect {
+  const prefix = text.slice(0, INSPECTED_CHARACTER_COUNT);
+  const newline = /^[^\r\n]*\r+[^\r\n]/.test(prefix) ? '\r' : '\n';
+  const delimiter = maxBy(DELIMITERS, (candidate) =>
+    scoreDialect(prefix, { delimiter: candidate, newline }),
+  );
+  return { delimiter: delimiter ?? ',', newline };
+}
+
+/** Returns -1 when the file has no header. Rows above the header are titles. */
+export function findHeaderIndex(rows: CsvRow[]): number {
+  const scores = rows.slice(0, INSPECTED_ROW_COUNT).map(({ cells }) => scoreHeader(cells));
+  const bestScore = Math.max(0, ...scores);
+  return bestScore === 0 ? -1 : scores.indexOf(bestScore);
+}
+
+/** Returns the index of a title that another header follows, or the row count if there is none. */
+export function findTableEndIndex(rows: CsvRow[]): number {
+  const titleIndex = rows.findIndex(
+    ({ cells }, index) => cells.length === 1 && scoreHeader(rows[index + 1]?.cells ?? []) > 0,
+  );
+  return titleIndex === -1 ? rows.length : titleIndex;
+}

@@ -1,0 +1,89 @@
+import { sumBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import type { ImportTask } from '../task';
+import { ImportFileError } from './fileChecks';
+
+const SLICE_CHARACTER_COUNT = 100_000;
+const MAX_COLUMN_COUNT = 1000;
+const MAX_ROW_COUNT = 1_000_000;
+
+export interface CsvDialect {
+  delimiter: string;
+  /** `\n` also covers CRLF, and files that mix the two. */
+  newline: '\n' | '\r';
+}
+
+export interface CsvRow {
+  /** The line of the file on which the row starts, from 1. */
+  lineNumber: number;
+  cells: string[];
+}
+
+interface ParsedSlice {
+  records: string[][];
+  endIndex: number;
+  /** The last record ends inside a quoted cell. */
+  hasOpenQuote: boolean;
+}
+
+/** Parses whole lines from `startIndex`. A slice that ends inside a quoted cell is doubled. */
+function parseSlice(text: string, startIndex: number, dialect: CsvDialect): ParsedSlice {
+  for (let length = SLICE_CHARACTER_COUNT; ; length *= 2) {
+    const newlineIndex = text.indexOf(dialect.newline, startIndex + length);
+    const endIndex = newlineIndex === -1 ? text.length : newlineIndex;
+    const { data, errors } = Papa.parse<string[]>(text.slice(startIndex, endIndex), { ...dialect });
+    const hasOpenQuote = errors.some(({ code }) => code === 'MissingQuotes');
+    if (!hasOpenQuote || endIndex === text.length) return { records: data, endIndex, hasOpenQuote };
+  }
+}
+
+function countLines(cells: string[], { newline }: CsvDialect): number {
+  return 1 + sumBy(cells, (cell) => (cell.includes(newline) ? cell.split(newline).length - 1 : 0));
+}
+
+/**
+ * A spreadsheet that expects another delimiter loads each line as one cell, and saves it quoted.
+ * Such a record is parsed a second time.
+ */
+export function unwrapRecord(record: string[], dialect: CsvDialect): string[] {
+  const [firstCell = ''] = record;
+  if (record.length > 1 || !firstCell.includes(dialect.delimiter)) return record;
+  return Papa.parse<string[]>(firstCell, { ...dialect }).data[0] ?? record;
+}
+
+function removeCarriageReturn(cells: string[]): void {
+  const lastCell = cells.at(-1);
+  if (lastCell?.endsWith('\r')) cells[cells.length - 1] = lastCell.slice(0, -1);
+}
+
+/** Returns the rows that are not blank. Cells are not trimmed. */
+export function* parseRows(text: string, dialect: CsvDialect): ImportTask<CsvRow[]> {
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const { records, endIndex, hasOpenQuote } = parseSlice(text, startIndex, dialect);
+    for (const record of records) {
+      removeCarriageReturn(record);
+      const cells = unwrapRecord(record, dialect);
+      if (cells.length > MAX_COLUMN_COUNT) {
+        throw new ImportFileError(`Line ${lineNumber} has over ${MAX_COLUMN_COUNT} columns.`);
+      }
+      if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
+      lineNumber += countLines(record, dialect);
+    }
+    if (hasOpenQuote) {
+      const quoteLineNumber = lineNumber - countLines(records.at(-1) ?? [], dialect);
+      throw new ImportFileError(
+        `Line ${quoteLineNumber} opens a quotation mark that is never closed. Export the file again.`,
+      );
+    }
+    if (rows.length > MAX_ROW_COUNT) {
+      throw new ImportFileError('This file has over a million rows. Export a shorter period.');
+    }
+    startIndex = endIndex + 1;
+    yield endIndex / text.length;
+  }
+  return rows;
+}

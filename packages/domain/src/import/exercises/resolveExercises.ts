@@ -1,0 +1,83 @@
+import { groupBy, orderBy } from 'es-toolkit';
+
+import {
+  createExerciseCatalog,
+  type CustomExercise,
+  type Exercise,
+  findExerciseByName,
+} from '../../exercises';
+import type { ImportTask } from '../task';
+import { createCustomExercise, type ExerciseUsage } from './createCustomExercise';
+import { createExerciseSuggester, createSpellingKey } from './exerciseNames';
+
+export interface UnmatchedExercise {
+  /** The exercise that is created unless the user matches the name to an existing one. */
+  exercise: CustomExercise;
+  setCount: number;
+  /** Similar exercises, best first. */
+  suggestions: Exercise[];
+}
+
+/** Merges the spellings of one name, and puts the most used name first. */
+function mergeSpellings(usages: ExerciseUsage[]): ExerciseUsage[] {
+  // The prefix keeps a name such as "constructor" apart from the properties of an object.
+  const groups = groupBy(usages, ({ name }) => `name ${createSpellingKey(name)}`);
+  const mergedUsages = Object.values(groups).map((spellings) => ({
+    name: spellings[0]?.name ?? '',
+    sets: spellings.flatMap(({ sets }) => sets),
+  }));
+  return orderBy(mergedUsages, [({ sets }) => sets.length], ['desc']);
+}
+
+function createExerciseFinder(
+  exercises: readonly Exercise[],
+): (name: string) => Exercise | undefined {
+  // Names come last, so that they replace an alias with the same key.
+  const exercisesByKey = new Map([
+    ...exercises.flatMap((exercise) =>
+      exercise.aliases.map((alias) => [createSpellingKey(alias), exercise] as const),
+    ),
+    ...exercises.map((exercise) => [createSpellingKey(exercise.name), exercise] as const),
+  ]);
+  return (name) =>
+    findExerciseByName(exercises, name) ?? exercisesByKey.get(createSpellingKey(name));
+}
+
+/**
+ * Assigns the `exerciseId` of every set, and returns the exercises that must be created. Two names
+ * that the file keeps apart stay apart: when both are aliases of one exercise, only the more used
+ * one gets it.
+ */
+export function* resolveExercises(
+  usages: ExerciseUsage[],
+  customExercises: readonly CustomExercise[],
+): ImportTask<UnmatchedExercise[]> {
+  const { exercises } = createExerciseCatalog(customExercises);
+  const findExercise = createExerciseFinder(exercises);
+  const suggestExercises = createExerciseSuggester(exercises);
+  const customExerciseIds = new Set(customExercises.map(({ id }) => id));
+  const assignedIds = new Set<string>();
+  const unmatchedExercises: UnmatchedExercise[] = [];
+
+  function resolveExerciseId({ name, sets }: ExerciseUsage): string {
+    const exercise = createCustomExercise({ name, sets });
+    // An earlier import created it, and the user may have renamed or archived it since.
+    if (customExerciseIds.has(exercise.id)) return exercise.id;
+    const match = findExercise(name);
+    if (match && !assignedIds.has(match.id)) return match.id;
+    unmatchedExercises.push({
+      exercise,
+      setCount: sets.length,
+      suggestions: suggestExercises(name),
+    });
+    return exercise.id;
+  }
+
+  for (const usage of mergeSpellings(usages)) {
+    const exerciseId = resolveExerciseId(usage);
+    assignedIds.add(exerciseId);
+    for (const set of usage.sets) set.exerciseId = exerciseId;
+    yield 1;
+  }
+  return unmatchedExercises;
+}

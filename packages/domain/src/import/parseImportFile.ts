@@ -1,0 +1,55 @@
+import { MAX_NAME_LENGTH } from '../fields';
+import { createExcerpt, isMissingValue, toStorableText } from './cells/text';
+import { assertCsvText, ImportFileError } from './csv/fileChecks';
+import { detectDialect, findHeaderIndex } from './csv/header';
+import { type CsvRow, parseRows } from './csv/parseRows';
+import type { ColumnMapping, ImportColumn } from './mapping/columnMapping';
+import { suggestBestMapping } from './mapping/suggestMapping';
+import type { Preset } from './presets/preset';
+import { recognizePreset } from './presets/recognizePreset';
+import type { ImportTask } from './task';
+
+const SAMPLED_ROW_COUNT = 100;
+
+export interface ImportFile {
+  /** The app that wrote the file, or `null` when the user must check the mapping. */
+  formatName: string | null;
+  preset: Preset | null;
+  columns: ImportColumn[];
+  /** The rows below the header, without blank ones. */
+  rows: CsvRow[];
+  /** The recognized or suggested mapping; `null` for this app's own export, which needs none. */
+  mapping: ColumnMapping | null;
+}
+
+function describeColumns(headerCells: string[], rows: CsvRow[]): ImportColumn[] {
+  const sampledRows = rows.slice(0, SAMPLED_ROW_COUNT);
+  return headerCells.map((headerCell, index) => {
+    const values = sampledRows.map(({ cells }) => cells[index]?.trim() ?? '');
+    return {
+      header: toStorableText(headerCell, MAX_NAME_LENGTH) || `Column ${index + 1}`,
+      sampleValue: createExcerpt(values.find((value) => !isMissingValue(value)) ?? ''),
+    };
+  });
+}
+
+/** Splits `text` into rows and recognizes its format. Throws `ImportFileError`. */
+export function* parseImportFile(text: string): ImportTask<ImportFile> {
+  assertCsvText(text);
+  const allRows = yield* parseRows(text, detectDialect(text));
+  const headerIndex = findHeaderIndex(allRows);
+  const rows = allRows.slice(headerIndex + 1);
+  const headerCells = allRows[headerIndex]?.cells ?? rows[0]?.cells.map(() => '') ?? [];
+  if (headerCells.length < 2) {
+    throw new ImportFileError('This is not a CSV file: it has no columns.');
+  }
+  if (rows.length === 0) {
+    throw new ImportFileError('This file has column names but no rows. Export it again.');
+  }
+
+  const columns = describeColumns(headerCells, rows);
+  const match = recognizePreset(columns);
+  return match
+    ? { ...match, formatName: match.preset.name, columns, rows }
+    : { formatName: null, preset: null, mapping: suggestBestMapping(columns), columns, rows };
+}

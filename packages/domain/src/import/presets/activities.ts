@@ -1,0 +1,80 @@
+import { DATE_HEADERS } from '../mapping/commonHeaders';
+import { type Preset, VALUE_PATTERNS } from './preset';
+
+const DISTANCE_HEADERS =
+  'Distance|Distanz|Distancia|Distanza|Distans|Afstand|Dystans|Расстояние|距離|距离';
+const ENERGY_HEADERS =
+  'Calories|Kalorien|Calorías|Calorie|Calorieën|Kalorier|Kalorie|Калории|カロリー';
+
+const GARMIN: Preset = {
+  name: 'Garmin Connect',
+  kind: 'workouts',
+  headers: {
+    activityType:
+      "Activity Type|Aktivitetstyp|Aktivitätstyp|Type d'activité|Tipo de actividad|Tipo di attività",
+    date: DATE_HEADERS,
+    title: 'Title|Namn|Titel|Titre|Título|Titolo',
+    distance: DISTANCE_HEADERS,
+    energy: ENERGY_HEADERS,
+    duration: 'Time|Total Time|Tid|Zeit|Durée|Temps|Tiempo|Tempo',
+  },
+  requiredFields: ['activityType', 'date', 'duration'],
+  markerHeaders: 'Favorite|Favourite|Favorit|Favori|Favorito|Preferito',
+  layout: [
+    ['activityType', VALUE_PATTERNS.text],
+    ['date', VALUE_PATTERNS.date],
+    [null, /^(true|false)$/i],
+    ['title', VALUE_PATTERNS.any],
+    ['distance', VALUE_PATTERNS.number],
+    ['energy', VALUE_PATTERNS.number],
+    ['duration', VALUE_PATTERNS.clock],
+  ],
+  hasMixedDistanceUnits: true,
+};
+
+const STRAVA: Preset = {
+  name: 'Strava',
+  kind: 'workouts',
+  headers: {
+    date: 'Activity Date',
+    title: 'Activity Name',
+    activityType: 'Activity Type',
+    workoutNotes: 'Activity Description',
+    duration: 'Elapsed Time',
+    movingDuration:
+      'Moving Time|Bewegungszeit|Durée de déplacement|Tiempo en movimiento|Tempo in movimento|Beweegtijd',
+    distance: DISTANCE_HEADERS,
+    repeatedDistance: DISTANCE_HEADERS,
+    energy: ENERGY_HEADERS,
+  },
+  requiredFields: ['date', 'activityType', 'duration'],
+  layout: [
+    [null, /^\d{6,}$/],
+    ['date', VALUE_PATTERNS.date],
+    ['title', VALUE_PATTERNS.any],
+    ['activityType', VALUE_PATTERNS.text],
+    ['workoutNotes', VALUE_PATTERNS.any],
+    ['duration', VALUE_PATTERNS.number],
+    ['distance', VALUE_PATTERNS.number],
+  ],
+  units: { duration: 's', movingDuration: 's', distance: 'km', repeatedDistance: 'm' },
+  isUtc: true,
+  hasMixedDistanceUnits: true,
+};
+
+const WHOOP: Preset = {
+  name: 'Whoop',
+  kind: 'workouts',
+  headers: {
+    date: 'Workout start time',
+    endTime: 'Workout end time',
+    utcOffset: 'Cycle timezone',
+    activityType: 'Activity name',
+    energy: 'Energy burned',
+    distance: 'Distance',
+  },
+  requiredFields: ['date', 'utcOffset', 'activityType'],
+  decimalSeparator: 'point',
+};
+
+export const ACTIVITY_PRESETS = [GARMIN, STRAVA, WHOOP];

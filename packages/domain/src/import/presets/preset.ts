@@ -1,0 +1,41 @@
+import type { ImportField, ImportKind } from '../mapping/fields';
+import type { HeadersByField } from '../mapping/matchHeaders';
+import type { Answer } from '../questions';
+
+/** A column that is identified by its index and by the form of its first value. */
+export type LayoutColumn = [field: ImportField | null, valuePattern: RegExp];
+
+/** A known export. What a file itself states takes precedence over the defaults here. */
+export interface Preset {
+  name: string;
+  kind: ImportKind;
+  headers: HeadersByField;
+  /** The export is recognized when each of these fields has a column. */
+  requiredFields: ImportField[];
+  /** Headers, separated by `|`, of which one must be present too. */
+  markerHeaders?: string;
+  /** Any spreadsheet may have these headers, so a file with more usable columns is not this export. */
+  hasCommonHeaders?: boolean;
+  /** The leading columns, which recognize the export in a language that `headers` lacks. */
+  layout?: LayoutColumn[];
+  units?: Partial<Record<ImportField, string>>;
+  dateOrder?: Answer<'dateOrder'>;
+  decimalSeparator?: Answer<'decimalSeparator'>;
+  /** Times without an offset are in UTC. */
+  isUtc?: boolean;
+  /** Some sports have metres in a distance column that is otherwise in kilometres or miles. */
+  hasMixedDistanceUnits?: boolean;
+  /** Notes have the two characters `\n` in place of a line break. */
+  hasEscapedLineBreaks?: boolean;
+  /** The export does not quote an exercise name that contains a comma. */
+  hasUnquotedExerciseNames?: boolean;
+}
+
+/** Patterns for a `layout`. All but `date` and `text` accept an empty column. */
+export const VALUE_PATTERNS = {
+  any: /^/,
+  date: /\d{4}.*\d[:.]\d{2}/,
+  text: /[^\d\s.,:-]/,
+  number: /^[-\d.,\s]*$/,
+  clock: /^([\d:.,]+:[\d.,]+)?$/,
+};

@@ -1,0 +1,103 @@
+import { DATE_HEADERS, WEIGHT_HEADERS } from '../mapping/commonHeaders';
+import { type Preset, VALUE_PATTERNS } from './preset';
+
+const STRONG: Preset = {
+  name: 'Strong',
+  kind: 'sets',
+  headers: {
+    date: DATE_HEADERS,
+    title: "Workout Name|Workout-Name|Nom de l'entraînement",
+    duration: 'Duration|Workout Duration|Dauer|Durée',
+    exercise: "Exercise Name|Name der Übung|Nom de l'exercice",
+    setOrder: 'Set Order|Reihenfolge festlegen|Ordre de la série',
+    weight: `${WEIGHT_HEADERS}|kg|lb|lbs`,
+    weightUnit: 'Weight Unit',
+    reps: 'Reps|Wiederh.',
+    distance: 'Distance|Entfernung|km|mi|miles',
+    distanceUnit: 'Distance Unit',
+    setDuration: 'Seconds|Sekunden|Secondes',
+    setNotes: 'Notes|Notizen',
+    workoutNotes: "Workout Notes|Workout-Notizen|Notes d'entraînement",
+    rpe: 'RPE',
+  },
+  requiredFields: ['date', 'exercise', 'setOrder', 'reps'],
+  layout: [
+    ['date', VALUE_PATTERNS.date],
+    ['title', VALUE_PATTERNS.any],
+    ['duration', /^\d+ ?[^\d\s.,:]/],
+    ['exercise', VALUE_PATTERNS.text],
+    ['setOrder', /^.{1,2}$/],
+    ['weight', VALUE_PATTERNS.number],
+    ['reps', VALUE_PATTERNS.number],
+    ['distance', VALUE_PATTERNS.number],
+    ['setDuration', VALUE_PATTERNS.number],
+    ['setNotes', VALUE_PATTERNS.any],
+    ['workoutNotes', VALUE_PATTERNS.any],
+  ],
+  units: { setDuration: 's' },
+  decimalSeparator: 'point',
+  hasEscapedLineBreaks: true,
+};
+
+const HEVY: Preset = {
+  name: 'Hevy',
+  kind: 'sets',
+  headers: {
+    title: 'title',
+    date: 'start_time',
+    endTime: 'end_time',
+    workoutNotes: 'description',
+    exercise: 'exercise_title',
+    setNotes: 'exercise_notes',
+    setKind: 'set_type',
+    weight: 'weight',
+    reps: 'reps',
+    distance: 'distance',
+    setDuration: 'duration_seconds',
+    rpe: 'rpe',
+  },
+  requiredFields: ['date', 'exercise', 'reps'],
+  decimalSeparator: 'point',
+  hasEscapedLineBreaks: true,
+};
+
+const FITNOTES: Preset = {
+  name: 'FitNotes',
+  kind: 'sets',
+  headers: {
+    date: 'Date',
+    exercise: 'Exercise',
+    weight: 'Weight',
+    weightUnit: 'Weight Unit',
+    reps: 'Reps',
+    distance: 'Distance',
+    distanceUnit: 'Distance Unit',
+    setDuration: 'Time',
+    setNotes: 'Comment|Notes',
+  },
+  requiredFields: ['date', 'exercise', 'weight', 'reps'],
+  markerHeaders: 'Category',
+  units: { setDuration: 's' },
+  decimalSeparator: 'point',
+  hasUnquotedExerciseNames: true,
+};
+
+// `multiplier` is not read: the weight of a dumbbell set is that of one dumbbell here too.
+const FITBOD: Preset = {
+  name: 'Fitbod',
+  kind: 'sets',
+  headers: {
+    date: 'Date',
+    exercise: 'Exercise',
+    reps: 'Reps',
+    weight: 'Weight',
+    setDuration: 'Duration(s)',
+    distance: 'Distance',
+    isWarmUp: 'isWarmup',
+    setNotes: 'Note',
+  },
+  requiredFields: ['date', 'exercise', 'reps', 'isWarmUp'],
+  decimalSeparator: 'point',
+};
+
+export const STRENGTH_PRESETS = [STRONG, HEVY, FITNOTES, FITBOD];
