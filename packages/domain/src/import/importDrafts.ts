@@ -3,7 +3,8 @@ import { countBy, sumBy } from 'es-toolkit';
 import { type ChangeDraft, draftCreate, type EntityName } from '../changes';
 import type { DateRange } from '../dates';
 import type { SetLog } from '../workouts';
-import type { ImportPreview } from './previewImport';
+import type { CollectedEntries } from './collectors/collector';
+import type { UnmatchedExercise } from './exercises/resolveExercises';
 
 export interface ImportSummary {
   countsByEntity: Partial<Record<EntityName, number>>;
@@ -35,7 +36,11 @@ function findDateRange(drafts: readonly ChangeDraft[]): DateRange | null {
   };
 }
 
-export function summarizeDrafts(drafts: readonly ChangeDraft[]): ImportSummary {
+/** A planned workout that an imported workout completes is not an entry of the file. */
+export function summarizeDrafts(allDrafts: readonly ChangeDraft[]): ImportSummary {
+  const drafts = allDrafts.filter(
+    ({ entity, operation }) => entity !== 'plannedWorkout' || operation === 'create',
+  );
   return {
     countsByEntity: countBy(drafts, ({ entity }) => entity),
     setCount: sumBy(drafts, (draft) => listSets(draft).length),
@@ -43,19 +48,16 @@ export function summarizeDrafts(drafts: readonly ChangeDraft[]): ImportSummary {
   };
 }
 
-/** Removes the entries whose ids the log has, and the new exercises that only they used. */
-export function excludeStoredRows(
-  preview: ImportPreview,
-  storedIds: ReadonlySet<string>,
-): ImportPreview {
-  const drafts = preview.drafts.filter(({ entityId }) => !storedIds.has(entityId));
-  if (drafts.length === preview.drafts.length) return preview;
-
+/** Returns the unmatched exercises that `drafts` still uses after logged entries were removed. */
+export function listUsedUnmatchedExercises({
+  drafts,
+  unmatchedExercises,
+}: CollectedEntries): UnmatchedExercise[] {
+  if (unmatchedExercises.length === 0) return [];
   const setCounts = countBy(drafts.flatMap(listSets), ({ exerciseId }) => exerciseId);
-  const unmatchedExercises = preview.unmatchedExercises
+  return unmatchedExercises
     .map((unmatched) => ({ ...unmatched, setCount: setCounts[unmatched.exercise.id] ?? 0 }))
     .filter(({ setCount }) => setCount > 0);
-  return { ...preview, drafts, unmatchedExercises };
 }
 
 function applyExerciseMatches(draft: ChangeDraft, matches: ExerciseMatches): ChangeDraft {
@@ -65,15 +67,15 @@ function applyExerciseMatches(draft: ChangeDraft, matches: ExerciseMatches): Cha
     ...set,
     exerciseId: matches[set.exerciseId] ?? set.exerciseId,
   }));
-  return draftCreate('workout', { ...workout, sets });
+  return { ...draft, after: { ...workout, sets } };
 }
 
 /** Returns everything to commit: the exercises that stay unmatched, then the entries. */
 export function createImportDrafts(
-  { drafts, unmatchedExercises }: ImportPreview,
+  { drafts, unmatchedExercises }: CollectedEntries,
   exerciseMatches: ExerciseMatches,
 ): ChangeDraft[] {
-  const exerciseDrafts = unmatchedExercises
+  const exerciseDrafts = listUsedUnmatchedExercises({ drafts, unmatchedExercises })
     .filter(({ exercise }) => !(exercise.id in exerciseMatches))
     .map(({ exercise }) => draftCreate('customExercise', exercise));
   return [

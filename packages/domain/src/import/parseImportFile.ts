@@ -1,3 +1,4 @@
+import { type ExportTable, findExportTable } from '../export';
 import { MAX_NAME_LENGTH } from '../fields';
 import { createExcerpt, isMissingValue, toStorableText } from './cells/text';
 import { assertCsvText, ImportFileError } from './csv/fileChecks';
@@ -9,12 +10,15 @@ import type { Preset } from './presets/preset';
 import { recognizePreset } from './presets/recognizePreset';
 import type { ImportTask } from './task';
 
+const OWN_FORMAT_NAME = 'Workout Meal Log';
 const SAMPLED_ROW_COUNT = 100;
 
 export interface ImportFile {
   /** The app that wrote the file, or `null` when the user must check the mapping. */
   formatName: string | null;
   preset: Preset | null;
+  /** Set for a file of this app's own export. */
+  exportTable: ExportTable | null;
   columns: ImportColumn[];
   /** The rows below the header, without blank ones. */
   rows: CsvRow[];
@@ -33,6 +37,14 @@ function describeColumns(headerCells: string[], rows: CsvRow[]): ImportColumn[] 
   });
 }
 
+function recognizeFormat(columns: ImportColumn[]): Omit<ImportFile, 'columns' | 'rows'> {
+  const exportTable = findExportTable(columns.map(({ header }) => header));
+  if (exportTable) return { formatName: OWN_FORMAT_NAME, exportTable, preset: null, mapping: null };
+  const match = recognizePreset(columns);
+  if (match) return { ...match, formatName: match.preset.name, exportTable };
+  return { formatName: null, exportTable, preset: null, mapping: suggestBestMapping(columns) };
+}
+
 /** Splits `text` into rows and recognizes its format. Throws `ImportFileError`. */
 export function* parseImportFile(text: string): ImportTask<ImportFile> {
   assertCsvText(text);
@@ -48,8 +60,5 @@ export function* parseImportFile(text: string): ImportTask<ImportFile> {
   }
 
   const columns = describeColumns(headerCells, rows);
-  const match = recognizePreset(columns);
-  return match
-    ? { ...match, formatName: match.preset.name, columns, rows }
-    : { formatName: null, preset: null, mapping: suggestBestMapping(columns), columns, rows };
+  return { ...recognizeFormat(columns), columns, rows };
 }

@@ -1,6 +1,7 @@
 import type { CustomExercise } from '../exercises';
 import { collectEntries } from './collectors/collectEntries';
 import type { CollectedEntries } from './collectors/collector';
+import { collectOwnExport } from './collectors/collectOwnExport';
 import { type ColumnMapping, findMappingError } from './mapping/columnMapping';
 import { suggestBestMapping } from './mapping/suggestMapping';
 import type { ImportFile } from './parseImportFile';
@@ -30,6 +31,11 @@ export function* previewImport(
   options: ImportOptions,
 ): ImportTask<ImportPreview> {
   const questionnaire = createQuestionnaire(options.answers);
+  if (file.exportTable) {
+    const result = yield* collectOwnExport(file.exportTable, { ...file, questionnaire });
+    return { ...result, mappingError: null, questions: questionnaire.listQuestions() };
+  }
+
   const mapping = options.mapping ?? file.mapping ?? suggestBestMapping(file.columns);
   const mappingError = findMappingError(mapping);
   if (mappingError !== null) {

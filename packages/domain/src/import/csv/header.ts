@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
+import { findExportTable } from '../../export';
 import { isKnownHeader } from '../mapping/suggestMapping';
 import { type CsvDialect, type CsvRow, unwrapRecord } from './parseRows';
 
@@ -15,7 +16,8 @@ const NUMBER_OR_DATE = /^\s*([-+]?\d[\d.,:\s]*$|\d{1,4}[-/.]\d{1,2}[-/.]\d)/;
 function scoreHeader(cells: string[]): number {
   const labels = cells.filter((cell) => cell.trim() !== '');
   if (labels.length < 2 || labels.some((label) => NUMBER_OR_DATE.test(label))) return 0;
-  return labels.length + KNOWN_HEADER_SCORE * labels.filter(isKnownHeader).length;
+  const knownLabels = findExportTable(cells) ? labels : labels.filter(isKnownHeader);
+  return labels.length + KNOWN_HEADER_SCORE * knownLabels.length;
 }
 
 /** Without a header, a delimiter scores 1 if it occurs in every line. */
