@@ -21,8 +21,7 @@ export function* collectOwnExport(
 
   const header = table.columns.map((column) => column.header);
   const exportFile = { header, rows: table.rows, parseDate };
-  yield 0;
-  const { drafts, skippedRows } = readExportRows(exportTable, exportFile);
+  const { drafts, skippedRows } = yield* readExportRows(exportTable, exportFile);
   const report = createEmptyReport();
   for (const { lineNumber, column } of skippedRows) {
     const cause = `This entry has a value under ${column} that can’t be read.`;
