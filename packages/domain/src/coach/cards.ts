@@ -64,6 +64,8 @@ const comparisonCardSchema = z.object({
   id: idSchema,
   kind: z.literal('comparison'),
   comparison: workoutComparisonSchema,
+  /** Names the Garmin devices whose data was compared. */
+  attribution: textSchema.optional(),
 });
 
 /** A proposal or a link in a coach message. Its rows are saved only when the phone commits them. */

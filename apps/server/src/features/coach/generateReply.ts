@@ -52,6 +52,6 @@ export async function generateReply(
   return runConversation(services, {
     prompt: buildCoachPrompt(summary, history, { text, jpeg }),
     tools: LOG_TOOLS,
-    context: { ...log, author: 'coach', hasPhoto: jpeg !== undefined, proposedPlans },
+    context: { ...log, hasPhoto: jpeg !== undefined, proposedPlans },
   });
 }

@@ -20,7 +20,7 @@ export async function parseMeal(
       { role: 'user', text },
     ],
     tools: [logFoodTool],
-    context: { ...log, author: 'coach', hasPhoto: false, proposedPlans: [] },
+    context: { ...log, hasPhoto: false, proposedPlans: [] },
   });
   // A reply from the tool without a card says that the meal exceeds the energy bound.
   if (result.hasToolReply && result.cards.length === 0)

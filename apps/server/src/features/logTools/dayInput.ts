@@ -21,6 +21,13 @@ const DAY_OFFSETS = new Map([
 
 export const daySchema = z.string().nullable().default(null);
 
+/** Whether `resolveDay` accepts `day`. */
+export function isDay(day: string): boolean {
+  const word = day.trim().toLowerCase();
+  const isNamed = [...DAY_OFFSETS.keys(), ...WEEKDAYS].includes(word);
+  return isNamed || localDateSchema.safeParse(word).success;
+}
+
 /** A weekday is its nearest occurrence in `direction`, counting `today`. */
 export function resolveDay(day: string, today: LocalDate, direction: 'past' | 'future'): LocalDate {
   const word = day.trim().toLowerCase();
@@ -42,6 +49,7 @@ export function resolveDay(day: string, today: LocalDate, direction: 'past' | 'f
 /** The date of something that has happened: `today` unless `day` names an earlier one. */
 export function resolveLoggedDay(day: string | null, today: LocalDate): LocalDate {
   const date = resolveDay(day ?? 'today', today, 'past');
-  if (date > today) throw new ToolInputError(`day must not be after ${today}, received ${date}`);
+  if (date > today)
+    throw new ToolInputError(`A logged day must not be after ${today}, received ${date}`);
   return date;
 }

@@ -1,7 +1,25 @@
-export { DAY_FORMATS } from './dayInput';
-export { type LogOwner, readRowById, readRowsInRange } from './logQueries';
+export { describeAttribution } from './attribution';
+export { DAY_FORMATS, isDay, resolveDay, resolveLoggedDay } from './dayInput';
+export {
+  ALL_ROWS,
+  type LogOwner,
+  matchReadableRows,
+  readCustomExercises,
+  readRowById,
+  readRowsInRange,
+  readRowsOfDate,
+  readWorkoutHeaders,
+  type WorkoutHeader,
+} from './logQueries';
 export { type LogSummary, readLogSummary } from './logSummary';
-export type { LogTool, ToolContext, ToolResult } from './logTool';
+export { type LogTool, type ToolContext, ToolInputError, type ToolResult } from './logTool';
+export { parseQuantity } from './quantityInput';
 export { LOG_TOOLS } from './toolList';
-export { logFoodTool } from './tools/logFood';
-export { openUserLog, type UserLog } from './userLog';
+export { findOtherSession, readComparison } from './tools/compareWorkouts';
+export { proposePlan } from './tools/createPlan';
+export { requireMeasurement } from './tools/logBodyMetric';
+export { createFoodEntry, logFoodTool, MAX_FOOD_COUNT } from './tools/logFood';
+export { estimateStart } from './tools/logWorkout';
+export { createEstimatedFood, createWeighedFood, findCatalogFoods } from './tools/resolveFoods';
+export { openUserLog, readNutritionBalance, readOpenPlans, type UserLog } from './userLog';
+export { readCurrentWeight, readWeightTrend } from './weightTrend';

@@ -1,20 +1,23 @@
-import type { RowByEntity } from '@workout-meal-log/domain/changes';
+import type { EntityName, RowByEntity } from '@workout-meal-log/domain/changes';
 import type { DateRange, LocalDate } from '@workout-meal-log/domain/dates';
 import type { CustomExercise } from '@workout-meal-log/domain/exercises';
 import type { Nutrients } from '@workout-meal-log/domain/nutrition';
-import type { HeartRateSample, Workout } from '@workout-meal-log/domain/workouts';
-import { and, between, desc, eq, getTableColumns, lte } from 'drizzle-orm';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { and, between, desc, eq, getTableColumns, lte, type SQL } from 'drizzle-orm';
 import { omit, pick } from 'es-toolkit';
 
-import type { Database } from '../../database/connection';
+import type { QueryExecutor } from '../../database/connection';
 import { ENTITY_TABLES } from '../../database/entityTables';
-import { readRows } from '../../database/rows';
 import { customExercises } from '../../database/tables/exercises';
 import { dailyTargets } from '../../database/tables/targets';
-import { workouts, workoutSamples } from '../../database/tables/workouts';
+import { workouts } from '../../database/tables/workouts';
+import { matchAiReadable } from '../garmin';
 
 // Bounds the work of one request, however densely a range is logged.
-const MAX_ROW_COUNT = 2000;
+const DEFAULT_MAX_ROW_COUNT = 2000;
+
+/** The `maxCount` of a caller whose result would be wrong without every row. */
+export const ALL_ROWS = Number.MAX_SAFE_INTEGER;
 
 /** The column that orders the rows of one date. */
 const ORDER_COLUMNS = {
@@ -25,64 +28,79 @@ const ORDER_COLUMNS = {
   workout: workouts.startedAt,
 };
 
+type DatedEntity = keyof typeof ORDER_COLUMNS;
+
 /** Every query reads the rows of this user only. */
 export interface LogOwner {
-  database: Database;
+  database: QueryExecutor;
   userId: string;
 }
 
 export type WorkoutHeader = Omit<Workout, 'sets' | 'notes'>;
 
-export async function readRowById<Entity extends keyof RowByEntity>(
-  { database, userId }: LogOwner,
+/** Matches the user's rows that a model may read: those from Garmin only with consent. */
+export function matchReadableRows({ userId }: LogOwner, entity: EntityName): SQL | undefined {
+  const canBeFromGarmin = entity === 'workout' || entity === 'workoutSamples';
+  return and(
+    eq(ENTITY_TABLES[entity].userId, userId),
+    canBeFromGarmin ? matchAiReadable(ENTITY_TABLES[entity]) : undefined,
+  );
+}
+
+export async function readRowById<Entity extends EntityName>(
+  owner: LogOwner,
   entity: Entity,
   entityId: string,
 ): Promise<RowByEntity[Entity] | null> {
-  const [row = null] = (await readRows(database, userId, [{ entity, entityId }])).values();
-  // The only reference is to `entity`.
+  const table: (typeof ENTITY_TABLES)[EntityName] = ENTITY_TABLES[entity];
+  const [row = null] = await owner.database
+    .select(omit(getTableColumns(table), ['userId']))
+    .from(table)
+    .where(and(matchReadableRows(owner, entity), eq(table.id, entityId)));
+  // Drizzle types a union of tables by their common columns; ENTITY_TABLES checks the full rows.
   return row as RowByEntity[Entity] | null;
 }
 
 /** Returns the newest row first. */
-export async function readRowsInRange<Entity extends keyof typeof ORDER_COLUMNS>(
-  { database, userId }: LogOwner,
+export async function readRowsInRange<Entity extends DatedEntity>(
+  owner: LogOwner,
   entity: Entity,
   { firstDate, lastDate }: DateRange,
+  maxCount = DEFAULT_MAX_ROW_COUNT,
 ): Promise<RowByEntity[Entity][]> {
-  const table: (typeof ENTITY_TABLES)[keyof typeof ORDER_COLUMNS] = ENTITY_TABLES[entity];
-  const rows = await database
+  const table: (typeof ENTITY_TABLES)[DatedEntity] = ENTITY_TABLES[entity];
+  const rows = await owner.database
     .select(omit(getTableColumns(table), ['userId']))
     .from(table)
-    .where(and(eq(table.userId, userId), between(table.date, firstDate, lastDate)))
-    .orderBy(desc(table.date), desc(ORDER_COLUMNS[entity]))
-    .limit(MAX_ROW_COUNT);
-  // Drizzle types a union of tables by their common columns; ENTITY_TABLES checks the full rows.
+    .where(and(matchReadableRows(owner, entity), between(table.date, firstDate, lastDate)))
+    .orderBy(desc(table.date), desc(ORDER_COLUMNS[entity]), desc(table.id))
+    .limit(maxCount);
+  // The same cast as in readRowById.
   return rows as RowByEntity[Entity][];
+}
+
+/** Returns the oldest row first. */
+export async function readRowsOfDate<Entity extends DatedEntity>(
+  owner: LogOwner,
+  entity: Entity,
+  date: LocalDate,
+): Promise<RowByEntity[Entity][]> {
+  const rows = await readRowsInRange(owner, entity, { firstDate: date, lastDate: date });
+  return rows.reverse();
 }
 
 /** Returns the latest `maxCount` workouts up to `lastDate`, newest first. */
 export function readWorkoutHeaders(
-  { database, userId }: LogOwner,
+  owner: LogOwner,
   lastDate: LocalDate,
   maxCount: number,
 ): Promise<WorkoutHeader[]> {
-  return database
+  return owner.database
     .select(omit(getTableColumns(workouts), ['userId', 'sets', 'notes']))
     .from(workouts)
-    .where(and(eq(workouts.userId, userId), lte(workouts.date, lastDate)))
+    .where(and(matchReadableRows(owner, 'workout'), lte(workouts.date, lastDate)))
     .orderBy(desc(workouts.date), desc(workouts.startedAt))
     .limit(maxCount);
-}
-
-export async function readHeartRates(
-  { database, userId }: LogOwner,
-  workoutId: string,
-): Promise<HeartRateSample[]> {
-  const [samples] = await database
-    .select({ heartRates: workoutSamples.heartRates })
-    .from(workoutSamples)
-    .where(and(eq(workoutSamples.userId, userId), eq(workoutSamples.id, workoutId)));
-  return samples?.heartRates ?? [];
 }
 
 /** Returns the target that applies on `date`. */

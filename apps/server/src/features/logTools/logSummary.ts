@@ -1,17 +1,11 @@
-import {
-  computeTrendRateKgPerWeek,
-  computeWeightTrend,
-  TREND_WARM_UP_COUNT,
-} from '@workout-meal-log/domain/body';
 import { describeQuantity, describeWeight } from '@workout-meal-log/domain/coach';
-import { addDays } from '@workout-meal-log/domain/dates';
 import type { Nutrients } from '@workout-meal-log/domain/nutrition';
 import { getWeekday } from '@workout-meal-log/domain/planner';
 import type { Profile } from '@workout-meal-log/domain/profile';
 import { DISPLAY_UNITS } from '@workout-meal-log/domain/units';
 import { pick } from 'es-toolkit';
 
-import { readRowsInRange, readWorkoutHeaders } from './logQueries';
+import { readWorkoutHeaders } from './logQueries';
 import {
   createSessionRow,
   createWorkoutRow,
@@ -20,6 +14,7 @@ import {
   type SessionRow,
 } from './tools/logRows';
 import { readNutritionBalance, readOpenPlans, type UserLog } from './userLog';
+import { readCurrentWeight } from './weightTrend';
 
 const SUMMARY_SESSION_COUNT = 4;
 
@@ -36,18 +31,12 @@ export interface LogSummary {
 }
 
 async function readWeightSummary(log: UserLog): Promise<LogSummary['weight']> {
-  const range = { firstDate: addDays(log.today, -TREND_WARM_UP_COUNT), lastDate: log.today };
-  const metrics = await readRowsInRange(log, 'bodyMetric', range);
-  const weighIns = metrics.flatMap(({ date, weightKg }) =>
-    weightKg === null ? [] : { date, weightKg },
-  );
-  const trend = computeWeightTrend(weighIns.reverse());
-  const lastPoint = trend.at(-1);
-  if (!lastPoint) return null;
+  const weight = await readCurrentWeight(log);
+  if (!weight) return null;
 
-  const rateKgPerWeek = computeTrendRateKgPerWeek(trend);
+  const { trendKg, rateKgPerWeek } = weight;
   return {
-    trend: describeQuantity(lastPoint.trendKg, {
+    trend: describeQuantity(trendKg, {
       ...DISPLAY_UNITS[log.units].weight,
       maxFractionDigits: 1,
     }),

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { UserLog } from './userLog';
 
 export interface ToolContext extends UserLog {
-  author: 'coach' | 'assistant';
   /** Whether the request that is being answered came with a photo. */
   hasPhoto: boolean;
   /** The plan of the latest card, while it is not accepted. `updatePlan` can revise it. */
@@ -58,8 +57,4 @@ export function defineTool<Input>(definition: ToolDefinition<Input>): LogTool {
       }
     },
   };
-}
-
-export function getRowSource({ author }: ToolContext): 'app' | 'assistant' {
-  return author === 'assistant' ? 'assistant' : 'app';
 }

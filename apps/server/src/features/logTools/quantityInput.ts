@@ -38,6 +38,21 @@ export function createQuantitySchema(example: string): z.ZodType<string | null> 
   return z.coerce.string().nullable().default(null).describe(`Such as "${example}"`);
 }
 
+/** Returns the stored (metric) value, or `null` when `text` is not a quantity of `dimension`. */
+export function parseQuantity(
+  text: string,
+  dimension: Dimension,
+  defaultUnit?: Unit,
+): number | null {
+  const [, numberText = '', unitText = ''] = QUANTITY_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+  const value = parseDecimal(numberText.replace(THOUSANDS_SEPARATOR_PATTERN, ''));
+  const unit =
+    unitText === ''
+      ? defaultUnit
+      : UNIT_SPELLINGS[dimension].find(({ pattern }) => pattern.test(unitText))?.unit;
+  return value !== null && unit ? toStoredValue(value, unit) : null;
+}
+
 /** Returns the stored (metric) value. A number without a unit is in the user's display unit. */
 export function resolveQuantity(
   text: string | null,
@@ -46,15 +61,9 @@ export function resolveQuantity(
 ): number | null {
   if (text === null) return null;
 
-  const [, numberText = '', unitText = ''] = QUANTITY_PATTERN.exec(text.trim().toLowerCase()) ?? [];
-  const value = parseDecimal(numberText.replace(THOUSANDS_SEPARATOR_PATTERN, ''));
-  const spellings = UNIT_SPELLINGS[dimension];
-  const unit =
-    unitText === ''
-      ? DISPLAY_UNITS[units][dimension]
-      : spellings.find(({ pattern }) => pattern.test(unitText))?.unit;
-  if (value !== null && unit) return toStoredValue(value, unit);
+  const value = parseQuantity(text, dimension, DISPLAY_UNITS[units][dimension]);
+  if (value !== null) return value;
 
-  const symbols = spellings.map((spelling) => spelling.unit.symbol).join(' or ');
+  const symbols = UNIT_SPELLINGS[dimension].map(({ unit }) => unit.symbol).join(' or ');
   throw new ToolInputError(`A ${dimension} must be null, or a number followed by ${symbols}`);
 }

@@ -19,6 +19,7 @@ import {
   readCustomExercises,
   readRowById,
   readRowsInRange,
+  readRowsOfDate,
   readTarget,
 } from './logQueries';
 
@@ -77,6 +78,7 @@ export async function readOpenPlans(
 }
 
 interface NutritionBalance {
+  target: Nutrients | null;
   eaten: Nutrients;
   /** Negative above the target; `null` without one. */
   remaining: Nutrients | null;
@@ -86,10 +88,7 @@ export async function readNutritionBalance(
   log: UserLog,
   date: LocalDate,
 ): Promise<NutritionBalance> {
-  const [entries, target] = await Promise.all([
-    readRowsInRange(log, 'foodEntry', { firstDate: date, lastDate: date }),
-    readTarget(log, date),
-  ]);
-  const eaten = sumNutrients(entries);
-  return { eaten, remaining: target && sumNutrients([target, scaleNutrients(eaten, -1)]) };
+  const eaten = sumNutrients(await readRowsOfDate(log, 'foodEntry', date));
+  const target = await readTarget(log, date);
+  return { target, eaten, remaining: target && sumNutrients([target, scaleNutrients(eaten, -1)]) };
 }

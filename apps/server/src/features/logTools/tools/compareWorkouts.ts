@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  type CoachCardOf,
   compareWorkouts,
   describeDate,
   type SessionRecord,
   type WorkoutComparison,
 } from '@workout-meal-log/domain/coach';
 import { UnfulfillableRequestError } from '@workout-meal-log/domain/planner';
+import type { WorkoutSamples } from '@workout-meal-log/domain/workouts';
 import { compact, lowerFirst } from 'es-toolkit';
 import { z } from 'zod';
 
+import { describeAttribution } from '../attribution';
 import { daySchema, resolveDay } from '../dayInput';
-import {
-  readHeartRates,
-  readRowById,
-  readRowsInRange,
-  readWorkoutHeaders,
-  type WorkoutHeader,
-} from '../logQueries';
+import { readRowById, readRowsOfDate, readWorkoutHeaders, type WorkoutHeader } from '../logQueries';
 import { createReply, defineTool } from '../logTool';
 import { filterByName, workoutNameSchema } from '../nameInput';
 import type { UserLog } from '../userLog';
@@ -25,6 +22,10 @@ import type { UserLog } from '../userLog';
 const SEARCHED_WORKOUT_COUNT = 200;
 const MISSING_WORKOUT_TEXT =
   'I couldn’t find that workout in your log. Once you’ve logged it twice, I can compare them.';
+
+interface Session extends SessionRecord {
+  samples: WorkoutSamples | null;
+}
 
 /** Returns the workouts of `day`, or the latest ones for `null`, newest first. */
 async function readCandidates(log: UserLog, day: string | null): Promise<WorkoutHeader[]> {
@@ -34,7 +35,7 @@ async function readCandidates(log: UserLog, day: string | null): Promise<Workout
 }
 
 /** Prefers another session with the same title to one that only has the same type. */
-async function findOtherSession(
+export async function findOtherSession(
   log: UserLog,
   workout: WorkoutHeader,
   day: string | null,
@@ -48,14 +49,27 @@ async function findOtherSession(
   return sameTitleSession ?? (workout.type === 'other' ? undefined : sessions[0]);
 }
 
-async function readSession(log: UserLog, { id, date }: WorkoutHeader): Promise<SessionRecord> {
-  const [workout, heartRates, nights] = await Promise.all([
+async function readSession(log: UserLog, { id, date }: WorkoutHeader): Promise<Session> {
+  const [workout, samples, nights] = await Promise.all([
     readRowById(log, 'workout', id),
-    readHeartRates(log, id),
-    readRowsInRange(log, 'sleepNight', { firstDate: date, lastDate: date }),
+    readRowById(log, 'workoutSamples', id),
+    readRowsOfDate(log, 'sleepNight', date),
   ]);
   if (!workout) throw new UnfulfillableRequestError(MISSING_WORKOUT_TEXT);
-  return { workout, heartRates, nights };
+  return { workout, samples, heartRates: samples?.heartRates ?? [], nights };
+}
+
+export async function readComparison(
+  log: UserLog,
+  workout: WorkoutHeader,
+  otherWorkout: WorkoutHeader,
+): Promise<Pick<CoachCardOf<'comparison'>, 'comparison' | 'attribution'>> {
+  const sessions = await Promise.all([readSession(log, workout), readSession(log, otherWorkout)]);
+  const sourceRows = sessions.flatMap((session) => compact([session.workout, session.samples]));
+  return {
+    comparison: compareWorkouts(...sessions, log),
+    attribution: describeAttribution(sourceRows),
+  };
 }
 
 function describeHeartRateChange({ earlier, later }: WorkoutComparison): string | null {
@@ -91,15 +105,12 @@ export const compareWorkoutsTool = defineTool({
     if (!otherWorkout)
       return createReply(`I couldn’t find a second session to compare ${workout.title} with.`);
 
-    const sessions = await Promise.all([
-      readSession(context, workout),
-      readSession(context, otherWorkout),
-    ]);
-    const comparison = compareWorkouts(...sessions, context);
+    const { comparison, attribution } = await readComparison(context, workout, otherWorkout);
     return createReply(describeComparison(comparison), {
       id: randomUUID(),
       kind: 'comparison',
       comparison,
+      attribution,
     });
   },
 });

@@ -5,6 +5,7 @@ import {
   countRecoveryConflicts,
   createPlan,
   planOptionsSchema,
+  type PlanRequest,
   sessionRequestSchema,
 } from '@workout-meal-log/domain/planner';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
@@ -12,9 +13,10 @@ import type { Workout } from '@workout-meal-log/domain/workouts';
 import { compact, intersectionBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { describeAttribution } from '../attribution';
 import { createReply, defineTool } from '../logTool';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
-import { readOpenPlans, readTrainingHistory } from '../userLog';
+import { readOpenPlans, readTrainingHistory, type UserLog } from '../userLog';
 
 const sessionSchema = sessionRequestSchema.extend({ distance: createQuantitySchema('5 km') });
 
@@ -32,18 +34,37 @@ function describePlan(
   workouts: Workout[],
   existingPlans: PlannedWorkout[],
 ): string {
-  const hasHistory = intersectionBy(plans, workouts, ({ type }) => type).length > 0;
+  const similarWorkouts = workouts.filter(({ type }) => plans.some((plan) => plan.type === type));
   const sharesDate = intersectionBy(plans, existingPlans, ({ date }) => date).length > 0;
   const lacksRecovery = countRecoveryConflicts(plans, [...workouts, ...existingPlans]) > 0;
   return compact([
     describeSchedule(plans, existingPlans),
-    hasHistory
+    similarWorkouts.length > 0
       ? 'The targets build on your recent workouts, and anything new starts light.'
       : 'The targets start light, because I have no recent workouts like this to go on.',
     sharesDate && 'It shares a day with a workout that you already have planned.',
     lacksRecovery &&
       'The same muscles work hard twice without a rest day, so go lighter the second time.',
+    describeAttribution(similarWorkouts),
   ]).join(' ');
+}
+
+/** Runs the planner on the user's history. `text` explains the result to the user. */
+export async function proposePlan(
+  log: UserLog,
+  request: PlanRequest,
+  createdBy: PlannedWorkout['createdBy'],
+): Promise<{ text: string; plannedWorkouts: PlannedWorkout[] }> {
+  const history = await readTrainingHistory(log);
+  const existingPlans = await readOpenPlans(log);
+  const plannedWorkouts = createPlan(request, {
+    ...history,
+    existingPlans,
+    today: log.today,
+    createdBy,
+    createId: randomUUID,
+  });
+  return { text: describePlan(plannedWorkouts, history.workouts, existingPlans), plannedWorkouts };
 }
 
 export const createPlanTool = defineTool({
@@ -57,21 +78,8 @@ export const createPlanTool = defineTool({
       ...session,
       distanceM: resolveQuantity(distance, 'distance', context.units) || null,
     }));
-    const [history, existingPlans] = await Promise.all([
-      readTrainingHistory(context),
-      readOpenPlans(context),
-    ]);
-    const plannedWorkouts = createPlan(
-      { ...input, sessions },
-      {
-        ...history,
-        existingPlans,
-        today: context.today,
-        createdBy: context.author,
-        createId: randomUUID,
-      },
-    );
-    const text = describePlan(plannedWorkouts, history.workouts, existingPlans);
+    const request = { ...input, sessions };
+    const { text, plannedWorkouts } = await proposePlan(context, request, 'coach');
     return createReply(text, { id: randomUUID(), kind: 'plan', plannedWorkouts });
   },
 });

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { describeDate, describeQuantity, MAX_ESTIMATED_KCAL } from '@workout-meal-log/domain/coach';
-import { toInstant } from '@workout-meal-log/domain/dates';
+import { type LocalDate, type LocalTime, toInstant } from '@workout-meal-log/domain/dates';
 import { nameSchema } from '@workout-meal-log/domain/fields';
 import {
   combineFoods,
   type FoodEntry,
+  type Meal,
   MEALS,
+  type PortionedFood,
   suggestMeal,
   TYPICAL_MEAL_TIMES,
 } from '@workout-meal-log/domain/nutrition';
@@ -16,10 +18,10 @@ import { z } from 'zod';
 
 import { daySchema, resolveLoggedDay } from '../dayInput';
 import { createReply, defineTool, type ToolContext } from '../logTool';
-import { readNutritionBalance } from '../userLog';
+import { readNutritionBalance, type UserLog } from '../userLog';
 import { foodInputSchema, resolveFoods } from './resolveFoods';
 
-const MAX_FOOD_COUNT = 40;
+export const MAX_FOOD_COUNT = 40;
 
 function describeKcal(kcal: number): string {
   return describeQuantity(kcal, UNITS.kilocalorie);
@@ -38,6 +40,20 @@ async function describeBalance(entry: FoodEntry, context: ToolContext): Promise<
   if (remainingProteinG <= 0)
     return `That leaves ${describeKcal(remainingKcal)}, with your protein target met.`;
   return `That leaves ${describeKcal(remainingKcal)} and ${describeQuantity(remainingProteinG, UNITS.gram)} of protein.`;
+}
+
+/** The time of day selects a missing meal. A missing time is now, or typical of the meal. */
+export function createFoodEntry(
+  food: PortionedFood,
+  { date, time, ...stated }: { date: LocalDate; time?: LocalTime; meal?: Meal | null },
+  { now, today, localTime, timeZone }: UserLog,
+): FoodEntry {
+  const meal = stated.meal ?? suggestMeal(time ?? localTime);
+  const eatenAt =
+    date === today && time === undefined
+      ? now
+      : toInstant({ date, time: time ?? TYPICAL_MEAL_TIMES[meal] }, timeZone);
+  return { ...food, id: randomUUID(), date, eatenAt, meal };
 }
 
 export const logFoodTool = defineTool({
@@ -61,12 +77,7 @@ export const logFoodTool = defineTool({
     }
 
     const date = resolveLoggedDay(input.day, context.today);
-    const meal = input.meal ?? suggestMeal(context.localTime);
-    const eatenAt =
-      date === context.today
-        ? context.now
-        : toInstant({ date, time: TYPICAL_MEAL_TIMES[meal] }, context.timeZone);
-    const foodEntry = { ...food, id: randomUUID(), date, eatenAt, meal };
+    const foodEntry = createFoodEntry(food, { date, meal: input.meal }, context);
     return createReply(await describeBalance(foodEntry, context), {
       id: randomUUID(),
       kind: 'food',

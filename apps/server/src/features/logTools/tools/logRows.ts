@@ -23,6 +23,7 @@ import {
 import { groupBy, mapValues, pick } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 
+import { describeAttribution } from '../attribution';
 import { readRowsInRange, type WorkoutHeader } from '../logQueries';
 import type { UserLog } from '../userLog';
 
@@ -42,6 +43,7 @@ export interface SessionRow {
   title: string;
   duration?: string;
   distance?: string;
+  attribution?: string;
 }
 
 export function createSessionRow({ date, title }: { date: string; title: string }): SessionRow {
@@ -53,6 +55,7 @@ export function createWorkoutRow(workout: WorkoutHeader, { units }: UserLog): Se
     ...createSessionRow(workout),
     duration: describeDuration(workout.durationSec),
     distance: workout.distanceM ? describeDistance(workout.distanceM, units) : undefined,
+    attribution: describeAttribution([workout]),
   };
 }
 

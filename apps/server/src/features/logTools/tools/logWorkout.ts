@@ -23,9 +23,10 @@ import { upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 import { daySchema, resolveLoggedDay } from '../dayInput';
-import { createReply, defineTool, getRowSource, type ToolContext } from '../logTool';
+import { createReply, defineTool, type ToolContext } from '../logTool';
 import { requireExercise } from '../nameInput';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
+import type { UserLog } from '../userLog';
 
 const MAX_DURATION_MIN = 24 * MINUTES_PER_HOUR;
 const MAX_EXERCISE_COUNT = 30;
@@ -54,10 +55,10 @@ function listSetLogs({ exerciseId, sets }: Step): SetLog[] {
 }
 
 /** A workout of today has just ended, but did not start before midnight. */
-function estimateStart(
+export function estimateStart(
   date: LocalDate,
   durationSec: number,
-  { today, now, timeZone }: ToolContext,
+  { today, now, timeZone }: UserLog,
 ): Instant {
   if (date !== today) return toInstant({ date, time: ASSUMED_START_TIME }, timeZone);
   const midnightMs = Date.parse(toInstant({ date, time: '00:00' }, timeZone));
@@ -98,7 +99,7 @@ export const logWorkoutTool = defineTool({
       distanceM: resolveQuantity(input.distance, 'distance', context.units) || null,
       kcal: null,
       sets: steps.flatMap(listSetLogs),
-      source: getRowSource(context),
+      source: 'app',
       sourceName: null,
     };
     const text =

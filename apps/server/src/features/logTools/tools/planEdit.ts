@@ -21,10 +21,10 @@ import {
 import { z } from 'zod';
 
 import { daySchema, resolveDay } from '../dayInput';
-import { type ToolContext, ToolInputError } from '../logTool';
+import { ToolInputError } from '../logTool';
 import { findExercise, optionalNameSchema, requireExercise } from '../nameInput';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
-import { readTrainingHistory } from '../userLog';
+import { readTrainingHistory, type UserLog } from '../userLog';
 
 const STEP_ACTIONS = [
   'easier',
@@ -75,13 +75,13 @@ function resolveNewDate(plan: PlannedWorkout, newDay: string, today: LocalDate):
 export function findPlannedExercise(
   plan: PlannedWorkout,
   name: string,
-  { getExercise }: ToolContext,
+  { getExercise }: UserLog,
 ): Exercise | undefined {
   const exerciseIds = plan.steps.flatMap(({ exerciseId }) => exerciseId ?? []);
   return findExercise(exerciseIds.map(getExercise), name);
 }
 
-function findStepIndex(plan: PlannedWorkout, edit: PlanEdit, context: ToolContext): number {
+function findStepIndex(plan: PlannedWorkout, edit: PlanEdit, context: UserLog): number {
   const name = requireArgument(edit, 'exercise');
   const exercise = findPlannedExercise(plan, name, context);
   if (!exercise) throw new UnfulfillableRequestError(`I couldn’t find “${name}” in ${plan.title}.`);
@@ -92,7 +92,7 @@ async function editSteps(
   plan: PlannedWorkout,
   action: (typeof STEP_ACTIONS)[number],
   edit: PlanEdit,
-  context: ToolContext,
+  context: UserLog,
 ): Promise<Step[]> {
   const weightKg = resolveQuantity(edit.weight, 'weight', context.units);
   const overrides = { setCount: edit.sets, reps: edit.reps, weightKg };
@@ -133,7 +133,7 @@ async function editSteps(
 export async function applyPlanEdit(
   plan: PlannedWorkout,
   edit: PlanEdit,
-  context: ToolContext,
+  context: UserLog,
 ): Promise<PlannedWorkout | null> {
   const { action } = edit;
   if (action === 'remove') return null;

@@ -2,12 +2,14 @@ import { nameSchema } from '@workout-meal-log/domain/fields';
 import {
   createPortionedFood,
   measureFood,
+  type Nutrients,
   nutrientsSchema,
   type PortionedFood,
 } from '@workout-meal-log/domain/nutrition';
 import { UNITS } from '@workout-meal-log/domain/units';
 import {
   type CatalogDatabase,
+  type CatalogFood,
   computeFoodNutrients,
   type ParsedMealItem,
   parseMealText,
@@ -25,7 +27,7 @@ export const foodInputSchema = z.object({
 
 type FoodInput = z.infer<typeof foodInputSchema>;
 
-function createWeighedFood({ food }: ParsedMealItem, weightG: number): PortionedFood {
+export function createWeighedFood(food: CatalogFood, weightG: number): PortionedFood {
   return createPortionedFood({
     ...computeFoodNutrients(food, weightG),
     description: food.name,
@@ -36,7 +38,7 @@ function createWeighedFood({ food }: ParsedMealItem, weightG: number): Portioned
 
 /** Keeps a portion such as "2 slices". A portion in grams needs no label. */
 function createCountedFood(item: ParsedMealItem): PortionedFood {
-  const weighedFood = createWeighedFood(item, item.weightG);
+  const weighedFood = createWeighedFood(item.food, item.weightG);
   const portion = {
     portionFactor: item.quantity,
     portionLabel: item.portion.label,
@@ -47,27 +49,40 @@ function createCountedFood(item: ParsedMealItem): PortionedFood {
     : { ...weighedFood, ...portion };
 }
 
-/** The catalog supplies the nutrients when it matches every word; the model's estimate otherwise. */
+/** Returns `null` unless the catalog matches every word. `grams` replaces the amounts in `text`. */
+export function findCatalogFoods(
+  catalog: CatalogDatabase,
+  text: string,
+  grams: number | null,
+): PortionedFood[] | null {
+  const { items, unmatchedWords } = parseMealText(catalog, text);
+  if (items.length === 0 || unmatchedWords.length > 0) return null;
+  if (grams === null) return items.map(createCountedFood);
+
+  const weightFactor = grams / sumBy(items, ({ weightG }) => weightG);
+  return items.map(({ food, weightG }) => createWeighedFood(food, weightG * weightFactor));
+}
+
+export function createEstimatedFood(
+  nutrients: Nutrients,
+  text: string,
+  grams: number | null,
+): PortionedFood {
+  return createPortionedFood({
+    ...nutrients,
+    description: upperFirst(text),
+    source: 'text',
+    portionWeightG: grams,
+  });
+}
+
+/** Prefers the catalog's nutrients to the model's estimate. */
 function resolveFood(
   catalog: CatalogDatabase,
   { text, grams, estimate }: FoodInput,
 ): PortionedFood[] | null {
-  const { items, unmatchedWords } = parseMealText(catalog, text);
-  if (items.length === 0 || unmatchedWords.length > 0) {
-    if (!estimate) return null;
-    return [
-      createPortionedFood({
-        ...estimate,
-        description: upperFirst(text),
-        source: 'text',
-        portionWeightG: grams,
-      }),
-    ];
-  }
-  if (grams === null) return items.map(createCountedFood);
-
-  const weightFactor = grams / sumBy(items, ({ weightG }) => weightG);
-  return items.map((item) => createWeighedFood(item, item.weightG * weightFactor));
+  const catalogFoods = findCatalogFoods(catalog, text, grams);
+  return catalogFoods ?? (estimate && [createEstimatedFood(estimate, text, grams)]);
 }
 
 /** @throws ToolInputError naming every food that needs an estimate, so that one repair suffices. */
