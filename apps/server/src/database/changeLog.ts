@@ -1,21 +1,32 @@
 import { measureChangeSizeBytes } from '@workout-meal-log/domain/api';
 import { type Change, getRowKey } from '@workout-meal-log/domain/changes';
-import { and, desc, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { QueryExecutor } from './connection';
+import { cacheStatement, matchUserRows, selectJsonRows } from './statements';
 import { changes } from './tables/changes';
 
 /** Selects a `Change`. */
 export const changeColumns = omit(getTableColumns(changes), ['userId', 'sequence', 'sizeBytes']);
 
-export async function readLastSequence(executor: QueryExecutor, userId: string): Promise<number> {
-  const [result] = await executor
+const getLastSequenceSelect = cacheStatement((executor) =>
+  executor
     .select({ sequence: changes.sequence })
     .from(changes)
-    .where(eq(changes.userId, userId))
+    .where(eq(changes.userId, sql.placeholder('userId')))
     .orderBy(desc(changes.sequence))
-    .limit(1);
+    .limit(1),
+);
+const getChangesSelect = cacheStatement((executor) =>
+  executor.select(changeColumns).from(changes).where(matchUserRows(changes)),
+);
+const getChangesInsert = cacheStatement((executor) =>
+  executor.insert(changes).select(selectJsonRows(changes)),
+);
+
+export async function readLastSequence(executor: QueryExecutor, userId: string): Promise<number> {
+  const [result] = await getLastSequenceSelect(executor).execute({ userId });
   return result?.sequence ?? 0;
 }
 
@@ -24,10 +35,7 @@ export async function readChangesById(
   userId: string,
   changeIds: string[],
 ): Promise<Map<string, Change>> {
-  const storedChanges = await executor
-    .select(changeColumns)
-    .from(changes)
-    .where(and(eq(changes.userId, userId), inArray(changes.id, changeIds)));
+  const storedChanges = await getChangesSelect(executor).execute({ userId, ids: changeIds });
   return new Map(storedChanges.map((change) => [change.id, change]));
 }
 
@@ -59,12 +67,11 @@ export async function appendChanges(
 ): Promise<void> {
   if (newChanges.length === 0) return;
   const lastSequence = await readLastSequence(executor, userId);
-  await executor.insert(changes).values(
-    newChanges.map((change, index) => ({
-      ...change,
-      userId,
-      sequence: lastSequence + index + 1,
-      sizeBytes: measureChangeSizeBytes(change),
-    })),
-  );
+  const rows = newChanges.map((change, index) => ({
+    ...change,
+    userId,
+    sequence: lastSequence + index + 1,
+    sizeBytes: measureChangeSizeBytes(change),
+  }));
+  await getChangesInsert(executor).execute({ rowsJson: JSON.stringify(rows) });
 }

@@ -1,14 +1,33 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database, or a transaction on it. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * Drizzle's own pool transaction never releases a connection whose `begin` fails, so dropped
+ * connections would drain the pool. This one also keeps each connection's cached statements.
+ */
+function createTransactionRunner(pool: Pool): Database['transaction'] {
+  const connections = new WeakMap<PoolClient, NodePgDatabase>();
+  return async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      const connection = connections.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+      connections.set(client, connection);
+      return await connection.transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
@@ -23,5 +42,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }

@@ -4,11 +4,12 @@ import {
   type Row,
   type RowReference,
 } from '@workout-meal-log/domain/changes';
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
-import { omit, uniq } from 'es-toolkit';
+import { getTableColumns } from 'drizzle-orm';
+import { memoize, omit, uniq } from 'es-toolkit';
 
 import type { QueryExecutor } from './connection';
 import { ENTITY_TABLES } from './entityTables';
+import { cacheStatement, matchUserRows, selectJsonRows } from './statements';
 
 /** Rows by `getRowKey`. A missing row is absent or `null`. */
 export type RowsByKey = Map<string, Row | null>;
@@ -20,10 +21,17 @@ function groupIdsByEntity(references: RowReference[]): [EntityName, string[]][] 
   });
 }
 
-function matchRows(userId: string, entity: EntityName, ids: string[]): SQL | undefined {
+const getRowStatements = memoize((entity: EntityName) => {
   const table = ENTITY_TABLES[entity];
-  return and(eq(table.userId, userId), inArray(table.id, ids));
-}
+  const rowColumns = omit(getTableColumns(table), ['userId']);
+  return {
+    getSelect: cacheStatement((executor) =>
+      executor.select(rowColumns).from(table).where(matchUserRows(table)),
+    ),
+    getDelete: cacheStatement((executor) => executor.delete(table).where(matchUserRows(table))),
+    getInsert: cacheStatement((executor) => executor.insert(table).select(selectJsonRows(table))),
+  };
+});
 
 export async function readRows(
   executor: QueryExecutor,
@@ -32,11 +40,7 @@ export async function readRows(
 ): Promise<RowsByKey> {
   const rowsByKey: RowsByKey = new Map();
   for (const [entity, ids] of groupIdsByEntity(references)) {
-    const table = ENTITY_TABLES[entity];
-    const rows = await executor
-      .select(omit(getTableColumns(table), ['userId']))
-      .from(table)
-      .where(matchRows(userId, entity, ids));
+    const rows = await getRowStatements(entity).getSelect(executor).execute({ userId, ids });
     // Drizzle types a union of tables by their common columns; ENTITY_TABLES checks the full rows.
     for (const row of rows as Row[]) rowsByKey.set(getRowKey({ entity, entityId: row.id }), row);
   }
@@ -51,10 +55,10 @@ export async function replaceRows(
   rowsByKey: RowsByKey,
 ): Promise<void> {
   for (const [entity, ids] of groupIdsByEntity(references)) {
-    const table = ENTITY_TABLES[entity];
+    const { getDelete, getInsert } = getRowStatements(entity);
     const rows = ids.flatMap((entityId) => rowsByKey.get(getRowKey({ entity, entityId })) ?? []);
-    await executor.delete(table).where(matchRows(userId, entity, ids));
-    if (rows.length > 0)
-      await executor.insert(table).values(rows.map((row) => ({ ...row, userId })));
+    const rowsJson = JSON.stringify(rows.map((row) => ({ ...row, userId })));
+    await getDelete(executor).execute({ userId, ids });
+    await getInsert(executor).execute({ rowsJson });
   }
 }

@@ -10,7 +10,7 @@ export function rejectInvalidRequest(result: { success: boolean; error?: z.core.
 }
 
 export function limitBodySize(maxSizeBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const measureBody = bodyLimit({
     maxSize: maxSizeBytes,
     onError: () => {
       throw new ApiError('payloadTooLarge', `Request body must be at most ${maxSizeBytes} bytes`, {
@@ -19,4 +19,9 @@ export function limitBodySize(maxSizeBytes: number): MiddlewareHandler {
       });
     },
   });
+  return (context, next) => {
+    // Node enforces a declared length, and `bodyLimit` would convert the body to a slow web stream.
+    const hasAllowedLength = Number(context.req.header('Content-Length')) <= maxSizeBytes;
+    return hasAllowedLength || context.req.method === 'GET' ? next() : measureBody(context, next);
+  };
 }
