@@ -4,25 +4,21 @@ import type { DevSessionRequest } from '@workout-meal-log/dev/server/createDevSe
 import {
   pullResponseSchema,
   pushResponseSchema,
+  type Session,
   sessionSchema,
 } from '@workout-meal-log/domain/api';
 import type { Change, EntityName } from '@workout-meal-log/domain/changes';
 import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
 
-export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
+export type TestUser = ReturnType<typeof connectTestUser>;
 
 export function createTestEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Creates an account on a test server, and returns a client that is signed in to it. */
-export async function createTestUser(apiUrl: string, request: Partial<DevSessionRequest> = {}) {
-  const connection = { config: { apiUrl }, fetch };
-  const session = await createApiClient(connection).request('POST /dev/sessions', sessionSchema, {
-    email: createTestEmail(),
-    ...request,
-  });
-  const api = createApiClient(connection, session.token);
+/** Returns a client of the server at `apiUrl` that is signed in with `session`. */
+export function connectTestUser(apiUrl: string, session: Session) {
+  const api = createApiClient({ config: { apiUrl }, fetch }, session.token);
 
   function pushChanges(changes: unknown[]) {
     return api.request('POST /api/changes', pushResponseSchema, { changes });
@@ -39,4 +35,11 @@ export async function createTestUser(apiUrl: string, request: Partial<DevSession
   }
 
   return { apiUrl, session, api, pushChanges, pullPage, pullChangesOf };
+}
+
+/** Creates an account on a test server, and returns a client that is signed in to it. */
+export async function createTestUser(apiUrl: string, request: Partial<DevSessionRequest> = {}) {
+  const api = createApiClient({ config: { apiUrl }, fetch });
+  const body = { email: createTestEmail(), ...request };
+  return connectTestUser(apiUrl, await api.request('POST /dev/sessions', sessionSchema, body));
 }

@@ -1,0 +1,55 @@
+import { fileURLToPath } from 'node:url';
+
+import { DEV_SERVER_CONFIG } from '@workout-meal-log/dev/server/createDevServices';
+import { retry } from 'es-toolkit';
+import { execa } from 'execa';
+import getPort from 'get-port';
+
+import type { TestServer } from './testServer';
+
+const ENTRY_PATH = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+const STARTUP_RETRY_OPTIONS = { retries: 400, delay: 250 };
+
+/** Every required variable but `DATABASE_URL`. The secret is that of the test servers. */
+const ENVIRONMENT = {
+  PUBLIC_URL: 'https://example.com',
+  AUTH_SECRET: DEV_SERVER_CONFIG.authSecret,
+  SMTP_URL: 'smtp://127.0.0.1',
+  MAIL_FROM: 'sign-in@example.com',
+  APP_BUNDLE_ID: DEV_SERVER_CONFIG.appleBundleId,
+  TRUSTED_PROXY_COUNT: '0',
+  HOST: '127.0.0.1',
+};
+
+export interface ServerProcess {
+  url: string;
+  /** Sends `signal`, and resolves to the exit code. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | undefined>;
+}
+
+/** Runs the production entry. */
+export function spawnServer(variables: Record<string, string | undefined>) {
+  const env = { ...ENVIRONMENT, ...variables };
+  return execa(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
+    env,
+    extendEnv: false,
+    reject: false,
+  });
+}
+
+/** Starts the production entry as a second instance on the database of `server`. */
+export async function startServerProcess(server: TestServer): Promise<ServerProcess> {
+  const port = String(await getPort({ host: ENVIRONMENT.HOST }));
+  const url = `http://${ENVIRONMENT.HOST}:${port}`;
+  const { connectionString } = server.services.database.$client.options;
+  const subprocess = spawnServer({ DATABASE_URL: connectionString, PORT: port });
+  await retry(() => fetch(`${url}/health`), STARTUP_RETRY_OPTIONS);
+
+  return {
+    url,
+    async stop(signal = 'SIGTERM') {
+      subprocess.kill(signal);
+      return (await subprocess).exitCode;
+    },
+  };
+}
