@@ -17,6 +17,7 @@ import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServ
 import { createLogger } from '@workout-meal-log/server/src/logger';
 
 const { DATABASE_URL, PORT: API_PORT, BUNDLER_PORT } = devEnvironment;
+const LOOPBACK_URL = `http://127.0.0.1:${API_PORT}`;
 
 const EXPO_OPTIONS = {
   env: { EXPO_PUBLIC_API_PORT: API_PORT },
@@ -33,12 +34,16 @@ async function prepareServices(): Promise<DevServices> {
   const services = await createDevServices(database, logger, ({ email, code }) => {
     console.log(`Sign-in code for ${email}: ${code}`);
   });
-  return { ...services, coachModel: createConfiguredModel(process.env) ?? services.coachModel };
+  return {
+    ...services,
+    config: { ...services.config, publicUrl: LOOPBACK_URL },
+    coachModel: createConfiguredModel(process.env) ?? services.coachModel,
+  };
 }
 
 async function servePreview(services: DevServices): Promise<number | undefined> {
   await startHttpServer(createDevServer(services), { host: '127.0.0.1', port: Number(API_PORT) });
-  console.log(`Server:  http://127.0.0.1:${API_PORT}`);
+  console.log(`Server:  ${LOOPBACK_URL}`);
   console.log(`Preview: http://localhost:${BUNDLER_PORT} (the first load takes about a minute)`);
   const args = ['start', '--web', '--localhost', '--port', BUNDLER_PORT];
   return (await runPreviewExpo(args, EXPO_OPTIONS)).exitCode;

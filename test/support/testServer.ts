@@ -12,6 +12,7 @@ import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDa
 import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { createLogger } from '@workout-meal-log/server/src/logger';
 import { eq } from 'drizzle-orm';
+import { Hono } from 'hono';
 
 import type { TestUser } from './testUser';
 
@@ -30,13 +31,18 @@ export async function startTestServer(overrides: Partial<DevServices> = {}): Pro
   const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
 
+  // The routes are added after listening, because publicUrl contains the port.
+  const app = new Hono();
+  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  const url = `http://127.0.0.1:${server.port}`;
+
   // With one trusted proxy, a test selects its client address through X-Forwarded-For.
-  const config = { ...DEV_SERVER_CONFIG, trustedProxyCount: 1 };
+  const config = { ...DEV_SERVER_CONFIG, publicUrl: url, trustedProxyCount: 1 };
   const services = { ...(await createDevServices(database, logger)), config, ...overrides };
-  const server = await startHttpServer(createDevServer(services), { host: '127.0.0.1', port: 0 });
+  app.route('/', createDevServer(services));
 
   return {
-    url: `http://127.0.0.1:${server.port}`,
+    url,
     services,
     logLines,
     async stop() {

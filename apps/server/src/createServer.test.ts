@@ -22,6 +22,18 @@ test('refuses a missing token on every route but the public ones', async ({ serv
     'POST /api/sign-in/apple',
     'POST /api/store-notifications/apple',
     'POST /api/store-notifications/google',
+    'GET /.well-known/oauth-protected-resource/mcp',
+    'GET /.well-known/oauth-protected-resource',
+    'GET /.well-known/oauth-authorization-server',
+    'POST /oauth2/register',
+    'GET /oauth2/authorize',
+    'POST /oauth2/token',
+    'POST /oauth2/revoke',
+    'GET /connect/assets/inter.woff2',
+    'GET /connect/assets/:fileName',
+    'GET /connect/error',
+    'GET /connect',
+    'POST /connect',
   ]);
 });
 

@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE_BYTES } from '@workout-meal-log/domain/api';
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 
+import { createAssistantLinkRoutes, createAssistantRoutes } from './features/assistantAuth';
 import {
   createAuth,
   createSessionRoutes,
@@ -21,7 +22,8 @@ export function createServer(services: ServerServices): Hono {
   const auth = createAuth(services);
   const app = new Hono();
 
-  app.use(logRequests(services.logger), secureHeaders());
+  // An assistant can open the consent page as a popup, which must keep its opener.
+  app.use(logRequests(services.logger), secureHeaders({ crossOriginOpenerPolicy: false }));
   app.onError(createErrorHandler(services.logger));
   app.notFound(() => new ApiError('notFound', 'No route matches the request').toResponse());
 
@@ -31,6 +33,7 @@ export function createServer(services: ServerServices): Hono {
   });
   app.route('/api/sign-in', createSignInRoutes(auth, services));
   app.route('/api/store-notifications', createStoreNotificationRoutes(services));
+  app.route('/', createAssistantRoutes(services));
 
   // Every route below this line needs a session.
   app.use('/api/*', requireSession(auth));
@@ -41,6 +44,7 @@ export function createServer(services: ServerServices): Hono {
   app.route('/api/changes', createSyncRoutes(services));
   app.route('/api/entitlements', createEntitlementRoutes(services));
   app.route('/api/coach', createCoachRoutes(services));
+  app.route('/api/assistants', createAssistantLinkRoutes(services));
 
   return app;
 }

@@ -1,0 +1,3 @@
+export { createAssistantRoutes } from './assistantRoutes';
+export { listLinkedAssistants } from './linkedAssistants';
+export { createAssistantLinkRoutes } from './linkRoutes';
