@@ -11,6 +11,7 @@ import {
   completeTask,
   type ImportAnswers,
   importAnswersSchema,
+  type ImportFile,
   type ImportPreview,
   type ImportQuestion,
   isDraftOf,
@@ -22,6 +23,7 @@ import { compact, kebabCase, partition, round, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const USAGE = 'Usage: preview:import -- FILE [--weight-unit kg|lb] [--distance-unit km|mi]';
+const UNKNOWN_FORMAT_MESSAGE = 'This is not a known export, so map its columns in the app.';
 const QUESTION_IDS = importAnswersSchema.keyof().options;
 const FRACTION_DIGIT_COUNT = 3;
 
@@ -48,9 +50,19 @@ function formatQuestion({ id, title, example, options }: ImportQuestion): string
   return `${title} (${example}) Pass --${kebabCase(id)} ${values}.`;
 }
 
+/** Nobody reviews a suggested mapping here, so it must use at least half of the columns. */
+function checkSuggestedMapping({ formatName, mapping, columns }: ImportFile): void {
+  if (formatName !== null || !mapping) return;
+  const assignments = compact(
+    mapping.fields.map((field, index) => field && `${columns[index]?.header ?? ''} = ${field}`),
+  );
+  if (assignments.length < columns.length / 2) throw new Error(UNKNOWN_FORMAT_MESSAGE);
+  console.error(`Not a known export. Read as ${mapping.kind}: ${assignments.join(', ')}.`);
+}
+
 function assertReady({ mappingError, questions }: ImportPreview): void {
   if (mappingError !== null) {
-    throw new Error(`This is not a known export, so map its columns in the app. ${mappingError}`);
+    throw new Error(`${UNKNOWN_FORMAT_MESSAGE} ${mappingError}`);
   }
   const openQuestions = questions.filter(({ answer }) => answer === null);
   if (openQuestions.length > 0) throw new Error(openQuestions.map(formatQuestion).join('\n'));
@@ -106,6 +118,7 @@ function main(): void {
   const { filePath, answers } = parseCommandLine();
   assertImportFileSize(statSync(filePath).size);
   const file = completeTask(parseImportFile(readFileSync(filePath, 'utf8')));
+  checkSuggestedMapping(file);
   // The fixed zone gives the same output on every machine.
   const options = { mapping: file.mapping, answers, timeZone: 'UTC', customExercises: [] };
   const preview = completeTask(previewImport(file, options));

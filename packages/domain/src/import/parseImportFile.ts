@@ -2,7 +2,8 @@ import { type ExportTable, findExportTable } from '../export';
 import { MAX_NAME_LENGTH } from '../fields';
 import { createExcerpt, isMissingValue, toStorableText } from './cells/text';
 import { assertCsvText, ImportFileError } from './csv/fileChecks';
-import { detectDialect, findHeaderIndex } from './csv/header';
+import { findTable } from './csv/findTable';
+import { detectDialect } from './csv/header';
 import { type CsvRow, parseRows } from './csv/parseRows';
 import type { ColumnMapping, ImportColumn } from './mapping/columnMapping';
 import { suggestBestMapping } from './mapping/suggestMapping';
@@ -13,17 +14,22 @@ import type { ImportTask } from './task';
 const OWN_FORMAT_NAME = 'Workout Meal Log';
 const SAMPLED_ROW_COUNT = 100;
 
-export interface ImportFile {
+interface ImportFormat {
   /** The app that wrote the file, or `null` when the user must check the mapping. */
   formatName: string | null;
   preset: Preset | null;
   /** Set for a file of this app's own export. */
   exportTable: ExportTable | null;
+  /** The recognized or suggested mapping; `null` for this app's own export, which needs none. */
+  mapping: ColumnMapping | null;
+}
+
+export interface ImportFile extends ImportFormat {
   columns: ImportColumn[];
   /** The rows below the header, without blank ones. */
   rows: CsvRow[];
-  /** The recognized or suggested mapping; `null` for this app's own export, which needs none. */
-  mapping: ColumnMapping | null;
+  /** Of a file with several tables, only one is imported. */
+  otherTableRowCount: number;
 }
 
 function describeColumns(headerCells: string[], rows: CsvRow[]): ImportColumn[] {
@@ -37,7 +43,7 @@ function describeColumns(headerCells: string[], rows: CsvRow[]): ImportColumn[] 
   });
 }
 
-function recognizeFormat(columns: ImportColumn[]): Omit<ImportFile, 'columns' | 'rows'> {
+function recognizeFormat(columns: ImportColumn[]): ImportFormat {
   const exportTable = findExportTable(columns.map(({ header }) => header));
   if (exportTable) return { formatName: OWN_FORMAT_NAME, exportTable, preset: null, mapping: null };
   const match = recognizePreset(columns);
@@ -49,9 +55,7 @@ function recognizeFormat(columns: ImportColumn[]): Omit<ImportFile, 'columns' | 
 export function* parseImportFile(text: string): ImportTask<ImportFile> {
   assertCsvText(text);
   const allRows = yield* parseRows(text, detectDialect(text));
-  const headerIndex = findHeaderIndex(allRows);
-  const rows = allRows.slice(headerIndex + 1);
-  const headerCells = allRows[headerIndex]?.cells ?? rows[0]?.cells.map(() => '') ?? [];
+  const { headerCells, rows, otherTableRowCount } = findTable(allRows);
   if (headerCells.length < 2) {
     throw new ImportFileError('This is not a CSV file: it has no columns.');
   }
@@ -60,5 +64,5 @@ export function* parseImportFile(text: string): ImportTask<ImportFile> {
   }
 
   const columns = describeColumns(headerCells, rows);
-  return { ...recognizeFormat(columns), columns, rows };
+  return { ...recognizeFormat(columns), columns, rows, otherTableRowCount };
 }

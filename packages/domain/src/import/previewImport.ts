@@ -6,7 +6,7 @@ import { type ColumnMapping, findMappingError } from './mapping/columnMapping';
 import { suggestBestMapping } from './mapping/suggestMapping';
 import type { ImportFile } from './parseImportFile';
 import { createQuestionnaire, type ImportAnswers, type ImportQuestion } from './questions';
-import { createEmptyReport, type ImportReport } from './report';
+import { addIgnoredRows, createEmptyReport, type ImportReport } from './report';
 import type { ImportTask } from './task';
 
 export interface ImportOptions {
@@ -49,5 +49,6 @@ export function* previewImport(
   }
   const table = { ...file, mapping, questionnaire };
   const result = yield* collectEntries(table, options.timeZone, options.customExercises);
+  addIgnoredRows(result, 'Rows of other tables in the file', file.otherTableRowCount);
   return { ...result, mappingError: null, questions: questionnaire.listQuestions() };
 }

@@ -8,7 +8,13 @@ import type { Answer, QuestionId, Questionnaire } from '../questions';
 import { inferDateOrder } from './dates';
 import { parseDateTime, type WrittenDateTime } from './dateTimes';
 import { type Dimension, findHeaderFactor } from './dimensions';
-import { inferDecimalSeparator, parseClockTerms, parseTerms, type Term } from './numbers';
+import {
+  inferClockFormat,
+  inferDecimalSeparator,
+  parseClockTerms,
+  parseTerms,
+  type Term,
+} from './numbers';
 import { createExcerpt, normalizeLabel } from './text';
 
 /** Bounds the search for a cell that shows how the file writes dates or decimals. */
@@ -78,6 +84,9 @@ function createColumnParser(table: MappedTable, field: ImportField): ColumnParse
       inferFromFields(table, NUMBER_FIELDS, inferDecimalSeparator) ??
       preset?.decimalSeparator,
   );
+  const findClockFormat = once(
+    () => CLOCK_FORMATS[field] ?? inferFromFields(table, [field], inferClockFormat),
+  );
   const findStatedFactor = memoize(
     (dimension: Dimension) =>
       findHeaderFactor(header, dimension) ??
@@ -100,7 +109,7 @@ function createColumnParser(table: MappedTable, field: ImportField): ColumnParse
     ),
     parseTerms: memoize(
       (cell: string) =>
-        parseClockTerms(cell, () => CLOCK_FORMATS[field] ?? getAnswer('clockFormat', cell)) ??
+        parseClockTerms(cell, () => findClockFormat() ?? getAnswer('clockFormat', cell)) ??
         parseTerms(cell, () => findDecimalSeparator() ?? getAnswer('decimalSeparator', cell)),
     ),
   };

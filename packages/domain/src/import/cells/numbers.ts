@@ -58,6 +58,11 @@ export function parseTerms(text: string, getSeparator: () => DecimalSeparator): 
   return terms.length === 0 || isUnitMissing ? null : terms;
 }
 
+/** A column that also has `1:05:30` or `48:10` writes minutes first in `1:30`. */
+export function inferClockFormat(text: string): Answer<'clockFormat'> | null {
+  return /^(\d+:\d+|2[4-9]|[3-9]\d):\d/.test(text) ? 'm:ss' : null;
+}
+
 /** Parses `1:05:30.5`. `getFormat` is called only for two whole numbers, such as `1:30`. */
 export function parseClockTerms(
   text: string,

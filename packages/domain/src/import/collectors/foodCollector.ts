@@ -22,8 +22,9 @@ import { QUANTITY_RULES } from './quantityRules';
 const DEFAULT_DESCRIPTION = 'Imported food';
 const MEAL_TIMES_MS = mapValues(TYPICAL_MEAL_TIMES, toTimeMs);
 
-/** Lose It lists calories burned among the food, with `Exercise` as the meal. */
-const EXERCISE: RowOutcome = { status: 'ignored', reason: 'Exercise entries' };
+/** Lose It lists calories burned among the meals, and Cronometer the total of each day. */
+const NON_MEAL_LABELS = ['exercise', 'total'];
+const NOT_A_MEAL: RowOutcome = { status: 'ignored', reason: 'Exercise and daily totals' };
 
 function readPortionLabel(row: RowReader): string | null {
   const label = `${row.getCell('amount')} ${row.getCell('unit')}`;
@@ -37,7 +38,7 @@ export function createFoodCollector(context: CollectorContext): Collector {
 
   function addRow(row: RowReader): RowOutcome {
     if (row.readBoolean('isDeleted')) return DELETED;
-    if (row.readLabel('meal') === 'exercise') return EXERCISE;
+    if (NON_MEAL_LABELS.includes(row.readLabel('meal'))) return NOT_A_MEAL;
 
     // Blank energy is 0, as for water. Unreadable energy would falsify the day, so it skips the row.
     const kcal = row.readQuantity('energy', QUANTITY_RULES.energy) ?? 0;

@@ -28,6 +28,7 @@ export const QUANTITY_RULES = {
     unitField: 'weightUnit',
   },
   reps: { dimension: COUNT, range: REPS_RANGE },
+  setCount: { dimension: COUNT, range: { min: 1, max: 50 } },
   rpe: { dimension: COUNT, range: RPE_RANGE },
   duration: { dimension: DURATION, range: DURATION_RANGE_SEC },
   distance: { dimension: DISTANCE, range: DISTANCE_RANGE_M, unitField: 'distanceUnit' },

@@ -1,7 +1,6 @@
 import { draftCreate } from '../../changes';
-import { MAX_NAME_LENGTH } from '../../fields';
 import { createExerciseCatalog } from '../../exercises';
-import type { SetLog, Workout } from '../../workouts';
+import { MAX_NAME_LENGTH } from '../../fields';
 import type { RowReader } from '../cells/RowReader';
 import type { ExerciseUsage } from '../exercises/createCustomExercise';
 import { resolveExercises } from '../exercises/resolveExercises';
@@ -14,73 +13,74 @@ import {
   MISSING_DATE,
   type RowOutcome,
 } from './collector';
-import { isRestOrNoteRow, readSet } from './setFields';
+import { isRestOrNoteRow, readSets } from './setFields';
 import { createWorkoutReader, readNotes } from './workoutFields';
+import { addExerciseNotes, addSet, createWorkoutGroup, type WorkoutGroup } from './workoutGroup';
 import { deriveTotalsFromSets } from './workoutTotals';
 
-/** More distinct names than this mean that the wrong column is mapped to the exercise. */
+// No real history reaches these. They bound the work when a column is mapped to the wrong field.
 const MAX_EXERCISE_COUNT = 2000;
+const MAX_SETS_PER_WORKOUT = 1000;
+const MAX_SETS_PER_FILE = 1_000_000;
 
 const REST_OR_NOTE: RowOutcome = { status: 'ignored', reason: 'Rest timers and notes' };
 const EMPTY_SET: RowOutcome = { status: 'ignored', reason: 'Sets with no reps, time or distance' };
 const MISSING_EXERCISE: RowOutcome = { status: 'unreadable', cause: 'This row has no exercise.' };
-const TOO_MANY_EXERCISES: RowOutcome = {
-  status: 'unreadable',
-  cause: `The file names more than ${MAX_EXERCISE_COUNT} different exercises.`,
-};
-
-interface WorkoutGroup {
-  workout: Workout;
-  lastNotesByExercise: Map<ExerciseUsage, string>;
-}
-
-/** An export repeats the note of an exercise on each of its sets; only the first set keeps it. */
-function addSet(group: WorkoutGroup, usage: ExerciseUsage, set: SetLog, notes: string): void {
-  if (group.lastNotesByExercise.get(usage) !== notes) set.notes = notes;
-  group.lastNotesByExercise.set(usage, notes);
-  group.workout.sets.push(set);
-  usage.sets.push(set);
-}
 
 /** Collects a file that has one row per set. Rows with the same start and title are one workout. */
 export function createSetCollector(context: CollectorContext): Collector {
   const readWorkout = createWorkoutReader(context);
   const groups = new Map<string, WorkoutGroup>();
   const usages = new Map<string, ExerciseUsage>();
+  let setCount = 0;
 
-  function findOrCreateGroup(row: RowReader): WorkoutGroup | null {
+  function findOrCreateGroup(row: RowReader): WorkoutGroup | undefined {
     const key = `${row.getCell('date')}\n${row.getCell('time')}\n${row.readLabel('title')}`;
     const existingGroup = groups.get(key);
     if (existingGroup) return existingGroup;
     const workout = readWorkout(row);
-    if (!workout) return null;
-    const group: WorkoutGroup = { workout, lastNotesByExercise: new Map() };
-    groups.set(key, group);
-    return group;
+    if (workout) groups.set(key, createWorkoutGroup(workout));
+    return groups.get(key);
   }
 
-  function createUsage(row: RowReader, label: string): ExerciseUsage {
-    const name = row.readText('exercise', MAX_NAME_LENGTH) || 'Exercise';
-    const usage: ExerciseUsage = { name, sets: [] };
-    usages.set(label, usage);
-    return usage;
+  function findExceededLimit({ workout }: WorkoutGroup, label: string): string | null {
+    if (usages.size >= MAX_EXERCISE_COUNT && !usages.has(label)) {
+      return `The file names more than ${MAX_EXERCISE_COUNT} different exercises.`;
+    }
+    if (workout.sets.length >= MAX_SETS_PER_WORKOUT) {
+      return `This workout has more than ${MAX_SETS_PER_WORKOUT} sets.`;
+    }
+    return setCount >= MAX_SETS_PER_FILE ? 'The file has over a million sets.' : null;
+  }
+
+  function addSetRow(row: RowReader, group: WorkoutGroup, label: string): RowOutcome {
+    if (label === '') return MISSING_EXERCISE;
+    const cause = findExceededLimit(group, label);
+    if (cause !== null) return { status: 'unreadable', cause };
+    const sets = readSets(row);
+    if (sets.length === 0) return EMPTY_SET;
+
+    if (!usages.has(label)) {
+      usages.set(label, {
+        name: row.readText('exercise', MAX_NAME_LENGTH) || 'Exercise',
+        sets: [],
+      });
+    }
+    usages.get(label)?.sets.push(...sets);
+    for (const set of sets) addSet(group, label, set);
+    setCount += sets.length;
+    return IMPORTED;
   }
 
   function addRow(row: RowReader): RowOutcome {
-    // The group comes first, because the workout's notes may be on a row that is not a set.
     const group = findOrCreateGroup(row);
     if (!group) return MISSING_DATE;
-    group.workout.notes ||= readNotes(row, 'workoutNotes', context);
-    if (isRestOrNoteRow(row)) return REST_OR_NOTE;
-
     const label = row.readLabel('exercise');
-    if (label === '') return MISSING_EXERCISE;
-    const usage = usages.get(label);
-    if (!usage && usages.size >= MAX_EXERCISE_COUNT) return TOO_MANY_EXERCISES;
-    const set = readSet(row);
-    if (!set) return EMPTY_SET;
-    addSet(group, usage ?? createUsage(row, label), set, readNotes(row, 'setNotes', context));
-    return IMPORTED;
+    const outcome = isRestOrNoteRow(row) ? REST_OR_NOTE : addSetRow(row, group, label);
+    // A row that is not a set can still carry notes.
+    group.workout.notes ||= readNotes(row, 'workoutNotes', context);
+    addExerciseNotes(group, label, readNotes(row, 'setNotes', context));
+    return outcome;
   }
 
   function* finishEntries(): ImportTask<CollectedEntries> {

@@ -15,7 +15,7 @@ export function isRestOrNoteRow(row: RowReader): boolean {
 }
 
 function readSetKind(row: RowReader): SetKind {
-  if (row.hasColumn('isWarmUp') && row.readBoolean('isWarmUp')) return 'warmUp';
+  if (row.readBoolean('isWarmUp')) return 'warmUp';
   return findSetKind(row.readLabel('setKind') || row.readLabel('setOrder')) ?? 'normal';
 }
 
@@ -31,8 +31,7 @@ function roundToCount(value: number | null): number | null {
   return Math.round(value ?? 0) || null;
 }
 
-/** Returns `null` for a row with no reps, time or distance. `exerciseId` is assigned later. */
-export function readSet(row: RowReader): SetLog | null {
+function readSet(row: RowReader): SetLog | null {
   const reps = roundToCount(row.readQuantity('reps', QUANTITY_RULES.reps));
   const durationSec = roundToCount(row.readQuantity('setDuration', QUANTITY_RULES.duration));
   const distanceM = row.readQuantity('distance', QUANTITY_RULES.distance);
@@ -48,4 +47,12 @@ export function readSet(row: RowReader): SetLog | null {
     notes: '',
     done: true,
   };
+}
+
+/** Returns no set for a row with no reps, time or distance. `exerciseId` is assigned later. */
+export function readSets(row: RowReader): SetLog[] {
+  const set = readSet(row);
+  if (!set) return [];
+  const setCount = roundToCount(row.readQuantity('setCount', QUANTITY_RULES.setCount));
+  return setCount === null ? [set] : Array.from({ length: setCount }, () => ({ ...set }));
 }

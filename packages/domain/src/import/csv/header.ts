@@ -3,17 +3,18 @@ import Papa from 'papaparse';
 
 import { findExportTable } from '../../export';
 import { isKnownHeader } from '../mapping/suggestMapping';
-import { type CsvDialect, type CsvRow, unwrapRecord } from './parseRows';
+import { type CsvDialect, unwrapRecord } from './parseRows';
 
 // A delimiter with a space comes first, so that it wins a tie and quotes after it are recognized.
 const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
 const INSPECTED_CHARACTER_COUNT = 50_000;
-const INSPECTED_ROW_COUNT = 30;
+export const INSPECTED_ROW_COUNT = 30;
 const KNOWN_HEADER_SCORE = 3;
-const NUMBER_OR_DATE = /^\s*([-+]?\d[\d.,:\s]*$|\d{1,4}[-/.]\d{1,2}[-/.]\d)/;
+const NUMBER_OR_DATE =
+  /^\s*([-+]?\d[\d.,:\s]*$|\d{1,4}[-/.]\d{1,2}[-/.]\d)|\d\D{1,15}(19|20)\d{2}\b/;
 
 /** Returns 0 for a row that cannot be a header, and more for each label that it has. */
-function scoreHeader(cells: string[]): number {
+export function scoreHeader(cells: string[]): number {
   const labels = cells.filter((cell) => cell.trim() !== '');
   if (labels.length < 2 || labels.some((label) => NUMBER_OR_DATE.test(label))) return 0;
   const knownLabels = findExportTable(cells) ? labels : labels.filter(isKnownHeader);
@@ -42,19 +43,4 @@ export function detectDialect(text: string): CsvDialect {
     scoreDialect(prefix, { delimiter: candidate, newline }),
   );
   return { delimiter: delimiter ?? ',', newline };
-}
-
-/** Returns -1 when the file has no header. Rows above the header are titles. */
-export function findHeaderIndex(rows: CsvRow[]): number {
-  const scores = rows.slice(0, INSPECTED_ROW_COUNT).map(({ cells }) => scoreHeader(cells));
-  const bestScore = Math.max(0, ...scores);
-  return bestScore === 0 ? -1 : scores.indexOf(bestScore);
-}
-
-/** Returns the index of a title that another header follows, or the row count if there is none. */
-export function findTableEndIndex(rows: CsvRow[]): number {
-  const titleIndex = rows.findIndex(
-    ({ cells }, index) => cells.length === 1 && scoreHeader(rows[index + 1]?.cells ?? []) > 0,
-  );
-  return titleIndex === -1 ? rows.length : titleIndex;
 }

@@ -1,4 +1,4 @@
-import { intersection, memoize, orderBy, partition, union } from 'es-toolkit';
+import { memoize, orderBy, partition, union } from 'es-toolkit';
 
 import type { Exercise } from '../../exercises';
 import { normalizeLabel } from '../cells/text';
@@ -35,7 +35,7 @@ export function createSpellingKey(name: string): string {
 
 /** Returns the share of common words, or 0 when only the equipment is the same. */
 function computeSimilarity(words: string[], otherWords: string[]): number {
-  const commonWords = intersection(words, otherWords);
+  const commonWords = words.filter((word) => otherWords.includes(word));
   if (commonWords.every((word) => EQUIPMENT_WORDS.has(word))) return 0;
   return commonWords.length / union(words, otherWords).length;
 }

@@ -18,15 +18,13 @@ export interface UnmatchedExercise {
   suggestions: Exercise[];
 }
 
-/** Merges the spellings of one name, and puts the most used name first. */
 function mergeSpellings(usages: ExerciseUsage[]): ExerciseUsage[] {
   // The prefix keeps a name such as "constructor" apart from the properties of an object.
   const groups = groupBy(usages, ({ name }) => `name ${createSpellingKey(name)}`);
-  const mergedUsages = Object.values(groups).map((spellings) => ({
+  return Object.values(groups).map((spellings) => ({
     name: spellings[0]?.name ?? '',
     sets: spellings.flatMap(({ sets }) => sets),
   }));
-  return orderBy(mergedUsages, [({ sets }) => sets.length], ['desc']);
 }
 
 function createExerciseFinder(
@@ -45,8 +43,8 @@ function createExerciseFinder(
 
 /**
  * Assigns the `exerciseId` of every set, and returns the exercises that must be created. Two names
- * that the file keeps apart stay apart: when both are aliases of one exercise, only the more used
- * one gets it.
+ * that the file keeps apart stay apart: when both match one exercise, it goes to its own name or
+ * else to the more used one.
  */
 export function* resolveExercises(
   usages: ExerciseUsage[],
@@ -73,7 +71,13 @@ export function* resolveExercises(
     return exercise.id;
   }
 
-  for (const usage of mergeSpellings(usages)) {
+  const nameKeys = new Set(exercises.map(({ name }) => createSpellingKey(name)));
+  const rankedUsages = orderBy(
+    mergeSpellings(usages),
+    [({ name }) => nameKeys.has(createSpellingKey(name)), ({ sets }) => sets.length],
+    ['desc', 'desc'],
+  );
+  for (const usage of rankedUsages) {
     const exerciseId = resolveExerciseId(usage);
     assignedIds.add(exerciseId);
     for (const set of usage.sets) set.exerciseId = exerciseId;

@@ -27,8 +27,8 @@ export interface Preset {
   hasMixedDistanceUnits?: boolean;
   /** Notes have the two characters `\n` in place of a line break. */
   hasEscapedLineBreaks?: boolean;
-  /** The export does not quote an exercise name that contains a comma. */
-  hasUnquotedExerciseNames?: boolean;
+  /** The export does not quote an exercise name or a note that contains a comma. */
+  hasUnquotedText?: boolean;
 }
 
 /** Patterns for a `layout`. All but `date` and `text` accept an empty column. */

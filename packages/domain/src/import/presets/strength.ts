@@ -79,7 +79,7 @@ const FITNOTES: Preset = {
   markerHeaders: 'Category',
   units: { setDuration: 's' },
   decimalSeparator: 'point',
-  hasUnquotedExerciseNames: true,
+  hasUnquotedText: true,
 };
 
 // `multiplier` is not read: the weight of a dumbbell set is that of one dumbbell here too.
