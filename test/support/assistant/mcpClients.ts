@@ -55,6 +55,9 @@ function createAuthProvider(user: TestUser, authMethod: string) {
     saveTokens(value) {
       tokens = value;
     },
+    invalidateCredentials() {
+      tokens = undefined;
+    },
     saveCodeVerifier(value) {
       codeVerifier = value;
     },
