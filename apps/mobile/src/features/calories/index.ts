@@ -1,5 +1,5 @@
 export { LIMIT_EXPLANATIONS } from './describeAdjustment';
-export { draftTodayTarget } from './draftTodayTarget';
+export { draftTargetReplacement, draftTodayTarget } from './draftTodayTarget';
 export { MacroTargetsCard } from './MacroTargetsCard';
 export { calorieRoutes } from './routes';
 export { readBaseTarget, readDailyTarget } from './targetQueries';

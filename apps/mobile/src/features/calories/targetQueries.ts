@@ -1,6 +1,6 @@
-import type { LocalDate } from '@workout-meal-log/domain/dates';
+import type { Instant, LocalDate } from '@workout-meal-log/domain/dates';
 import type { Adjustment, DailyTarget } from '@workout-meal-log/domain/targets';
-import { and, desc, eq, lte, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import { dailyTargets } from '../../database/tables/targets';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
@@ -30,6 +30,16 @@ export function readDailyTarget(database: SqliteDatabase, date: LocalDate): Dail
 export function readBaseTarget(database: SqliteDatabase, date: LocalDate): DailyTarget | null {
   const conditions = [lte(dailyTargets.date, date), ne(dailyTargets.reason, 'weeklyAdjust')];
   return readLatestTargets(database, conditions, 1)[0] ?? null;
+}
+
+/** Returns the targets that would override one for `date` that is set at `setAt`. */
+export function readTargetsAfter(
+  database: SqliteDatabase,
+  date: LocalDate,
+  setAt: Instant,
+): DailyTarget[] {
+  const isLater = sql`(${dailyTargets.date}, ${dailyTargets.setAt}) > (${date}, ${setAt})`;
+  return database.select().from(dailyTargets).where(isLater).all();
 }
 
 /** Returns the last `limit` weekly adjustments, newest first. */

@@ -12,7 +12,7 @@ import { useProfile } from '../../account/useProfile';
 import type { FormActionsProps } from '../../components/form/FormActions';
 import { MACROS } from '../../components/macros';
 import { createNutrientInput } from '../../formatting/nutrientInput';
-import { draftTodayTarget } from './draftTodayTarget';
+import { draftTargetReplacement } from './draftTodayTarget';
 import {
   createKcalSchema,
   createTargetSchema,
@@ -91,7 +91,7 @@ export function useTargetForm(onDone: () => void): TargetForm {
     const drafts = [draftSave('profile', initialProfile, { ...initialProfile, targetMode })];
     if (!isEqual(nutrients, initialNutrients)) {
       const reason = isEqual(nutrients, suggestedTarget) ? 'formula' : 'manual';
-      drafts.unshift(draftTodayTarget(log, nutrients, reason));
+      drafts.unshift(...draftTargetReplacement(log, nutrients, reason));
     }
     if (commit(drafts, { confirmation: 'Target saved' })) onDone();
   }

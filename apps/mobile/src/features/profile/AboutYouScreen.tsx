@@ -13,7 +13,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionFootnote } from '../../components/SectionHeader';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { useLatestTrend } from '../body';
-import { draftTodayTarget, readBaseTarget } from '../calories';
+import { draftTargetReplacement, readBaseTarget } from '../calories';
 import { AboutYouFields } from './AboutYouFields';
 import type { AboutYou } from './aboutYouForm';
 import { useAboutYouForm } from './useAboutYouForm';
@@ -37,7 +37,7 @@ export function AboutYouScreen(): ReactNode {
     if (drafts.some(hasEffect) && !hasManualTarget) {
       const weightKg = trendWeightKg ?? newProfile.startWeightKg;
       const target = computeFormulaTarget({ profile: newProfile, weightKg, date: today });
-      drafts.push(draftTodayTarget(log, target, 'formula'));
+      drafts.push(...draftTargetReplacement(log, target, 'formula'));
     }
     if (commit(drafts, { confirmation: 'Profile saved' })) closeForm();
   }

@@ -11,7 +11,7 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { draftTodayTarget, useTargetInputs } from '../calories';
+import { draftTargetReplacement, useTargetInputs } from '../calories';
 import { ActivityOptions } from './ActivityOptions';
 import { GoalFields } from './GoalFields';
 
@@ -28,8 +28,8 @@ export function GoalScreen(): ReactNode {
   const { discardPrompt, closeForm } = useDiscardGuard(isEdited);
 
   function saveGoal(): void {
-    const targetDraft = draftTodayTarget(log, computeFormulaTarget(inputs), 'formula');
-    const drafts = isEdited ? [profileDraft, targetDraft] : [];
+    const targetDrafts = draftTargetReplacement(log, computeFormulaTarget(inputs), 'formula');
+    const drafts = isEdited ? [profileDraft, ...targetDrafts] : [];
     if (commit(drafts, { confirmation: 'Goal and calorie target saved' })) closeForm();
   }
 
