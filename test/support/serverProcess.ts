@@ -38,11 +38,14 @@ export function spawnServer(variables: Record<string, string | undefined>) {
 }
 
 /** Starts the production entry as a second instance on the database of `server`. */
-export async function startServerProcess(server: TestServer): Promise<ServerProcess> {
-  const port = String(await getPort({ host: ENVIRONMENT.HOST }));
+export async function startServerProcess(
+  server: TestServer,
+  variables: Record<string, string> = {},
+): Promise<ServerProcess> {
+  const port = variables.PORT ?? String(await getPort({ host: ENVIRONMENT.HOST }));
   const url = `http://${ENVIRONMENT.HOST}:${port}`;
   const { connectionString } = server.services.database.$client.options;
-  const subprocess = spawnServer({ DATABASE_URL: connectionString, PORT: port });
+  const subprocess = spawnServer({ DATABASE_URL: connectionString, PORT: port, ...variables });
   await retry(() => fetch(`${url}/health`), STARTUP_RETRY_OPTIONS);
 
   return {

@@ -2,7 +2,7 @@ import type { ChangeDraft } from '@workout-meal-log/domain/changes';
 import { commitChanges } from '@workout-meal-log/mobile/src/database/commitChanges';
 import { openAccount } from '@workout-meal-log/mobile/src/runtime/openAccount';
 
-import { createTestServices } from './testServices';
+import { createTestServices, type TestServiceOptions } from './testServices';
 import type { TestUser } from './testUser';
 
 export type NetworkFault = 'none' | 'requestLost' | 'pushResponseLost' | 'pullResponseLost';
@@ -10,7 +10,7 @@ export type NetworkFault = 'none' | 'requestLost' | 'pushResponseLost' | 'pullRe
 export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
 
 /** The app's real store and sync for `user`. It is offline except during `synchronize`. */
-export async function startTestPhone(user: TestUser) {
+export async function startTestPhone(user: TestUser, options: TestServiceOptions = {}) {
   let fault: NetworkFault = 'none';
 
   async function fetchWithFault(url: string, init: RequestInit): Promise<Response> {
@@ -22,7 +22,7 @@ export async function startTestPhone(user: TestUser) {
     throw new TypeError('Response lost');
   }
 
-  const services = createTestServices({ apiUrl: user.apiUrl, fetch: fetchWithFault });
+  const services = createTestServices({ apiUrl: user.apiUrl, fetch: fetchWithFault, ...options });
   services.device.setState({ isOnline: false, isInForeground: false });
   let account = await openAccount(user.session, services);
 

@@ -3,18 +3,23 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
-import { test } from '../support/serverTest';
 import { readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { readServerRows, type TestServer } from '../support/testServer';
-import { createTestUser } from '../support/testUser';
+import { connectTestUser, createTestUser } from '../support/testUser';
+import { test } from '../support/twoInstancesTest';
 import { actionArbitrary, PHONE_COUNT, runAction, type Simulation } from './syncActions';
 
 const PROPERTY_OPTIONS = { seed: 20_260_610, numRuns: 30 };
 
-async function startSimulation(server: TestServer): Promise<Simulation> {
+/** The first phone syncs with the instance at `secondUrl`, and the others with `server`. */
+async function startSimulation(server: TestServer, secondUrl: string): Promise<Simulation> {
   const user = await createTestUser(server.url);
-  const phones = await Promise.all(range(PHONE_COUNT).map(() => startTestPhone(user)));
+  const clients = [
+    connectTestUser(secondUrl, user.session),
+    ...range(1, PHONE_COUNT).map(() => user),
+  ];
+  const phones = await Promise.all(clients.map((client) => startTestPhone(client)));
   return { server, user, phones, committedChanges: [] };
 }
 
@@ -40,11 +45,12 @@ async function expectEachChangeStoredOnce({ server, user, committedChanges }: Si
 
 test('all replicas converge under lost responses, restarts and concurrent edits', async ({
   server,
+  secondInstance,
 }) => {
   const actionsArbitrary = fc.array(actionArbitrary, { minLength: 30, maxLength: 80, size: 'max' });
 
   const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
-    const simulation = await startSimulation(server);
+    const simulation = await startSimulation(server, secondInstance.url);
 
     for (const action of actions) await runAction(simulation, action);
     // The first round uploads every queue at once, and the second distributes the result.

@@ -1,6 +1,6 @@
 import { MAX_PAGE_CHANGE_COUNT, type Rejection } from '@workout-meal-log/domain/api';
 import { type Change, isAutomaticCreate } from '@workout-meal-log/domain/changes';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { chunk, compact } from 'es-toolkit';
 
 import { appendChanges, readChangesById, readRowKeysWithHistory } from './changeLog';
@@ -8,6 +8,7 @@ import type { QueryExecutor } from './connection';
 import { readAdjustmentReferences } from './outdatedAdjustments';
 import { type LogState, resolveChanges } from './resolveChanges';
 import { readRows, replaceRows } from './rows';
+import { cacheStatement } from './statements';
 import { users } from './tables/auth';
 
 /** Runs inside the transaction of a commit. `changes` hold the rows that the server observed. */
@@ -23,13 +24,17 @@ export interface CommitServices {
   commitHandlers: CommitHandler[];
 }
 
-/** Blocks the user's other commits until `transaction` ends. */
-export async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
-  await transaction
+const getUserLock = cacheStatement((executor) =>
+  executor
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
+/** Blocks the user's other commits until `transaction` ends. */
+export async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
+  await getUserLock(transaction).execute({ userId });
 }
 
 async function readLogState(
@@ -60,7 +65,7 @@ export function commitChanges(
     await lockUser(transaction, userId);
 
     const allRejections: Rejection[] = [];
-    // Pages keep each statement below PostgreSQL's limit of 65,535 parameters.
+    // Pages bound the size of each statement.
     for (const page of chunk(changes, MAX_PAGE_CHANGE_COUNT)) {
       const state = await readLogState(transaction, userId, page);
       const { acceptedChanges, rejections } = resolveChanges(page, state);

@@ -11,17 +11,21 @@ import { pushChanges } from './pushChanges';
 
 export function createSyncRoutes(services: ServerServices): Hono<SessionEnvironment> {
   const routes = new Hono<SessionEnvironment>();
-  routes.use(compress());
 
   routes.post('/', zValidator('json', pushRequestSchema, rejectInvalidRequest), async (context) => {
     const request = context.req.valid('json');
     return context.json(await pushChanges(services, context.var.userId, request));
   });
 
-  routes.get('/', zValidator('query', pullRequestSchema, rejectInvalidRequest), async (context) => {
-    const { cursor } = context.req.valid('query');
-    return context.json(await pullChanges(services.database, context.var.userId, cursor));
-  });
+  routes.get(
+    '/',
+    compress(),
+    zValidator('query', pullRequestSchema, rejectInvalidRequest),
+    async (context) => {
+      const { cursor } = context.req.valid('query');
+      return context.json(await pullChanges(services.database, context.var.userId, cursor));
+    },
+  );
 
   return routes;
 }
