@@ -13,7 +13,9 @@ import { createConfiguredModel } from '@workout-meal-log/server/src/adapters/coa
 import { createServer } from '@workout-meal-log/server/src/createServer';
 import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
 import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
+import { createGarminJobHandlers } from '@workout-meal-log/server/src/features/garmin';
 import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
+import { startJobWorkers } from '@workout-meal-log/server/src/jobs/jobWorkers';
 import { createLogger } from '@workout-meal-log/server/src/logger';
 
 const { DATABASE_URL, PORT: API_PORT, BUNDLER_PORT } = devEnvironment;
@@ -42,6 +44,7 @@ async function prepareServices(): Promise<DevServices> {
 }
 
 async function servePreview(services: DevServices): Promise<number | undefined> {
+  await startJobWorkers(services, createGarminJobHandlers(services));
   await startHttpServer(createDevServer(services), { host: '127.0.0.1', port: Number(API_PORT) });
   console.log(`Server:  ${LOOPBACK_URL}`);
   console.log(`Preview: http://localhost:${BUNDLER_PORT} (the first load takes about a minute)`);
@@ -51,7 +54,9 @@ async function servePreview(services: DevServices): Promise<number | undefined> 
 
 // The dev routes sign anyone in, so the server on the LAN does not have them.
 async function servePhone(services: DevServices): Promise<number | undefined> {
-  await startHttpServer(createServer(services), { host: '0.0.0.0', port: Number(API_PORT) });
+  // A phone cannot reach the Garmin stand-in, which listens on loopback.
+  const app = createServer({ ...services, garmin: null });
+  await startHttpServer(app, { host: '0.0.0.0', port: Number(API_PORT) });
   console.log(`Server: port ${API_PORT} on this computer's network addresses`);
   const args = ['start', '--dev-client', '--lan', '--port', BUNDLER_PORT];
   return (await runExpo('dev/phone', args, EXPO_OPTIONS)).exitCode;

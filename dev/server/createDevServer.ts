@@ -11,6 +11,7 @@ import { cors } from 'hono/cors';
 import { z } from 'zod';
 
 import { seedDemoHistory } from '../demo/seedDemoHistory';
+import { createGarminDevRoutes } from '../fakeGarmin/server/createGarminDevRoutes';
 import type { DevServices } from './createDevServices';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -59,6 +60,8 @@ function createDevRoutes(services: DevServices): Hono {
     });
     return context.json(identityToken);
   });
+
+  routes.route('/garmin-accounts', createGarminDevRoutes(services, services.fakeGarmin));
 
   return routes;
 }

@@ -1,3 +1,4 @@
+import { COMMIT_HANDLERS } from '@workout-meal-log/server/src/commitHandlers';
 import type { Database } from '@workout-meal-log/server/src/database/connection';
 import type {
   ServerConfig,
@@ -5,6 +6,7 @@ import type {
 } from '@workout-meal-log/server/src/services/ServerServices';
 
 import { createFakeEntitlements, type FakeEntitlements } from '../fakeEntitlements';
+import { type FakeGarmin, startFakeGarmin } from '../fakeGarmin/server/startFakeGarmin';
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeCoachServices } from './createFakeCoachServices';
 import { createFakeStoreServices } from './createFakeStoreServices';
@@ -21,6 +23,8 @@ export const DEV_SERVER_CONFIG: ServerConfig = {
 export interface DevServices extends ServerServices {
   entitlements: FakeEntitlements;
   appleIssuer: FakeAppleIssuer;
+  /** Listens on a loopback port until it is stopped. */
+  fakeGarmin: FakeGarmin;
   /** Oldest first. */
   sentCodes: SentCode[];
 }
@@ -31,11 +35,12 @@ export async function createDevServices(
   onCode?: (sentCode: SentCode) => void,
 ): Promise<DevServices> {
   const appleIssuer = await createFakeAppleIssuer(DEV_SERVER_CONFIG.appleBundleId);
+  const fakeGarmin = await startFakeGarmin(DEV_SERVER_CONFIG.publicUrl);
   const sentCodes: SentCode[] = [];
   return {
     config: DEV_SERVER_CONFIG,
     database,
-    commitHandlers: [],
+    commitHandlers: COMMIT_HANDLERS,
     logger,
     mailer: createFakeMailer((sentCode) => {
       sentCodes.push(sentCode);
@@ -46,6 +51,8 @@ export async function createDevServices(
     ...createFakeAccountServices(),
     ...createFakeCoachServices(),
     ...createFakeStoreServices(),
+    garmin: fakeGarmin.client,
+    fakeGarmin,
     appleIssuer,
     sentCodes,
   };

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { garminLinks } from '@workout-meal-log/server/src/database/tables/garmin';
+import type {
+  GarminActivity,
+  GarminSample,
+} from '@workout-meal-log/server/src/features/garmin/activities/garminActivity';
+import { range } from 'es-toolkit';
+
+const START_SEC = Date.parse('2026-06-10T06:00:00.000Z') / 1000;
 
 type GarminLinkRow = typeof garminLinks.$inferInsert;
 
@@ -18,4 +25,33 @@ export function buildGarminLinkRow(
     allowsAiAccess: false,
     ...overrides,
   };
+}
+
+/** A 5 km run at 06:00 UTC on 10 June 2026. */
+export function buildGarminSummary(
+  overrides: Partial<GarminActivity['summary']> = {},
+): GarminActivity['summary'] {
+  return {
+    activityId: 19_480_958_402,
+    activityType: 'RUNNING',
+    activityName: 'Berlin Running',
+    startTimeInSeconds: START_SEC,
+    startTimeOffsetInSeconds: 7200,
+    durationInSeconds: 1800,
+    distanceInMeters: 5000,
+    activeKilocalories: 390,
+    deviceName: 'Forerunner 265',
+    ...overrides,
+  };
+}
+
+/** One sample a second from the start of that run, heading north at about 5.6 m/s. */
+export function buildGarminSamples(sampleCount: number): GarminSample[] {
+  return range(sampleCount).map((offsetSec) => ({
+    startTimeInSeconds: START_SEC + offsetSec,
+    timerDurationInSeconds: offsetSec,
+    heartRate: 140 + (offsetSec % 20),
+    latitudeInDegree: 52.5 + offsetSec * 0.00005,
+    longitudeInDegree: 13.4,
+  }));
 }

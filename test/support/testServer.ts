@@ -47,6 +47,7 @@ export async function startTestServer(overrides: Partial<DevServices> = {}): Pro
     logLines,
     async stop() {
       await server.close();
+      await services.fakeGarmin.stop();
       await database.$client.end();
       await dropDatabase(databaseUrl);
     },

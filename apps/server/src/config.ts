@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { accountEnvironmentSchema } from './adapters/account/createAccountServices';
 import { coachEnvironmentSchema } from './adapters/coach/createCoachServices';
+import { garminEnvironmentSchema } from './adapters/garmin/createGarminServices';
 import { storeEnvironmentSchema } from './adapters/store/createStoreServices';
 
 const MIN_SECRET_LENGTH = 32;
 
-const environmentSchema = z.object({
+const coreEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
@@ -19,15 +20,17 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
+const environmentSchema = coreEnvironmentSchema
+  .and(accountEnvironmentSchema)
+  .and(coachEnvironmentSchema)
+  .and(garminEnvironmentSchema)
+  .and(storeEnvironmentSchema);
+
 type Environment = z.infer<typeof environmentSchema>;
 
 /** Throws one error that names every missing or invalid variable, and none of their values. */
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const { data, error } = environmentSchema
-    .and(accountEnvironmentSchema)
-    .and(coachEnvironmentSchema)
-    .and(storeEnvironmentSchema)
-    .safeParse(variables);
+  const { data, error } = environmentSchema.safeParse(variables);
   if (error) {
     const causes = error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid environment, see .env.example. ${causes.join('; ')}`);

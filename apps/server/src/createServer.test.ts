@@ -10,7 +10,7 @@ test('refuses a missing token on every route but the public ones', async ({ serv
   const publicRoutes: string[] = [];
 
   for (const { method, path } of routes) {
-    const response = await fetch(`${server.url}${path}`, { method });
+    const response = await fetch(`${server.url}${path}`, { method, redirect: 'manual' });
     if (response.status !== 401) publicRoutes.push(`${method} ${path}`);
   }
 
@@ -22,6 +22,8 @@ test('refuses a missing token on every route but the public ones', async ({ serv
     'POST /api/sign-in/apple',
     'POST /api/store-notifications/apple',
     'POST /api/store-notifications/google',
+    'GET /garmin/callback',
+    'POST /garmin/webhooks/:secret',
     'GET /.well-known/oauth-protected-resource/mcp',
     'GET /.well-known/oauth-protected-resource',
     'GET /.well-known/oauth-authorization-server',

@@ -10,6 +10,7 @@ import {
   requireSession,
 } from './features/auth';
 import { createCoachRoutes } from './features/coach';
+import { createGarminCallbackRoutes, createGarminRoutes } from './features/garmin';
 import { createPhotoRoutes } from './features/photos';
 import { createEntitlementRoutes, createStoreNotificationRoutes } from './features/subscriptions';
 import { createSyncRoutes } from './features/sync';
@@ -33,6 +34,7 @@ export function createServer(services: ServerServices): Hono {
   });
   app.route('/api/sign-in', createSignInRoutes(auth, services));
   app.route('/api/store-notifications', createStoreNotificationRoutes(services));
+  app.route('/garmin', createGarminCallbackRoutes(services));
   app.route('/', createAssistantRoutes(services));
 
   // Every route below this line needs a session.
@@ -44,6 +46,7 @@ export function createServer(services: ServerServices): Hono {
   app.route('/api/changes', createSyncRoutes(services));
   app.route('/api/entitlements', createEntitlementRoutes(services));
   app.route('/api/coach', createCoachRoutes(services));
+  app.route('/api/garmin', createGarminRoutes(services));
   app.route('/api/assistants', createAssistantLinkRoutes(services));
 
   return app;

@@ -2,14 +2,19 @@ import { createAccountServices } from './adapters/account/createAccountServices'
 import { createAppleKeys } from './adapters/appleKeys';
 import { createCoachServices } from './adapters/coach/createCoachServices';
 import { createDatabaseEntitlements } from './adapters/databaseEntitlements';
+import { createGarminServices } from './adapters/garmin/createGarminServices';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { createStoreServices } from './adapters/store/createStoreServices';
+import { COMMIT_HANDLERS } from './commitHandlers';
 import { parseEnvironment } from './config';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
+import { createGarminJobHandlers } from './features/garmin';
 import { startHttpServer } from './http/startHttpServer';
+import { startJobWorkers } from './jobs/jobWorkers';
 import { createLogger } from './logger';
+import type { ServerServices } from './services/ServerServices';
 
 const logger = createLogger();
 
@@ -20,7 +25,7 @@ async function main(): Promise<void> {
   const database = connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
-  const app = createServer({
+  const services: ServerServices = {
     config: {
       publicUrl: environment.PUBLIC_URL,
       authSecret: environment.AUTH_SECRET,
@@ -28,7 +33,7 @@ async function main(): Promise<void> {
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     },
     database,
-    commitHandlers: [],
+    commitHandlers: COMMIT_HANDLERS,
     logger,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     appleKeys: createAppleKeys(),
@@ -36,7 +41,10 @@ async function main(): Promise<void> {
     ...createAccountServices(environment),
     ...createStoreServices(environment),
     ...createCoachServices(environment),
-  });
+    ...createGarminServices(environment),
+  };
+  const jobWorkers = await startJobWorkers(services, createGarminJobHandlers(services));
+  const app = createServer(services);
   const server = await startHttpServer(app, { host: environment.HOST, port: environment.PORT });
 
   const shutdownSignal = new Promise<NodeJS.Signals>((resolve) => {
@@ -45,7 +53,7 @@ async function main(): Promise<void> {
   logger.info({ port: server.port }, 'server listening');
 
   logger.info({ signal: await shutdownSignal }, 'server stopping');
-  await server.close();
+  await Promise.all([server.close(), jobWorkers.stop()]);
   await database.$client.end();
 }
 

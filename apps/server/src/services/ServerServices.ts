@@ -6,12 +6,13 @@ import type { Database } from '../database/connection';
 import type { AccountServices } from './AccountServices';
 import type { CoachServices } from './CoachServices';
 import type { Entitlements } from './Entitlements';
+import type { GarminServices } from './GarminServices';
 import type { Mailer } from './Mailer';
 import type { StoreServices } from './StoreServices';
 
 export interface ServerConfig {
   publicUrl: string;
-  /** Signs session tokens and keys the hash of sign-in codes. */
+  /** Signs session tokens, keys the hash of sign-in codes and encrypts other services' tokens. */
   authSecret: string;
   /** The audience of Apple identity tokens. */
   appleBundleId: string;
@@ -19,7 +20,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
 }
 
-export interface ServerServices extends AccountServices, CoachServices, StoreServices {
+export interface ServerServices
+  extends AccountServices, CoachServices, GarminServices, StoreServices {
   config: ServerConfig;
   database: Database;
   commitHandlers: CommitHandler[];

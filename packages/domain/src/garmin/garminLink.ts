@@ -30,7 +30,7 @@ const garminLinkSchema = z.object({
   /** The device of the latest activity, such as `Garmin Forerunner 265`. */
   deviceName: z.string().nullable(),
   lastSyncedAt: instantSchema.nullable(),
-  /** The open planned workouts from today on that are in the Garmin calendar. */
+  /** The planned workouts that are in the Garmin calendar. */
   scheduledWorkoutCount: z.int().nonnegative(),
   error: z.enum(GARMIN_LINK_ERRORS).nullable(),
 });

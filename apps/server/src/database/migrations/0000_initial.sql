@@ -150,10 +150,9 @@ CREATE TABLE "saved_foods" (
 );
 --> statement-breakpoint
 CREATE TABLE "garmin_activities" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "garmin_activities_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
-	"payload" text NOT NULL,
-	"received_at" timestamp (3) with time zone NOT NULL
+	"payload" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "garmin_authorizations" (
@@ -496,7 +495,6 @@ CREATE INDEX "changes_entity_id_user_id_index" ON "changes" USING btree ("entity
 CREATE INDEX "chat_messages_user_id_sequence_index" ON "chat_messages" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "food_entries_user_id_date_index" ON "food_entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "garmin_activities_user_id_index" ON "garmin_activities" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "garmin_workouts_user_id_date_index" ON "garmin_workouts" USING btree ("user_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "connect_codes_code_hash_index" ON "connect_codes" USING btree ("code_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "oauth_access_tokens_token_index" ON "oauth_access_tokens" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "oauth_access_tokens_user_id_index" ON "oauth_access_tokens" USING btree ("user_id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { GARMIN_LINK_ERRORS } from '@workout-meal-log/domain/garmin';
-import { boolean, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns';
 import { ownerColumns } from './auth';
@@ -48,21 +48,18 @@ export const garminWorkouts = pgTable(
     scheduleId: text(),
     date: date().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.plannedId] }),
-    index().on(table.userId, table.date),
-  ],
+  (table) => [primaryKey({ columns: [table.userId, table.plannedId] })],
 );
 
-/** A webhook record that awaits its job. Kept out of the job, which is archived after it ends. */
+/** A webhook record that is not logged yet. */
 export const garminActivities = pgTable(
   'garmin_activities',
   {
-    id: uuid().primaryKey(),
+    /** In the order of arrival. */
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     ...ownerColumns,
     /** JSON text: `jsonb` refuses some strings that are valid JSON. */
     payload: text().notNull(),
-    receivedAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
