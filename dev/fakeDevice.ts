@@ -1,6 +1,8 @@
 import type { PermissionStatus } from '@workout-meal-log/mobile/src/services/PermissionStatus';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { DEFAULT_HEALTH_STATE, type FakeHealthState } from './fakeHealth/fakeHealthState';
+
 export const DEVICE_STORAGE_KEY = 'fakeDevice';
 export const PERMISSION_NAMES = ['camera', 'location', 'notifications'] as const;
 
@@ -12,6 +14,7 @@ export interface FakeDeviceState {
   permissions: Record<(typeof PERMISSION_NAMES)[number], PermissionStatus>;
   /** Added to the time that the app reads. */
   clockOffsetMs: number;
+  health: FakeHealthState;
 }
 
 export type FakeDevice = StoreApi<FakeDeviceState>;
@@ -21,6 +24,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   isInForeground: true,
   permissions: { camera: 'undetermined', location: 'undetermined', notifications: 'undetermined' },
   clockOffsetMs: 0,
+  health: DEFAULT_HEALTH_STATE,
 };
 
 export function setPermission(

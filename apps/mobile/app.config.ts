@@ -7,6 +7,26 @@ const LIGHT_BACKGROUND = '#F3F4F6';
 const CAMERA_PERMISSION_TEXT =
   'The camera scans the barcodes of your food and takes photos of your plate to estimate a meal.';
 
+// Health Connect needs Android 8.
+const MIN_ANDROID_SDK_VERSION = 26;
+const HEALTH_CONNECT_PERMISSIONS = [
+  'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+  'android.permission.health.READ_DISTANCE',
+  'android.permission.health.READ_EXERCISE',
+  'android.permission.health.READ_EXERCISE_ROUTES',
+  'android.permission.health.READ_HEALTH_DATA_HISTORY',
+  'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+  'android.permission.health.READ_HEART_RATE',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_WEIGHT',
+  'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED',
+  'android.permission.health.WRITE_BODY_FAT',
+  'android.permission.health.WRITE_DISTANCE',
+  'android.permission.health.WRITE_EXERCISE',
+  'android.permission.health.WRITE_NUTRITION',
+  'android.permission.health.WRITE_WEIGHT',
+];
+
 // A development build loads its code from `npm run dev:phone`, which supplies the addresses.
 const DEVELOPMENT_DEFAULTS = {
   APP_BUNDLE_ID: 'com.example.workoutmeallog',
@@ -25,6 +45,7 @@ const environmentSchema = z.object({
   APP_TERMS_URL: httpsUrlSchema,
   APP_PRIVACY_POLICY_URL: httpsUrlSchema,
   GOOGLE_MAPS_API_KEY: z.string().min(1),
+  APPLE_TEAM_ID: z.string().optional(),
   EAS_PROJECT_ID: z.string().optional(),
 });
 
@@ -46,6 +67,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: environment.APP_BUNDLE_ID,
+    // Signs the Apple Watch target.
+    appleTeamId: environment.APPLE_TEAM_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
@@ -58,6 +81,7 @@ const config: ExpoConfig = {
     },
     // The log is health data, and a new phone restores it from the server.
     allowBackup: false,
+    permissions: HEALTH_CONNECT_PERMISSIONS,
     // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker needs it for the camera.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
@@ -68,10 +92,22 @@ const config: ExpoConfig = {
   plugins: [
     '@bacons/apple-targets',
     'expo-apple-authentication',
+    'expo-background-task',
     'expo-iap',
     'expo-localization',
     'expo-sqlite',
     'expo-widgets',
+    'react-native-health-connect',
+    ['expo-build-properties', { android: { minSdkVersion: MIN_ANDROID_SDK_VERSION } }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Your workouts with their routes and heart rate, your sleep and your weight are added to your log.',
+        NSHealthUpdateUsageDescription:
+          'The workouts, food and body measurements that you log are saved to Health.',
+      },
+    ],
     [
       'expo-camera',
       {

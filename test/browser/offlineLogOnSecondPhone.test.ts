@@ -13,8 +13,10 @@ async function logOneEntryOfEachKind(page: Page) {
   await fillField(page, 'Weight', '79,6');
   await pressButton(page, 'Save');
 
-  await pressButton(page, /Add last night/);
+  await pressButton(page, /Connect health data/);
+  await pressButton(page, 'Add last night');
   await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Add workout');
   await pressButton(page, 'Log a finished workout');

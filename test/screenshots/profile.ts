@@ -30,7 +30,8 @@ export const scenarios: ScreenshotScenario[] = [
       await selectOption(page, 'Lose');
     },
   },
-  { name: 'onboarding.targets', account: 'new', prepare: (page) => advanceOnboarding(page, 5) },
+  { name: 'onboarding.health', account: 'new', prepare: (page) => advanceOnboarding(page, 5) },
+  { name: 'onboarding.targets', account: 'new', prepare: (page) => advanceOnboarding(page, 6) },
   { name: 'profile.filled', account: 'empty', prepare: (page) => pressButton(page, 'Profile') },
   { name: 'goal.filled', account: 'empty', prepare: (page) => openSetting(page, /^Goal/) },
   {

@@ -57,6 +57,7 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'sleep-entry.new',
     account: 'empty',
+    drafts: [draftCreate('sleepNight', buildSleepNight({ date: '2026-10-14' }))],
     prepare: (page) => pressButton(page, /Add last night/),
   },
   {

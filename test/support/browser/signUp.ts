@@ -3,8 +3,9 @@ import type { Page } from 'playwright-core';
 
 import { fillField, findVisibleText, pressButton, selectOption } from './appPage';
 
-const ONBOARDING_STEP_COUNT = 5;
+const ONBOARDING_STEP_COUNT = 6;
 const ABOUT_YOU_STEP_NUMBER = 2;
+const HEALTH_STEP_NUMBER = 5;
 
 export async function signInWithEmail(page: Page, apiUrl: string, email: string): Promise<void> {
   await pressButton(page, 'Continue with email');
@@ -26,7 +27,7 @@ export async function advanceOnboarding(page: Page, targetStepNumber: number): P
       await fillField(page, 'Height', '180');
       await fillField(page, 'Current weight', '80');
     }
-    await pressButton(page, 'Continue');
+    await pressButton(page, stepNumber === HEALTH_STEP_NUMBER ? 'Not now' : 'Continue');
   }
   await findVisibleText(page, `${targetStepNumber} of ${ONBOARDING_STEP_COUNT}`).waitFor();
 }

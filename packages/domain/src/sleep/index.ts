@@ -1,3 +1,4 @@
 export * from './manualNight';
 export * from './nightSelection';
+export * from './recordedNight';
 export * from './sleepNight';

@@ -4,10 +4,13 @@ import {
   countMinutesBetween,
   type LocalDate,
   type LocalTime,
+  MINUTES_PER_HOUR,
   toInstant,
   toLocalDateTime,
 } from '../dates';
-import { deriveSleepNightId, type SleepNight } from './sleepNight';
+import { computeAsleepMin, deriveSleepNightId, type SleepNight } from './sleepNight';
+
+export const MAX_NIGHT_HOURS = 20;
 
 export interface SleepTimes {
   wakeDate: LocalDate;
@@ -52,4 +55,9 @@ export function createManualNight(
     source: 'manual',
     sourceName: null,
   };
+}
+
+export function isPlausibleNight(night: SleepNight): boolean {
+  const asleepMin = computeAsleepMin(night);
+  return asleepMin > 0 && asleepMin <= MAX_NIGHT_HOURS * MINUTES_PER_HOUR;
 }

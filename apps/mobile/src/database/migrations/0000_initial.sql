@@ -108,6 +108,53 @@ CREATE TABLE `saved_foods` (
 );
 --> statement-breakpoint
 CREATE INDEX `saved_foods_barcode` ON `saved_foods` (`barcode`);--> statement-breakpoint
+CREATE TABLE `health_connection` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_connected` integer NOT NULL,
+	`last_synced_at` text,
+	`history_batch` text
+);
+--> statement-breakpoint
+CREATE TABLE `health_cursors` (
+	`feed` text PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `health_nights` (
+	`date` text PRIMARY KEY NOT NULL,
+	`is_outdated` integer NOT NULL,
+	`last_built_night` text
+);
+--> statement-breakpoint
+CREATE INDEX `health_nights_outdated` ON `health_nights` (`is_outdated`,`date`);--> statement-breakpoint
+CREATE TABLE `health_sleep_records` (
+	`external_id` text PRIMARY KEY NOT NULL,
+	`end_date` text NOT NULL,
+	`source_name` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`intervals` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `health_sleep_records_end_date` ON `health_sleep_records` (`end_date`);--> statement-breakpoint
+CREATE TABLE `health_workouts` (
+	`external_id` text PRIMARY KEY NOT NULL,
+	`started_at` text NOT NULL,
+	`is_outdated` integer NOT NULL,
+	`needs_route_consent` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `health_workouts_started_at` ON `health_workouts` (`started_at`);--> statement-breakpoint
+CREATE INDEX `health_workouts_outdated` ON `health_workouts` (`is_outdated`,`started_at`);--> statement-breakpoint
+CREATE INDEX `health_workouts_route_consent` ON `health_workouts` (`needs_route_consent`,`started_at`);--> statement-breakpoint
+CREATE TABLE `health_writes` (
+	`entity_id` text PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`pending_edit_count` integer NOT NULL,
+	`written_version` integer DEFAULT 0 NOT NULL,
+	`written_types` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `health_writes_pending` ON `health_writes` (`pending_edit_count`);--> statement-breakpoint
 CREATE TABLE `import_batches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`file_name` text NOT NULL,

@@ -1,3 +1,3 @@
-// SCAFFOLD
+import { HealthScreen } from './HealthScreen';
 
-export const healthRoutes = {};
+export const healthRoutes = { Health: HealthScreen };

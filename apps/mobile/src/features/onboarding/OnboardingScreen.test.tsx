@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { appendHealthChange } from '@workout-meal-log/dev/fakeHealth/editFakeHealth';
+import { buildHealthSleep } from '@workout-meal-log/test/builders/health';
 import {
   fillField,
   pressButton,
@@ -20,6 +22,7 @@ async function advanceToGoal(answers: Record<string, string> = METRIC_ANSWERS) {
 
 async function finishOnboarding() {
   await pressButton('Continue');
+  await pressButton('Not now');
   await pressButton('Start logging');
 }
 
@@ -63,4 +66,16 @@ test('explains why a user under 18 gets no deficit', async () => {
   await selectOption('Lose');
 
   expect(screen.getByText(/Under 18 your body is still growing/)).toBeOnTheScreen();
+});
+
+test('shows last night on Today after connecting the health store', async () => {
+  const { device } = await renderApp({ profile: null });
+  appendHealthChange(device, 'sleep', { record: buildHealthSleep() });
+  await advanceToGoal();
+  await pressButton('Continue');
+
+  await pressButton('Connect health data');
+  await pressButton('Start logging');
+
+  expect(await screen.findByText('Last night')).toBeOnTheScreen();
 });

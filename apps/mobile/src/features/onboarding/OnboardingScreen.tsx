@@ -3,8 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useSignOut } from '../../account/useSignOut';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { FormatterProvider } from '../../formatting/FormatterContext';
+import { useHealthStatus } from '../health';
+import { isStoreAvailable } from '../healthSync';
 import { AboutYouFields, ActivityOptions, GoalFields, useAboutYouForm } from '../profile';
 import { FirstTargetSummary } from './FirstTargetSummary';
+import { HealthStep } from './HealthStep';
 import { OnboardingStep, type StepNavigation } from './OnboardingStep';
 import { UnitOptions } from './UnitOptions';
 import { type Onboarding, useOnboarding } from './useOnboarding';
@@ -85,16 +88,18 @@ function TargetStep({ targetInputs, saveProfile, saveError, navigation }: StepPr
   );
 }
 
-const STEPS = [UnitsStep, AboutYouStep, ActivityStep, GoalStep, TargetStep];
+const STEPS = [UnitsStep, AboutYouStep, ActivityStep, GoalStep, HealthStep, TargetStep];
+const STEPS_WITHOUT_HEALTH = STEPS.filter((step) => step !== HealthStep);
 
 export function OnboardingScreen(): ReactNode {
   const onboarding = useOnboarding();
   const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
-  const Step = STEPS[stepIndex];
+  const steps = isStoreAvailable(useHealthStatus()) ? STEPS : STEPS_WITHOUT_HEALTH;
+  const Step = steps[stepIndex];
   const navigation: StepNavigation = {
     stepIndex,
-    stepCount: STEPS.length,
+    stepCount: steps.length,
     onBack: stepIndex === 0 ? signOut : () => setStepIndex(stepIndex - 1),
     onContinue: () => setStepIndex(stepIndex + 1),
   };

@@ -42,12 +42,15 @@ interface OnboardingStepProps extends StepNavigation, PropsWithChildren {
   title: string;
   message: string;
   continueLabel?: string;
+  /** Replaces the Continue button. */
+  footer?: ReactNode;
 }
 
 export function OnboardingStep({
   title,
   message,
   continueLabel = 'Continue',
+  footer,
   children,
   ...navigation
 }: OnboardingStepProps): ReactNode {
@@ -66,7 +69,7 @@ export function OnboardingStep({
   return (
     <Screen
       header={<StepHeader {...navigation} />}
-      footer={<Button label={continueLabel} onPress={onContinue} />}
+      footer={footer ?? <Button label={continueLabel} onPress={onContinue} />}
     >
       <ScreenIntro title={title} message={message} />
       {children}

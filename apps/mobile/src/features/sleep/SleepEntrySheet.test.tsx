@@ -35,7 +35,7 @@ async function pickWakeDate(date: string) {
 }
 
 test('shows a night that is added from Today on its card', async () => {
-  await renderApp();
+  await renderApp({ drafts: [draftCreate('sleepNight', buildSleepNight({ date: '2026-06-09' }))] });
   await pressButton(/Add last night/);
 
   await pickBedtime('23:36');

@@ -12,6 +12,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../formatting/FormatterContext';
+import { useServices } from '../../services/ServicesContext';
+import { ConnectHealthButton, useCanReceiveSleep, useHealthStatus } from '../health';
 import { AdjacentDays } from './AdjacentDays';
 import { NightCard } from './NightCard';
 import { NightPickerButton } from './NightPickerButton';
@@ -23,11 +25,17 @@ import { getSleepWeek } from './sleepWeek';
 import { SleepWeekPager } from './SleepWeekPager';
 import { useLatestNight, useNight } from './useNight';
 
-function AddNightButton({ date }: { date: LocalDate }): ReactNode {
+interface AddNightButtonProps {
+  date: LocalDate;
+  variant?: 'primary' | 'secondary';
+}
+
+function AddNightButton({ date, variant }: AddNightButtonProps): ReactNode {
   const navigation = useNavigation();
   const { today } = useFormatter();
   return (
     <Button
+      variant={variant}
       icon={Plus}
       label={date === today ? 'Add last night' : 'Add this night'}
       onPress={() => navigation.navigate('SleepEntry', { date })}
@@ -37,8 +45,18 @@ function AddNightButton({ date }: { date: LocalDate }): ReactNode {
 
 function EmptySleepScreen(): ReactNode {
   const { today } = useFormatter();
+  const { healthStore } = useServices();
+  const hasHealthStore = useHealthStatus() !== 'unavailable';
   return (
-    <Screen header={<NavigationBar title="Sleep" />} footer={<AddNightButton date={today} />}>
+    <Screen
+      header={<NavigationBar title="Sleep" />}
+      footer={
+        <>
+          <ConnectHealthButton />
+          <AddNightButton date={today} variant={hasHealthStore ? 'secondary' : 'primary'} />
+        </>
+      }
+    >
       <Card>
         <EmptySleepChart week={getSleepWeek(today, today)} />
       </Card>
@@ -46,7 +64,11 @@ function EmptySleepScreen(): ReactNode {
         icon={Moon}
         tone="sleep"
         title="See sleep beside your training"
-        message="Add when you went to bed and woke up. Each night appears with the workouts and meals around it."
+        message={
+          hasHealthStore
+            ? `Sleep comes from ${healthStore.name}, whichever watch or ring recorded it. Everything else works without it.`
+            : 'Add when you went to bed and woke up. Each night appears with the workouts and meals around it.'
+        }
       />
     </Screen>
   );
@@ -73,6 +95,7 @@ export function SleepScreen(): ReactNode {
   const { today } = useFormatter();
   const latestNight = useLatestNight();
   const lastNight = useNight(today);
+  const canReceiveSleep = useCanReceiveSleep();
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const selectedDate = pickedDate ?? latestNight?.date ?? today;
   const week = getSleepWeek(selectedDate, today);
@@ -104,6 +127,7 @@ export function SleepScreen(): ReactNode {
         {night && hasSleepStages(night) && <SleepStages night={night} />}
       </Card>
       <NightDetails night={night} />
+      {!canReceiveSleep && <ConnectHealthButton variant="secondary" />}
     </Screen>
   );
 }

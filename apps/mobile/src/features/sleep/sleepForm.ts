@@ -1,13 +1,9 @@
 import { type ChangeDraft, draftDelete, draftSave } from '@workout-meal-log/domain/changes';
+import { localDateSchema, localTimeSchema, toLocalDateTime } from '@workout-meal-log/domain/dates';
 import {
-  localDateSchema,
-  localTimeSchema,
-  MINUTES_PER_HOUR,
-  toLocalDateTime,
-} from '@workout-meal-log/domain/dates';
-import {
-  computeAsleepMin,
   createManualNight,
+  isPlausibleNight,
+  MAX_NIGHT_HOURS,
   type SleepNight,
   type SleepTimes,
 } from '@workout-meal-log/domain/sleep';
@@ -15,8 +11,6 @@ import { z } from 'zod';
 
 import { readRow } from '../../database/rows';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
-
-const MAX_NIGHT_HOURS = 20;
 
 type ClockTimes = Omit<SleepTimes, 'wakeDate'>;
 
@@ -35,8 +29,7 @@ export function createSleepSchema(
   timeZone: string,
 ): z.ZodType<SleepTimes, SleepTimes> {
   function hasPlausibleDuration(times: SleepTimes): boolean {
-    const asleepMin = computeAsleepMin(createManualNight(times, timeZone, initialNight));
-    return asleepMin > 0 && asleepMin <= MAX_NIGHT_HOURS * MINUTES_PER_HOUR;
+    return isPlausibleNight(createManualNight(times, timeZone, initialNight));
   }
   return z
     .object({ wakeDate: localDateSchema, bedtime: localTimeSchema, wakeTime: localTimeSchema })

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { Column } from '../../../components/Stack';
+import { ConnectHealthButton } from '../../health';
 
 export function EmptyHistoryCard({ isFiltered }: { isFiltered: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -17,7 +19,10 @@ export function EmptyHistoryCard({ isFiltered }: { isFiltered: boolean }): React
           message="Your history and records start with your first workout."
         />
       )}
-      <Button label="Log a workout" onPress={() => navigation.navigate('LogWorkout')} />
+      <Column gap="sm">
+        <Button label="Log a workout" onPress={() => navigation.navigate('LogWorkout')} />
+        {!isFiltered && <ConnectHealthButton variant="secondary" />}
+      </Column>
     </Card>
   );
 }

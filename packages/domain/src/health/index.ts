@@ -1,0 +1,3 @@
+export * from './healthRecords';
+export * from './recordOrigin';
+export * from './writeBack';
