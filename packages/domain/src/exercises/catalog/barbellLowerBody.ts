@@ -16,7 +16,16 @@ export const BARBELL_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Sit down until your thighs are level.',
       'Drive through your feet to stand.',
     ],
-    aliases: ['Squat (Barbell)', 'Squat', 'Barbell Squat', 'Barbell Back Squat'],
+    aliases: [
+      'Squat (Barbell)',
+      'Squat',
+      'Barbell Squat',
+      'Barbell Back Squat',
+      'Agachamento (Barra)',
+      'Sentadilla (Barra)',
+      'Squat (Langhantel)',
+      'Squat (Barre)',
+    ],
   },
   {
     id: 'front-squat',
@@ -50,7 +59,15 @@ export const BARBELL_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Push the floor away and stand tall.',
       'Hinge to lower the bar along your legs.',
     ],
-    aliases: ['Deadlift (Barbell)', 'Barbell Deadlift', 'Conventional Deadlift'],
+    aliases: [
+      'Deadlift (Barbell)',
+      'Barbell Deadlift',
+      'Conventional Deadlift',
+      'Levantamento Terra (Barra)',
+      'Peso Muerto (Barra)',
+      'Kreuzheben (Langhantel)',
+      'Soulevé de Terre (Barre)',
+    ],
   },
   {
     id: 'sumo-deadlift',
@@ -84,7 +101,12 @@ export const BARBELL_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Push your hips back, knees slightly bent.',
       'Squeeze your glutes to stand.',
     ],
-    aliases: ['Romanian Deadlift (Barbell)', 'RDL'],
+    aliases: [
+      'Romanian Deadlift (Barbell)',
+      'RDL',
+      'Levantamento Terra Romeno (Barra)',
+      'Peso Muerto Rumano (Barra)',
+    ],
   },
   {
     id: 'good-morning',
@@ -118,7 +140,12 @@ export const BARBELL_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Lift your hips level with your knees.',
       'Lower them with your chin tucked.',
     ],
-    aliases: ['Hip Thrust (Barbell)', 'Barbell Hip Thrust', 'Elevação Pélvica (Barra)'],
+    aliases: [
+      'Hip Thrust (Barbell)',
+      'Barbell Hip Thrust',
+      'Elevação Pélvica (Barra)',
+      'Empuje de Caderas (Barra)',
+    ],
   },
   {
     id: 'barbell-lunge',

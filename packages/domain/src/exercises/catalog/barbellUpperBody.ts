@@ -16,7 +16,15 @@ export const BARBELL_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Lower it to the middle of your chest.',
       'Press up until your arms are straight.',
     ],
-    aliases: ['Bench Press (Barbell)', 'Barbell Bench Press', 'Flat Barbell Bench Press'],
+    aliases: [
+      'Bench Press (Barbell)',
+      'Barbell Bench Press',
+      'Flat Barbell Bench Press',
+      'Supino (Barra)',
+      'Press de Banca (Barra)',
+      'Bankdrücken (Langhantel)',
+      'Développé Couché (Barre)',
+    ],
   },
   {
     id: 'incline-bench-press',
@@ -37,6 +45,8 @@ export const BARBELL_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Incline Bench Press (Barbell)',
       'Barbell Incline Bench Press',
       'Incline Barbell Bench Press',
+      'Supino Inclinado (Barra)',
+      'Press de Banca Inclinado (Barra)',
     ],
   },
   {
@@ -95,6 +105,7 @@ export const BARBELL_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Military Press',
       'Shoulder Press',
       'OHP',
+      'Barbell Shoulder Press',
     ],
   },
   {
@@ -112,7 +123,13 @@ export const BARBELL_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Pull the bar to your lower ribs.',
       'Lower it until your arms are straight.',
     ],
-    aliases: ['Bent Over Row (Barbell)', 'Bent Over Row', 'Bent Over Barbell Row'],
+    aliases: [
+      'Bent Over Row (Barbell)',
+      'Bent Over Row',
+      'Bent Over Barbell Row',
+      'Remada Curvada (Barra)',
+      'Remo Inclinado (Barra)',
+    ],
   },
   {
     id: 't-bar-row',
@@ -163,7 +180,12 @@ export const BARBELL_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Curl it up, keeping your elbows still.',
       'Lower it until your arms are straight.',
     ],
-    aliases: ['Bicep Curl (Barbell)', 'Barbell Bicep Curl'],
+    aliases: [
+      'Bicep Curl (Barbell)',
+      'Barbell Bicep Curl',
+      'Rosca Direta (Barra)',
+      'Curl de Bíceps (Barra)',
+    ],
   },
   {
     id: 'preacher-curl',

@@ -67,7 +67,7 @@ export const BODYWEIGHT_CORE_EXERCISES: ExerciseDefinition[] = [
       'Curl your ribs toward your hips.',
       'Stretch back over the ball.',
     ],
-    aliases: ['Crunch (Stability Ball)'],
+    aliases: ['Crunch (Stability Ball)', 'Exercise Ball Crunch'],
   },
   {
     id: 'toe-touch',
@@ -152,7 +152,7 @@ export const BODYWEIGHT_CORE_EXERCISES: ExerciseDefinition[] = [
       'Lift your knees above your hips.',
       'Lower them slowly.',
     ],
-    aliases: ["Knee Raise (Captain's Chair)", 'Knee Raise Parallel Bars'],
+    aliases: ["Knee Raise (Captain's Chair)", 'Knee Raise Parallel Bars', 'Vertical Knee Raise'],
   },
   {
     id: 'russian-twist',
@@ -237,7 +237,7 @@ export const BODYWEIGHT_CORE_EXERCISES: ExerciseDefinition[] = [
       'Roll forward without arching your back.',
       'Pull the wheel back toward your knees.',
     ],
-    aliases: ['Ab Wheel', 'Ab Roller'],
+    aliases: ['Ab Wheel', 'Ab Roller', 'Ab Rollout'],
   },
   {
     id: 'superman',

@@ -16,7 +16,7 @@ export const BODYWEIGHT_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Lower your chest to just above the floor.',
       'Push the floor away.',
     ],
-    aliases: ['Pushup', 'Press Up', 'Push Up (Weighted)'],
+    aliases: ['Pushup', 'Press Up', 'Push Up (Weighted)', 'Weighted Push Up', 'Liegestütz'],
   },
   {
     id: 'decline-push-up',
@@ -67,7 +67,14 @@ export const BODYWEIGHT_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Pull until your chin clears the bar.',
       'Lower until your arms are straight.',
     ],
-    aliases: ['Pullup', 'Pull Up (Weighted)'],
+    aliases: [
+      'Pullup',
+      'Pull Up (Weighted)',
+      'Weighted Pull Up',
+      'Barra Fixa',
+      'Dominada',
+      'Klimmzug',
+    ],
   },
   {
     id: 'chin-up',
@@ -84,7 +91,7 @@ export const BODYWEIGHT_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Pull your chest toward the bar.',
       'Lower until your arms are straight.',
     ],
-    aliases: ['Chinup', 'Chin Up (Weighted)'],
+    aliases: ['Chinup', 'Chin Up (Weighted)', 'Weighted Chin Up'],
   },
   {
     id: 'inverted-row',
@@ -124,6 +131,8 @@ export const BODYWEIGHT_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Tricep Dip',
       'Chest Dip (Weighted)',
       'Triceps Dip (Weighted)',
+      'Parallel Bar Triceps Dip',
+      'Weighted Dip',
     ],
   },
   {

@@ -20,6 +20,8 @@ export const CABLE_EXERCISES: ExerciseDefinition[] = [
       'Lat Pulldown (Cable)',
       'Lat Pulldown - Wide Grip (Cable)',
       'Puxada Alta na Polia (Máquina)',
+      'Jalón al Pecho (Cable)',
+      'Latzug (Kabel)',
     ],
   },
   {
@@ -54,7 +56,7 @@ export const CABLE_EXERCISES: ExerciseDefinition[] = [
       'Sweep it to your thighs with straight arms.',
       'Let it rise slowly.',
     ],
-    aliases: ['Straight Arm Lat Pulldown (Cable)'],
+    aliases: ['Straight Arm Lat Pulldown (Cable)', 'Straight-Arm Cable Pushdown'],
   },
   {
     id: 'face-pull',
@@ -88,7 +90,7 @@ export const CABLE_EXERCISES: ExerciseDefinition[] = [
       'Bring your hands together in front of you.',
       'Open slowly to a stretch.',
     ],
-    aliases: ['Cable Fly Crossovers', 'Cable Fly'],
+    aliases: ['Cable Fly Crossovers', 'Cable Fly', 'Cable Crossover Fly'],
   },
   {
     id: 'cable-lateral-raise',
@@ -150,6 +152,9 @@ export const CABLE_EXERCISES: ExerciseDefinition[] = [
       'Cable Rope Tricep Extension',
       'Tricep Pushdown',
       'Tríceps na Polia',
+      'Cable Tricep Pushdown',
+      'Rope Push Down',
+      'Trizepsdrücken (Kabelzug)',
     ],
   },
   {

@@ -16,7 +16,7 @@ export const CARDIO_EXERCISES: ExerciseDefinition[] = [
       'Land on your heel and roll forward.',
       'Push off as your other leg swings through.',
     ],
-    aliases: ['Walk'],
+    aliases: ['Walk', 'Walking (Treadmill)', 'Caminhada'],
   },
   {
     id: 'running',
@@ -33,7 +33,15 @@ export const CARDIO_EXERCISES: ExerciseDefinition[] = [
       'Land with your foot under your hips.',
       'Push off and swing your arms.',
     ],
-    aliases: ['Run', 'Jogging', 'Treadmill', 'Running (Treadmill)'],
+    aliases: [
+      'Run',
+      'Jogging',
+      'Treadmill',
+      'Running (Treadmill)',
+      'Running (Outdoor)',
+      'Corrida',
+      'Esteira',
+    ],
   },
   {
     id: 'cycling',
@@ -50,6 +58,14 @@ export const CARDIO_EXERCISES: ExerciseDefinition[] = [
       'Press one pedal forward and down.',
       'Keep the circle smooth as you switch legs.',
     ],
-    aliases: ['Ride', 'Bike', 'Cycling (Indoor)', 'Spinning', 'Bicicleta'],
+    aliases: [
+      'Ride',
+      'Bike',
+      'Cycling (Indoor)',
+      'Spinning',
+      'Bicicleta',
+      'Stationary Bike',
+      'Cycling (Stationary)',
+    ],
   },
 ];

@@ -16,7 +16,14 @@ export const DUMBBELL_LIMB_EXERCISES: ExerciseDefinition[] = [
       'Curl the dumbbells to your shoulders.',
       'Lower them until your arms are straight.',
     ],
-    aliases: ['Bicep Curl (Dumbbell)', 'Dumbbell Bicep Curl', 'Bicep Curl', 'Biceps Curl'],
+    aliases: [
+      'Bicep Curl (Dumbbell)',
+      'Dumbbell Bicep Curl',
+      'Bicep Curl',
+      'Biceps Curl',
+      'Rosca Direta (Halter)',
+      'Curl de Bíceps (Mancuerna)',
+    ],
   },
   {
     id: 'hammer-curl',
@@ -33,7 +40,12 @@ export const DUMBBELL_LIMB_EXERCISES: ExerciseDefinition[] = [
       'Curl up with your thumbs on top.',
       'Lower with your elbows by your sides.',
     ],
-    aliases: ['Hammer Curl (Dumbbell)', 'Dumbbell Hammer Curl'],
+    aliases: [
+      'Hammer Curl (Dumbbell)',
+      'Dumbbell Hammer Curl',
+      'Rosca Martelo (Halter)',
+      'Curl Martillo (Mancuerna)',
+    ],
   },
   {
     id: 'incline-curl',
@@ -105,7 +117,11 @@ export const DUMBBELL_LIMB_EXERCISES: ExerciseDefinition[] = [
       'Lower it behind your head.',
       'Straighten your arms, elbows close.',
     ],
-    aliases: ['Triceps Extension (Dumbbell)', 'Triceps Extension'],
+    aliases: [
+      'Triceps Extension (Dumbbell)',
+      'Triceps Extension',
+      'Dumbbell Overhead Triceps Extension',
+    ],
   },
   {
     id: 'dumbbell-skull-crusher',

@@ -54,7 +54,7 @@ export const DUMBBELL_TORSO_EXERCISES: ExerciseDefinition[] = [
       'Open your arms wide, elbows slightly bent.',
       'Bring them together over your chest.',
     ],
-    aliases: ['Chest Fly (Dumbbell)', 'Flat Dumbbell Fly'],
+    aliases: ['Chest Fly (Dumbbell)', 'Flat Dumbbell Fly', 'Fliegende (Kurzhantel)'],
   },
   {
     id: 'incline-dumbbell-fly',
@@ -165,6 +165,8 @@ export const DUMBBELL_TORSO_EXERCISES: ExerciseDefinition[] = [
       'Dumbbell Lateral Raise',
       'Lateral Dumbbell Raise',
       'Elevação Lateral (Halter)',
+      'Elevación Lateral (Mancuerna)',
+      'Seitheben (Kurzhantel)',
     ],
   },
   {
@@ -203,6 +205,8 @@ export const DUMBBELL_TORSO_EXERCISES: ExerciseDefinition[] = [
       'Reverse Fly (Dumbbell)',
       'Rear Delt Reverse Fly (Dumbbell)',
       'Bent-Over Lateral Raise (Dumbbell)',
+      'Rear Delt Dumbbell Raise',
+      'Dumbbell Back Fly',
     ],
   },
   {

@@ -16,7 +16,7 @@ export const HOLD_EXERCISES: ExerciseDefinition[] = [
       'Brace in a line from head to heels.',
       'Breathe steadily and keep your hips level.',
     ],
-    aliases: ['Forearm Plank', 'Front Plank'],
+    aliases: ['Forearm Plank', 'Front Plank', 'Prancha', 'Plancha'],
   },
   {
     id: 'side-plank',

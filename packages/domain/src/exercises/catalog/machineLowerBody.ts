@@ -16,7 +16,7 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Lower it until your knees are at right angles.',
       'Press away without locking your knees.',
     ],
-    aliases: ['Leg Press (Machine)', 'Leg Press 45º (Máquina)'],
+    aliases: ['Leg Press (Machine)', 'Leg Press 45º (Máquina)', 'Press de Piernas', 'Beinpresse'],
   },
   {
     id: 'seated-leg-press',
@@ -84,7 +84,12 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Straighten your knees.',
       'Lower the pad slowly.',
     ],
-    aliases: ['Leg Extension (Machine)', 'Cadeira Extensora (Máquina)'],
+    aliases: [
+      'Leg Extension (Machine)',
+      'Cadeira Extensora (Máquina)',
+      'Extensión de Pierna',
+      'Beinstrecken',
+    ],
   },
   {
     id: 'seated-leg-curl',
@@ -118,7 +123,7 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Curl your heels toward your glutes.',
       'Lower them with your hips down.',
     ],
-    aliases: ['Lying Leg Curl (Machine)'],
+    aliases: ['Lying Leg Curl (Machine)', 'Lying Hamstrings Curl', 'Mesa Flexora (Máquina)'],
   },
   {
     id: 'hip-abduction',
@@ -169,7 +174,11 @@ export const MACHINE_LOWER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Lift your heels as high as you can.',
       'Lower them below the step.',
     ],
-    aliases: ['Seated Calf Raise (Plate Loaded)', 'Seated Calf Raise (Machine)'],
+    aliases: [
+      'Seated Calf Raise (Plate Loaded)',
+      'Seated Calf Raise (Machine)',
+      'Elevação de Panturrilha Sentado (Máquina)',
+    ],
   },
   {
     id: 'calf-press',

@@ -16,7 +16,13 @@ export const MACHINE_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Press forward until your arms are straight.',
       'Return slowly to your chest.',
     ],
-    aliases: ['Chest Press (Machine)', 'Chest Press', 'Supino Sentado (Máquina)'],
+    aliases: [
+      'Chest Press (Machine)',
+      'Chest Press',
+      'Supino Sentado (Máquina)',
+      'Machine Bench Press',
+      'Press de Pecho (Máquina)',
+    ],
   },
   {
     id: 'smith-incline-press',
@@ -55,6 +61,9 @@ export const MACHINE_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Pec Deck (Machine)',
       'Chest Fly (Machine)',
       'Seated Machine Fly',
+      'Machine Fly',
+      'Butterfly',
+      'Mariposa (Pec Deck)',
     ],
   },
   {
@@ -72,7 +81,7 @@ export const MACHINE_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Sweep the handles out to your sides.',
       'Return them slowly.',
     ],
-    aliases: ['Reverse Fly (Machine)', 'Rear Delt Reverse Fly (Machine)'],
+    aliases: ['Reverse Fly (Machine)', 'Rear Delt Reverse Fly (Machine)', 'Rear Delt Machine Fly'],
   },
   {
     id: 'machine-shoulder-press',
@@ -196,6 +205,6 @@ export const MACHINE_UPPER_BODY_EXERCISES: ExerciseDefinition[] = [
       'Curl your ribs toward your hips.',
       'Uncurl slowly.',
     ],
-    aliases: ['Crunch (Machine)', 'Abdominal Na Máquina'],
+    aliases: ['Crunch (Machine)', 'Abdominal Na Máquina', 'Ab Crunch Machine'],
   },
 ];

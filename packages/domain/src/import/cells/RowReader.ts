@@ -38,6 +38,10 @@ export class RowReader {
     return parser ? (this.cells[parser.index]?.trim() ?? '') : '';
   }
 
+  hasSameCells(other: RowReader, fields: readonly ImportField[]): boolean {
+    return fields.every((field) => this.getCell(field) === other.getCell(field));
+  }
+
   /** `predicate` completes a sentence about the cell, such as `is not a number`. */
   rejectCell(field: ImportField, predicate: string): null {
     const header = this.parsers.get(field)?.header ?? '';

@@ -7,15 +7,15 @@ type KeywordTable<Value> = [value: Value, pattern: RegExp][];
 const WORKOUT_TYPE_KEYWORDS: KeywordTable<WorkoutType> = [
   // These contain a word for running or riding, but must not set running or riding records.
   ['other', /\be (mountain )?bik|\be ?(mountain)?bik|elektr|electri|elettri|motor|horse|\bhand/],
-  ['other', /ski|langlauf|eislauf|schuh|walk|marche|caminar|gehen/],
+  ['other', /\bski|skid|langlauf|eislauf|schuh|walk|marche|caminar|gehen/],
   [
     'run',
     /\b(trail|virtual)?run|jog(g|\b)|treadmill|lauf|course|tapis|carrera|correr|corrida|^corsa/,
   ],
   ['run', /^trail$|hardlo|loopband|lopning|lopband|loping|lob\b|lobeband|tredemolle|cinta|esteira/],
-  ['run', /juoksu|bieg|\bbeh\b|kosu|бег|ラン(ニング)?$|跑|러닝|달리기/],
+  ['run', /juoksu|bieg|\bbeh\b|kosu|бег|ラン(ニング)?$|跑/],
   ['ride', /ride\b|cycl|bik(e|ing)|spinning|\b(mtb|vtt|btt)\b|radfahr|rennrad|velo|cicl|bici/],
-  ['ride', /pedal|fiets|wielren|cyk(el|ling)|syk(kel|ling)|pyorail|rower|kolarstwo|вело/],
+  ['ride', /pedal|fiets|wielren|cyk(el|ling)|syk(kel|ling)|pyorail|rowerze|kolarstwo|вело/],
   ['ride', /ライト|サイク|骑行|騎行|自行車/],
   ['yoga', /yoga|ioga|\bjoo?ga|иога|ヨカ|瑜伽/],
   ['strength', /strength|weight|lifting|\bgym\b|kraft|muscula|fuerza|pesas|forza|forca|styrke/],

@@ -23,6 +23,8 @@ const MAX_EXERCISE_COUNT = 2000;
 const MAX_SETS_PER_WORKOUT = 1000;
 const MAX_SETS_PER_FILE = 1_000_000;
 
+const WORKOUT_KEY_FIELDS = ['date', 'time', 'title'] as const;
+
 const REST_OR_NOTE: RowOutcome = { status: 'ignored', reason: 'Rest timers and notes' };
 const EMPTY_SET: RowOutcome = { status: 'ignored', reason: 'Sets with no reps, time or distance' };
 const MISSING_EXERCISE: RowOutcome = { status: 'unreadable', cause: 'This row has no exercise.' };
@@ -33,14 +35,16 @@ export function createSetCollector(context: CollectorContext): Collector {
   const groups = new Map<string, WorkoutGroup>();
   const usages = new Map<string, ExerciseUsage>();
   let setCount = 0;
+  // The rows of a workout are usually consecutive, which saves most lookups.
+  let lastGroup: WorkoutGroup | undefined;
 
   function findOrCreateGroup(row: RowReader): WorkoutGroup | undefined {
+    if (lastGroup && row.hasSameCells(lastGroup.firstRow, WORKOUT_KEY_FIELDS)) return lastGroup;
     const key = `${row.getCell('date')}\n${row.getCell('time')}\n${row.readLabel('title')}`;
-    const existingGroup = groups.get(key);
-    if (existingGroup) return existingGroup;
-    const workout = readWorkout(row);
-    if (workout) groups.set(key, createWorkoutGroup(workout));
-    return groups.get(key);
+    const newWorkout = groups.has(key) ? null : readWorkout(row);
+    if (newWorkout) groups.set(key, createWorkoutGroup(newWorkout, row));
+    lastGroup = groups.get(key);
+    return lastGroup;
   }
 
   function findExceededLimit({ workout }: WorkoutGroup, label: string): string | null {

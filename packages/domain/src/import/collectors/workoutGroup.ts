@@ -1,14 +1,16 @@
 import type { SetLog, Workout } from '../../workouts';
+import type { RowReader } from '../cells/RowReader';
 
 /** A workout whose rows are being read. The maps are keyed by the label of an exercise. */
 export interface WorkoutGroup {
   workout: Workout;
+  firstRow: RowReader;
   lastSets: Map<string, SetLog>;
   lastNotes: Map<string, string>;
 }
 
-export function createWorkoutGroup(workout: Workout): WorkoutGroup {
-  return { workout, lastSets: new Map(), lastNotes: new Map() };
+export function createWorkoutGroup(workout: Workout, firstRow: RowReader): WorkoutGroup {
+  return { workout, firstRow, lastSets: new Map(), lastNotes: new Map() };
 }
 
 /** The first set of an exercise takes the notes that preceded it. */

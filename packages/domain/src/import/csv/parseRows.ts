@@ -31,10 +31,12 @@ interface ParsedSlice {
 function parseSlice(text: string, startIndex: number, dialect: CsvDialect): ParsedSlice {
   for (let length = SLICE_CHARACTER_COUNT; ; length *= 2) {
     const newlineIndex = text.indexOf(dialect.newline, startIndex + length);
-    const endIndex = newlineIndex === -1 ? text.length : newlineIndex;
+    const endIndex = newlineIndex === -1 ? text.length : newlineIndex + 1;
     const { data, errors } = Papa.parse<string[]>(text.slice(startIndex, endIndex), { ...dialect });
     const hasOpenQuote = errors.some(({ code }) => code === 'MissingQuotes');
-    if (!hasOpenQuote || endIndex === text.length) return { records: data, endIndex, hasOpenQuote };
+    if (endIndex === text.length) return { records: data, endIndex, hasOpenQuote };
+    // Papa returns an empty record for the text after the slice's last line ending.
+    if (!hasOpenQuote) return { records: data.slice(0, -1), endIndex, hasOpenQuote };
   }
 }
 
@@ -57,6 +59,14 @@ function removeCarriageReturn(cells: string[]): void {
   if (lastCell?.endsWith('\r')) cells[cells.length - 1] = lastCell.slice(0, -1);
 }
 
+/** Most cells repeat the one above. Sharing that string keeps a large file small in memory. */
+function shareRepeatedCells(cells: string[], previousCells: string[]): void {
+  for (let index = 0; index < cells.length; index += 1) {
+    const previousCell = previousCells[index];
+    if (previousCell !== undefined && previousCell === cells[index]) cells[index] = previousCell;
+  }
+}
+
 /** Returns the rows that are not blank. Cells are not trimmed. */
 export function* parseRows(text: string, dialect: CsvDialect): ImportTask<CsvRow[]> {
   const rows: CsvRow[] = [];
@@ -70,6 +80,7 @@ export function* parseRows(text: string, dialect: CsvDialect): ImportTask<CsvRow
       if (cells.length > MAX_COLUMN_COUNT) {
         throw new ImportFileError(`Line ${lineNumber} has over ${MAX_COLUMN_COUNT} columns.`);
       }
+      shareRepeatedCells(cells, rows.at(-1)?.cells ?? []);
       if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
       lineNumber += countLines(record, dialect);
     }
@@ -82,7 +93,7 @@ export function* parseRows(text: string, dialect: CsvDialect): ImportTask<CsvRow
     if (rows.length > MAX_ROW_COUNT) {
       throw new ImportFileError('This file has over a million rows. Export a shorter period.');
     }
-    startIndex = endIndex + 1;
+    startIndex = endIndex;
     yield endIndex / text.length;
   }
   return rows;

@@ -1,0 +1,49 @@
+import { previewLines } from '@workout-meal-log/test/support/importPreview';
+import { expect, test } from 'vitest';
+
+import { createImportDrafts, summarizeDrafts } from './importDrafts';
+
+const LINES = [
+  'Date,Exercise,Reps',
+  '2026-02-12,Zercher Squat,5',
+  '2026-02-10,Dip,8',
+  '2026-02-10,Dip,7',
+];
+
+test('counts the entries and finds their date range', () => {
+  expect(summarizeDrafts(previewLines(LINES).drafts)).toEqual({
+    countsByEntity: { workout: 2 },
+    setCount: 3,
+    dateRange: { firstDate: '2026-02-10', lastDate: '2026-02-12' },
+  });
+});
+
+test('creates an unmatched exercise before the workout that uses it', () => {
+  const drafts = createImportDrafts(previewLines(LINES), {});
+
+  expect(drafts).toMatchObject([
+    { entity: 'customExercise', after: { name: 'Zercher Squat' } },
+    { entity: 'workout', after: { sets: [{ exerciseId: drafts[0]?.entityId }] } },
+    { entity: 'workout' },
+  ]);
+});
+
+test('uses the exercise that the user matched', () => {
+  const preview = previewLines(LINES);
+  const unmatchedId = preview.unmatchedExercises[0]?.exercise.id ?? '';
+
+  const drafts = createImportDrafts(preview, { [unmatchedId]: 'front-squat' });
+
+  expect(drafts).toMatchObject([
+    { after: { sets: [{ exerciseId: 'front-squat' }] } },
+    { entity: 'workout' },
+  ]);
+});
+
+test('creates no exercise for a workout that was removed from the preview', () => {
+  const preview = previewLines(LINES);
+
+  const drafts = createImportDrafts({ ...preview, drafts: preview.drafts.slice(1) }, {});
+
+  expect(drafts).toMatchObject([{ entity: 'workout' }]);
+});

@@ -1,0 +1,123 @@
+import { importRows } from '@workout-meal-log/test/support/importPreview';
+import { describe, expect, test } from 'vitest';
+
+const GARMIN_HEADER = 'Activity Type,Date,Favorite,Title,Distance,Calories,Time';
+const STRAVA_HEADER =
+  'Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance,Elapsed Time,Moving Time,Distance';
+const IN_KILOMETRES = { answers: { distanceUnit: 'km' } } as const;
+
+describe('Garmin Connect', () => {
+  test('reads a thousands comma beside a decimal point', () => {
+    const lines = [
+      GARMIN_HEADER,
+      'Running,2026-04-23 08:04:14,false,Long,"16.20","1,240",01:30:00.4',
+    ];
+
+    expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
+      { sourceName: 'Garmin Connect', distanceM: 16_200, kcal: 1240, durationSec: 5400 },
+    ]);
+  });
+
+  test('reads a thousands point beside a decimal comma', () => {
+    const lines = [
+      GARMIN_HEADER,
+      'Laufen,2026-04-23 08:04:14,false,Lang,"16,20",1.240,"01:30:00,4"',
+    ];
+
+    expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
+      { distanceM: 16_200, kcal: 1240, durationSec: 5400 },
+    ]);
+  });
+
+  test('reads a swim in metres among runs in kilometres', () => {
+    const lines = [
+      GARMIN_HEADER,
+      'Pool Swim,2026-04-23 08:00:00,false,Swim,"1,650",400,00:40:00',
+      'Running,2026-04-24 08:00:00,false,Ultra,100.00,7000,12:00:00',
+    ];
+
+    expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
+      { distanceM: 1650 },
+      { distanceM: 100_000 },
+    ]);
+  });
+
+  test('recognizes an unknown language by the values in its columns', () => {
+    const lines = [
+      'Laji,Päivä,Suosikki,Otsikko,Matka,Kalorit,Aika',
+      'Juoksu,2026-04-23 08:00:00,false,Aamu,5.00,300,00:30:00',
+    ];
+
+    expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
+      { sourceName: 'Garmin Connect', type: 'run', title: 'Aamu', distanceM: 5000, kcal: 300 },
+    ]);
+  });
+
+  test.each([
+    ['Treadmill Running', 'run'],
+    ['Löpband', 'run'],
+    ['Course à pied', 'run'],
+    ['Landsvägscykling', 'ride'],
+    ['Radfahrt', 'ride'],
+    ['Bici da corsa', 'ride'],
+    ['Krafttraining', 'strength'],
+    ['Yoga', 'yoga'],
+    ['Skilanglauf', 'other'],
+    ['E-Bike Ride', 'other'],
+    ['Rower', 'other'],
+    ['Tennis', 'other'],
+  ])('classifies %s as %s', (activityType, type) => {
+    const lines = [GARMIN_HEADER, `${activityType},2026-04-23 08:00:00,false,A,0.00,--,00:30:00`];
+
+    expect(importRows('workout', lines)).toMatchObject([{ type }]);
+  });
+});
+
+describe('Strava', () => {
+  const run =
+    '10000000001,"Aug 12, 2026, 5:35:41 AM",Morning Run,Run,"Hot\nand dry",3349,9.70,3349.0,3216.0,9701.9';
+
+  test('reads a time without an offset as UTC', () => {
+    const workouts = importRows('workout', [STRAVA_HEADER, run], {
+      timeZone: 'America/Los_Angeles',
+    });
+
+    expect(workouts).toMatchObject([{ date: '2026-08-11', startedAt: '2026-08-12T05:35:41.000Z' }]);
+  });
+
+  test.each([
+    STRAVA_HEADER,
+    `${STRAVA_HEADER}.1`,
+    'Aktivitäts-ID,Aktivitätsdatum,Name der Aktivität,Aktivitätsart,Aktivitätsbeschreibung,Verstrichene Zeit,Distanz,Verstrichene Zeit,Bewegungszeit,Distanz',
+  ])('takes the moving time and the distance in metres under %s', (header) => {
+    expect(importRows('workout', [header, run])).toMatchObject([
+      { sourceName: 'Strava', notes: 'Hot\nand dry', durationSec: 3216, distanceM: 9701.9 },
+    ]);
+  });
+
+  test('reads a single distance in kilometres for a run and in metres for a row', () => {
+    const workouts = importRows('workout', [
+      STRAVA_HEADER,
+      '1,"Aug 12, 2019, 5:00:00 AM",A,Run,,1800,5.00,,,',
+      '2,"Aug 13, 2019, 5:00:00 AM",B,Rowing,,600,"1,650",,,',
+    ]);
+
+    expect(workouts).toMatchObject([{ distanceM: 5000 }, { distanceM: 1650 }]);
+  });
+});
+
+test('reads a Whoop workout in the zone of its cycle', () => {
+  const workouts = importRows('workout', [
+    'Cycle timezone,Workout start time,Workout end time,Activity name,Energy burned (cal)',
+    'UTC-07:00,2026-07-06 18:00:00,2026-07-06 18:45:00,Weightlifting,250',
+  ]);
+
+  expect(workouts).toMatchObject([
+    {
+      sourceName: 'Whoop',
+      date: '2026-07-06',
+      startedAt: '2026-07-07T01:00:00.000Z',
+      durationSec: 2700,
+    },
+  ]);
+});

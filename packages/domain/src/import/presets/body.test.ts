@@ -1,0 +1,74 @@
+import { importRows, parseLines, previewLines } from '@workout-meal-log/test/support/importPreview';
+import { expect, test } from 'vitest';
+
+test('computes body fat from the fat mass of Withings', () => {
+  const metrics = importRows('bodyMetric', [
+    'Date,"Weight (kg)","Fat mass (kg)","Bone mass (kg)",Comments',
+    '"2025-01-17 06:49:47",80,20,3,',
+    '"2025-01-17 21:00:00",81,,,',
+  ]);
+
+  expect(metrics).toMatchObject([
+    { weightKg: 80, bodyFatPct: 25 },
+    { weightKg: 81, bodyFatPct: null },
+  ]);
+});
+
+test('takes only weight, body fat and waist from FitNotes', () => {
+  const metrics = importRows('bodyMetric', [
+    'Date,Time,Measurement,Value,Unit',
+    '2022-01-18,22:10:43,Bodyweight,72.5,kgs',
+    '2022-01-19,22:10:43,Chest,90.0,cm',
+    '2022-01-20,22:10:43,Waist,30,in',
+  ]);
+
+  expect(metrics).toMatchObject([
+    { weightKg: 72.5, waistCm: null },
+    { weightKg: null, waistCm: 76.2 },
+  ]);
+});
+
+test('joins the Cronometer measurements of one minute into one entry', () => {
+  const metrics = importRows('bodyMetric', [
+    'Day,Time,Group,Metric,Unit,Amount',
+    '2024-03-02,7:00 AM,,Weight (Apple Health),lbs,100',
+    '2024-03-02,7:00 AM,,Heart Rate,bpm,60',
+    '2024-03-02,7:00 AM,,Body Fat,%,21',
+  ]);
+
+  expect(metrics).toMatchObject([{ weightKg: 45.359237, bodyFatPct: 21 }]);
+});
+
+test('leaves out a deleted Lose It weight', () => {
+  const metrics = importRows('bodyMetric', [
+    'Date,Weight,Last Updated,Deleted',
+    '05/02/2023,91.5,2023-05-02T23:21:13+0100,false',
+    '05/03/2023,90.5,2023-05-03T08:00:00+0100,true',
+  ]);
+
+  expect(metrics).toMatchObject([{ date: '2023-05-02' }]);
+});
+
+test('reads a body fat of 0 from Fitbit as not measured', () => {
+  const preview = previewLines(['Body', 'Date,Weight,BMI,Fat', '2021-11-01,80,24.1,0']);
+
+  expect(preview).toMatchObject({ problems: [], drafts: [{ after: { bodyFatPct: null } }] });
+});
+
+test.each(['America/New_York', 'Asia/Tokyo'])('keeps a date without a time in %s', (timeZone) => {
+  const metrics = importRows('bodyMetric', ['Date,Weight (kg)', '2026-02-10,80'], { timeZone });
+
+  expect(metrics).toMatchObject([{ date: '2026-02-10' }]);
+});
+
+test.each([
+  ['MyFitnessPal', 'Date,Weight'],
+  ['Withings', 'Date,Poids (kg),Gras (kg),Masse osseuse (kg)'],
+  ['FitNotes', 'Date,Time,Measurement,Value,Unit'],
+  ['Cronometer', 'Day,Group,Metric,Unit,Amount'],
+  ['Fitbit', 'Date,Weight,BMI,Fat'],
+  ['Lose It', 'Date,Weight,Last Updated,Deleted'],
+  ['Libra', '#date,weight,weight trend,body fat'],
+])('recognizes %s by %s', (formatName, header) => {
+  expect(parseLines([header, '2026-02-10,80']).formatName).toBe(formatName);
+});

@@ -1,0 +1,218 @@
+import { importRows, importSets, previewLines } from '@workout-meal-log/test/support/importPreview';
+import { describe, expect, test } from 'vitest';
+
+import { listWorkoutCandidates } from '../../records';
+
+const STRONG_HEADER =
+  'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,Notes,Workout Notes,RPE';
+const HEVY_HEADER =
+  'title,start_time,end_time,description,exercise_title,superset_id,exercise_notes,set_index,set_type,weight_kg,reps,distance_km,duration_seconds,rpe';
+const FITNOTES_HEADER =
+  'Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time';
+
+describe('Strong', () => {
+  test('groups rows into workouts by start and name', () => {
+    const workouts = importRows('workout', [
+      STRONG_HEADER,
+      '2025-03-01 17:15:18,Push,1h 41m,Bench Press (Barbell),1,80.0,5.0,0,0,,Good day,',
+      '2025-03-03 07:00:00,Legs,45s,Squat (Barbell),1,100,5,0,0,,,',
+      '2025-03-01 17:15:18,Push,1h 41m,Bench Press (Barbell),2,80.0,4.0,0,0,,,9',
+    ]);
+
+    expect(workouts).toMatchObject([
+      {
+        title: 'Push',
+        type: 'strength',
+        notes: 'Good day',
+        startedAt: '2025-03-01T17:15:18.000Z',
+        durationSec: 6060,
+        sourceName: 'Strong',
+        sets: [
+          { exerciseId: 'bench-press', reps: 5, rpe: null },
+          { exerciseId: 'bench-press', reps: 4, rpe: 9 },
+        ],
+      },
+      { title: 'Legs', durationSec: 45, sets: [{ exerciseId: 'back-squat' }] },
+    ]);
+  });
+
+  test('does not count a rest timer as a set', () => {
+    const sets = importSets([
+      STRONG_HEADER,
+      '2025-03-01 17:00:00,Push,1h,Dip,W,0,10,0,0,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,Rest Timer,0,0,0,120,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,1,0,8,0,0,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,Ruhezeit,0,0.0,0,120,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,F,0,7,0,0,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,D,0,6,0,0,,,',
+    ]);
+
+    expect(sets).toMatchObject([
+      { kind: 'warmUp', durationSec: null },
+      { kind: 'normal', durationSec: null },
+      { kind: 'failure', durationSec: null },
+      { kind: 'drop', durationSec: null },
+    ]);
+  });
+
+  test('gives the text of a note row to the first set of its exercise', () => {
+    const sets = importSets([
+      STRONG_HEADER,
+      '2025-03-01 17:00:00,Push,1h,Dip,Note,,,,,Lean forward,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,1,0,8,0,0,,,',
+      '2025-03-01 17:00:00,Push,1h,Dip,2,0,8,0,0,,,',
+    ]);
+
+    expect(sets).toMatchObject([{ notes: 'Lean forward' }, { notes: '' }]);
+  });
+
+  test('stores a timed set without reps', () => {
+    const sets = importSets([STRONG_HEADER, '2025-03-01 17:00:00,Core,5m,Plank,1,0,0,0,60,,,']);
+
+    expect(sets).toMatchObject([{ reps: null, weightKg: null, durationSec: 60 }]);
+  });
+
+  test('imports the sets of a workout left running, without a longest record', () => {
+    const lines = [STRONG_HEADER, '2025-03-01 17:00:00,Push,48h 40m,Dip,1,0,8,0,0,,,'];
+
+    const workouts = importRows('workout', lines);
+
+    expect(workouts).toMatchObject([{ durationSec: 175_200, sets: [{ reps: 8 }] }]);
+    expect(workouts.flatMap((workout) => listWorkoutCandidates(workout, []))).toEqual([]);
+  });
+
+  test('makes a workout of running sets a run with their distance and time', () => {
+    const lines = [STRONG_HEADER, '2025-03-01 17:00:00,Cardio,2m,Running,1,0,0,5,1500,,,'];
+
+    const workouts = importRows('workout', lines, { answers: { distanceUnit: 'km' } });
+
+    expect(workouts).toMatchObject([{ type: 'run', distanceM: 5000, durationSec: 1500 }]);
+  });
+
+  test.each([
+    'Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE',
+    "Date,Nom de l'entraînement,Durée,Nom de l’exercice,Ordre de la série,Poids,Réps,Distance,Secondes,Notes,Notes d'entraînement,RPE",
+    'Dátum,Edzés,Időtartam,Gyakorlat,Sorrend,Súly,Ismétlés,Távolság,Másodperc,Jegyzet,Edzésjegyzet,RPE',
+  ])('reads the translated header %s', (header) => {
+    const workouts = importRows('workout', [
+      header,
+      '2025-03-01 17:00:00,A,1h 5min,Dip,1,0,8,0,0,,,7',
+    ]);
+
+    expect(workouts).toMatchObject([
+      { sourceName: 'Strong', durationSec: 3900, sets: [{ reps: 8, rpe: 7 }] },
+    ]);
+  });
+
+  test('converts each row of an Android export with its own units', () => {
+    const workouts = importRows('workout', [
+      'Date;Workout Name;Exercise Name;Set Order;Weight;Weight Unit;Reps;Distance;Distance Unit;Seconds;Workout Duration',
+      '2025-03-01 17:00:00;A;Squat;1;100;lbs;5;;;0;1h 5m',
+      '2025-03-01 17:00:00;A;Squat;2;100;kg;5;;;0;1h 5m',
+      '2025-03-01 17:00:00;A;Running;1;;;;1;mi.;600;1h 5m',
+    ]);
+
+    expect(workouts).toMatchObject([
+      {
+        durationSec: 3900,
+        sets: [{ weightKg: 45.359237 }, { weightKg: 100 }, { distanceM: 1609.344 }],
+      },
+    ]);
+  });
+
+  test('takes the unit from a column that is named after it', () => {
+    const sets = importSets([
+      'Date,Workout Name,Exercise Name,Set Order,lb,Reps,mi,Seconds,Notes',
+      '2016-10-03 19:30:55,A,Squat,0,100.0,5,0.0,0,',
+    ]);
+
+    expect(sets).toMatchObject([{ weightKg: 45.359237 }]);
+  });
+});
+
+describe('Hevy', () => {
+  test('takes the duration from the start and end times', () => {
+    const workouts = importRows('workout', [
+      HEVY_HEADER,
+      'Legs,"Dec 25, 2023, 11:30 PM","Dec 26, 2023, 12:15 AM",,Squat,,,0,dropset,60,8,,,',
+    ]);
+
+    expect(workouts).toMatchObject([
+      { sourceName: 'Hevy', date: '2023-12-25', durationSec: 2700, sets: [{ kind: 'drop' }] },
+    ]);
+  });
+
+  test('reads pounds beside kilometres', () => {
+    const sets = importSets([
+      HEVY_HEADER.replace('weight_kg', 'weight_lbs'),
+      'A,"3 Apr 2026, 16:41","3 Apr 2026, 17:00",,Farmers Walk,,,0,normal,100,,0.05,,',
+    ]);
+
+    expect(sets).toMatchObject([{ weightKg: 45.359237, distanceM: 50 }]);
+  });
+
+  test('keeps a repeated note once, with its line break', () => {
+    const row = 'A,"3 Apr 2026, 16:41","3 Apr 2026, 17:00",,Dip,,Slow\\nDeep,0,normal,,8,,,';
+
+    const sets = importSets([HEVY_HEADER, row, row]);
+
+    expect(sets).toMatchObject([{ notes: 'Slow\nDeep' }, { notes: '' }]);
+  });
+});
+
+describe('FitNotes', () => {
+  test('makes one workout of each date', () => {
+    const workouts = importRows('workout', [
+      'Date,Exercise,Category,Weight (lbs),Reps,Distance,Distance Unit,Time',
+      '2025-06-21,Barbell Squat,Legs,100.0,5,,,',
+      '2025-06-21,Cycling,Cardio,,,12.0,km,0:32:32',
+    ]);
+
+    expect(workouts).toMatchObject([
+      {
+        sourceName: 'FitNotes',
+        sets: [{ weightKg: 45.359237 }, { distanceM: 12_000, durationSec: 1952 }],
+      },
+    ]);
+  });
+
+  test.each([FITNOTES_HEADER, `${FITNOTES_HEADER},`])(
+    'rejoins an exercise name with an unquoted comma under %s',
+    (header) => {
+      const preview = previewLines([
+        header,
+        '2025-09-02,Press (Bar, Each Side),Chest,5.0,kgs,10,,,',
+      ]);
+
+      expect(preview).toMatchObject({
+        unmatchedExercises: [{ exercise: { name: 'Press (Bar, Each Side)' } }],
+        drafts: [{ after: { sets: [{ weightKg: 5, reps: 10 }] } }],
+      });
+    },
+  );
+
+  test('rejoins a comment with an unquoted comma', () => {
+    const lines = [`${FITNOTES_HEADER},Comment`, '2025-09-02,Dip,Chest,0.0,kgs,10,,,,Slow, deep'];
+
+    expect(importSets(lines)).toMatchObject([{ reps: 10, notes: 'Slow, deep' }]);
+  });
+});
+
+describe('Fitbod', () => {
+  const lines = [
+    'Date,Exercise,Reps,Weight(kg),Duration(s),Distance(m),Incline,Resistance,isWarmup,Note,multiplier',
+    '2022-01-05 22:06:49 +0000,Hammer Curls, 5,7.5,0.0,0.0,0.0,0.0,true,, 2.0',
+  ];
+
+  test('stores the weight of one dumbbell', () => {
+    expect(importSets(lines)).toMatchObject([{ kind: 'warmUp', weightKg: 7.5, reps: 5 }]);
+  });
+
+  test('dates a UTC time in the zone of the user', () => {
+    const workouts = importRows('workout', lines, { timeZone: 'Asia/Tokyo' });
+
+    expect(workouts).toMatchObject([
+      { sourceName: 'Fitbod', date: '2022-01-06', startedAt: '2022-01-05T22:06:49.000Z' },
+    ]);
+  });
+});

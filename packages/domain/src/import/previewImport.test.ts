@@ -1,0 +1,100 @@
+import { importRows, importSets, previewLines } from '@workout-meal-log/test/support/importPreview';
+import { describe, expect, test } from 'vitest';
+
+import type { ImportOptions } from './previewImport';
+
+const SET_HEADER = 'Date,Exercise,Weight (kg),Reps,RPE';
+
+function listIds(lines: string[], options: Partial<ImportOptions> = {}) {
+  return previewLines(lines, options).drafts.map(({ entityId }) => entityId);
+}
+
+describe('values', () => {
+  test.each([
+    ['"82,5"', 82.5],
+    ['8.25E+01', 82.5],
+    ['82.5 kg', 82.5],
+    ['100lbs', 45.359237],
+    ['８２', 82],
+  ])('reads the weight %s', (cell, weightKg) => {
+    expect(importSets([SET_HEADER, `2026-02-10,Squat,${cell},5,`])).toMatchObject([{ weightKg }]);
+  });
+
+  test.each([
+    ['9999,5,', '“9999” under Weight (kg) is too high.'],
+    ['-20,5,', '“-20” under Weight (kg) is below zero.'],
+    ['heavy,5,', '“heavy” under Weight (kg) is not a number.'],
+    ['3 plates,5,', '“3 plates” under Weight (kg) has an unknown unit.'],
+    [',5,11', '“11” under RPE is too high.'],
+  ])('imports the set %s without its bad value', (cells, cause) => {
+    expect(previewLines([SET_HEADER, `2026-02-10,Squat,${cells}`])).toMatchObject({
+      drafts: [{ after: { sets: [{ reps: 5, weightKg: null, rpe: null }] } }],
+      problems: [{ lineNumber: 2, cause, isRowSkipped: false }],
+      incompleteRowCount: 1,
+    });
+  });
+
+  test.each([
+    [',Squat,80,5,', 'This row has no date.'],
+    ['2026-02-10,,80,5,', 'This row has no exercise.'],
+    ['2026-02-10,Squat,80,many,', '“many” under Reps is not a number.'],
+    ['2026-02-10,Squat,82,5,5,8', 'This row has more values than the file has columns.'],
+  ])('skips only the row %s', (line, cause) => {
+    expect(previewLines([SET_HEADER, '2026-02-10,Squat,80,5,', line])).toMatchObject({
+      drafts: [{ after: { sets: [{ weightKg: 80 }] } }],
+      problems: [{ lineNumber: 3, cause, isRowSkipped: true }],
+    });
+  });
+
+  test('skips food whose energy is unreadable', () => {
+    const preview = previewLines(['Date,Food,kcal', '2026-02-10,Toast,#REF!']);
+
+    expect(preview).toMatchObject({ drafts: [], unreadableRowCount: 1 });
+  });
+
+  test('shortens a title without splitting a character, and removes NUL', () => {
+    const lines = ['Date,Title', `2026-02-10,\0${'a'.repeat(198)}💪`];
+
+    expect(importRows('workout', lines)).toMatchObject([{ title: 'a'.repeat(198) }]);
+  });
+
+  test('lists the first 1,000 problems and counts them all', () => {
+    const preview = previewLines(['Date,Weight (kg)', 'soon,80\n'.repeat(1200)]);
+
+    expect(preview.problems).toHaveLength(1000);
+    expect(preview.unreadableRowCount).toBe(1200);
+  });
+});
+
+describe('ids', () => {
+  const header = 'Date,Exercise,Weight,Reps';
+
+  test('are unchanged when a later export has more rows', () => {
+    const earlierIds = listIds([header, '2026-02-10 18:00,Squat,80,5']);
+
+    const laterIds = listIds([
+      header,
+      '2026-02-12 18:00,Squat,85,5',
+      '2026-02-10 18:00,Squat,80,5',
+    ]);
+
+    expect(laterIds).toEqual([expect.any(String), earlierIds[0]]);
+  });
+
+  test('do not depend on measurements, units, the date spelling or the time zone', () => {
+    const ids = listIds([header, '2026-02-20 18:00:41,Squat,80,5']);
+
+    const otherIds = listIds([header, '2/20/2026 6:00 PM,Squat,185,6'], {
+      answers: { weightUnit: 'lb' },
+      timeZone: 'Asia/Tokyo',
+    });
+
+    expect(otherIds).toEqual([ids[0]]);
+  });
+
+  test('differ for two equal rows', () => {
+    const ids = listIds(['Date,Food,kcal', '2026-02-10,Banana,105', '2026-02-10,Banana,105']);
+
+    expect(new Set(ids).size).toBe(2);
+  });
+});
