@@ -12,7 +12,7 @@ function listIds(lines: string[], options: Partial<ImportOptions> = {}) {
 describe('values', () => {
   test.each([
     ['"82,5"', 82.5],
-    ['8.25E+01', 82.5],
+    ['8.250E+01', 82.5],
     ['82.5 kg', 82.5],
     ['100lbs', 45.359237],
     ['８２', 82],
@@ -36,6 +36,7 @@ describe('values', () => {
 
   test.each([
     [',Squat,80,5,', 'This row has no date.'],
+    ['2026-02-10,"Box 24"",0,5,"8"', 'A stray quotation mark mixes up the values from here.'],
     ['2026-02-10,,80,5,', 'This row has no exercise.'],
     ['2026-02-10,Squat,80,many,', '“many” under Reps is not a number.'],
     ['2026-02-10,Squat,82,5,5,8', 'This row has more values than the file has columns.'],
@@ -44,6 +45,12 @@ describe('values', () => {
       drafts: [{ after: { sets: [{ weightKg: 80 }] } }],
       problems: [{ lineNumber: 3, cause, isRowSkipped: true }],
     });
+  });
+
+  test('reads a separator among whole calories as grouping thousands', () => {
+    const lines = ['Date;Distance (km);kcal', '2026-02-10;6,71;513', '2026-02-11;16,2;1,240'];
+
+    expect(importRows('workout', lines)).toMatchObject([{ kcal: 513 }, { kcal: 1240 }]);
   });
 
   test('skips food whose energy is unreadable', () => {

@@ -2,7 +2,12 @@ import { memoize, once } from 'es-toolkit';
 
 import type { CsvRow } from '../csv/parseRows';
 import type { ColumnMapping, ImportColumn } from '../mapping/columnMapping';
-import { DATE_FIELDS, type ImportField, NUMBER_FIELDS } from '../mapping/fields';
+import {
+  DATE_FIELDS,
+  type ImportField,
+  NUMBER_FIELDS,
+  WHOLE_NUMBER_FIELDS,
+} from '../mapping/fields';
 import type { Preset } from '../presets/preset';
 import type { Answer, QuestionId, Questionnaire } from '../questions';
 import { inferDateOrder } from './dates';
@@ -66,6 +71,30 @@ function inferFromFields<Conclusion>(
   return null;
 }
 
+/** Returns a function that settles a `cell` such as `1,240` from the rest of the file. */
+function createDecimalSeparatorFinder(
+  table: MappedTable,
+  field: ImportField,
+): (cell: string) => Answer<'decimalSeparator'> | undefined {
+  const findColumnSeparator = once(() => inferFromFields(table, [field], inferDecimalSeparator));
+  const findFileSeparator = once(() =>
+    inferFromFields(table, NUMBER_FIELDS, inferDecimalSeparator),
+  );
+  const findWholeNumber = once(() =>
+    inferFromFields(table, WHOLE_NUMBER_FIELDS, (cell) => (/^\d{1,3}$/.test(cell) ? cell : null)),
+  );
+
+  return (cell) => {
+    const columnSeparator = findColumnSeparator();
+    if (columnSeparator !== null) return columnSeparator;
+    // Among whole numbers, the separator in `cell` groups thousands, so the other one is decimal.
+    if (WHOLE_NUMBER_FIELDS.includes(field) && findWholeNumber() !== null) {
+      return cell.includes(',') ? 'point' : 'comma';
+    }
+    return findFileSeparator() ?? table.preset?.decimalSeparator;
+  };
+}
+
 /** An ambiguous cell is settled by the other cells, then by the preset, and last by the user. */
 function createColumnParser(table: MappedTable, field: ImportField): ColumnParser {
   const { columns, mapping, preset, questionnaire } = table;
@@ -78,12 +107,7 @@ function createColumnParser(table: MappedTable, field: ImportField): ColumnParse
   const findDateOrder = once(
     () => inferFromFields(table, DATE_FIELDS, inferDateOrder) ?? preset?.dateOrder,
   );
-  const findDecimalSeparator = once(
-    () =>
-      inferFromFields(table, [field], inferDecimalSeparator) ??
-      inferFromFields(table, NUMBER_FIELDS, inferDecimalSeparator) ??
-      preset?.decimalSeparator,
-  );
+  const findDecimalSeparator = createDecimalSeparatorFinder(table, field);
   const findClockFormat = once(
     () => CLOCK_FORMATS[field] ?? inferFromFields(table, [field], inferClockFormat),
   );
@@ -110,7 +134,7 @@ function createColumnParser(table: MappedTable, field: ImportField): ColumnParse
     parseTerms: memoize(
       (cell: string) =>
         parseClockTerms(cell, () => findClockFormat() ?? getAnswer('clockFormat', cell)) ??
-        parseTerms(cell, () => findDecimalSeparator() ?? getAnswer('decimalSeparator', cell)),
+        parseTerms(cell, () => findDecimalSeparator(cell) ?? getAnswer('decimalSeparator', cell)),
     ),
   };
 }

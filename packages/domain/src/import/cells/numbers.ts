@@ -4,9 +4,10 @@ type DecimalSeparator = Answer<'decimalSeparator'>;
 
 const MAX_QUANTITY_LENGTH = 50;
 
+/** A plain number with an optional exponent, or a number whose thousands are grouped. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  point: /^[-+]?(\d*|[1-9]\d{0,2}([,'’ ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/,
-  comma: /^[-+]?(\d*|[1-9]\d{0,2}([.'’ ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/,
+  point: /^[-+]?(\d*(\.\d*)?(e[-+]?\d+)?|[1-9]\d{0,2}([,'’ ]\d{3})+(\.\d*)?)$/,
+  comma: /^[-+]?(\d*(,\d*)?(e[-+]?\d+)?|[1-9]\d{0,2}([.'’ ]\d{3})+(,\d*)?)$/,
 };
 const TERM_PATTERN = /([-+]?[.,]?\d[\d.,'’ ]*(?:e[-+]?\d+)?)(\D*)/g;
 

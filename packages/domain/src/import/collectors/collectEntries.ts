@@ -2,6 +2,7 @@ import type { CustomExercise } from '../../exercises';
 import { createColumnParsers, type MappedTable } from '../cells/columnParsers';
 import { RowReader } from '../cells/RowReader';
 import { createTimestampResolver } from '../cells/timestamps';
+import type { CsvRow } from '../csv/parseRows';
 import type { ImportKind } from '../mapping/fields';
 import { addIgnoredRows, addProblem, createEmptyReport, type ImportReport } from '../report';
 import { type ImportTask, SLICE_ROW_COUNT } from '../task';
@@ -21,14 +22,14 @@ const COLLECTOR_FACTORIES: Record<ImportKind, (context: CollectorContext) => Col
   sleep: createSleepCollector,
 };
 
-const TOO_MANY_CELLS: RowOutcome = {
-  status: 'unreadable',
-  cause: 'This row has more values than the file has columns.',
-};
-
-/** Such a row has an unquoted delimiter, so its values may be under the wrong headers. */
-function hasSurplusCells(cells: string[], columnCount: number): boolean {
-  return cells.length > columnCount && cells.slice(columnCount).join('').trim() !== '';
+/** An unquoted delimiter or a stray quote may have moved values under the wrong headers. */
+function checkAlignment({ cells, hasStrayQuote }: CsvRow, columnCount: number): RowOutcome | null {
+  if (cells.length === columnCount) return null;
+  if (hasStrayQuote) {
+    return { status: 'unreadable', cause: 'A stray quotation mark mixes up the values from here.' };
+  }
+  if (cells.slice(columnCount).join('').trim() === '') return null;
+  return { status: 'unreadable', cause: 'This row has more values than the file has columns.' };
 }
 
 /** An unreadable cell explains a row that is not imported better than the outcome does. */
@@ -66,7 +67,7 @@ export function* collectEntries(
     if (index % SLICE_ROW_COUNT === 0) yield index / rows.length;
     const cells = preset?.hasUnquotedText ? rejoinUnquotedCells(row.cells, mapping) : row.cells;
     const reader = new RowReader(cells, parsers);
-    const outcome = hasSurplusCells(cells, columnCount) ? TOO_MANY_CELLS : collector.addRow(reader);
+    const outcome = checkAlignment({ ...row, cells }, columnCount) ?? collector.addRow(reader);
     reportRow(report, row.lineNumber, outcome, reader.causes);
   }
 

@@ -23,6 +23,7 @@ export function readNotes(
 function readElapsedSec(
   row: RowReader,
   start: TimestampParts,
+  startMs: number,
   { resolveTimestamp }: CollectorContext,
 ): number | null {
   const end = row.readDateTime('endTime');
@@ -33,7 +34,7 @@ function readElapsedSec(
     timeMs: end.timeMs,
     offsetMin: end.offsetMin ?? start.offsetMin,
   }).epochMs;
-  const elapsedSec = (endMs - resolveTimestamp(start).epochMs) / MS_PER_SECOND;
+  const elapsedSec = (endMs - startMs) / MS_PER_SECOND;
   if (elapsedSec < 0) return row.rejectCell('endTime', 'is before the start');
   if (elapsedSec > DURATION_RANGE_SEC.max) {
     return row.rejectCell('endTime', 'is too long after the start');
@@ -57,7 +58,7 @@ export function createWorkoutReader(context: CollectorContext): (row: RowReader)
     const durationSec =
       row.readQuantity('movingDuration', QUANTITY_RULES.duration) ??
       row.readQuantity('duration', QUANTITY_RULES.duration) ??
-      readElapsedSec(row, startParts, context);
+      readElapsedSec(row, startParts, start.epochMs, context);
     return {
       id: deriveImportedId('workout', start, name, countOccurrence(start, name)),
       plannedId: null,

@@ -5,8 +5,7 @@ import { findExportTable } from '../../export';
 import { isKnownHeader } from '../mapping/suggestMapping';
 import { type CsvDialect, unwrapRecord } from './parseRows';
 
-// A delimiter with a space comes first, so that it wins a tie and quotes after it are recognized.
-const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const INSPECTED_CHARACTER_COUNT = 50_000;
 export const INSPECTED_ROW_COUNT = 30;
 const KNOWN_HEADER_SCORE = 3;
@@ -32,6 +31,14 @@ function scoreDialect(prefix: string, dialect: CsvDialect): number {
   return headerScore > 0 ? headerScore : Number(isEveryLineSplit);
 }
 
+/** Papa recognizes a quote after `, ` only when the space is part of the delimiter. */
+function listDelimiters(prefix: string): string[] {
+  const spacedDelimiters = DELIMITERS.filter(
+    (delimiter) => prefix.includes(`${delimiter} "`) && !prefix.includes(`${delimiter}"`),
+  ).map((delimiter) => `${delimiter} `);
+  return [...spacedDelimiters, ...DELIMITERS];
+}
+
 /**
  * Returns the dialect that yields the best header. Papa's own guess compares cell counts, which a
  * title row and decimal commas mislead.
@@ -39,7 +46,7 @@ function scoreDialect(prefix: string, dialect: CsvDialect): number {
 export function detectDialect(text: string): CsvDialect {
   const prefix = text.slice(0, INSPECTED_CHARACTER_COUNT);
   const newline = /^[^\r\n]*\r+[^\r\n]/.test(prefix) ? '\r' : '\n';
-  const delimiter = maxBy(DELIMITERS, (candidate) =>
+  const delimiter = maxBy(listDelimiters(prefix), (candidate) =>
     scoreDialect(prefix, { delimiter: candidate, newline }),
   );
   return { delimiter: delimiter ?? ',', newline };

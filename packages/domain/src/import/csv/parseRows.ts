@@ -18,10 +18,13 @@ export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
   lineNumber: number;
   cells: string[];
+  /** A quoted cell contains a quotation mark that is not doubled. */
+  hasStrayQuote: boolean;
 }
 
 interface ParsedSlice {
   records: string[][];
+  errors: Papa.ParseError[];
   endIndex: number;
   /** The last record ends inside a quoted cell. */
   hasOpenQuote: boolean;
@@ -34,9 +37,9 @@ function parseSlice(text: string, startIndex: number, dialect: CsvDialect): Pars
     const endIndex = newlineIndex === -1 ? text.length : newlineIndex + 1;
     const { data, errors } = Papa.parse<string[]>(text.slice(startIndex, endIndex), { ...dialect });
     const hasOpenQuote = errors.some(({ code }) => code === 'MissingQuotes');
-    if (endIndex === text.length) return { records: data, endIndex, hasOpenQuote };
+    if (endIndex === text.length) return { records: data, errors, endIndex, hasOpenQuote };
     // Papa returns an empty record for the text after the slice's last line ending.
-    if (!hasOpenQuote) return { records: data.slice(0, -1), endIndex, hasOpenQuote };
+    if (!hasOpenQuote) return { records: data.slice(0, -1), errors, endIndex, hasOpenQuote };
   }
 }
 
@@ -73,15 +76,17 @@ export function* parseRows(text: string, dialect: CsvDialect): ImportTask<CsvRow
   let lineNumber = 1;
   let startIndex = 0;
   while (startIndex < text.length) {
-    const { records, endIndex, hasOpenQuote } = parseSlice(text, startIndex, dialect);
-    for (const record of records) {
+    const { records, errors, endIndex, hasOpenQuote } = parseSlice(text, startIndex, dialect);
+    const strayQuoteIndexes = new Set(errors.map(({ row }) => row));
+    for (const [index, record] of records.entries()) {
       removeCarriageReturn(record);
       const cells = unwrapRecord(record, dialect);
       if (cells.length > MAX_COLUMN_COUNT) {
         throw new ImportFileError(`Line ${lineNumber} has over ${MAX_COLUMN_COUNT} columns.`);
       }
       shareRepeatedCells(cells, rows.at(-1)?.cells ?? []);
-      if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
+      const hasStrayQuote = strayQuoteIndexes.has(index);
+      if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells, hasStrayQuote });
       lineNumber += countLines(record, dialect);
     }
     if (hasOpenQuote) {

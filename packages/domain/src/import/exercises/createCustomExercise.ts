@@ -56,6 +56,10 @@ function inferLoadType(label: string, hasWeight: boolean): LoadType {
   return hasWeight && !/weighted|bodyweight/.test(label) ? 'external' : 'bodyweight';
 }
 
+export function deriveCustomExerciseId(name: string): string {
+  return deriveId('import', 'customExercise', createSpellingKey(name));
+}
+
 /** Describes an exercise from its name and from how its sets were recorded. */
 export function createCustomExercise({ name, sets }: ExerciseUsage): CustomExercise {
   const label = normalizeLabel(name);
@@ -64,7 +68,7 @@ export function createCustomExercise({ name, sets }: ExerciseUsage): CustomExerc
   const loadType = inferLoadType(label, hasWeight);
   const namedEquipment = EQUIPMENT_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
   return {
-    id: deriveId('import', 'customExercise', createSpellingKey(name)),
+    id: deriveCustomExerciseId(name),
     name,
     category: inferCategory(label, measure, hasWeight),
     equipment: namedEquipment ?? (loadType === 'bodyweight' ? 'bodyweight' : 'other'),

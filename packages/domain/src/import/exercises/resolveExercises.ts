@@ -1,4 +1,4 @@
-import { groupBy, orderBy } from 'es-toolkit';
+import { flatten, groupBy, orderBy } from 'es-toolkit';
 
 import {
   createExerciseCatalog,
@@ -7,7 +7,11 @@ import {
   findExerciseByName,
 } from '../../exercises';
 import type { ImportTask } from '../task';
-import { createCustomExercise, type ExerciseUsage } from './createCustomExercise';
+import {
+  createCustomExercise,
+  deriveCustomExerciseId,
+  type ExerciseUsage,
+} from './createCustomExercise';
 import { createExerciseSuggester, createSpellingKey } from './exerciseNames';
 
 export interface UnmatchedExercise {
@@ -23,7 +27,7 @@ function mergeSpellings(usages: ExerciseUsage[]): ExerciseUsage[] {
   const groups = groupBy(usages, ({ name }) => `name ${createSpellingKey(name)}`);
   return Object.values(groups).map((spellings) => ({
     name: spellings[0]?.name ?? '',
-    sets: spellings.flatMap(({ sets }) => sets),
+    sets: flatten(spellings.map(({ sets }) => sets)),
   }));
 }
 
@@ -58,11 +62,12 @@ export function* resolveExercises(
   const unmatchedExercises: UnmatchedExercise[] = [];
 
   function resolveExerciseId({ name, sets }: ExerciseUsage): string {
-    const exercise = createCustomExercise({ name, sets });
+    const importedId = deriveCustomExerciseId(name);
     // An earlier import created it, and the user may have renamed or archived it since.
-    if (customExerciseIds.has(exercise.id)) return exercise.id;
+    if (customExerciseIds.has(importedId)) return importedId;
     const match = findExercise(name);
     if (match && !assignedIds.has(match.id)) return match.id;
+    const exercise = createCustomExercise({ name, sets });
     unmatchedExercises.push({
       exercise,
       setCount: sets.length,

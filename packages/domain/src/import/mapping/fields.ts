@@ -150,3 +150,15 @@ export const NUMBER_FIELDS: readonly ImportField[] = [
   'waist',
   'measurementValue',
 ];
+
+/** The fields that apps write as whole numbers, and that reach the thousands. */
+export const WHOLE_NUMBER_FIELDS: readonly ImportField[] = [
+  'energy',
+  'duration',
+  'movingDuration',
+  'asleep',
+  'deepSleep',
+  'lightSleep',
+  'remSleep',
+  'awake',
+];
