@@ -42,7 +42,8 @@ function parseCommandLine(): { filePath: string; answers: ImportAnswers } {
   );
   if (error) throw new Error(z.prettifyError(error));
   // npm runs a script in the project's root; INIT_CWD is where the command was typed.
-  return { filePath: resolve(process.env.INIT_CWD ?? '', fileArgument), answers };
+  const workingDirectory = z.string().default('').parse(process.env.INIT_CWD);
+  return { filePath: resolve(workingDirectory, fileArgument), answers };
 }
 
 function formatQuestion({ id, title, example, options }: ImportQuestion): string {

@@ -1,8 +1,7 @@
 import { previewLines } from '@workout-meal-log/test/support/importPreview';
-import { expect, test } from 'vitest';
-
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { expect, test } from 'vitest';
 
 import { ROW_SCHEMAS } from '../changes';
 import { ImportFileError } from './csv/fileChecks';

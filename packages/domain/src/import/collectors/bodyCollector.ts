@@ -11,8 +11,8 @@ import {
   type RowOutcome,
 } from './collector';
 import { createOccurrenceCounter, deriveImportedId } from './importedIds';
-import { readTimestampParts } from './timestampFields';
 import { QUANTITY_RULES } from './quantityRules';
+import { readTimestampParts } from './timestampFields';
 
 type Measurements = Pick<BodyMetric, 'weightKg' | 'bodyFatPct' | 'waistCm'>;
 

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../fields';
 import { type FoodEntry, suggestMeal, TYPICAL_MEAL_TIMES } from '../../nutrition';
+import { findMeal } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
 import { toStorableText } from '../cells/text';
 import { toTimeMs } from '../cells/timestamps';
@@ -15,9 +16,8 @@ import {
   type RowOutcome,
 } from './collector';
 import { createOccurrenceCounter, deriveImportedId } from './importedIds';
-import { readTimestampParts } from './timestampFields';
-import { findMeal } from '../cells/keywords';
 import { QUANTITY_RULES } from './quantityRules';
+import { readTimestampParts } from './timestampFields';
 
 const DEFAULT_DESCRIPTION = 'Imported food';
 const MEAL_TIMES_MS = mapValues(TYPICAL_MEAL_TIMES, toTimeMs);

@@ -1,7 +1,7 @@
 import type { SetKind, SetLog } from '../../workouts';
+import { findSetKind } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
 import { isAssistedExerciseName } from '../exercises/createCustomExercise';
-import { findSetKind } from '../cells/keywords';
 import { QUANTITY_RULES } from './quantityRules';
 
 /** A set number can be a letter in any language. A longer word names another kind of row. */

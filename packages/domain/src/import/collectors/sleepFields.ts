@@ -3,8 +3,8 @@ import type { RowReader } from '../cells/RowReader';
 import { type TimestampParts, toTimeMs } from '../cells/timestamps';
 import type { ImportField } from '../mapping/fields';
 import type { CollectorContext } from './collector';
-import { readOffsetMin } from './timestampFields';
 import { QUANTITY_RULES } from './quantityRules';
+import { readOffsetMin } from './timestampFields';
 
 const DEFAULT_WAKE_TIME_MS = toTimeMs('07:00');
 /** Stages that are rounded one by one can miss the total by this much. */

@@ -1,5 +1,6 @@
 import { UNITS } from '../../units';
 import { DISTANCE_RANGE_M, type Workout } from '../../workouts';
+import { findWorkoutType } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
 import {
   type Collector,
@@ -9,7 +10,6 @@ import {
   MISSING_DATE,
   type RowOutcome,
 } from './collector';
-import { findWorkoutType } from '../cells/keywords';
 import { QUANTITY_RULES } from './quantityRules';
 import { createWorkoutReader } from './workoutFields';
 

@@ -5,8 +5,8 @@ import type { RowReader } from '../cells/RowReader';
 import { type TimestampParts, toTimeMs } from '../cells/timestamps';
 import { type CollectorContext } from './collector';
 import { createOccurrenceCounter, deriveImportedId } from './importedIds';
-import { readTimestampParts } from './timestampFields';
 import { QUANTITY_RULES } from './quantityRules';
+import { readTimestampParts } from './timestampFields';
 
 const DEFAULT_START_TIME_MS = toTimeMs('12:00');
 const DEFAULT_TITLE = 'Workout';

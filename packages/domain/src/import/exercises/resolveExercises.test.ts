@@ -1,7 +1,6 @@
+import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
 import { importSets, previewLines } from '@workout-meal-log/test/support/importPreview';
 import { expect, test } from 'vitest';
-
-import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
 
 import { BUILT_IN_EXERCISES } from '../../exercises';
 import { createSpellingKey } from './exerciseNames';
