@@ -10,7 +10,7 @@ export const REDIRECT_URI = 'https://assistant.test/callback';
 
 const CODE_VERIFIER = 'test-code-verifier-with-at-least-43-characters';
 
-type Parameters = Record<string, string | undefined>;
+type RequestParameters = Record<string, string | undefined>;
 
 export interface RegisteredClient {
   apiUrl: string;
@@ -24,7 +24,7 @@ export interface ClientOptions {
 }
 
 /** An `undefined` value removes the parameter. */
-function encodeParameters(parameters: Parameters): URLSearchParams {
+function encodeParameters(parameters: RequestParameters): URLSearchParams {
   const searchParams = new URLSearchParams();
   for (const [name, value] of Object.entries(parameters)) {
     if (value !== undefined) searchParams.set(name, value);
@@ -67,7 +67,7 @@ export async function registerClient(
 /** Returns the redirect's target, which is the consent page unless the request is invalid. */
 export async function requestAuthorization(
   { apiUrl, clientId, redirectUri }: RegisteredClient,
-  overrides: Parameters = {},
+  overrides: RequestParameters = {},
 ): Promise<URL> {
   const query = encodeParameters({
     response_type: 'code',
@@ -99,7 +99,7 @@ export function submitConnectCode(
 function postForm(
   { apiUrl, clientId }: RegisteredClient,
   path: string,
-  parameters: Parameters,
+  parameters: RequestParameters,
 ): Promise<Response> {
   const body = encodeParameters({ client_id: clientId, ...parameters });
   return fetch(`${apiUrl}${path}`, { method: 'POST', body });
@@ -108,7 +108,7 @@ function postForm(
 export function exchangeCode(
   client: RegisteredClient,
   callbackUrl: URL,
-  overrides: Parameters = {},
+  overrides: RequestParameters = {},
 ): Promise<Response> {
   return postForm(client, '/oauth2/token', {
     grant_type: 'authorization_code',

@@ -3,6 +3,7 @@ import { MCP_PATH } from '@workout-meal-log/domain/assistant';
 import type { ServerConfig } from '../../services/ServerServices';
 
 export const CONSENT_PATH = '/connect';
+export const ERROR_PAGE_PATH = `${CONSENT_PATH}/error`;
 
 /** The hosts of Claude, ChatGPT and Grok. */
 export const KNOWN_ASSISTANT_HOSTS = ['claude.ai', 'claude.com', 'chatgpt.com', 'grok.com'];

@@ -15,7 +15,7 @@ import { z } from 'zod';
 import * as authTables from '../../database/tables/auth';
 import * as oauthTables from '../../database/tables/oauth';
 import type { ServerServices } from '../../services/ServerServices';
-import { CONSENT_PATH, getMcpUrl } from './addresses';
+import { ERROR_PAGE_PATH, getMcpUrl } from './addresses';
 import { AUTHORIZATION_CODE_LIFETIME_SEC, createOAuthProvider } from './oauthProvider';
 
 export interface Grant {
@@ -64,7 +64,7 @@ export function createAuthorizationServer(services: ServerServices): Authorizati
     secret,
     telemetry: { enabled: false },
     logger: { level: 'warn', log: (level, message) => logger[level](message) },
-    onAPIError: { throw: true, errorURL: `${CONSENT_PATH}/error` },
+    onAPIError: { throw: true, errorURL: ERROR_PAGE_PATH },
     // Its counters are in memory and trust a header. The routes use our own limiter.
     rateLimit: { enabled: false },
     database: drizzleAdapter(database, {

@@ -5,6 +5,7 @@ import {
   revokeAllAssistants,
   revokeAssistant,
 } from '@workout-meal-log/test/support/assistant/assistantApi';
+import { createSubscriber } from '@workout-meal-log/test/support/assistant/createSubscriber';
 import {
   grantConsent,
   linkAssistant,
@@ -17,10 +18,9 @@ import {
   requestAuthorization,
   revokeToken,
 } from '@workout-meal-log/test/support/assistant/oauthRequests';
-import { createSubscriber } from '@workout-meal-log/test/support/assistant/createSubscriber';
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
-import { eq } from 'drizzle-orm';
 import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 
 import { users } from '../../database/tables/auth';

@@ -1,3 +1,5 @@
+import { zValidator } from '@hono/zod-validator';
+import { textSchema } from '@workout-meal-log/domain/fields';
 import { pick } from 'es-toolkit';
 import { type Context, Hono } from 'hono';
 import { z } from 'zod';
@@ -6,6 +8,7 @@ import { getClientNetwork } from '../../http/clientNetwork';
 import { createRateLimiter } from '../../http/rateLimiter';
 import { limitBodySize } from '../../http/validation';
 import type { ServerServices } from '../../services/ServerServices';
+import { ERROR_PAGE_PATH } from './addresses';
 import type { AuthorizationServer } from './authorizationServer';
 import { deleteExpiredTokens, deleteRedeemedSessions, deleteUnusedClients } from './cleanup';
 import { clientMetadataSchema } from './clientMetadata';
@@ -18,6 +21,19 @@ const REGISTRATIONS_PER_IP = { name: 'registrations per IP', maxCount: 100, wind
 // better-auth refuses a POST that has a Cookie but no Origin, and answers with JSON instead of a
 // redirect for some values of Accept and Sec-Fetch-Mode.
 const FORWARDED_HEADERS = ['authorization', 'content-type'];
+
+const validateClientMetadata = zValidator('json', clientMetadataSchema, (result, context) => {
+  if (result.success) return undefined;
+  const description = z.prettifyError(result.error);
+  return context.json({ error: 'invalid_client_metadata', error_description: description }, 400);
+});
+
+// The provider validates the other parameters, but passes `resource` to PostgreSQL as it is.
+const validateResource = zValidator(
+  'query',
+  z.object({ resource: textSchema.optional() }),
+  (result, context) => (result.success ? undefined : context.redirect(ERROR_PAGE_PATH)),
+);
 
 /** The allowlist of better-auth's endpoints. */
 export function createOAuthRoutes(
@@ -40,21 +56,13 @@ export function createOAuthRoutes(
     await next();
   });
 
-  routes.post('/register', async (context) => {
-    const { data: metadata, error } = clientMetadataSchema.safeParse(await context.req.json());
-    if (error) {
-      const description = z.prettifyError(error);
-      return context.json(
-        { error: 'invalid_client_metadata', error_description: description },
-        400,
-      );
-    }
+  routes.post('/register', validateClientMetadata, async (context) => {
     await registrationsPerIp.consume(getClientNetwork(context, config.trustedProxyCount));
     await deleteUnusedClients(database);
-    return forwardRequest(context, JSON.stringify(metadata));
+    return forwardRequest(context, JSON.stringify(context.req.valid('json')));
   });
 
-  routes.get('/authorize', (context) => forwardRequest(context));
+  routes.get('/authorize', validateResource, (context) => forwardRequest(context));
 
   routes.post('/token', async (context) => {
     await deleteExpiredTokens(database);

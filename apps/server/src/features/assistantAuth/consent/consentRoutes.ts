@@ -1,5 +1,6 @@
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
 
 import { getClientNetwork } from '../../../http/clientNetwork';
@@ -43,10 +44,12 @@ export function createConsentRoutes(
   }, limitBodySize(MAX_BODY_SIZE_BYTES));
 
   routes.onError((error, context) => {
-    if (error instanceof ApiError) {
-      return error.code === 'rateLimited'
-        ? context.html(renderFailurePage('tooManyAttempts'), 429, error.headers)
-        : context.html(renderFailurePage('invalidRequest'), 400, error.headers);
+    if (error instanceof ApiError && error.code === 'rateLimited') {
+      return context.html(renderFailurePage('tooManyAttempts'), 429, error.headers);
+    }
+    if (error instanceof ApiError || error instanceof HTTPException) {
+      // An oversized body stays unread, so the browser must not reuse the connection.
+      return context.html(renderFailurePage('invalidRequest'), 400, { Connection: 'close' });
     }
     logger.error({ error }, 'consent page failed');
     return context.html(renderFailurePage('serverError'), 500);

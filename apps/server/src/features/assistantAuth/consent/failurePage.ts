@@ -6,7 +6,7 @@ const FAILURES = {
   expired: {
     icon: 'clock',
     title: 'This page has expired',
-    message: 'Nothing was linked. Go back to your assistant and connect again.',
+    message: 'Go back to your assistant and connect again from there.',
   },
   tooManyAttempts: {
     icon: 'clock',

@@ -59,7 +59,6 @@ svg {
 }
 
 .brand {
-  --icon-size: 28px;
   display: flex;
   align-items: center;
   gap: 10px;
@@ -77,6 +76,10 @@ svg {
 
 .intro p {
   color: var(--text-secondary);
+}
+
+.footnote {
+  text-align: center;
 }
 
 .failure {

@@ -17,10 +17,6 @@
   --action-primary: #111318;
   --on-action-primary: #ffffff;
   --danger: #bb241b;
-  --training: #56940a;
-  --calories: #e8600a;
-  --body: #0a9a87;
-  --sleep: #6f66ec;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -35,9 +31,5 @@
     --action-primary: #f6f7f8;
     --on-action-primary: #0a0b0d;
     --danger: #ff7d73;
-    --training: #bdf05a;
-    --calories: #ff8f45;
-    --body: #3edbc0;
-    --sleep: #9a94ff;
   }
 }
