@@ -44,6 +44,7 @@ export function createPlayerState(
     isRouteInterrupted: false,
     setStartDistanceM: 0,
     locationMode: 'gps',
+    isRecordedByWatch: false,
   };
   return addSteps(emptyState, steps);
 }

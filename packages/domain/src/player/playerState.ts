@@ -61,8 +61,13 @@ export interface PlayerState {
   isRouteInterrupted: boolean;
   /** The route distance at which the current timed set began. */
   setStartDistanceM: number;
-  /** `indoor` is the user's choice; `unavailable` means that the device refuses its location. */
-  locationMode: 'gps' | 'indoor' | 'unavailable';
+  /**
+   * `indoor` is the user's choice, `unavailable` means that the device refuses its location, and
+   * `watch` that the workout was started on the Apple Watch, which measures the distance.
+   */
+  locationMode: 'gps' | 'indoor' | 'unavailable' | 'watch';
+  /** The Apple Watch runs a workout session, and so saves the workout to the health store. */
+  isRecordedByWatch: boolean;
 }
 
 /** A run or a ride: it has a route, a pace and a total distance. */

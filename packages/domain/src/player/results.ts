@@ -35,7 +35,7 @@ export function createFinishedWorkout(state: PlayerState, nowMs: number): Workou
     distanceM: distanceM > 0 ? distanceM : null,
     kcal: null,
     sets: listSetEntries(state.steps).flatMap((entry) => createSetLog(entry) ?? []),
-    source: 'app',
+    source: state.isRecordedByWatch ? 'watch' : 'app',
     sourceName: null,
   };
 }

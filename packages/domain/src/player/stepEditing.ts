@@ -25,7 +25,7 @@ function getNextSetId(steps: PlayerStep[]): number {
   return getNextId(steps.flatMap(({ sets }) => sets));
 }
 
-function createPlayerSet(values: SetValues, id: number): PlayerSet {
+export function createPlayerSet(values: SetValues, id: number): PlayerSet {
   const prefilledWeightKg = values.weightKg;
   return {
     ...values,
@@ -46,7 +46,7 @@ function createPlayerStep(step: Step, existingSteps: PlayerStep[]): PlayerStep {
 }
 
 /** Selects the next pending set of an exercise, other than `excludedSets`. */
-function selectPendingSet(state: PlayerState, excludedSets: PlayerSet[] = []): PlayerState {
+export function selectPendingSet(state: PlayerState, excludedSets: PlayerSet[] = []): PlayerState {
   const nextEntry = listPendingEntries(state).find(
     ({ step, set }) => step.kind !== 'rest' && !excludedSets.includes(set),
   );

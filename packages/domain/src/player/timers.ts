@@ -73,7 +73,7 @@ export function adjustRest(state: PlayerState, deltaSec: number, nowMs: number):
   return endsAtMs > nowMs ? { ...state, timer: { ...timer, endsAtMs } } : endRest(state, nowMs);
 }
 
-function shiftTimer(timer: PlayerTimer, offsetMs: number): PlayerTimer {
+export function shiftTimer(timer: PlayerTimer, offsetMs: number): PlayerTimer {
   const endsAtMs = timer.endsAtMs === null ? null : timer.endsAtMs + offsetMs;
   return { ...timer, startedAtMs: timer.startedAtMs + offsetMs, endsAtMs };
 }

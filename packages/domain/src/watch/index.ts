@@ -1,0 +1,14 @@
+export * from './applyWatchAction';
+export { mergeLoggedSets, mergeWatchEvent } from './mergeWatchEvent';
+export * from './messages';
+export * from './toPlayerState';
+export { getWatchUnits, toWatchWorkout, type WatchSetText } from './toWatchWorkout';
+export {
+  INITIAL_WATCH_STATE,
+  listSendableEvents,
+  listStartablePlans,
+  receiveSnapshot,
+  type WatchState,
+  type WatchSummary,
+} from './watchState';
+export { canFinish, getClockMs, getCurrentSet, getWatchElapsedSec } from './workoutActions';
