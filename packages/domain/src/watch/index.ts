@@ -1,5 +1,5 @@
 export * from './applyWatchAction';
-export { mergeLoggedSets, mergeWatchEvent } from './mergeWatchEvent';
+export { mergeWatchEvent } from './mergeWatchEvent';
 export * from './messages';
 export * from './toPlayerState';
 export { getWatchUnits, toWatchWorkout, type WatchSetText } from './toWatchWorkout';
@@ -12,3 +12,4 @@ export {
   type WatchSummary,
 } from './watchState';
 export { canFinish, getClockMs, getCurrentSet, getWatchElapsedSec } from './workoutActions';
+export * from './watchResults';

@@ -4,13 +4,11 @@ import {
   applyPlayerAction,
   getCurrentEntry,
   listSetEntries,
-  pickSetValues,
   type PlayerSet,
   type PlayerState,
 } from '../player';
 import { selectPendingSet } from '../player/stepEditing';
 import { updateSets } from '../player/updateSteps';
-import type { SetLog } from '../workouts';
 import type { WatchEvent, WatchProgress, WatchSet } from './messages';
 import { listFollowingRests } from './toWatchWorkout';
 
@@ -58,7 +56,7 @@ function mergeProgress(state: PlayerState, progress: WatchProgress): PlayerState
   return isCurrentSetPending(movedState) ? movedState : pausedState;
 }
 
-function listChangedSets({ workout, changedSetIds }: WatchEvent): WatchSet[] {
+export function listChangedSets({ workout, changedSetIds }: WatchEvent): WatchSet[] {
   return workout.sets.filter(({ id }) => changedSetIds.includes(id));
 }
 
@@ -77,23 +75,4 @@ export function mergeWatchEvent(state: PlayerState, event: WatchEvent): PlayerSt
   const nextState = event.isProgressChanged ? mergeProgress(mergedState, progress) : mergedState;
   const hasEndedCurrentSet = isCurrentSetPending(timedState) && !isCurrentSetPending(nextState);
   return hasEndedCurrentSet ? selectPendingSet(nextState) : nextState;
-}
-
-/**
- * Adds the sets that the watch has completed to a workout that the phone has already logged. A
- * logged set has no id, so the nth set of an exercise is paired with the nth logged one.
- */
-export function mergeLoggedSets(loggedSets: SetLog[], event: WatchEvent): SetLog[] {
-  const completedSets = listChangedSets(event).filter(({ status }) => status === 'done');
-  return completedSets.reduce((sets, watchSet) => {
-    const { exerciseId } = watchSet;
-    const hasExercise = (set: { exerciseId: string }): boolean => set.exerciseId === exerciseId;
-    const setIndex = event.workout.sets.filter(hasExercise).indexOf(watchSet);
-    const loggedSet = sets.filter(hasExercise)[setIndex];
-    if (loggedSet?.done) return sets;
-
-    const result = { ...pickSetValues(watchSet), done: true };
-    if (!loggedSet) return [...sets, { ...result, exerciseId, rpe: null, notes: '' }];
-    return sets.map((set) => (set === loggedSet ? { ...set, ...result } : set));
-  }, loggedSets);
 }

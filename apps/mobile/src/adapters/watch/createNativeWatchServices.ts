@@ -1,6 +1,8 @@
-// SCAFFOLD
+import { Platform } from 'react-native';
+
 import type { WatchServices } from '../../services/WatchServices';
+import { watchConnection } from './watchConnection';
 
 export function createNativeWatchServices(): WatchServices {
-  return {};
+  return { watchConnection: Platform.OS === 'ios' ? watchConnection : null };
 }

@@ -3,8 +3,6 @@ import type { PlayerStep, SetEntry } from '@workout-meal-log/domain/player';
 import { lowerFirst } from 'es-toolkit';
 
 import { EFFORT_LABELS } from '../../formatting/intensity';
-import type { QuantityFormatter } from '../../formatting/quantityFormatter';
-import { describeSet } from '../workouts';
 
 /** A step without an exercise id resolves to the catalog's unknown exercise. */
 export function getStepExercise(step: PlayerStep, catalog: ExerciseCatalog): Exercise {
@@ -19,18 +17,6 @@ export function describeSetIndex({ step, setIndex }: SetEntry): string {
 /** `Set 3 of 4` or `Hold 2 of 3` */
 export function describeSetPosition(entry: SetEntry): string {
   return `${entry.step.kind === 'time' ? 'Hold' : 'Set'} ${describeSetIndex(entry)}`;
-}
-
-/** `75 kg × 6 reps`. Outside a table no column names the units. */
-export function describeSetTarget(
-  { set }: SetEntry,
-  exercise: Exercise,
-  formatter: QuantityFormatter,
-): string {
-  if (!set.reps || !set.weightKg || exercise.loadType !== 'external') {
-    return describeSet(set, exercise, formatter);
-  }
-  return `${formatter.formatWeight(set.weightKg)} × ${formatter.formatCount(set.reps, 'rep')}`;
 }
 
 /** `Easy running`, or `Running` for a step without an effort. */

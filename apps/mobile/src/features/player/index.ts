@@ -3,3 +3,8 @@ export { usePlannedIdInProgress } from './hooks/usePlayerState';
 export { playerRoutes } from './routes';
 export { ResumeBar } from './start/ResumeBar';
 export { useStartWorkout } from './start/useStartWorkout';
+export { createLogReaders } from './logReaders';
+export { getPlayerStore } from './store/playerStore';
+export { applyWatchEvent } from './watch/applyWatchEvent';
+export { createSnapshotContent, type SnapshotContent } from './watch/createSnapshotContent';
+export { getWatchActivityStore } from './watch/watchActivityStore';

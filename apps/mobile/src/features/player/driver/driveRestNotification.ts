@@ -2,7 +2,8 @@ import { getCurrentEntry, isEnduranceType } from '@workout-meal-log/domain/playe
 import { isEqual, mapValues } from 'es-toolkit';
 
 import type { RestCountdown } from '../../../services/PlayerServices';
-import { describeSetPosition, describeSetTarget } from '../describeEntry';
+import { describeSetPosition } from '../describeEntry';
+import { describeSetTarget } from '../describeSetTarget';
 import { REST_BUTTONS } from '../restButtons';
 import { getNowMs } from '../store/playerStore';
 import type { DriverContext } from './DriverContext';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { SheetMessage } from '../../../components/sheet/Sheet';
 import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
 
 interface FinishMessageProps {
   state: PlayerState;

@@ -6,7 +6,8 @@ import { useShowToast } from '../../../components/toast/ToastContext';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useExercises } from '../../exercises';
 import { readExerciseBest } from '../../records';
-import { describeSetTarget, getStepExercise } from '../describeEntry';
+import { getStepExercise } from '../describeEntry';
+import { describeSetTarget } from '../describeSetTarget';
 import { listRecordSets } from '../listRecordSets';
 import { getPlayerStore } from '../store/playerStore';
 

@@ -3,10 +3,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NavigationBar } from '../../../components/screen/NavigationBar';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { FinishButton } from '../finish/FinishButton';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
+import { WatchIndicator } from '../watch/WatchIndicator';
 import { StepProgress } from './StepProgress';
 
 function ElapsedTime({ state }: { state: PlayerState }): ReactNode {
@@ -31,7 +33,10 @@ export function PlayerHeader({
         dismissIcon="close"
         trailing={<FinishButton state={state} placement="header" />}
       >
-        <ElapsedTime state={state} />
+        <Row gap="sm">
+          <ElapsedTime state={state} />
+          {state.isRecordedByWatch && <WatchIndicator workoutId={state.workoutId} />}
+        </Row>
       </NavigationBar>
       {children ?? <StepProgress state={state} />}
     </>

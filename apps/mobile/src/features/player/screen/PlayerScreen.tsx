@@ -11,6 +11,7 @@ import { usePlayerState } from '../hooks/usePlayerState';
 import { SetTableView } from '../strength/SetTableView';
 import { EnduranceView } from '../timed/EnduranceView';
 import { HoldView } from '../timed/HoldView';
+import { useCloseWhenEndedOnWatch } from '../watch/useCloseWhenEndedOnWatch';
 import { AllSetsDoneView } from './AllSetsDoneView';
 import { EmptyWorkoutView } from './EmptyWorkoutView';
 
@@ -18,6 +19,7 @@ export function PlayerScreen(): ReactNode {
   const { keepScreenAwake } = useServices();
   const state = usePlayerState();
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
+  useCloseWhenEndedOnWatch();
 
   // The workout has ended, and this screen is closing.
   if (!state) return null;

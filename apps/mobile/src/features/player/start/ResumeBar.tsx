@@ -18,7 +18,7 @@ import { type Formatter, useFormatter } from '../../../formatting/FormatterConte
 import { radius, size, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { DiscardSheet } from '../finish/DiscardSheet';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
 import { usePlayerState } from '../hooks/usePlayerState';
 import { useOpenPlayer } from './useStartWorkout';
 

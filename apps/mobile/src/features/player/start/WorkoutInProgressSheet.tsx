@@ -8,6 +8,7 @@ import { Sheet, SheetMessage } from '../../../components/sheet/Sheet';
 import { usePlayerWrite } from '../hooks/usePlayerDispatch';
 import { usePlayerState } from '../hooks/usePlayerState';
 import { discardWorkout } from '../store/endWorkout';
+import { useCloseWhenEndedOnWatch } from '../watch/useCloseWhenEndedOnWatch';
 import { useOpenPlayer, useStartWorkout } from './useStartWorkout';
 
 type WorkoutInProgressSheetProps = StaticScreenProps<{ request: StartRequest }>;
@@ -19,6 +20,7 @@ export function WorkoutInProgressSheet({ route }: WorkoutInProgressSheetProps): 
   const runWrite = usePlayerWrite();
   const openPlayer = useOpenPlayer();
   const startWorkout = useStartWorkout();
+  useCloseWhenEndedOnWatch();
 
   function replaceWorkout(): void {
     if (runWrite(discardWorkout)) startWorkout(request);

@@ -45,10 +45,10 @@ export function deleteActiveWorkout(database: SqliteDatabase): void {
   database.delete(activeRoutePoints).run();
 }
 
-/** Returns the planned workouts that finishing the workout in progress may complete. */
+/** Returns the planned workouts that finishing a workout may complete. */
 export function readCandidatePlans(
   database: SqliteDatabase,
-  { date, plannedId }: PlayerState,
+  { date, plannedId }: Pick<PlayerState, 'date' | 'plannedId'>,
 ): PlannedWorkout[] {
   const isStartedPlan = plannedId === null ? undefined : eq(plannedWorkouts.id, plannedId);
   return database

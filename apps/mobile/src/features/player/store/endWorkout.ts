@@ -8,6 +8,7 @@ import {
   stopWorkout,
 } from '@workout-meal-log/domain/player';
 import { downsampleSeries } from '@workout-meal-log/domain/routes';
+import type { Workout } from '@workout-meal-log/domain/workouts';
 
 import { commitChanges } from '../../../database/commitChanges';
 import type { Log } from '../../../database/Log';
@@ -33,7 +34,7 @@ function endWorkout(log: Log, drafts: ChangeDraft[]): void {
   getPlayerStore(log.database).setState(null, true);
 }
 
-function draftSamples(database: SqliteDatabase, { workoutId }: PlayerState): ChangeDraft[] {
+function draftSamples(database: SqliteDatabase, workoutId: string): ChangeDraft[] {
   const route = downsampleSeries(readActiveRoute(database));
   if (route.length < MIN_ROUTE_POINT_COUNT) return [];
   return [
@@ -55,6 +56,17 @@ function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): Chang
   ];
 }
 
+/** Commits `workout` and `otherDrafts`, and ends the workout in progress if it has the same id. */
+export function logWorkout(log: Log, workout: Workout, otherDrafts: ChangeDraft[] = []): void {
+  const { database } = log;
+  const drafts = draftWorkoutCreation(workout, readCandidatePlans(database, workout));
+  if (getPlayerStore(database).getState()?.workoutId === workout.id) {
+    endWorkout(log, [...drafts, ...draftSamples(database, workout.id), ...otherDrafts]);
+  } else {
+    commitChanges(log, [...drafts, ...otherDrafts]);
+  }
+}
+
 /** Logs the workout in progress. Does nothing when there is none, as after a second tap. */
 export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   const { database, clock } = log;
@@ -68,18 +80,19 @@ export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   );
   const workout = createFinishedWorkout(stoppedState, nowMs);
   const distanceM = options.manualDistanceM ?? workout.distanceM;
-  endWorkout(log, [
-    ...draftWorkoutCreation({ ...workout, distanceM }, readCandidatePlans(database, state)),
-    ...draftSamples(database, state),
-    ...(options.updatesRoutine ? draftRoutineUpdate(database, state) : []),
-  ]);
+  const routineDrafts = options.updatesRoutine ? draftRoutineUpdate(database, state) : [];
+  logWorkout(log, { ...workout, distanceM }, routineDrafts);
+}
+
+export function draftPlanDiscard(database: SqliteDatabase, plannedId: string | null): ChangeDraft[] {
+  const plan = plannedId && readRow(database, 'plannedWorkout', plannedId);
+  // Another workout may have completed the plan in the meantime.
+  if (!plan || plan.status === 'done') return [];
+  return [draftSave('plannedWorkout', plan, { ...plan, status: 'discarded' })];
 }
 
 /** Ends the workout in progress without logging it, and marks its planned workout as discarded. */
 export function discardWorkout(log: Log): void {
-  const plannedId = getPlayerStore(log.database).getState()?.plannedId;
-  const plan = plannedId && readRow(log.database, 'plannedWorkout', plannedId);
-  // Another workout may have completed the plan in the meantime.
-  if (!plan || plan.status === 'done') endWorkout(log, []);
-  else endWorkout(log, [draftSave('plannedWorkout', plan, { ...plan, status: 'discarded' })]);
+  const plannedId = getPlayerStore(log.database).getState()?.plannedId ?? null;
+  endWorkout(log, draftPlanDiscard(log.database, plannedId));
 }

@@ -13,7 +13,7 @@ export function readLastSets(database: SqliteDatabase, exerciseId: string): SetL
   return readPreviousSets(database, [exerciseId]).get(exerciseId) ?? [];
 }
 
-function prefillFromHistory(database: SqliteDatabase, step: Step): Step {
+export function prefillFromHistory(database: SqliteDatabase, step: Step): Step {
   return step.exerciseId === null
     ? step
     : prefillStep(step, readLastSets(database, step.exerciseId));

@@ -17,7 +17,7 @@ import { useFormatter } from '../../../formatting/FormatterContext';
 import { getPaceDisplay } from '../../../formatting/intensity';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
 
 /** Takes half of its row, so that a changing value moves nothing. */
 function LiveStatistic(props: { label: string; value: string }): ReactNode {

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { applyOpacity } from '../../../theme/colors';
 import { opacity, radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
 import { type IntervalBar, listIntervalBars } from './intervalBars';
 
 const MAX_BAR_HEIGHT = 48;

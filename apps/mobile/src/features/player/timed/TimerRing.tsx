@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { motion, spacing } from '../../../theme/tokens';
 import { maxFontSizeMultiplier } from '../../../theme/typography';
-import { useNowMs } from '../hooks/useNowMs';
+import { useNowMs } from '../../../services/useNowMs';
 import { describeDial } from './describeDial';
 
 const DIAMETER = 264;
