@@ -89,7 +89,7 @@ const receiptSchema = z.object({
   endedAtMs: timeMsSchema.nullable().default(null),
 });
 
-const unitSchema = z.object({ symbol: z.string(), storedValuePerUnit: z.number().positive() });
+const unitSchema = z.object({ symbol: z.string(), storedValuePerUnit: z.number().positive(), maxFractionDigits: z.int() });
 
 const watchPlanSchema = z.object({
   date: localDateSchema,

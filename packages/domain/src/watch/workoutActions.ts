@@ -19,6 +19,11 @@ export function getWatchElapsedSec(workout: WatchWorkout, nowMs: number): number
   return Math.max(elapsedMs, 0) / MS_PER_SECOND;
 }
 
+/** Outside runs and rides only a timed set can be paused. */
+export function canPause({ type, progress: { timer } }: WatchWorkout): boolean {
+  return isEnduranceType(type) || (timer !== null && timer.phase !== 'rest');
+}
+
 /** A workout of sets needs one that is done or under way. Any other is logged for its time alone. */
 export function canFinish({ type, sets, progress }: WatchWorkout): boolean {
   if (progress.timer?.phase === 'work' || sets.some(({ status }) => status === 'done')) return true;
@@ -58,7 +63,7 @@ function moveToNextSet(workout: WatchWorkout, endedSet: WatchSet): WatchWorkout 
 /** `coveredM` is the distance that the watch has measured during the set. */
 export function completeSet(workout: WatchWorkout, clockMs: number, coveredM = 0): WatchWorkout {
   const set = getCurrentSet(workout);
-  if (!set) return workout;
+  if (!set) return endRest(workout, clockMs);
 
   const { timer } = workout.progress;
   const isMeasured = timer?.phase === 'work';
