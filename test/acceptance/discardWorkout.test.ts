@@ -1,23 +1,45 @@
+import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { pressButton } from '../support/browser/appPage';
-import { test } from '../support/browser/browserTest';
-import { draftTodaysPlan } from '../support/browser/player';
+import { expectVisible, test } from '../support/browser/browserTest';
+import { draftTodaysPlan, readDeviceState } from '../support/browser/player';
+import { buildWatchDevice } from '../support/browser/watch';
+
+const planDraft = draftTodaysPlan({ steps: [buildLiftStep(3)] });
+
+async function discardWorkout(page: Page) {
+  await pressButton(page, 'Workout overview');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Discard workout');
+}
 
 test('discarding a workout in progress saves no workout', async ({ user, openApp }) => {
-  await user.pushChanges([buildChange(draftTodaysPlan({ steps: [buildLiftStep(3)] }))]);
+  await user.pushChanges([buildChange(planDraft)]);
   const page = await openApp({ session: user.session });
   await pressButton(page, 'Start');
   await pressButton(page, 'Complete set');
 
-  await pressButton(page, 'Workout overview');
-  await pressButton(page, 'Discard');
-  await pressButton(page, 'Discard workout');
+  await discardWorkout(page);
 
   await expect
     .poll(async () => (await user.pullChangesOf('plannedWorkout')).at(-1)?.after)
     .toMatchObject({ status: 'discarded' });
   expect(await user.pullChangesOf('workout')).toEqual([]);
+});
+
+test('discarding a workout in progress ends the watch session without saving it', async ({ user, openApp }) => {
+  await user.pushChanges([buildChange(planDraft)]);
+  const page = await openApp({ session: user.session, device: buildWatchDevice('inRange') });
+  await pressButton(page, 'Start');
+  await expectVisible(page.getByLabel(/^Heart rate/));
+
+  await discardWorkout(page);
+
+  await expect
+    .poll(async () => (await readDeviceState(page)).watch.app)
+    .toMatchObject({ workout: null, session: { isRecording: false } });
+  expect((await readDeviceState(page)).health.changes.workouts).toEqual([]);
 });

@@ -6,12 +6,14 @@ import type { Page } from 'playwright-core';
 import { buildRoutine, buildStep } from '../builders/plans';
 import { buildSetTargets, UPPER_BODY_PLAN } from '../builders/playerPlans';
 import { buildSet, buildWorkout } from '../builders/workouts';
+import { advanceAnimations, freezeAnimations } from '../support/browser/animationClock';
 import { fillField, pressButton } from '../support/browser/appPage';
-import { advanceClock, draftTodaysPlan } from '../support/browser/player';
+import { advanceClock, draftTodaysPlan, freezeClock } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const SET_DURATION_SEC = 170;
 const NIGHT_DURATION_SEC = 41_000;
+const CONFETTI_PEAK_MS = 1000;
 
 const routine = buildRoutine();
 const previousSets = buildSetTargets([60, 8], [72.5, 5], [80, 5], [72.5, 6]).map(buildSet);
@@ -142,12 +144,18 @@ export const scenarios: ScreenshotScenario[] = [
       await page.emulateMedia({ reducedMotion: 'no-preference' });
       await page.reload();
       await pressButton(page, 'Resume');
+      await freezeAnimations(page);
       await pressButton(page, 'Finish workout');
+      await page.getByTestId('confetti').waitFor({ state: 'attached' });
+      await advanceAnimations(page, CONFETTI_PEAK_MS);
     },
     { drafts: [historyDraft, shortPlanDraft] },
   ),
   createScenario('player.long-names', (page) => completeSets(page, 1), { drafts: longNameDrafts }),
-  createScenario('player.many-sets', (page) => completeSets(page, 5), { drafts: longNameDrafts }),
+  createScenario('player.many-sets', async (page) => {
+ await freezeClock(page);
+ await completeSets(page, 5);
+}, { drafts: longNameDrafts }),
   createScenario('workout-summary.saved', finishShortPlan, { drafts: [shortPlanDraft] }),
   {
     name: 'player.empty',

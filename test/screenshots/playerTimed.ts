@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { CORE_PLAN, TRACK_PLAN } from '../builders/playerPlans';
 import { fillField, findVisibleText, pressButton, selectOption } from '../support/browser/appPage';
-import { advanceClock, draftTodaysPlan } from '../support/browser/player';
+import { advanceClock, draftTodaysPlan, freezeClock } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const coreAccount = { account: 'empty' as const, drafts: [draftTodaysPlan(CORE_PLAN)] };
@@ -24,7 +24,12 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'player.count-in',
     ...coreAccount,
-    prepare: (page) => pressButtons(page, 'Start', 'Start timer'),
+    async prepare(page) {
+      await pressButton(page, 'Start');
+      await freezeClock(page);
+      await pressButton(page, 'Start timer');
+      await findVisibleText(page, 'Get ready').waitFor();
+    },
   },
   {
     name: 'player.hold-running',

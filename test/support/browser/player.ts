@@ -25,8 +25,17 @@ export async function readPlayerOutput(page: Page) {
   return parsePlayerOutput(await readStoredItem(page, PLAYER_OUTPUT_STORAGE_KEY));
 }
 
-export async function advanceClock(page: Page, durationSec: number): Promise<void> {
+export async function readDeviceState(page: Page): Promise<FakeDeviceState> {
   const storedDevice = String(await readStoredItem(page, DEVICE_STORAGE_KEY));
-  const { state } = JSON.parse(storedDevice) as { state: FakeDeviceState };
+  return (JSON.parse(storedDevice) as { state: FakeDeviceState }).state;
+}
+
+/** Stops the app's clock, so that a timer outlasts a slow screenshot. `advanceClock` still moves it. */
+export function freezeClock(page: Page): Promise<void> {
+  return page.clock.setFixedTime(Date.now());
+}
+
+export async function advanceClock(page: Page, durationSec: number): Promise<void> {
+  const state = await readDeviceState(page);
   await setDeviceState(page, { clockOffsetMs: state.clockOffsetMs + durationSec * MS_PER_SECOND });
 }

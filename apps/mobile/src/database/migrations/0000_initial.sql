@@ -288,6 +288,16 @@ CREATE TABLE `daily_targets` (
 );
 --> statement-breakpoint
 CREATE INDEX `daily_targets_date` ON `daily_targets` (`date`,`set_at`,`id`);--> statement-breakpoint
+CREATE TABLE `watch_receipts` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`sequence` integer NOT NULL,
+	`status` text NOT NULL,
+	`ended_at_ms` real,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `watch_receipts_status` ON `watch_receipts` (`status`);--> statement-breakpoint
+CREATE INDEX `watch_receipts_updated_at` ON `watch_receipts` (`updated_at`);--> statement-breakpoint
 CREATE TABLE `workout_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`route` text NOT NULL,
