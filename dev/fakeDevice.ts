@@ -2,6 +2,7 @@ import type { PermissionStatus } from '@workout-meal-log/mobile/src/services/Per
 import type { StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_HEALTH_STATE, type FakeHealthState } from './fakeHealth/fakeHealthState';
+import { DEFAULT_FAKE_WATCH_STATE, type FakeWatchState } from './fakeWatch/fakeWatchState';
 
 export const DEVICE_STORAGE_KEY = 'fakeDevice';
 export const PERMISSION_NAMES = ['camera', 'location', 'notifications'] as const;
@@ -15,6 +16,7 @@ export interface FakeDeviceState {
   /** Added to the time that the app reads. */
   clockOffsetMs: number;
   health: FakeHealthState;
+  watch: FakeWatchState;
 }
 
 export type FakeDevice = StoreApi<FakeDeviceState>;
@@ -25,6 +27,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   permissions: { camera: 'undetermined', location: 'undetermined', notifications: 'undetermined' },
   clockOffsetMs: 0,
   health: DEFAULT_HEALTH_STATE,
+  watch: DEFAULT_FAKE_WATCH_STATE,
 };
 
 export function setPermission(

@@ -1,10 +1,8 @@
 import {
   startWatchApp,
-  WorkoutActivityType,
   WorkoutSessionLocationType,
 } from '@kingstinct/react-native-healthkit';
 import { isEnduranceType } from '@workout-meal-log/domain/player';
-import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import { noop } from 'es-toolkit';
 // On Android these imports are undefined, so nothing here may use them while the module loads.
 import {
@@ -18,15 +16,7 @@ import {
 } from 'react-native-watch-connectivity';
 
 import type { WatchAvailability, WatchConnection, WatchListener } from '../../services/WatchServices';
-
-const ACTIVITY_TYPES: Record<WorkoutType, WorkoutActivityType> = {
-  strength: WorkoutActivityType.traditionalStrengthTraining,
-  run: WorkoutActivityType.running,
-  ride: WorkoutActivityType.cycling,
-  yoga: WorkoutActivityType.yoga,
-  hold: WorkoutActivityType.coreTraining,
-  other: WorkoutActivityType.other,
-};
+import { ACTIVITY_TYPES } from '../health/healthKit/activityTypes';
 
 async function getAvailability(): Promise<WatchAvailability> {
   if (!(await getIsPaired())) return 'notPaired';
