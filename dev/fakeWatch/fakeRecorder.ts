@@ -53,7 +53,10 @@ function saveToHealthStore(core: FakeCoreServices, { workout, endedAtMs }: Watch
 }
 
 /** Runs the timers and sensors of one workout. Returns a function that stops them. */
-function startSensors(core: FakeCoreServices, sendMessage: (message: WatchMessage) => void): () => void {
+function startSensors(
+  core: FakeCoreServices,
+  sendMessage: (message: WatchMessage) => void,
+): () => void {
   function reportSample(): void {
     const { workout } = core.device.getState().watch.app;
     if (!workout) return;

@@ -30,7 +30,10 @@ test('discarding a workout in progress saves no workout', async ({ user, openApp
   expect(await user.pullChangesOf('workout')).toEqual([]);
 });
 
-test('discarding a workout in progress ends the watch session without saving it', async ({ user, openApp }) => {
+test('discarding a workout in progress ends the watch session without saving it', async ({
+  user,
+  openApp,
+}) => {
   await user.pushChanges([buildChange(planDraft)]);
   const page = await openApp({ session: user.session, device: buildWatchDevice('inRange') });
   await pressButton(page, 'Start');

@@ -152,10 +152,14 @@ export const scenarios: ScreenshotScenario[] = [
     { drafts: [historyDraft, shortPlanDraft] },
   ),
   createScenario('player.long-names', (page) => completeSets(page, 1), { drafts: longNameDrafts }),
-  createScenario('player.many-sets', async (page) => {
- await freezeClock(page);
- await completeSets(page, 5);
-}, { drafts: longNameDrafts }),
+  createScenario(
+    'player.many-sets',
+    async (page) => {
+      await freezeClock(page);
+      await completeSets(page, 5);
+    },
+    { drafts: longNameDrafts },
+  ),
   createScenario('workout-summary.saved', finishShortPlan, { drafts: [shortPlanDraft] }),
   {
     name: 'player.empty',

@@ -30,7 +30,10 @@ function createPanelScenario(
     async prepare(page) {
       await page.setViewportSize(WORKBENCH_VIEWPORT);
       await page.reload();
-      await page.frameLocator('iframe').getByRole('button', { name: 'Start', exact: true }).waitFor();
+      await page
+        .frameLocator('iframe')
+        .getByRole('button', { name: 'Start', exact: true })
+        .waitFor();
       await pressWatchButtons(page, 'Pair and install', ...buttonNames);
       await page.getByLabel('Watch link').scrollIntoViewIfNeeded();
     },
@@ -55,5 +58,10 @@ export const scenarios: ScreenshotScenario[] = [
   createPanelScenario('rest', UPPER_BODY_PLAN, ['Start', 'Complete set']),
   createPanelScenario('controls', CORE_PLAN, ['Start', 'Start timer', 'Show the controls']),
   createPanelScenario('run', TRACK_PLAN, ['Start']),
-  createPanelScenario('summary', UPPER_BODY_PLAN, ['Start', 'Complete set', 'Show the controls', 'Finish']),
+  createPanelScenario('summary', UPPER_BODY_PLAN, [
+    'Start',
+    'Complete set',
+    'Show the controls',
+    'Finish',
+  ]),
 ];

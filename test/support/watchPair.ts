@@ -44,7 +44,10 @@ function transmitMessage<Message extends WatchMessage>(message: Message) {
  * A phone on real SQLite, and a watch that has received its plan. They are out of range: only
  * the test delivers messages.
  */
-export function createWatchPair(planFields: Partial<PlannedWorkout> = {}, database?: SqliteDatabase) {
+export function createWatchPair(
+  planFields: Partial<PlannedWorkout> = {},
+  database?: SqliteDatabase,
+) {
   const { device } = createTestServices();
   const log = createTestLog({ device, database });
   const playerStore = getPlayerStore(log.database);
@@ -60,7 +63,11 @@ export function createWatchPair(planFields: Partial<PlannedWorkout> = {}, databa
   function setWatch(state: WatchState) {
     const finishedId = state.summary?.workout.id;
     if (finishedId && finishedId === watch.workout?.id) savedWorkoutIds.push(finishedId);
-    watch = applyWatchAction(state, { type: 'setRecording', isRecording: true }, getNowMs(log.clock));
+    watch = applyWatchAction(
+      state,
+      { type: 'setRecording', isRecording: true },
+      getNowMs(log.clock),
+    );
   }
 
   function tapWatch(...actions: WatchAction[]) {

@@ -42,7 +42,9 @@ describe('after delayed, repeated, reordered and lost messages', () => {
 
   test('a workout has the source watch exactly if the watch saved it, once', () => {
     assertProperty(({ pair }) => {
-      const watchWorkouts = readAllRows(pair.log, 'workout').filter(({ source }) => source === 'watch');
+      const watchWorkouts = readAllRows(pair.log, 'workout').filter(
+        ({ source }) => source === 'watch',
+      );
 
       expect(watchWorkouts.map(({ id }) => id)).toEqual(pair.savedWorkoutIds.toSorted());
     });

@@ -1,6 +1,9 @@
 import { draftDelete } from '@workout-meal-log/domain/changes';
 import { commitChanges } from '@workout-meal-log/mobile/src/database/commitChanges';
-import { discardWorkout, finishWorkout } from '@workout-meal-log/mobile/src/features/player/store/endWorkout';
+import {
+  discardWorkout,
+  finishWorkout,
+} from '@workout-meal-log/mobile/src/features/player/store/endWorkout';
 import { invariant } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
@@ -138,7 +141,10 @@ describe('Finish on the watch', () => {
     const pair = startSharedWorkout();
     finishOneSetOnWatch(pair);
     finishWorkout(pair.log);
-    commitChanges(pair.log, readAllRows(pair.log, 'workout').map((row) => draftDelete('workout', row)));
+    commitChanges(
+      pair.log,
+      readAllRows(pair.log, 'workout').map((row) => draftDelete('workout', row)),
+    );
 
     pair.synchronize();
 

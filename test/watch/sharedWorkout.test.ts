@@ -12,13 +12,18 @@ test('a workout that starts on the watch opens on the phone with the notes of it
   pair.startOnWatch();
   pair.synchronize();
 
-  expect(pair.getPhone()).toMatchObject({ plannedId: pair.plan.id, steps: [{ notes: 'Pause on the chest' }] });
+  expect(pair.getPhone()).toMatchObject({
+    plannedId: pair.plan.id,
+    steps: [{ notes: 'Pause on the chest' }],
+  });
 });
 
 test('the phone takes the watch’s sets when the plan has changed in the meantime', () => {
   const pair = createWatchPair();
   pair.startOnWatch();
-  commitChanges(pair.log, [draftSave('plannedWorkout', pair.plan, { ...pair.plan, steps: [buildHoldStep(1)] })]);
+  commitChanges(pair.log, [
+    draftSave('plannedWorkout', pair.plan, { ...pair.plan, steps: [buildHoldStep(1)] }),
+  ]);
 
   pair.synchronize();
 
@@ -66,7 +71,11 @@ test('sets completed on both devices out of range are all kept', () => {
 
   pair.synchronize();
 
-  expect(pair.getWatch().workout?.sets.map(({ status }) => status)).toEqual(['done', 'pending', 'done']);
+  expect(pair.getWatch().workout?.sets.map(({ status }) => status)).toEqual([
+    'done',
+    'pending',
+    'done',
+  ]);
 });
 
 test('a late Skip does not undo a set that the phone completed', () => {

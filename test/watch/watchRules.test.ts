@@ -23,7 +23,9 @@ test('does not offer a plan again that it finished out of range', () => {
 });
 
 test('leaves a workout of more than 200 sets on the phone', () => {
-  const pair = startSharedWorkout({ steps: [buildLiftStep(100), buildLiftStep(100), buildLiftStep(1)] });
+  const pair = startSharedWorkout({
+    steps: [buildLiftStep(100), buildLiftStep(100), buildLiftStep(1)],
+  });
 
   expect(pair.getWatch().workout).toBeNull();
 });
@@ -33,16 +35,28 @@ test('alternates the sets of a superset', () => {
 
   const { workout } = startSharedWorkout({ steps }).getWatch();
 
-  expect(workout?.sets.map(({ title }) => title)).toEqual(['Bench press', 'Plank', 'Bench press', 'Plank']);
+  expect(workout?.sets.map(({ title }) => title)).toEqual([
+    'Bench press',
+    'Plank',
+    'Bench press',
+    'Plank',
+  ]);
 });
 
 test('adds a rest step to the rest after a set', () => {
-  const restStep = buildStep({ kind: 'rest', exerciseId: null, sets: createSets(1, { durationSec: 30 }) });
+  const restStep = buildStep({
+    kind: 'rest',
+    exerciseId: null,
+    sets: createSets(1, { durationSec: 30 }),
+  });
   const pair = startSharedWorkout({ steps: [buildLiftStep(1), restStep, buildLiftStep(1)] });
 
   pair.tapWatch({ type: 'completeSet' });
 
-  expect(pair.getWatch().workout?.progress.timer).toMatchObject({ phase: 'rest', endsAtMs: toTimeMs(120) });
+  expect(pair.getWatch().workout?.progress.timer).toMatchObject({
+    phase: 'rest',
+    endsAtMs: toTimeMs(120),
+  });
 });
 
 test('passes an edited weight on to the later sets', () => {
@@ -92,7 +106,10 @@ test('completes each distance step by the distance since it began', () => {
   pair.tapWatch({ type: 'recordTotals', distanceM: 405, kcal: 30 });
   pair.tapWatch({ type: 'recordTotals', distanceM: 800, kcal: 60 });
 
-  expect(pair.getWatch().workout?.sets).toMatchObject([{ status: 'done', distanceM: 405 }, { status: 'pending' }]);
+  expect(pair.getWatch().workout?.sets).toMatchObject([
+    { status: 'done', distanceM: 405 },
+    { status: 'pending' },
+  ]);
 });
 
 test('keeps one event for a workout, however many sets it completes out of range', () => {

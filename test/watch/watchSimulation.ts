@@ -1,6 +1,9 @@
 import type { PlayerAction } from '@workout-meal-log/domain/player';
 import type { PhoneSnapshot, WatchAction, WatchEvent } from '@workout-meal-log/domain/watch';
-import { discardWorkout, finishWorkout } from '@workout-meal-log/mobile/src/features/player/store/endWorkout';
+import {
+  discardWorkout,
+  finishWorkout,
+} from '@workout-meal-log/mobile/src/features/player/store/endWorkout';
 import { compact } from 'es-toolkit';
 import fc from 'fast-check';
 
@@ -28,10 +31,20 @@ const setIdArbitrary = fc.integer({ min: 1, max: 7 });
 const weightArbitrary = fc.constantFrom(60, 82.5, 100);
 
 const phoneActionArbitrary = fc.oneof<fc.Arbitrary<PlayerAction>[]>(
-  fc.record({ type: fc.constantFrom('completeSet', 'reopenSet', 'removeSet'), setId: setIdArbitrary }),
+  fc.record({
+    type: fc.constantFrom('completeSet', 'reopenSet', 'removeSet'),
+    setId: setIdArbitrary,
+  }),
   fc.record({ type: fc.constantFrom('play', 'pause', 'skipSet', 'skipRest', 'tick') }),
-  fc.record({ type: fc.constant('editSet'), setId: setIdArbitrary, changes: fc.record({ weightKg: weightArbitrary }) }),
-  fc.constantFrom<PlayerAction>({ type: 'addSet', stepId: 1 }, { type: 'moveStep', stepId: 1, offset: 1 }),
+  fc.record({
+    type: fc.constant('editSet'),
+    setId: setIdArbitrary,
+    changes: fc.record({ weightKg: weightArbitrary }),
+  }),
+  fc.constantFrom<PlayerAction>(
+    { type: 'addSet', stepId: 1 },
+    { type: 'moveStep', stepId: 1, offset: 1 },
+  ),
 );
 
 const watchActionArbitrary = fc.oneof<fc.Arbitrary<WatchAction>[]>(
@@ -41,7 +54,10 @@ const watchActionArbitrary = fc.oneof<fc.Arbitrary<WatchAction>[]>(
 );
 
 const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
-  { weight: 2, arbitrary: fc.record({ type: fc.constantFrom('startOnPhone', 'startOnWatch', 'restartPhone') }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ type: fc.constantFrom('startOnPhone', 'startOnWatch', 'restartPhone') }),
+  },
   {
     weight: 1,
     arbitrary: fc.record({
@@ -50,9 +66,21 @@ const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
       ending: fc.constantFrom('finish', 'discard'),
     }),
   },
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('tapPhone'), action: phoneActionArbitrary }) },
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('tapWatch'), action: watchActionArbitrary }) },
-  { weight: 1, arbitrary: fc.record({ type: fc.constant('advanceClock'), durationSec: fc.constantFrom(2, 50, 86_400) }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constant('tapPhone'), action: phoneActionArbitrary }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constant('tapWatch'), action: watchActionArbitrary }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      type: fc.constant('advanceClock'),
+      durationSec: fc.constantFrom(2, 50, 86_400),
+    }),
+  },
   {
     weight: 8,
     arbitrary: fc.record({
@@ -62,9 +90,16 @@ const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   },
 );
 
-export const commandsArbitrary = fc.array(commandArbitrary, { minLength: 20, maxLength: 80, size: 'max' });
+export const commandsArbitrary = fc.array(commandArbitrary, {
+  minLength: 20,
+  maxLength: 80,
+  size: 'max',
+});
 
-function endWorkout({ pair, endedIds }: Simulation, { device, ending }: Extract<Command, { type: 'end' }>) {
+function endWorkout(
+  { pair, endedIds }: Simulation,
+  { device, ending }: Extract<Command, { type: 'end' }>,
+) {
   const workoutId = device === 'phone' ? pair.getPhone()?.workoutId : pair.getWatch().workout?.id;
   if (!workoutId) return;
   endedIds[ending].add(workoutId);

@@ -47,7 +47,12 @@ export function WatchCard(): ReactNode {
   const link = useStore(previewDevice, ({ watch }) => watch.link);
   return (
     <Card style={styles.card}>
-      <ScrollView role="region" aria-label="Watch" style={styles.frame} contentContainerStyle={styles.screen}>
+      <ScrollView
+        role="region"
+        aria-label="Watch"
+        style={styles.frame}
+        contentContainerStyle={styles.screen}
+      >
         <WatchScreen />
       </ScrollView>
       <SelectRow

@@ -1,5 +1,8 @@
 import type { FakeDeviceState } from '@workout-meal-log/dev/fakeDevice';
-import { DEFAULT_FAKE_WATCH_STATE, type FakeWatchState } from '@workout-meal-log/dev/fakeWatch/fakeWatchState';
+import {
+  DEFAULT_FAKE_WATCH_STATE,
+  type FakeWatchState,
+} from '@workout-meal-log/dev/fakeWatch/fakeWatchState';
 import type { Locator, Page } from 'playwright-core';
 
 /** A window this wide shows the preview panel, with the app in a frame. */
@@ -14,5 +17,6 @@ function findWatch(page: Page): Locator {
 }
 
 export async function pressWatchButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await findWatch(page).getByRole('button', { name, exact: true }).click();
+  for (const name of names)
+    await findWatch(page).getByRole('button', { name, exact: true }).click();
 }

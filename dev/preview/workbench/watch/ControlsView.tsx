@@ -1,4 +1,9 @@
-import { canFinish, canPause, getCurrentSet, type WatchWorkout } from '@workout-meal-log/domain/watch';
+import {
+  canFinish,
+  canPause,
+  getCurrentSet,
+  type WatchWorkout,
+} from '@workout-meal-log/domain/watch';
 import { Column, Row } from '@workout-meal-log/mobile/src/components/Stack';
 import { type ReactNode, useState } from 'react';
 
@@ -46,7 +51,11 @@ export function ControlsView({ workout, onContinue }: ControlsViewProps): ReactN
         {getCurrentSet(workout) && renderContinueButton('Skip', 'skip')}
       </Row>
       {canFinish(workout) && <DispatchButton label="Finish" type="finish" />}
-      <ActionButton label="Discard" variant="destructive" onPress={() => setIsConfirmingDiscard(true)} />
+      <ActionButton
+        label="Discard"
+        variant="destructive"
+        onPress={() => setIsConfirmingDiscard(true)}
+      />
     </Column>
   );
 }

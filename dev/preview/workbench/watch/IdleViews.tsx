@@ -12,7 +12,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { previewCoreServices } from '../../previewCoreServices';
-import { ActionButton, Caption, dispatch, DispatchButton, WATCH_COLORS, watchFormatter, WatchText } from './watchControls';
+import {
+  ActionButton,
+  Caption,
+  dispatch,
+  DispatchButton,
+  WATCH_COLORS,
+  watchFormatter,
+  WatchText,
+} from './watchControls';
 
 const { clock, createId } = previewCoreServices;
 
@@ -45,7 +53,13 @@ export function TodayView({ app }: { app: WatchState }): ReactNode {
   );
 }
 
-export function SummaryView({ app, summary }: { app: WatchState; summary: WatchSummary }): ReactNode {
+export function SummaryView({
+  app,
+  summary,
+}: {
+  app: WatchState;
+  summary: WatchSummary;
+}): ReactNode {
   const { workout, endedAtMs } = summary;
   const setCount = workout.sets.filter(({ status }) => status === 'done').length;
   const isPending = app.pendingEvents.some((event) => event.workout.id === workout.id);

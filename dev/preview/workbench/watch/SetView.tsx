@@ -8,7 +8,15 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StepViewProps } from './StepViewProps';
-import { ActionButton, Caption, dispatch, DispatchButton, WATCH_COLORS, watchFormatter, WatchText } from './watchControls';
+import {
+  ActionButton,
+  Caption,
+  dispatch,
+  DispatchButton,
+  WATCH_COLORS,
+  watchFormatter,
+  WatchText,
+} from './watchControls';
 
 const FIELD_NAMES = ['weight', 'reps'] as const;
 
@@ -27,7 +35,9 @@ function createFields({ set, units }: SetViewProps): Record<FieldName, Field> {
       value: set.weightKg === null ? '–' : watchFormatter.formatValue(set.weightKg, units.weight),
       unitName: units.weight.symbol,
       addSteps(stepCount) {
-        const stepIndex = Math.round(toDisplayValue(set.weightKg ?? 0, units.weight) / units.weightStep);
+        const stepIndex = Math.round(
+          toDisplayValue(set.weightKg ?? 0, units.weight) / units.weightStep,
+        );
         const weightKg = toStoredValue((stepIndex + stepCount) * units.weightStep, units.weight);
         dispatch({ type: 'editWeight', weightKg: clamp(weightKg, 0, LOAD_RANGE_KG.max) || null });
       },
@@ -58,11 +68,16 @@ function ValueEditor({ field, onClose }: { field: Field; onClose: () => void }):
   );
 }
 
-function MainButton({ workout, set, onEditReps }: SetViewProps & { onEditReps: () => void }): ReactNode {
+function MainButton({
+  workout,
+  set,
+  onEditReps,
+}: SetViewProps & { onEditReps: () => void }): ReactNode {
   if (workout.progress.pausedAtMs !== null) return <DispatchButton label="Resume" type="play" />;
   if (set.status === 'done') return <DispatchButton label="Continue" type="skip" />;
   if (set.isTimed) return <DispatchButton label="Start timer" type="play" />;
-  if (set.measure === 'reps' && set.reps === null) return <ActionButton label="Enter reps" onPress={onEditReps} />;
+  if (set.measure === 'reps' && set.reps === null)
+    return <ActionButton label="Enter reps" onPress={onEditReps} />;
   return <DispatchButton label="Complete set" type="completeSet" />;
 }
 
@@ -70,7 +85,8 @@ export function SetView(props: SetViewProps): ReactNode {
   const { set } = props;
   const [editedName, setEditedName] = useState<FieldName | null>(null);
   const fields = createFields(props);
-  if (editedName) return <ValueEditor field={fields[editedName]} onClose={() => setEditedName(null)} />;
+  if (editedName)
+    return <ValueEditor field={fields[editedName]} onClose={() => setEditedName(null)} />;
 
   return (
     <Column flex={1} justify="space-between">
@@ -90,7 +106,9 @@ export function SetView(props: SetViewProps): ReactNode {
           ))}
         </Row>
       ) : (
-        <WatchText variant="metricMedium" numberOfLines={2}>{set.target}</WatchText>
+        <WatchText variant="metricMedium" numberOfLines={2}>
+          {set.target}
+        </WatchText>
       )}
       <MainButton {...props} onEditReps={() => setEditedName('reps')} />
     </Column>

@@ -28,20 +28,27 @@ function describeCaption(props: TimerViewProps): string {
   const { set, timer, session, units } = props;
   if (timer.phase !== 'work') return joinDetails([set.title, describeTarget(props)]);
   const coveredM = session.distanceM - session.setStartDistanceM;
-  const coveredText = set.measure === 'distance' && `${formatQuantity(coveredM, units.distance)} done`;
+  const coveredText =
+    set.measure === 'distance' && `${formatQuantity(coveredM, units.distance)} done`;
   return joinDetails([set.position, describeTarget(props), coveredText]);
 }
 
 function formatReading({ phase, startedAtMs, endsAtMs }: PlayerTimer, clockMs: number): string {
-  if (endsAtMs === null) return formatStopwatch(Math.floor((clockMs - startedAtMs) / MS_PER_SECOND));
+  if (endsAtMs === null)
+    return formatStopwatch(Math.floor((clockMs - startedAtMs) / MS_PER_SECOND));
   const remainingSec = Math.ceil((endsAtMs - clockMs) / MS_PER_SECOND);
   return phase === 'countIn' ? String(Math.max(remainingSec, 1)) : formatStopwatch(remainingSec);
 }
 
 function MainButton({ workout, timer }: TimerViewProps): ReactNode {
   if (workout.progress.pausedAtMs !== null) return <DispatchButton label="Resume" type="play" />;
-  if (timer.phase === 'rest') return <DispatchButton label="Skip rest" variant="secondary" type="skip" />;
-  return timer.phase === 'work' && <DispatchButton label="Complete set" variant="secondary" type="completeSet" />;
+  if (timer.phase === 'rest')
+    return <DispatchButton label="Skip rest" variant="secondary" type="skip" />;
+  return (
+    timer.phase === 'work' && (
+      <DispatchButton label="Complete set" variant="secondary" type="completeSet" />
+    )
+  );
 }
 
 export function TimerView(props: TimerViewProps): ReactNode {
@@ -59,7 +66,9 @@ export function TimerView(props: TimerViewProps): ReactNode {
         <WatchText variant="metricLarge">{formatReading(timer, clockMs)}</WatchText>
         {endsAtMs !== null && (
           <View style={styles.track}>
-            <View style={[styles.fill, { flex: (endsAtMs - clockMs) / (endsAtMs - startedAtMs) }]} />
+            <View
+              style={[styles.fill, { flex: (endsAtMs - clockMs) / (endsAtMs - startedAtMs) }]}
+            />
           </View>
         )}
         <Caption numberOfLines={2}>{describeCaption(props)}</Caption>
@@ -70,6 +79,11 @@ export function TimerView(props: TimerViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', height: 6, borderRadius: 3, backgroundColor: WATCH_COLORS.control },
+  track: {
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: WATCH_COLORS.control,
+  },
   fill: { borderRadius: 3, backgroundColor: WATCH_COLORS.training },
 });

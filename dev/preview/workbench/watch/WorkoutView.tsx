@@ -41,7 +41,9 @@ function OpenStepView({ workout, units, session }: StepViewProps): ReactNode {
   const isPaused = workout.progress.pausedAtMs !== null;
   return (
     <Column flex={1} justify="space-between">
-      <WatchText variant="headline">{workout.sets.length === 0 ? workout.title : 'No sets left'}</WatchText>
+      <WatchText variant="headline">
+        {workout.sets.length === 0 ? workout.title : 'No sets left'}
+      </WatchText>
       {isEnduranceType(workout.type) ? (
         <WatchText variant="metricMedium">
           {watchFormatter.formatQuantity(session.distanceM, units.distance)}
@@ -67,7 +69,10 @@ function StepPage(props: StepViewProps & { isPhoneReachable: boolean }): ReactNo
   const { timer } = workout.progress;
   return (
     <Column flex={1} gap="xs">
-      <StatusRow elapsedSec={getWatchElapsedSec(workout, nowMs)} isPhoneReachable={isPhoneReachable} />
+      <StatusRow
+        elapsedSec={getWatchElapsedSec(workout, nowMs)}
+        isPhoneReachable={isPhoneReachable}
+      />
       {set && timer && <TimerView {...props} set={set} timer={timer} nowMs={nowMs} />}
       {set && !timer && <SetView key={set.id} {...props} set={set} />}
       {!set && <OpenStepView {...props} />}

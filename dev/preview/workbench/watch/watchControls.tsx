@@ -40,7 +40,11 @@ interface ActionButtonProps {
   onPress: () => void;
 }
 
-export function ActionButton({ label, variant = 'training', onPress }: ActionButtonProps): ReactNode {
+export function ActionButton({
+  label,
+  variant = 'training',
+  onPress,
+}: ActionButtonProps): ReactNode {
   const colors = BUTTON_COLORS[variant];
   const backgroundColor = WATCH_COLORS[colors.background];
   return (

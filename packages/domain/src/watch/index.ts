@@ -11,5 +11,11 @@ export {
   type WatchState,
   type WatchSummary,
 } from './watchState';
-export { canFinish, canPause, getClockMs, getCurrentSet, getWatchElapsedSec } from './workoutActions';
+export {
+  canFinish,
+  canPause,
+  getClockMs,
+  getCurrentSet,
+  getWatchElapsedSec,
+} from './workoutActions';
 export * from './watchResults';

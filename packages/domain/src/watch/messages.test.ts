@@ -22,7 +22,9 @@ test.each([snapshot, update, finish, discard, heartRate, snapshotRequest])(
 );
 
 test('reads a field that Swift omitted as null', () => {
-  expect(watchMessageSchema.parse(update)).toMatchObject({ workout: { progress: { pausedAtMs: null } } });
+  expect(watchMessageSchema.parse(update)).toMatchObject({
+    workout: { progress: { pausedAtMs: null } },
+  });
 });
 
 test('rejects a weight that the log cannot store', () => {
@@ -34,7 +36,10 @@ test('rejects more sets than the watch is sent', () => {
 });
 
 test('keeps an event of the most sets within the size limit of a message', () => {
-  const name = { exerciseId: 'single-leg-romanian-deadlift', title: 'Single-leg Romanian deadlift' };
+  const name = {
+    exerciseId: 'single-leg-romanian-deadlift',
+    title: 'Single-leg Romanian deadlift',
+  };
 
   const json = JSON.stringify(buildUpdate(MAX_WATCH_SET_COUNT, name));
 

@@ -89,7 +89,11 @@ const receiptSchema = z.object({
   endedAtMs: timeMsSchema.nullable().default(null),
 });
 
-const unitSchema = z.object({ symbol: z.string(), storedValuePerUnit: z.number().positive(), maxFractionDigits: z.int() });
+const unitSchema = z.object({
+  symbol: z.string(),
+  storedValuePerUnit: z.number().positive(),
+  maxFractionDigits: z.int(),
+});
 
 const watchPlanSchema = z.object({
   date: localDateSchema,

@@ -1,6 +1,12 @@
 import { clamp } from 'es-toolkit';
 
-import { createFinishedWorkout, isEnduranceType, pickSetValues, type PlayerState, stopWorkout } from '../player';
+import {
+  createFinishedWorkout,
+  isEnduranceType,
+  pickSetValues,
+  type PlayerState,
+  stopWorkout,
+} from '../player';
 import { DURATION_RANGE_SEC, type SetLog, type Workout } from '../workouts';
 import { listChangedSets } from './mergeWatchEvent';
 import type { WatchEvent } from './messages';
@@ -10,7 +16,8 @@ export function createWatchFinishedWorkout(state: PlayerState, event: WatchEvent
   // The watch has already completed the set that was under way.
   const stoppedState = stopWorkout({ ...state, timer: null }, event.atMs);
   const workout = createFinishedWorkout(stoppedState, event.atMs);
-  const hasLongerDistance = isEnduranceType(state.type) && event.distanceM > (workout.distanceM ?? 0);
+  const hasLongerDistance =
+    isEnduranceType(state.type) && event.distanceM > (workout.distanceM ?? 0);
   return {
     ...workout,
     distanceM: hasLongerDistance ? event.distanceM : workout.distanceM,

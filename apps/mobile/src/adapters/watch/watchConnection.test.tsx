@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { startWatchApp } from '@kingstinct/react-native-healthkit';
+import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import { Platform } from 'react-native';
 import { sendMessage, updateApplicationContext } from 'react-native-watch-connectivity';
 
@@ -38,10 +39,10 @@ function emitEvent(eventName: string, payload: unknown) {
   mockListeners.get(eventName)?.(payload);
 }
 
-test.each([
+test.each<['ios' | 'android', unknown]>([
   ['ios', watchConnection],
   ['android', null],
-] as const)('has a connection only on iOS: %s', (platformName, expectedConnection) => {
+])('has a connection only on iOS: %s', (platformName, expectedConnection) => {
   const platform = jest.replaceProperty(Platform, 'OS', platformName);
 
   const services = createNativeWatchServices();
@@ -106,11 +107,20 @@ test('removes every listener', () => {
   expect(mockListeners.size).toBe(0);
 });
 
-test.each([
-  [{ type: 'run', isIndoor: false }, { activityType: 37, locationType: 3 }],
-  [{ type: 'ride', isIndoor: true }, { activityType: 13, locationType: 2 }],
-  [{ type: 'strength', isIndoor: false }, { activityType: 50, locationType: 2 }],
-] as const)('launches the watch app for %j', async (workout, expectedConfiguration) => {
+test.each<[{ type: WorkoutType; isIndoor: boolean }, object]>([
+  [
+    { type: 'run', isIndoor: false },
+    { activityType: 37, locationType: 3 },
+  ],
+  [
+    { type: 'ride', isIndoor: true },
+    { activityType: 13, locationType: 2 },
+  ],
+  [
+    { type: 'strength', isIndoor: false },
+    { activityType: 50, locationType: 2 },
+  ],
+])('launches the watch app for %j', async (workout, expectedConfiguration) => {
   await watchConnection.launchApp(workout);
 
   expect(jest.mocked(startWatchApp).mock.lastCall).toEqual([expectedConfiguration]);

@@ -1,7 +1,4 @@
-import {
-  startWatchApp,
-  WorkoutSessionLocationType,
-} from '@kingstinct/react-native-healthkit';
+import { startWatchApp, WorkoutSessionLocationType } from '@kingstinct/react-native-healthkit';
 import { isEnduranceType } from '@workout-meal-log/domain/player';
 import { noop } from 'es-toolkit';
 // On Android these imports are undefined, so nothing here may use them while the module loads.
@@ -15,7 +12,11 @@ import {
   type WatchPayload,
 } from 'react-native-watch-connectivity';
 
-import type { WatchAvailability, WatchConnection, WatchListener } from '../../services/WatchServices';
+import type {
+  WatchAvailability,
+  WatchConnection,
+  WatchListener,
+} from '../../services/WatchServices';
 import { ACTIVITY_TYPES } from '../health/healthKit/activityTypes';
 
 async function getAvailability(): Promise<WatchAvailability> {
@@ -41,7 +42,10 @@ function subscribe({ onAvailabilityChange, onMessage, onError }: WatchListener):
     watchEvents.on('reachability', onAvailabilityChange),
     watchEvents.on('activation-error', createErrorHandler('WCSession activation failed')),
     watchEvents.on('session-did-deactivate', createErrorHandler('WCSession was deactivated')),
-    watchEvents.on('application-context-error', createErrorHandler('updateApplicationContext failed')),
+    watchEvents.on(
+      'application-context-error',
+      createErrorHandler('updateApplicationContext failed'),
+    ),
   ];
   return () => {
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();

@@ -4,7 +4,10 @@ import { PROFILE_ID } from '@workout-meal-log/domain/profile';
 import { compact } from 'es-toolkit';
 
 import { readRow } from '../../database/rows';
-import { createQuantityFormatter, type QuantityFormatter } from '../../formatting/quantityFormatter';
+import {
+  createQuantityFormatter,
+  type QuantityFormatter,
+} from '../../formatting/quantityFormatter';
 import type { AppServices } from '../../services/AppServices';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 import { getStepExercise } from './describeEntry';

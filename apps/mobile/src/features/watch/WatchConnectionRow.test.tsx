@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import type { FakeWatchState } from '@workout-meal-log/dev/fakeWatch/fakeWatchState';
 import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { setWatchLink, tapWatch } from '@workout-meal-log/test/support/screens/watch';
@@ -8,13 +9,13 @@ import { asyncNoop, noop } from 'es-toolkit';
 
 import type { WatchConnection } from '../../services/WatchServices';
 
-test.each([
+test.each<[FakeWatchState['link'], string | RegExp]>([
   ['notPaired', 'No watch is paired with this iPhone'],
   ['notInstalled', 'Install this app from your iPhone’s Watch app'],
   ['outOfRange', 'Open this app on your watch'],
   ['inRange', 'Connected'],
   ['failing', /^Couldn’t reach your watch/],
-] as const)('describes the link %s', async (link, expectedText) => {
+])('describes the link %s', async (link, expectedText) => {
   const { services } = await renderApp();
   await openRoute('Connections');
 

@@ -1,4 +1,8 @@
-import { type WatchEvent, type WatchMessage, watchMessageSchema } from '@workout-meal-log/domain/watch';
+import {
+  type WatchEvent,
+  type WatchMessage,
+  watchMessageSchema,
+} from '@workout-meal-log/domain/watch';
 
 import type { Account } from '../../account/Account';
 import type { AppServices } from '../../services/AppServices';

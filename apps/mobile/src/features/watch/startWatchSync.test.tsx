@@ -57,7 +57,11 @@ test('launches the watch app once for a workout', async () => {
 test('shows the watch’s heart rate in the player', async () => {
   await renderPlayerWithWatch();
 
-  const indicator = await screen.findByLabelText(/^Heart rate/, {}, { timeout: 6000, interval: 1000 });
+  const indicator = await screen.findByLabelText(
+    /^Heart rate/,
+    {},
+    { timeout: 6000, interval: 1000 },
+  );
 
   expect(indicator).toHaveTextContent('128');
 });

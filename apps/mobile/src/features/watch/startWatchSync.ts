@@ -8,7 +8,11 @@ import { createMessageHandler, getLastContactKey } from './createMessageHandler'
 import { createSnapshotPublisher } from './createSnapshotPublisher';
 import { getWatchStatusStore } from './watchStatusStore';
 
-function syncWatch(account: Account, services: AppServices, connection: WatchConnection): () => void {
+function syncWatch(
+  account: Account,
+  services: AppServices,
+  connection: WatchConnection,
+): () => void {
   const { database } = account.log;
   const status = getWatchStatusStore(database);
   const publisher = createSnapshotPublisher(account, services, connection);

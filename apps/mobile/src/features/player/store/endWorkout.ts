@@ -84,7 +84,10 @@ export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   logWorkout(log, { ...workout, distanceM }, routineDrafts);
 }
 
-export function draftPlanDiscard(database: SqliteDatabase, plannedId: string | null): ChangeDraft[] {
+export function draftPlanDiscard(
+  database: SqliteDatabase,
+  plannedId: string | null,
+): ChangeDraft[] {
   const plan = plannedId && readRow(database, 'plannedWorkout', plannedId);
   // Another workout may have completed the plan in the meantime.
   if (!plan || plan.status === 'done') return [];

@@ -12,7 +12,11 @@ import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 const SELECTABLE_MODES = ['gps', 'indoor'] as const;
 const MODE_LABELS = { gps: 'Outdoor', indoor: 'Indoor' };
 const STATUS_LABELS = {
- gps: 'GPS on', indoor: 'Indoor', unavailable: 'No GPS', watch: 'Your watch measures the distance' };
+  gps: 'GPS on',
+  indoor: 'Indoor',
+  unavailable: 'No GPS',
+  watch: 'Your watch measures the distance',
+};
 
 /** Before the start, the choice between outdoor and indoor. Afterwards, the state of GPS. */
 export function LocationStatus({ state }: { state: PlayerState }): ReactNode {

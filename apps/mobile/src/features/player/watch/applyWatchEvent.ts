@@ -22,7 +22,11 @@ import { getWatchActivityStore } from './watchActivityStore';
 
 type WorkoutStatus = WatchReceipt['status'];
 
-const STATUS_BY_EVENT_TYPE = { update: 'active', finish: 'finished', discard: 'discarded' } as const;
+const STATUS_BY_EVENT_TYPE = {
+  update: 'active',
+  finish: 'finished',
+  discard: 'discarded',
+} as const;
 
 function continueWorkout({ database, clock }: Log, mergedState: PlayerState): void {
   const state = applyPlayerAction(mergedState, { type: 'tick' }, getNowMs(clock));

@@ -1,6 +1,10 @@
 import { addDays } from '@workout-meal-log/domain/dates';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
-import { createPlayerState, isAwaitingStart, type PlayerState } from '@workout-meal-log/domain/player';
+import {
+  createPlayerState,
+  isAwaitingStart,
+  type PlayerState,
+} from '@workout-meal-log/domain/player';
 import {
   getWatchUnits,
   type PhoneSnapshot,

@@ -13,7 +13,8 @@ const RECENT_RECEIPT_COUNT = 20;
 
 export function readReceipt(database: SqliteDatabase, workoutId: string): WatchReceipt | null {
   return (
-    database.select().from(watchReceipts).where(eq(watchReceipts.workoutId, workoutId)).get() ?? null
+    database.select().from(watchReceipts).where(eq(watchReceipts.workoutId, workoutId)).get() ??
+    null
   );
 }
 
