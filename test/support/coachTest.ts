@@ -1,10 +1,12 @@
 import { createFakeCoachServices } from '@workout-meal-log/dev/server/createFakeCoachServices';
 import type { ChangeDraft } from '@workout-meal-log/domain/changes';
 import type { CoachCard, CoachCardOf } from '@workout-meal-log/domain/coach';
+import { garminLinks } from '@workout-meal-log/server/src/database/tables/garmin';
 import type { CoachModel } from '@workout-meal-log/server/src/services/CoachModel';
 import { type Mock, test as baseTest, vi } from 'vitest';
 
 import { buildChange } from '../builders/changes';
+import { buildGarminLinkRow } from '../builders/garmin';
 import { draftOnboarding } from '../builders/profile';
 import { sendCoachMessage } from './coachClient';
 import { startTestServer, type TestServer } from './testServer';
@@ -27,6 +29,17 @@ interface CoachFixtures {
 
 export async function pushDrafts(user: TestUser, drafts: ChangeDraft[]): Promise<void> {
   await user.pushChanges(drafts.map((draft) => buildChange(draft)));
+}
+
+export async function setGarminAiConsent(
+  { services }: TestServer,
+  { session }: TestUser,
+  allowsAiAccess: boolean,
+): Promise<void> {
+  await services.database
+    .insert(garminLinks)
+    .values(buildGarminLinkRow({ userId: session.userId, allowsAiAccess }))
+    .onConflictDoUpdate({ target: garminLinks.userId, set: { allowsAiAccess } });
 }
 
 async function createOnboardedUser(server: TestServer): Promise<TestUser> {

@@ -3,7 +3,6 @@ import * as planCompletion from '@workout-meal-log/domain/planCompletion';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { eq } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
 
 import { readRow } from './rows';
 import { plannedWorkouts } from './tables/plans';
@@ -16,17 +15,8 @@ function readCompletedPlan(
   return plannedId === null ? null : readRow(database, 'plannedWorkout', plannedId);
 }
 
-function hasSameDateAndType(workout: Workout, other: Workout | PlannedWorkout | null): boolean {
-  return workout.date === other?.date && workout.type === other.type;
-}
-
-function draftCreation(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
-  const plans = database
-    .select()
-    .from(plannedWorkouts)
-    .where(eq(plannedWorkouts.date, workout.date))
-    .all();
-  return planCompletion.draftWorkoutCreation(workout, plans);
+function readPlansOfDate(database: SqliteDatabase, { date }: Workout): PlannedWorkout[] {
+  return database.select().from(plannedWorkouts).where(eq(plannedWorkouts.date, date)).all();
 }
 
 /**
@@ -35,7 +25,8 @@ function draftCreation(database: SqliteDatabase, workout: Workout): ChangeDraft[
  */
 export function draftNewWorkout(database: SqliteDatabase, workout: Workout): ChangeDraft[] {
   const isStored = readRow(database, 'workout', workout.id) !== null;
-  return isStored ? [] : draftCreation(database, workout);
+  if (isStored) return [];
+  return planCompletion.draftWorkoutCreation(workout, readPlansOfDate(database, workout));
 }
 
 /** Drafts an edit. A new date or type reopens the completed plan and completes the matching one. */
@@ -44,19 +35,12 @@ export function draftWorkoutUpdate(
   before: Workout,
   after: Workout,
 ): ChangeDraft[] {
-  const plan = readCompletedPlan(database, before);
   // After a repeated save, the stored row already has the new date and type, and its plan.
-  const storedWorkout = readRow(database, 'workout', after.id);
-  if ([before, storedWorkout, plan].some((other) => hasSameDateAndType(after, other))) {
+  if (planCompletion.hasSameDateAndType(after, readRow(database, 'workout', after.id))) {
     return [draftSave('workout', before, after)];
   }
-
-  // For the plans, the edit is the deletion of `before` and the creation of `after`.
-  const isPlanDraft = ({ entity }: ChangeDraft): boolean => entity === 'plannedWorkout';
-  const reopening = planCompletion.draftWorkoutDeletion(before, plan).find(isPlanDraft);
-  const completion = draftCreation(database, { ...after, plannedId: null }).find(isPlanDraft);
-  const plannedId = completion?.entityId ?? null;
-  return compact([draftSave('workout', before, { ...after, plannedId }), completion, reopening]);
+  const plan = readCompletedPlan(database, before);
+  return planCompletion.draftWorkoutUpdate(before, after, plan, readPlansOfDate(database, after));
 }
 
 /** Drafts the deletion of `workout` and its samples, and reopens the plan that it completed. */

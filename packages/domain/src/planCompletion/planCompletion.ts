@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { type ChangeDraft, draftCreate, draftDelete, draftSave } from '../changes';
 import type { PlannedWorkout } from '../plans';
 import type { Workout } from '../workouts';
@@ -39,4 +41,34 @@ export function draftWorkoutDeletion(workout: Workout, plan: PlannedWorkout | nu
   if (plan?.status !== 'done') return [deletion];
 
   return [deletion, draftSave('plannedWorkout', plan, { ...plan, status: 'planned' })];
+}
+
+export function hasSameDateAndType(
+  workout: Workout,
+  other: Workout | PlannedWorkout | null,
+): boolean {
+  return workout.date === other?.date && workout.type === other.type;
+}
+
+/**
+ * Drafts an edit. A new date or type reopens `plan`, the row that `before.plannedId` names, and
+ * completes the matching one of `plannedWorkouts`, the plans of `after.date`.
+ */
+export function draftWorkoutUpdate(
+  before: Workout,
+  after: Workout,
+  plan: PlannedWorkout | null,
+  plannedWorkouts: PlannedWorkout[],
+): ChangeDraft[] {
+  if (hasSameDateAndType(after, before) || hasSameDateAndType(after, plan)) {
+    return [draftSave('workout', before, after)];
+  }
+
+  // For the plans, the edit is the deletion of `before` and the creation of `after`.
+  const isPlanDraft = ({ entity }: ChangeDraft): boolean => entity === 'plannedWorkout';
+  const reopening = draftWorkoutDeletion(before, plan).find(isPlanDraft);
+  const creationDrafts = draftWorkoutCreation({ ...after, plannedId: null }, plannedWorkouts);
+  const completion = creationDrafts.find(isPlanDraft);
+  const plannedId = completion?.entityId ?? null;
+  return compact([draftSave('workout', before, { ...after, plannedId }), completion, reopening]);
 }

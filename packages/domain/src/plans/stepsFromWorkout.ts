@@ -18,6 +18,8 @@ export const MAIN_EXERCISE_IDS: Partial<Record<WorkoutType, string>> = {
   ride: 'cycling',
 };
 
+type WorkoutContent = Pick<Workout, 'type' | 'sets' | 'durationSec' | 'distanceM'>;
+
 function inferStepKind(sets: SetValues[]): Step['kind'] {
   if (sets.some(({ reps }) => reps)) return 'reps';
   if (sets.some(({ distanceM }) => distanceM)) return 'distance';
@@ -37,7 +39,7 @@ function createStepFromSets(exerciseId: string, sets: SetLog[], type: WorkoutTyp
   });
 }
 
-function createStepsFromTotals({ type, distanceM, durationSec }: Workout): Step[] {
+function createStepsFromTotals({ type, distanceM, durationSec }: WorkoutContent): Step[] {
   const exerciseId = MAIN_EXERCISE_IDS[type];
   if (!exerciseId) return [];
   if (!distanceM) {
@@ -50,7 +52,7 @@ function createStepsFromTotals({ type, distanceM, durationSec }: Workout): Step[
  * Returns steps whose targets are the performed sets of `workout`, one step for each exercise.
  * A run or a ride becomes one step of its total distance, or of its duration when it has none.
  */
-export function createStepsFromWorkout(workout: Workout): Step[] {
+export function createStepsFromWorkout(workout: WorkoutContent): Step[] {
   const stepsFromTotals = createStepsFromTotals(workout);
   if (stepsFromTotals.length > 0) return stepsFromTotals;
 

@@ -89,6 +89,7 @@ CREATE TABLE "chat_messages" (
 	"text" text NOT NULL,
 	"photo_id" uuid,
 	"cards" jsonb NOT NULL,
+	"source" text DEFAULT 'app' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "chat_messages_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -370,6 +371,18 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "record_candidates" (
+	"user_id" uuid NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"uses_route" boolean NOT NULL,
+	"date" date NOT NULL,
+	"achieved_at" timestamp (3) with time zone NOT NULL,
+	"source" text NOT NULL,
+	"source_name" text,
+	"candidates" jsonb NOT NULL,
+	CONSTRAINT "record_candidates_user_id_workout_id_uses_route_pk" PRIMARY KEY("user_id","workout_id","uses_route")
+);
+--> statement-breakpoint
 CREATE TABLE "sleep_nights" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -478,6 +491,7 @@ ALTER TABLE "oauth_refresh_tokens" ADD CONSTRAINT "oauth_refresh_tokens_session_
 ALTER TABLE "planned_workouts" ADD CONSTRAINT "planned_workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routines" ADD CONSTRAINT "routines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_candidates" ADD CONSTRAINT "record_candidates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sleep_nights" ADD CONSTRAINT "sleep_nights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowance_usage" ADD CONSTRAINT "allowance_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -492,6 +506,7 @@ CREATE INDEX "verifications_expires_at_index" ON "verifications" USING btree ("e
 CREATE INDEX "body_metrics_user_id_date_index" ON "body_metrics" USING btree ("user_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_user_id_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "changes_entity_id_user_id_index" ON "changes" USING btree ("entity_id","user_id");--> statement-breakpoint
+CREATE INDEX "changes_batch_id_user_id_sequence_index" ON "changes" USING btree ("batch_id","user_id","sequence");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_sequence_index" ON "chat_messages" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "food_entries_user_id_date_index" ON "food_entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "garmin_activities_user_id_index" ON "garmin_activities" USING btree ("user_id");--> statement-breakpoint

@@ -36,5 +36,6 @@ export const changes = pgTable(
     primaryKey({ columns: [table.id, table.userId] }),
     uniqueIndex().on(table.userId, table.sequence),
     index().on(table.entityId, table.userId),
+    index().on(table.batchId, table.userId, table.sequence),
   ],
 );

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { ServerServices } from '../../services/ServerServices';
 import { openUserLog, ToolInputError } from '../logTools';
 import type { AssistantTool } from './assistantTool';
+import { serializeResult } from './pages';
 
 // Pages keep a result far below this. Only one huge day, workout or plan can reach it.
 const MAX_RESULT_LENGTH = 48_000;
@@ -18,11 +19,6 @@ const INTERNAL_ERROR_TEXT =
 
 function createErrorResult(text: string): CallToolResult {
   return { content: [{ type: 'text', text }], isError: true };
-}
-
-/** Omits `null` fields, which would only cost tokens. */
-function serializeResult(result: object): string {
-  return JSON.stringify(result, (_key, value: unknown) => value ?? undefined);
 }
 
 /** Never rejects: the SDK would send the message of any error, such as a failed query. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_CHANGE_SIZE_BYTES, measureChangeSizeBytes } from '@workout-meal-log/domain/api';
 import { type ChangeDraft, changeSchema, hasEffect } from '@workout-meal-log/domain/changes';
 
 import { commitChanges, type CommitHandler } from '../../database/commitChanges';
@@ -19,6 +20,10 @@ export async function commitBatch(
     .filter(hasEffect)
     .map((draft) => changeSchema.parse({ ...draft, ...batch, id: randomUUID() }));
   if (changes.length === 0) return null;
+  // A phone could not pull a larger change.
+  if (changes.some((change) => measureChangeSizeBytes(change) > MAX_CHANGE_SIZE_BYTES)) {
+    throw new ToolInputError(`An entry exceeds ${MAX_CHANGE_SIZE_BYTES} bytes. Shorten its notes.`);
+  }
 
   const [rejection] = await commitChanges({ database, commitHandlers }, userId, changes);
   const staleUndo = changes.find(({ id }) => id === rejection?.changeId);

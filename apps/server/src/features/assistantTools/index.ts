@@ -1,1 +1,2 @@
 export { createAssistantServer } from './createAssistantServer';
+export { updateRecordCandidates } from './records/updateRecordCandidates';

@@ -2,6 +2,7 @@ import type { EntityName, RowByEntity } from '@workout-meal-log/domain/changes';
 import type { DateRange, LocalDate } from '@workout-meal-log/domain/dates';
 import type { CustomExercise } from '@workout-meal-log/domain/exercises';
 import type { Nutrients } from '@workout-meal-log/domain/nutrition';
+import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { and, between, desc, eq, getTableColumns, lte, type SQL } from 'drizzle-orm';
 import { omit, pick } from 'es-toolkit';
@@ -22,6 +23,7 @@ export const ALL_ROWS = Number.MAX_SAFE_INTEGER;
 /** The column that orders the rows of one date. */
 const ORDER_COLUMNS = {
   bodyMetric: ENTITY_TABLES.bodyMetric.measuredAt,
+  dailyTarget: dailyTargets.setAt,
   foodEntry: ENTITY_TABLES.foodEntry.eatenAt,
   plannedWorkout: ENTITY_TABLES.plannedWorkout.title,
   sleepNight: ENTITY_TABLES.sleepNight.end,
@@ -59,6 +61,13 @@ export async function readRowById<Entity extends EntityName>(
     .where(and(matchReadableRows(owner, entity), eq(table.id, entityId)));
   // Drizzle types a union of tables by their common columns; ENTITY_TABLES checks the full rows.
   return row as RowByEntity[Entity] | null;
+}
+
+export async function readCompletedPlan(
+  owner: LogOwner,
+  { plannedId }: Workout,
+): Promise<PlannedWorkout | null> {
+  return plannedId === null ? null : readRowById(owner, 'plannedWorkout', plannedId);
 }
 
 /** Returns the newest row first. */

@@ -39,7 +39,7 @@ export function requireOrderedRange(range: DateRange): DateRange {
 export function resolvePastRange(
   input: Partial<DateRange>,
   today: LocalDate,
-  defaultDayCount: number,
+  defaultDayCount = 1,
 ): DateRange {
   const lastDate = resolveDay(input.lastDate ?? today, today, 'past');
   const defaultFirstDate = addDays(lastDate, 1 - defaultDayCount);

@@ -3,9 +3,18 @@ import { ToolInputError } from '../../logTools';
 const MAX_PROBLEM_COUNT = 20;
 
 /** Returns the lines of a `ToolInputError`, each starting with `path`. Rethrows any other error. */
-export function listProblems(error: unknown, path: string): string[] {
+function listProblems(error: unknown, path: string): string[] {
   if (!(error instanceof ToolInputError)) throw error;
   return error.message.split('\n').map((problem) => `${path}.${problem}`);
+}
+
+/** Adds `path` to the field names in a `ToolInputError` of `resolve`. */
+export function resolveAtPath<Result>(path: string, resolve: () => Result): Result {
+  try {
+    return resolve();
+  } catch (error) {
+    throw new ToolInputError(listProblems(error, path).join('\n'));
+  }
 }
 
 /**

@@ -2,39 +2,18 @@ import { describeDate } from '@workout-meal-log/domain/coach';
 import { getWeekRange, type LocalDate } from '@workout-meal-log/domain/dates';
 import type { Exercise } from '@workout-meal-log/domain/exercises';
 import {
-  changeDifficulty,
-  insertExercise,
-  overrideTargets,
-  resizeWorkout,
   sessionDurationSchema,
-  substituteExercise,
   UnfulfillableRequestError,
   WEEKDAYS,
 } from '@workout-meal-log/domain/planner';
-import {
-  MAX_SET_COUNT,
-  movePlan,
-  type PlannedWorkout,
-  removeLinkedStep,
-  type Step,
-} from '@workout-meal-log/domain/plans';
+import { MAX_SET_COUNT, movePlan, type PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { z } from 'zod';
 
 import { daySchema, resolveDay } from '../dayInput';
-import { ToolInputError } from '../logTool';
 import { findExercise, optionalNameSchema, requireExercise } from '../nameInput';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
+import { applyStepEdit, requireArgument, STEP_ACTIONS, type StepEdit } from '../stepEdit';
 import { readTrainingHistory, type UserLog } from '../userLog';
-
-const STEP_ACTIONS = [
-  'easier',
-  'harder',
-  'setDuration',
-  'setTargets',
-  'addExercise',
-  'removeExercise',
-  'replaceExercise',
-] as const;
 
 export const planEditSchema = z.object({
   action: z.enum(['move', 'remove', ...STEP_ACTIONS]),
@@ -48,15 +27,6 @@ export const planEditSchema = z.object({
 });
 
 type PlanEdit = z.infer<typeof planEditSchema>;
-
-function requireArgument<Name extends keyof PlanEdit>(
-  edit: PlanEdit,
-  name: Name,
-): NonNullable<PlanEdit[Name]> {
-  const value = edit[name];
-  if (value === null) throw new ToolInputError(`${name} is required for the action ${edit.action}`);
-  return value;
-}
 
 /** A weekday means that day of the workout's own week, unless it has passed. */
 function resolveNewDate(plan: PlannedWorkout, newDay: string, today: LocalDate): LocalDate {
@@ -88,45 +58,22 @@ function findStepIndex(plan: PlannedWorkout, edit: PlanEdit, context: UserLog): 
   return plan.steps.findIndex(({ exerciseId }) => exerciseId === exercise.id);
 }
 
-async function editSteps(
+function createStepEdit(
   plan: PlannedWorkout,
-  action: (typeof STEP_ACTIONS)[number],
+  action: StepEdit['action'],
   edit: PlanEdit,
   context: UserLog,
-): Promise<Step[]> {
+): StepEdit {
   const weightKg = resolveQuantity(edit.weight, 'weight', context.units);
-  const overrides = { setCount: edit.sets, reps: edit.reps, weightKg };
-
-  function updateNamedStep(updateStep: (step: Step) => Step): Step[] {
-    const stepIndex = findStepIndex(plan, edit, context);
-    return plan.steps.map((step, index) => (index === stepIndex ? updateStep(step) : step));
-  }
-
-  switch (action) {
-    case 'easier':
-    case 'harder':
-      return changeDifficulty(plan, action, context);
-    case 'setDuration':
-      return resizeWorkout(plan, requireArgument(edit, 'durationMin'), context.units);
-    case 'setTargets':
-      return updateNamedStep((step) => overrideTargets(step, overrides));
-    case 'removeExercise':
-      return removeLinkedStep(plan.steps, findStepIndex(plan, edit, context));
-    case 'addExercise': {
-      const exercise = requireExercise(
-        context.exercises,
-        edit.newExercise ?? requireArgument(edit, 'exercise'),
-      );
-      return insertExercise(plan.steps, exercise, overrides, await readTrainingHistory(context));
-    }
-    case 'replaceExercise': {
-      const exercise = requireExercise(context.exercises, requireArgument(edit, 'newExercise'));
-      const history = await readTrainingHistory(context);
-      return updateNamedStep((step) =>
-        overrideTargets(substituteExercise(step, exercise, history), overrides),
-      );
-    }
-  }
+  // Small models name an added exercise in either argument.
+  const nameArgument = action === 'addExercise' && !edit.newExercise ? 'exercise' : 'newExercise';
+  return {
+    action,
+    overrides: { setCount: edit.sets, reps: edit.reps, weightKg },
+    getDurationMin: () => requireArgument(edit, 'durationMin'),
+    getStepIndex: () => findStepIndex(plan, edit, context),
+    getNewExercise: () => requireExercise(context.exercises, requireArgument(edit, nameArgument)),
+  };
 }
 
 /** Returns `plan` after `edit`, or `null` when it is removed. */
@@ -140,5 +87,7 @@ export async function applyPlanEdit(
   if (action === 'move') {
     return movePlan(plan, resolveNewDate(plan, requireArgument(edit, 'newDay'), context.today));
   }
-  return { ...plan, steps: await editSteps(plan, action, edit, context) };
+  const stepEdit = createStepEdit(plan, action, edit, context);
+  const history = await readTrainingHistory(context);
+  return { ...plan, steps: applyStepEdit(plan, stepEdit, { ...context, ...history }) };
 }

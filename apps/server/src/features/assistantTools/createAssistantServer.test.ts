@@ -1,0 +1,75 @@
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { connectAssistant } from '@workout-meal-log/test/support/assistant/mcpClients';
+import { test } from '@workout-meal-log/test/support/assistant/toolTest';
+import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { pushDrafts } from '@workout-meal-log/test/support/coachTest';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { undoChanges } from '@workout-meal-log/mobile/src/database/undoChanges';
+import { readAllChanges } from '@workout-meal-log/test/support/testLog';
+import { startTestPhone } from '@workout-meal-log/test/support/testPhone';
+import { expect, vi } from 'vitest';
+
+test('marks the tools that can change existing entries as destructive', async ({ client }) => {
+  const { tools } = await client.listTools();
+
+  const destructiveTools = tools.filter(({ annotations }) => annotations?.destructiveHint);
+  expect(destructiveTools.map(({ name }) => name)).toEqual([
+    'log_sleep',
+    'update_plan',
+    'edit_entry',
+    'delete_entries',
+    'undo',
+  ]);
+});
+
+test('lists only read-only tools without the write scope', async ({ subscriber }) => {
+  const client = await connectAssistant(subscriber, { scopes: ['log:read'] });
+
+  const { tools } = await client.listTools();
+
+  expect(tools.map(({ annotations }) => annotations?.readOnlyHint)).toEqual(Array(12).fill(true));
+});
+
+test('refuses a call with the reason after the subscription ends', async ({ call, subscriber }) => {
+  await grantTier(subscriber, 'free');
+
+  await expect(call('get_overview')).rejects.toThrow('subscription has ended');
+});
+
+test('works again after the subscription is renewed', async ({ call, subscriber }) => {
+  await grantTier(subscriber, 'free');
+  await grantTier(subscriber, 'connect');
+
+  expect(await call('get_overview')).toMatchObject({ now: { date: '2026-06-11' } });
+});
+
+test('names an unknown argument instead of ignoring it', async ({ call }) => {
+  await expect(call('get_days', { startDate: '2026-06-01' })).rejects.toThrow('startDate');
+});
+
+test('does not find the workout of another user', async ({ call, user }) => {
+  const workout = buildWorkout();
+  await pushDrafts(user, [draftCreate('workout', workout)]);
+
+  await expect(call('get_workout', { id: workout.id })).rejects.toThrow('No logged workout');
+});
+
+test('lets the phone undo a write', async ({ call, log, subscriber }) => {
+  const { batchId } = await call('log_body_metrics', { weight: '80 kg' });
+  const phone = await startTestPhone(subscriber);
+  await phone.synchronize();
+  const batch = readAllChanges(phone.log).filter((change) => change.batchId === batchId);
+
+  undoChanges(phone.log, batch);
+  await phone.synchronize();
+
+  expect(await log.readRows('bodyMetric')).toEqual([]);
+});
+
+test('does not send the message of an unexpected error', async ({ call, server }) => {
+  vi.spyOn(server.services.entitlements, 'getTier').mockRejectedValueOnce(
+    new Error('Failed query: select'),
+  );
+
+  await expect(call('get_overview')).rejects.toThrow(/^The server failed to handle the call/);
+});

@@ -1,0 +1,106 @@
+import { buildRoute } from '@workout-meal-log/test/builders/routes';
+import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
+import { test } from '@workout-meal-log/test/support/assistant/toolTest';
+import { setGarminAiConsent } from '@workout-meal-log/test/support/coachTest';
+import { describe, expect } from 'vitest';
+
+const GARMIN_SOURCE = { source: 'garmin', sourceName: 'Garmin Forerunner 265' } as const;
+const ATTRIBUTION = 'Includes data from Garmin Forerunner 265.';
+const LISTING_TOOLS = ['get_overview', 'get_days', 'list_workouts', 'get_records', 'list_changes'];
+
+const appRun = buildWorkout({ type: 'run', date: '2026-06-11', distanceM: 2000, durationSec: 600 });
+const garminRun = { ...appRun, ...GARMIN_SOURCE };
+const { id } = appRun;
+const garminSamples = buildWorkoutSamples({
+  ...GARMIN_SOURCE,
+  id,
+  route: buildRoute([330, 270]),
+  heartRates: [{ offsetSec: 0, bpm: 150 }],
+});
+
+describe('without consent', () => {
+  test.for(LISTING_TOOLS)('%s omits a Garmin workout', async (name, { call, log }) => {
+    await log.addRows('workout', [garminRun]);
+
+    expect(JSON.stringify(await call(name))).not.toContain(id);
+  });
+
+  test.for([
+    ['get_workout', { id }],
+    ['compare_workouts', { id }],
+    ['edit_entry', { id, workout: { title: 'Jog' } }],
+    ['delete_entries', { ids: [id] }],
+  ] as const)('%s does not find a Garmin workout', async ([name, input], { call, log }) => {
+    await log.addRows('workout', [garminRun]);
+
+    await expect(call(name, input)).rejects.toThrow(`has the id ${id}`);
+  });
+
+  test('get_workout omits the Garmin samples of another workout', async ({ call, log }) => {
+    await log.addRows('workout', [appRun]);
+    await log.addRows('workoutSamples', [garminSamples]);
+
+    const result = await call('get_workout', { id, includeHeartRateSeries: true });
+
+    expect(result.heartRateSeries).toEqual([]);
+    expect(result).not.toHaveProperty('splits');
+  });
+
+  test('a record uses the average pace instead of a Garmin route', async ({ call, log }) => {
+    await log.addRows('workout', [appRun]);
+    await log.addRows('workoutSamples', [garminSamples]);
+
+    const { records } = await call('get_records');
+
+    expect(records).toContainEqual(expect.objectContaining({ distance: '1 km', durationSec: 300 }));
+  });
+
+  test('undo does not find an edit that was made with consent', async ({
+    call,
+    log,
+    server,
+    subscriber,
+  }) => {
+    await log.addRows('workout', [garminRun]);
+    await setGarminAiConsent(server, subscriber, true);
+    const { batchId } = await call('edit_entry', { id, workout: { title: 'Jog' } });
+    await setGarminAiConsent(server, subscriber, false);
+
+    await expect(call('undo', { batchId })).rejects.toThrow('No batch has the batchId');
+  });
+
+  test('the consent of another user reveals nothing', async ({ call, log, server, user }) => {
+    await log.addRows('workout', [garminRun]);
+    await setGarminAiConsent(server, user, true);
+
+    expect(await call('list_workouts')).toEqual({ workouts: [] });
+  });
+});
+
+describe('with consent', () => {
+  test.for(LISTING_TOOLS)(
+    '%s attributes a Garmin workout',
+    async (name, { call, log, server, subscriber }) => {
+      await log.addRows('workout', [garminRun]);
+      await setGarminAiConsent(server, subscriber, true);
+
+      expect(JSON.stringify(await call(name))).toContain(ATTRIBUTION);
+    },
+  );
+
+  test('get_workout attributes the Garmin samples of another workout', async ({
+    call,
+    log,
+    server,
+    subscriber,
+  }) => {
+    await log.addRows('workout', [appRun]);
+    await log.addRows('workoutSamples', [garminSamples]);
+    await setGarminAiConsent(server, subscriber, true);
+
+    expect(await call('get_workout', { id })).toMatchObject({
+      heartRate: { averageBpm: 150 },
+      attribution: ATTRIBUTION,
+    });
+  });
+});

@@ -1,0 +1,176 @@
+import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { test } from '@workout-meal-log/test/support/assistant/toolTest';
+import { describe, expect } from 'vitest';
+
+describe('log_food', () => {
+  const banana = { description: 'Banana', foods: [{ text: '200 g banana' }] };
+  const nutrients = { kcal: 3000, proteinG: 20, carbsG: 90, fatG: 18 };
+
+  test('takes the nutrients from the catalog', async ({ call, log }) => {
+    await call('log_food', banana);
+
+    expect(await log.readRows('foodEntry')).toMatchObject([{ date: '2026-06-11', kcal: 178 }]);
+  });
+
+  test('returns what remains of the target', async ({ call }) => {
+    expect(await call('log_food', banana)).toMatchObject({ remainingThatDay: { kcal: 2022 } });
+  });
+
+  test('logs dinner today on the user’s date, not the server’s', async ({ call, log }) => {
+    await log.updateProfile({ timeZone: 'America/Los_Angeles' });
+
+    await call('log_food', { ...banana, meal: 'dinner', date: 'today' });
+
+    expect(await log.readRows('foodEntry')).toMatchObject([{ date: '2026-06-10', meal: 'dinner' }]);
+  });
+
+  test('prefers stated nutrients to the catalog’s', async ({ call, log }) => {
+    await call('log_food', { ...banana, foods: [{ text: '1 banana', nutrients }] });
+
+    expect(await log.readRows('foodEntry')).toMatchObject([nutrients]);
+  });
+
+  test('logs a search result by its id and weight', async ({ call, log }) => {
+    await call('log_food', { ...banana, foods: [{ text: 'Fruit', foodId: 'common:banana', grams: 100 }] });
+
+    expect(await log.readRows('foodEntry')).toMatchObject([{ kcal: 89 }]);
+  });
+
+  test('asks for the nutrients of each food that the catalog lacks', async ({ call }) => {
+    const foods = [{ text: 'waakye' }, { text: '1 egg' }, { text: 'kelewele' }];
+
+    await expect(call('log_food', { description: 'Lunch', foods })).rejects.toThrow(
+      /foods\.0\.text "waakye".*nutrients.*\nfoods\.2\.text "kelewele"/,
+    );
+  });
+
+  test('refuses an entry above 5,000 kcal', async ({ call }) => {
+    const pizza = { text: 'Pizza', nutrients };
+
+    await expect(call('log_food', { description: 'Pizza', foods: [pizza, pizza] })).rejects.toThrow(
+      'at most 5000 kcal, and this one has 6000',
+    );
+  });
+});
+
+describe('log_workout', () => {
+  const session = { title: 'Push', type: 'strength', durationSec: 1800 };
+  const plan = buildPlannedWorkout({ date: '2026-06-11' });
+
+  test('expands counted sets and converts their unit', async ({ call, log }) => {
+    const sets = [{ count: 2, reps: 5, weight: '100 lb' }];
+
+    await call('log_workout', { ...session, exercises: [{ exercise: 'Bench press', sets }] });
+
+    const set = { exerciseId: 'bench-press', reps: 5, weightKg: 45.359237, done: true };
+    expect(await log.readRows('workout')).toMatchObject([{ sets: [set, set] }]);
+  });
+
+  test('completes the day’s plan in one batch by the assistant', async ({
+    call,
+    log,
+    subscriber,
+  }) => {
+    await log.addRows('plannedWorkout', [plan]);
+
+    const { batchId } = await call('log_workout', session);
+
+    const { changes } = await subscriber.pullPage();
+    expect(changes.slice(-2)).toMatchObject([
+      { change: { batchId, actor: 'assistant', after: { plannedId: plan.id } } },
+      { change: { batchId, actor: 'assistant', after: { status: 'done' } } },
+    ]);
+  });
+
+  test('completes a named plan of another day', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+
+    await call('log_workout', { ...session, date: 'yesterday', completedPlanId: plan.id });
+
+    expect(await log.readRows('plannedWorkout')).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('completes a plan once when two calls run in parallel', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+
+    await Promise.all([call('log_workout', session), call('log_workout', session)]);
+
+    const workouts = await log.readRows('workout');
+    expect(workouts.filter(({ plannedId }) => plannedId === plan.id)).toHaveLength(1);
+  });
+
+  test('asks for the duration of a run', async ({ call }) => {
+    await expect(
+      call('log_workout', { title: 'Run', type: 'run', distance: '5 km' }),
+    ).rejects.toThrow('durationSec is required');
+  });
+
+  test('suggests names instead of guessing an exercise', async ({ call }) => {
+    const exercises = [{ exercise: 'Incline', sets: [{ reps: 8 }] }];
+
+    await expect(call('log_workout', { ...session, exercises })).rejects.toThrow(
+      /exercises\.0\.exercise "Incline" is not in the catalog\. Use one of .*Incline bench press/,
+    );
+  });
+
+  test('refuses a future date', async ({ call }) => {
+    await expect(call('log_workout', { ...session, date: 'tomorrow' })).rejects.toThrow(
+      'must not be after 2026-06-11',
+    );
+  });
+});
+
+describe('log_body_metrics', () => {
+  test('stores metric values at the stated local time', async ({ call, log }) => {
+    await call('log_body_metrics', { waist: '30 in', date: 'monday', time: '07:00' });
+
+    expect(await log.readRows('bodyMetric')).toMatchObject([
+      { waistCm: 76.2, date: '2026-06-08', measuredAt: '2026-06-08T05:00:00.000Z' },
+    ]);
+  });
+
+  test.for([
+    [{ weight: '176' }, 'weight: Expected text with a number and its unit'],
+    [{ weight: 176 }, 'weight: Expected text with a number and its unit'],
+    [{ weight: '800 kg' }, 'weight: Expected 20 to 500 kg'],
+    [{}, 'One of weight, waist and bodyFatPct is required'],
+  ] as const)('refuses %j', async ([input, expectedMessage], { call }) => {
+    await expect(call('log_body_metrics', input)).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('log_sleep', () => {
+  test('replaces the night of the same wake date', async ({ call, log }) => {
+    await call('log_sleep', { bedtime: '23:00', wakeTime: '05:00' });
+
+    await call('log_sleep', { bedtime: '22:00', wakeTime: '05:00' });
+
+    expect(await log.readRows('sleepNight')).toMatchObject([
+      { date: '2026-06-11', start: '2026-06-10T20:00:00.000Z', unstagedMin: 420 },
+    ]);
+  });
+
+  test('refuses a night of more than 20 hours', async ({ call }) => {
+    await expect(call('log_sleep', { bedtime: '07:00', wakeTime: '05:00' })).rejects.toThrow(
+      'wakeTime must be within 20 hours',
+    );
+  });
+});
+
+describe('create_exercise', () => {
+  const exercise = { equipment: 'other', loadType: 'external', primaryMuscles: ['glutes'] };
+
+  test('adds a custom exercise', async ({ call, log }) => {
+    await call('create_exercise', { ...exercise, name: 'Atlas stone' });
+
+    expect(await log.readRows('customExercise')).toMatchObject([
+      { name: 'Atlas stone', measure: 'reps' },
+    ]);
+  });
+
+  test('refuses a second exercise of the same name', async ({ call }) => {
+    await expect(call('create_exercise', { ...exercise, name: 'bench-press' })).rejects.toThrow(
+      'Use "Bench press"',
+    );
+  });
+});

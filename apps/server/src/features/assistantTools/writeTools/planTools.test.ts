@@ -1,0 +1,142 @@
+import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { test } from '@workout-meal-log/test/support/assistant/toolTest';
+import { describe, expect } from 'vitest';
+import { z } from 'zod';
+
+const benchStep = { exercise: 'Bench press', sets: [{ count: 2, reps: 5, weight: '60 kg' }] };
+
+function buildWorkoutInput(steps: object[]) {
+  return { date: 'friday', title: 'Session', type: 'strength', steps };
+}
+
+describe('create_plan', () => {
+  test('saves explicit steps with the app’s default rest', async ({ call, log }) => {
+    await call('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
+
+    const set = { reps: 5, weightKg: 60 };
+    expect(await log.readRows('plannedWorkout')).toMatchObject([
+      {
+        date: '2026-06-12',
+        createdBy: 'assistant',
+        steps: [{ kind: 'reps', exerciseId: 'bench-press', sets: [set, set], restSec: 90 }],
+      },
+    ]);
+  });
+
+  test('links paced repeats to their rest', async ({ call, log }) => {
+    const steps = [
+      {
+        exercise: 'Running',
+        sets: [{ count: 6, distance: '400 m' }],
+        pace: '4:30/km',
+        alternatesWithNext: true,
+      },
+      { exercise: 'rest', sets: [{ count: 6, durationSec: 90 }] },
+    ];
+
+    await call('create_plan', { workouts: [buildWorkoutInput(steps)] });
+
+    const [plan] = await log.readRows('plannedWorkout');
+    expect(plan?.steps).toMatchObject([
+      { kind: 'distance', paceSecPerKm: 270, isLinkedToNext: true },
+      { kind: 'rest', exerciseId: null },
+    ]);
+  });
+
+  test.for([
+    ['no target', { sets: [{ weight: '60 kg' }] }, 'sets must all have the same one of reps'],
+    ['no weight', { sets: [{ reps: 5 }] }, 'sets must all have a weight for Bench press'],
+    ['reps of a hold', { exercise: 'Plank' }, 'sets must not have reps: Plank is counted in time'],
+    ['an unknown exercise', { exercise: 'TBD' }, 'exercise "TBD" is not in the catalog'],
+  ] as const)('refuses a step with %s', async ([, fields, expectedMessage], { call }) => {
+    const workouts = [buildWorkoutInput([benchStep, { ...benchStep, ...fields }])];
+
+    await expect(call('create_plan', { workouts })).rejects.toThrow(
+      `workouts.0.steps.1.${expectedMessage}`,
+    );
+  });
+
+  test('saves no workout when another one has an unfilled step', async ({ client, log }) => {
+    const unfilledStep = { ...benchStep, sets: [{}] };
+    const workouts = [buildWorkoutInput([benchStep]), buildWorkoutInput([unfilledStep])];
+
+    await client.callTool({ name: 'create_plan', arguments: { workouts } });
+
+    expect(await log.readRows('plannedWorkout')).toEqual([]);
+  });
+});
+
+describe('generate_plan', () => {
+  test('saves the planner’s workouts on the named days', async ({ call, log }) => {
+    await call('generate_plan', { sessions: [{ type: 'run', count: 1, weekdays: ['saturday'] }] });
+
+    expect(await log.readRows('plannedWorkout')).toMatchObject([
+      { type: 'run', date: '2026-06-13', createdBy: 'assistant' },
+    ]);
+  });
+
+  test('returns steps that update_plan accepts unchanged', async ({ call }) => {
+    const sessions = ['strength', 'run', 'yoga'].map((type) => ({ type, count: 2 }));
+    const { plannedWorkouts } = await call('generate_plan', { sessions });
+    const updates = z
+      .array(z.object({ id: z.string(), steps: z.unknown() }))
+      .parse(plannedWorkouts);
+
+    expect(await call('update_plan', { updates })).toMatchObject({ note: 'Nothing changed.' });
+  });
+});
+
+describe('update_plan', () => {
+  const plan = buildPlannedWorkout({ date: '2026-06-12' });
+  const { id } = plan;
+
+  test('reopens a skipped workout that it moves', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [{ ...plan, status: 'skipped' }]);
+
+    await call('update_plan', { updates: [{ id, date: 'sunday' }] });
+
+    expect(await log.readRows('plannedWorkout')).toEqual([{ ...plan, date: '2026-06-14' }]);
+  });
+
+  test('replaces the steps', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+    const steps = [{ exercise: 'Plank', sets: [{ durationSec: 45 }] }];
+
+    await call('update_plan', { updates: [{ id, steps }] });
+
+    expect(await log.readRows('plannedWorkout')).toMatchObject([
+      { steps: [{ kind: 'time', exerciseId: 'plank' }] },
+    ]);
+  });
+
+  test('changes one target and keeps the others', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+    const adjustments = [{ action: 'setTargets', exercise: 'Bench press', weight: '85 kg' }];
+
+    await call('update_plan', { updates: [{ id, adjustments }] });
+
+    expect(await log.readRows('plannedWorkout')).toMatchObject([
+      { steps: [{ sets: [{ reps: 5, weightKg: 85 }] }] },
+    ]);
+  });
+
+  test.for([
+    [{ action: 'setDuration' }, 'adjustments.0.durationMin is required'],
+    [{ action: 'setTargets', exercise: 'Deadlift' }, 'one of the steps ["Bench press"]'],
+    [{ action: 'removeExercise', exercise: 'Bench press' }, 'adjustments leave no exercise'],
+  ] as const)('refuses the adjustment %j', async ([adjustment, expectedMessage], { call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+
+    await expect(
+      call('update_plan', { updates: [{ id, adjustments: [adjustment] }] }),
+    ).rejects.toThrow(expectedMessage);
+  });
+
+  test('refuses to change a workout that is done', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [{ ...plan, status: 'done' }]);
+
+    await expect(call('update_plan', { updates: [{ id, status: 'skipped' }] })).rejects.toThrow(
+      'updates.0.id is of a workout that is done',
+    );
+  });
+});

@@ -1,0 +1,50 @@
+import type { Client } from '@modelcontextprotocol/client';
+import {
+  draftCreate,
+  draftSave,
+  type EntityName,
+  type RowByEntity,
+} from '@workout-meal-log/domain/changes';
+import type { Profile } from '@workout-meal-log/domain/profile';
+
+import { buildProfile } from '../../builders/profile';
+import { pushDrafts, test as coachTest } from '../coachTest';
+import { readServerRows } from '../testServer';
+import { callTool, type ToolOutput } from './callTool';
+import { connectAssistant } from './mcpClients';
+
+/** The subscriber's log, written as their phone writes it. */
+interface TestLog {
+  addRows: <Entity extends EntityName>(
+    entity: Entity,
+    rows: RowByEntity[Entity][],
+  ) => Promise<void>;
+  readRows: <Entity extends EntityName>(entity: Entity) => Promise<RowByEntity[Entity][]>;
+  updateProfile: (fields: Partial<Profile>) => Promise<void>;
+}
+
+interface ToolFixtures {
+  client: Client;
+  call: (name: string, input?: Record<string, unknown>) => Promise<ToolOutput>;
+  log: TestLog;
+}
+
+/** Links an assistant to `subscriber`, for whom it is Thursday 2026-06-11 at 05:30 in Berlin. */
+export const test = coachTest.extend<ToolFixtures>({
+  client: async ({ subscriber }, provide) => {
+    const client = await connectAssistant(subscriber);
+    await provide(client);
+    await client.close();
+  },
+  call: ({ client }, provide) => provide((name, input) => callTool(client, name, input)),
+  log: ({ server, subscriber }, provide) =>
+    provide({
+      async addRows(entity, rows) {
+        const drafts = rows.map((row) => draftCreate(entity, row));
+        await pushDrafts(subscriber, drafts);
+      },
+      readRows: (entity) => readServerRows(server, subscriber, entity),
+      updateProfile: (fields) =>
+        pushDrafts(subscriber, [draftSave('profile', buildProfile(), buildProfile(fields))]),
+    }),
+});
