@@ -1,12 +1,13 @@
 import { adjustPlans, type ChatMessage, getAdjustmentRange } from '@workout-meal-log/domain/coach';
 import { deriveId } from '@workout-meal-log/domain/fields';
+import { compact } from 'es-toolkit';
 
 import { ApiError } from '../../http/errors';
-import { readRowById, readRowsInRange, type UserLog } from '../logTools';
+import { describeAttribution, readRowById, readRowsInRange, type UserLog } from '../logTools';
 import { insertMessages, readMessagesById } from './chatHistory';
-import type { CoachReply } from './runConversation';
+import type { SourcedReply } from './generateReply';
 
-async function reviewWorkout(log: UserLog, workoutId: string): Promise<CoachReply | null> {
+async function reviewWorkout(log: UserLog, workoutId: string): Promise<SourcedReply | null> {
   const workout = await readRowById(log, 'workout', workoutId);
   if (!workout) throw new ApiError('notFound', `No workout has the id ${workoutId}`);
 
@@ -18,11 +19,17 @@ async function reviewWorkout(log: UserLog, workoutId: string): Promise<CoachRepl
   const adjustment = adjustPlans({ workout, plan, comingPlans, units, getExercise });
   if (!adjustment) return null;
 
-  const introduction = `I compared ${workout.title} with your plan.`;
-  // A card shows the reason itself.
-  return adjustment.card
-    ? { text: introduction, cards: [adjustment.card] }
-    : { text: `${introduction} ${adjustment.reason}`, cards: [] };
+  const sentences = [
+    `I compared ${workout.title} with your plan.`,
+    // A card shows the reason itself.
+    !adjustment.card && adjustment.reason,
+    describeAttribution([workout]),
+  ];
+  return {
+    text: compact(sentences).join(' '),
+    cards: compact([adjustment.card]),
+    source: workout.source === 'garmin' ? 'garmin' : 'app',
+  };
 }
 
 /** Stores one chat message per workout, and returns the same one when it is asked again. */

@@ -16,7 +16,7 @@ import { rejectInvalidRequest } from '../../http/validation';
 import type { ServerServices } from '../../services/ServerServices';
 import type { SessionEnvironment } from '../auth';
 import { openUserLog } from '../logTools';
-import { requireTier, runWithAllowance } from '../subscriptions';
+import { requireAllowance, requireTier } from '../subscriptions';
 import { adjustAfterWorkout } from './adjustAfterWorkout';
 import { readLatestMessages } from './chatHistory';
 import { parseMeal } from './parseMeal';
@@ -55,9 +55,9 @@ export function createCoachRoutes(services: ServerServices): Hono<SessionEnviron
     const { userId } = context.var;
     const { text } = context.req.valid('json');
     await requestLimiter.consume(userId);
-    const response = await runWithAllowance(services, { userId, allowance: 'mealParse' }, () =>
-      parseMeal(services, userId, text),
-    );
+    const countUse = await requireAllowance(services, { userId, allowance: 'mealParse' });
+    const response = await parseMeal(services, userId, text);
+    await countUse(services.database);
     return context.json(response);
   });
 

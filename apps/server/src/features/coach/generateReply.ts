@@ -4,11 +4,16 @@ import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { readRows } from '../../database/rows';
 import { ApiError } from '../../http/errors';
 import type { ServerServices } from '../../services/ServerServices';
+import { hasAiConsent } from '../garmin';
 import { LOG_TOOLS, openUserLog, readLogSummary, type UserLog } from '../logTools';
 import { requireTier } from '../subscriptions';
-import { readLatestMessages } from './chatHistory';
+import { type MessageSource, readPromptHistory } from './chatHistory';
 import { buildCoachPrompt, HISTORY_MESSAGE_COUNT } from './prompt';
 import { type CoachReply, runConversation } from './runConversation';
+
+export interface SourcedReply extends CoachReply {
+  source: MessageSource;
+}
 
 async function readAttachedPhoto(
   services: ServerServices,
@@ -41,17 +46,19 @@ export async function generateReply(
   services: ServerServices,
   userId: string,
   { text, photoId }: SendMessageRequest,
-): Promise<CoachReply> {
+): Promise<SourcedReply> {
   const jpeg = photoId ? await readAttachedPhoto(services, userId, photoId) : undefined;
   const log = await openUserLog(services, userId);
-  const [summary, history] = await Promise.all([
+  const [readsGarminData, summary, history] = await Promise.all([
+    hasAiConsent(services.database, userId),
     readLogSummary(log),
-    readLatestMessages(log, HISTORY_MESSAGE_COUNT),
+    readPromptHistory(log, HISTORY_MESSAGE_COUNT),
   ]);
   const proposedPlans = await readProposedPlans(log, history);
-  return runConversation(services, {
+  const reply = await runConversation(services, {
     prompt: buildCoachPrompt(summary, history, { text, jpeg }),
     tools: LOG_TOOLS,
     context: { ...log, hasPhoto: jpeg !== undefined, proposedPlans },
   });
+  return { text: reply.text, cards: reply.cards, source: readsGarminData ? 'garmin' : 'app' };
 }

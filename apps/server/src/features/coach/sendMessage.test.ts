@@ -63,6 +63,36 @@ test.for(['coachTimeout', 'coachBusy', 'coachRefused', 'coachUnavailable'] as co
   },
 );
 
+test('has counted nothing when the server stops during a model call', async ({ model, user }) => {
+  // A killed server leaves the database as it is at this point.
+  let usedCountDuringCall: number | undefined;
+  model.mockImplementationOnce(async () => {
+    usedCountDuringCall = await readUsedCount(user);
+    return { text: 'Hello.', toolCalls: [] };
+  });
+
+  await sendCoachMessage(user, 'Hello');
+
+  expect(usedCountDuringCall).toBe(0);
+});
+
+test('stores no reply when a concurrent message takes the last use', async ({
+  server,
+  model,
+  user,
+}) => {
+  model.mockImplementationOnce(async () => {
+    await server.services.entitlements.setTrialMessagesUsed(user.session.userId, 10);
+    return { text: 'Hello.', toolCalls: [] };
+  });
+
+  await expect(sendCoachMessage(user, 'Hello')).rejects.toMatchObject({
+    code: 'subscriptionRequired',
+  });
+
+  expect((await readCoachHistory(user)).messages).toEqual([]);
+});
+
 test('aborts the model call at the timeout', async () => {
   async function generateReply({ signal }: ModelRequest): Promise<never> {
     await once(signal, 'abort');

@@ -4,11 +4,16 @@ import { deriveId } from '@workout-meal-log/domain/fields';
 import { ApiError } from '../../http/errors';
 import type { ServerServices } from '../../services/ServerServices';
 import type { LogOwner } from '../logTools';
-import { runWithAllowance } from '../subscriptions';
+import { type CountUse, requireAllowance } from '../subscriptions';
 import { insertMessages, readMessagesById } from './chatHistory';
-import { generateReply } from './generateReply';
+import { generateReply, type SourcedReply } from './generateReply';
 import { isMedicalQuestion, MEDICAL_DECLINE_TEXT } from './medicalQuestions';
-import type { CoachReply } from './runConversation';
+
+interface Answer {
+  reply: SourcedReply;
+  /** Absent for a reply that is free. */
+  countUse?: CountUse;
+}
 
 function deriveReplyId(messageId: string): string {
   return deriveId('coachReply', messageId);
@@ -24,34 +29,38 @@ async function readExchange(
   return { userMessage, reply };
 }
 
-/** Rejects when a concurrent request has stored the same message, which releases the allowance. */
-async function storeExchange(
+/**
+ * Stores and counts in one transaction, so that only an answered message is ever counted. Rejects
+ * when a concurrent request has stored the same message.
+ */
+function storeExchange(
   { database, getNow }: ServerServices,
   userId: string,
-  request: SendMessageRequest,
-  { text, cards }: CoachReply,
+  { id, text, photoId = null }: SendMessageRequest,
+  { reply: coachReply, countUse }: Answer,
 ): Promise<SendMessageResponse> {
-  const { id, photoId = null } = request;
   const createdAt = getNow();
-  const [userMessage, reply] = await insertMessages({ database, userId }, [
-    { id, role: 'user', text: request.text, photoId, cards: [], createdAt },
-    { id: deriveReplyId(id), role: 'coach', text, photoId: null, cards, createdAt },
-  ]);
-  if (!userMessage || !reply) throw new ApiError('invalidRequest', `id ${id} is already in use`);
-  return { userMessage, reply };
+  return database.transaction(async (transaction) => {
+    const [userMessage, reply] = await insertMessages({ database: transaction, userId }, [
+      { id, role: 'user', text, photoId, cards: [], createdAt },
+      { ...coachReply, id: deriveReplyId(id), role: 'coach', photoId: null, createdAt },
+    ]);
+    if (!userMessage || !reply) throw new ApiError('invalidRequest', `id ${id} is already in use`);
+    await countUse?.(transaction);
+    return { userMessage, reply };
+  });
 }
 
-function answerMessage(
+async function answerMessage(
   services: ServerServices,
   userId: string,
   request: SendMessageRequest,
-): Promise<SendMessageResponse> {
+): Promise<Answer> {
   if (isMedicalQuestion(request.text)) {
-    return storeExchange(services, userId, request, { text: MEDICAL_DECLINE_TEXT, cards: [] });
+    return { reply: { text: MEDICAL_DECLINE_TEXT, cards: [], source: 'app' } };
   }
-  return runWithAllowance(services, { userId, allowance: 'coachMessage' }, async () =>
-    storeExchange(services, userId, request, await generateReply(services, userId, request)),
-  );
+  const countUse = await requireAllowance(services, { userId, allowance: 'coachMessage' });
+  return { reply: await generateReply(services, userId, request), countUse };
 }
 
 /** Answers a message once: a repeated `request.id` gets the stored reply and is not counted. */
@@ -65,7 +74,8 @@ export async function sendMessage(
   if (storedExchange) return storedExchange;
 
   try {
-    return await answerMessage(services, userId, request);
+    const answer = await answerMessage(services, userId, request);
+    return await storeExchange(services, userId, request, answer);
   } catch (error) {
     const concurrentExchange = await readExchange(owner, request.id);
     if (concurrentExchange) return concurrentExchange;

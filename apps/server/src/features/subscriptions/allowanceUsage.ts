@@ -1,6 +1,6 @@
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 
-import type { Database } from '../../database/connection';
+import type { QueryExecutor } from '../../database/connection';
 import { allowanceUsage } from '../../database/tables/subscriptions';
 
 /** Identifies one counter. */
@@ -18,14 +18,14 @@ function matchUsageKey({ userId, allowance, period }: UsageKey): SQL | undefined
   );
 }
 
-export async function readUsedCount(database: Database, key: UsageKey): Promise<number> {
+export async function readUsedCount(database: QueryExecutor, key: UsageKey): Promise<number> {
   const [usage] = await database.select().from(allowanceUsage).where(matchUsageKey(key));
   return usage?.usedCount ?? 0;
 }
 
 /** Returns `false` at `limit`. One statement checks and counts, so it is atomic across servers. */
-export async function reserveUse(
-  database: Database,
+export async function incrementUsedCount(
+  database: QueryExecutor,
   key: UsageKey,
   limit: number,
 ): Promise<boolean> {
@@ -39,11 +39,4 @@ export async function reserveUse(
     })
     .returning();
   return updatedRows.length > 0;
-}
-
-export async function releaseUse(database: Database, key: UsageKey): Promise<void> {
-  await database
-    .update(allowanceUsage)
-    .set({ usedCount: sql`${allowanceUsage.usedCount} - 1` })
-    .where(matchUsageKey(key));
 }

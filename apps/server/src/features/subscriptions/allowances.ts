@@ -6,12 +6,13 @@ import {
   TRIAL_MESSAGE_LIMIT,
 } from '@workout-meal-log/domain/subscriptions';
 import { eq } from 'drizzle-orm';
+import { asyncNoop } from 'es-toolkit';
 
-import type { Database } from '../../database/connection';
+import type { Database, QueryExecutor } from '../../database/connection';
 import { profiles } from '../../database/tables/profiles';
 import { ApiError } from '../../http/errors';
 import type { ServerServices } from '../../services/ServerServices';
-import { releaseUse, reserveUse, type UsageKey } from './allowanceUsage';
+import { incrementUsedCount, readUsedCount, type UsageKey } from './allowanceUsage';
 
 type AllowanceName = UsageKey['allowance'];
 
@@ -49,29 +50,29 @@ function createLimitError(allowance: AllowanceName, { limit, period }: Quota): A
 }
 
 /**
- * Reserves one use of `allowance`, runs `work`, and releases the use if `work` rejects. It holds
- * no database connection meanwhile. Rejects with `subscriptionRequired` or `dailyLimitReached`.
+ * Counts one use, and rejects when concurrent requests have taken the last one. Call it after the
+ * work, in the transaction that stores the result, so that a failure or a crash costs nothing.
  */
-export async function runWithAllowance<Result>(
+export type CountUse = (executor: QueryExecutor) => Promise<void>;
+
+/** Rejects with `subscriptionRequired` or `dailyLimitReached` unless a use of `allowance` is left. */
+export async function requireAllowance(
   { database, entitlements }: Pick<ServerServices, 'database' | 'entitlements'>,
   { userId, allowance }: { userId: string; allowance: AllowanceName },
-  work: () => Promise<Result>,
-): Promise<Result> {
+): Promise<CountUse> {
   const tier = await entitlements.getTier(userId);
   const quota = QUOTAS[allowance][tier];
-  if (quota === 'unlimited') return work();
+  if (quota === 'unlimited') return asyncNoop;
   if (quota === 'none') {
     throw new ApiError('subscriptionRequired', `The ${tier} tier has no ${allowance} allowance`);
   }
 
   const period = quota.period === 'day' ? await readLocalDate(database, userId) : quota.period;
   const key = { userId, allowance, period };
-  const isReserved = await reserveUse(database, key, quota.limit);
-  if (!isReserved) throw createLimitError(allowance, quota);
-  try {
-    return await work();
-  } catch (error) {
-    await releaseUse(database, key);
-    throw error;
-  }
+  if ((await readUsedCount(database, key)) >= quota.limit) throw createLimitError(allowance, quota);
+
+  return async (executor) => {
+    const isCounted = await incrementUsedCount(executor, key, quota.limit);
+    if (!isCounted) throw createLimitError(allowance, quota);
+  };
 }

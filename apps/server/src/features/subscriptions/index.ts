@@ -1,4 +1,4 @@
-export { runWithAllowance } from './allowances';
+export { type CountUse, requireAllowance } from './allowances';
 export { getTrialUsageKey } from './allowanceUsage';
 export { createEntitlementRoutes } from './entitlementRoutes';
 export { requireTier } from './requireTier';

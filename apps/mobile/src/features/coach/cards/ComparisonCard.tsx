@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { WorkoutComparison } from '@workout-meal-log/domain/coach';
+import type { CoachCardOf } from '@workout-meal-log/domain/coach';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,10 +12,10 @@ import { WORKOUT_TYPE_ICONS } from '../../../components/workoutTypes';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 
-export function ComparisonCard({ comparison }: { comparison: WorkoutComparison }): ReactNode {
+export function ComparisonCard({ card }: { card: CoachCardOf<'comparison'> }): ReactNode {
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
-  const { earlier, later, headline, sleepSummary } = comparison;
+  const { earlier, later, headline, sleepSummary } = card.comparison;
   return (
     <Card style={styles.card}>
       <CardHeader
@@ -28,6 +28,11 @@ export function ComparisonCard({ comparison }: { comparison: WorkoutComparison }
         <Text variant="title">{headline}</Text>
         <Text color="textSecondary">{sleepSummary}</Text>
       </Column>
+      {card.attribution && (
+        <Text variant="caption" color="textSecondary">
+          {card.attribution}
+        </Text>
+      )}
       <Button
         variant="secondary"
         size="medium"

@@ -30,6 +30,6 @@ export function MessageCard({ card, onEditRequest }: MessageCardProps): ReactNod
     case 'exercise':
       return <ExerciseCard exerciseId={card.exerciseId} />;
     case 'comparison':
-      return <ComparisonCard comparison={card.comparison} />;
+      return <ComparisonCard card={card} />;
   }
 }
