@@ -32,7 +32,8 @@ const validateClientMetadata = zValidator('json', clientMetadataSchema, (result,
 const validateResource = zValidator(
   'query',
   z.object({ resource: textSchema.optional() }),
-  (result, context) => (result.success ? undefined : context.redirect(ERROR_PAGE_PATH)),
+  (result, context) =>
+    result.success ? undefined : context.redirect(`${ERROR_PAGE_PATH}?error=invalid_target`),
 );
 
 /** The allowlist of better-auth's endpoints. */

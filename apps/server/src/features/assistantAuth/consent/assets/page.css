@@ -19,6 +19,7 @@ body {
     sans-serif;
   letter-spacing: -0.01em;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 main {
