@@ -32,6 +32,6 @@ export function createFakeServices(
     ...createFakeGarminServices(core),
     ...createFakeImportServices(core),
     ...createFakeExportServices(core),
-    ...createFakeAssistantServices(core),
+    ...createFakeAssistantServices(),
   };
 }

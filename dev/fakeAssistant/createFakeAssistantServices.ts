@@ -1,8 +1,6 @@
-// SCAFFOLD
 import type { AssistantServices } from '@workout-meal-log/mobile/src/services/AssistantServices';
 
-import type { FakeCoreServices } from '../createFakeCoreServices';
-
-export function createFakeAssistantServices(_core: FakeCoreServices): AssistantServices {
-  return {};
+/** Uses the browser's clipboard, so that a developer can paste into a real MCP client. */
+export function createFakeAssistantServices(): AssistantServices {
+  return { copyText: (text) => navigator.clipboard.writeText(text) };
 }

@@ -1,6 +1,5 @@
 import { accountDataRoutes } from '../features/accountData';
 import { activityRoutes } from '../features/activity';
-import { assistantRoutes } from '../features/assistant';
 import { bodyRoutes } from '../features/body';
 import { calorieRoutes } from '../features/calories';
 import { coachRoutes } from '../features/coach';
@@ -25,7 +24,6 @@ export const mainRoutes = {
   Tabs: tabNavigator,
   ...accountDataRoutes,
   ...activityRoutes,
-  ...assistantRoutes,
   ...bodyRoutes,
   ...calorieRoutes,
   ...coachRoutes,

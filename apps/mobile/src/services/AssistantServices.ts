@@ -1,2 +1,4 @@
-// SCAFFOLD
-export type AssistantServices = object;
+export interface AssistantServices {
+  /** Puts `text` on the clipboard. */
+  copyText: (text: string) => Promise<void>;
+}

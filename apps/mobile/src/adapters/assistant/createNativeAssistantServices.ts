@@ -1,6 +1,11 @@
-// SCAFFOLD
+import { setStringAsync } from 'expo-clipboard';
+
 import type { AssistantServices } from '../../services/AssistantServices';
 
 export function createNativeAssistantServices(): AssistantServices {
-  return {};
+  return {
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+  };
 }

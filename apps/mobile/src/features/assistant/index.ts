@@ -1,2 +1,1 @@
 export { AssistantSection } from './AssistantSection';
-export { assistantRoutes } from './routes';

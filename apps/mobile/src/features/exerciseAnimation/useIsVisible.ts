@@ -1,17 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
+import { useIsInForeground } from '../../services/useIsInForeground';
 
 /** React Native sends no event to a view that scrolls, so its position is polled. */
 const POLL_INTERVAL_MS = 200;
 
 /** Returns `false` while `view` is null, scrolled out of the window, covered or in the background. */
 export function useIsVisible(view: View | null): boolean {
-  const { appLifecycle } = useServices();
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isInForeground);
+  const isInForeground = useIsInForeground();
   const windowHeight = useWindowDimensions().height;
   const [isInWindow, setIsInWindow] = useState(true);
   const isOnActiveScreen = view !== null && isFocused && isInForeground;

@@ -1,3 +1,0 @@
-// SCAFFOLD
-
-export const assistantRoutes = {};
