@@ -66,6 +66,7 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'activity-log.rejected',
     account: 'empty',
+    drafts: [draftCreate('sleepNight', buildSleepNight({ date: '2026-10-14' }))],
     async prepare(page, user) {
       await pressButton(page, /Add last night/);
       await setDeviceState(page, { isOnline: false });

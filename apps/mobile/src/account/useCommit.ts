@@ -27,17 +27,26 @@ export function describeWriteError(error: unknown): string {
     : 'This could not be saved. Check that your phone has free storage, then try again.';
 }
 
-/** Runs a write that has no form, and shows the toast that it returns or the reason it failed. */
-export function useLogAction(): (write: () => Toast | null) => void {
+/** Reports a failed write that has no form, and shows the reason in a toast. */
+export function useWriteErrorToast(): (error: unknown) => void {
   const { reportError } = useServices();
   const showToast = useShowToast();
+  return (error) => {
+    reportError(error);
+    showToast({ message: describeWriteError(error), isError: true });
+  };
+}
+
+/** Runs a write that has no form, and shows the toast that it returns or the reason it failed. */
+export function useLogAction(): (write: () => Toast | null) => void {
+  const showToast = useShowToast();
+  const showWriteError = useWriteErrorToast();
   return (write) => {
     try {
       const toast = write();
       if (toast) showToast(toast);
     } catch (error) {
-      reportError(error);
-      showToast({ message: describeWriteError(error), isError: true });
+      showWriteError(error);
     }
   };
 }

@@ -8,6 +8,8 @@ import { changes } from './tables/changes';
 
 export type StoredChange = typeof changes.$inferSelect;
 
+type ChangeReference = Pick<Change, 'id' | 'entity' | 'entityId'>;
+
 /** Takes the placeholder values `entity` and `entityId`. */
 export const matchesRowReference = and(
   eq(changes.entityId, sql.placeholder('entityId')),
@@ -21,6 +23,10 @@ const getStatements = cachePerDatabase((database) => ({
     .from(changes)
     .where(eq(changes.id, sql.placeholder('id')))
     .prepare(),
+  deleteById: database
+    .delete(changes)
+    .where(eq(changes.id, sql.placeholder('id')))
+    .prepare(),
   selectAnyOfRow: database
     .select({ id: changes.id })
     .from(changes)
@@ -31,7 +37,6 @@ const getStatements = cachePerDatabase((database) => ({
     .select({ id: changes.id })
     .from(changes)
     .where(and(eq(changes.undoesChangeId, sql.placeholder('id')), ne(changes.status, 'rejected')))
-    .limit(1)
     .prepare(),
 }));
 
@@ -59,8 +64,25 @@ export function readBatchChanges(database: SqliteDatabase, batchId: string): Sto
     .all();
 }
 
+/** Lists the changes of a batch in order, without the cost of parsing their rows. */
+export function readBatchReferences(database: SqliteDatabase, batchId: string): ChangeReference[] {
+  return database
+    .select({ id: changes.id, entity: changes.entity, entityId: changes.entityId })
+    .from(changes)
+    .where(eq(changes.batchId, batchId))
+    .orderBy(changes.localIndex)
+    .all();
+}
+
+export function readChanges(
+  database: SqliteDatabase,
+  references: ChangeReference[],
+): StoredChange[] {
+  return references.flatMap(({ id }) => readChange(database, id) ?? []);
+}
+
 export function deleteChange(database: SqliteDatabase, id: string): void {
-  database.delete(changes).where(eq(changes.id, id)).run();
+  getStatements(database).deleteById.run({ id });
 }
 
 export function hasRowHistory(

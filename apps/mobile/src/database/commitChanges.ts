@@ -33,7 +33,7 @@ function commitDraft({ database, createId }: Log, draft: ChangeDraft, batch: Bat
   const change = { ...requestedChange, before, after: applyChange(before, requestedChange) };
   if (!hasEffect(change)) return [];
 
-  writeRow(database, change, change.after);
+  writeRow(database, change);
   appendChange(database, change, null);
   return [change];
 }

@@ -1,18 +1,26 @@
-import type { EntityName, Row, RowByEntity, RowReference } from '@workout-meal-log/domain/changes';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { EntityName, RowByEntity } from '@workout-meal-log/domain/changes';
+import { eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { mapValues, memoize } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
 import { ENTITY_TABLES } from './entityTables';
+import type { RowWrite } from './Log';
+
+// Drizzle encodes the value of a column's placeholder on every run, which takes longer than the
+// insert. Inside an `sql` template it passes the value on unchanged, which suits text and numbers.
+function createPlaceholder({ dataType }: SQLiteColumn, field: string): Placeholder | SQL {
+  const placeholder = sql.placeholder(field);
+  return dataType === 'string' || dataType === 'number' ? sql`${placeholder}` : placeholder;
+}
 
 /** Returns a function that inserts one row, which must have a value for every column. */
 export function prepareInsert(
   database: SqliteDatabase,
   table: SQLiteTable,
 ): (row: Record<string, unknown>) => void {
-  const placeholders = mapValues(getTableColumns(table), (_, field) => sql.placeholder(field));
+  const placeholders = mapValues(getTableColumns(table), createPlaceholder);
   const statement = database.insert(table).values(placeholders).prepare();
   return (row) => statement.run(row);
 }
@@ -40,8 +48,8 @@ export function readRow<Entity extends EntityName>(
 }
 
 /** Replaces or deletes a row. Features write through `commitChanges`, never through this. */
-export function writeRow(database: SqliteDatabase, reference: RowReference, row: Row | null): void {
-  const statements = getRowStatements(database)(reference.entity);
-  statements.delete.run({ id: reference.entityId });
-  if (row) statements.insertRow(row);
+export function writeRow(database: SqliteDatabase, write: RowWrite): void {
+  const statements = getRowStatements(database)(write.entity);
+  if (write.before) statements.delete.run({ id: write.entityId });
+  if (write.after) statements.insertRow(write.after);
 }

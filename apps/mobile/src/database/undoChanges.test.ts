@@ -10,7 +10,8 @@ import { expect, test } from 'vitest';
 
 import { commitChanges } from './commitChanges';
 import type { Log } from './Log';
-import { redoChanges, undoChanges } from './undoChanges';
+import { undoChanges } from './undoChanges';
+import { redoInSlices } from './undoInSlices';
 
 const metric = buildBodyMetric({ weightKg: 80 });
 const creation = draftCreate('bodyMetric', metric);
@@ -72,22 +73,22 @@ test('ignores a second undo of the same change', () => {
   expect(undoChanges(log, batch)).toEqual({ undoableChanges: [], blockedChanges: [] });
 });
 
-test('redoes an undone batch', () => {
+test('redoes an undone batch', async () => {
   const log = createTestLog();
   const batch = commitBatch(log, creation, update);
   undoChanges(log, batch);
 
-  redoChanges(log, batch);
+  await redoInSlices(log, batch);
 
   expect(readAllRows(log, 'bodyMetric')).toMatchObject([{ weightKg: 79 }]);
 });
 
-test('refuses a redo that would overwrite a later edit', () => {
+test('refuses a redo that would overwrite a later edit', async () => {
   const log = createTestLog();
   commitBatch(log, creation);
   const batch = commitBatch(log, update);
   undoChanges(log, batch);
   commitBatch(log, draftSave('bodyMetric', metric, { ...metric, weightKg: 75 }));
 
-  expect(redoChanges(log, batch)).toBe(false);
+  expect(await redoInSlices(log, batch)).toBe(false);
 });

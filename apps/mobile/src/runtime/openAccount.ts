@@ -4,6 +4,7 @@ import type { Session } from '@workout-meal-log/domain/api';
 import type { Account } from '../account/Account';
 import { invalidateLogQueries } from '../account/logQueryCache';
 import { createApiClient } from '../api/createApiClient';
+import { rollBackInterruptedBatches } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import { migrateDatabase } from '../database/migrateDatabase';
 import type { CoreServices } from '../services/CoreServices';
@@ -27,6 +28,8 @@ export async function openAccount(session: Session, services: CoreServices): Pro
     onWrite: (entities) => invalidateLogQueries(queryClient, entities),
     onCommit: () => void sync.requestSync(),
   };
+  // After a failure the log stays readable, and the next sync attempt repeats the rollback.
+  await rollBackInterruptedBatches(log).catch(services.reportError);
   const sync = createSyncScheduler(log, api, services);
   void sync.requestSync();
   const stopWeeklyAdjustments = startWeeklyAdjustments(log, sync, services);

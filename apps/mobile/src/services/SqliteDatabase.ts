@@ -11,5 +11,12 @@ export interface SqliteConnection {
 /** Every driver must pass this to `drizzle`. */
 export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-/** With these settings, a commit survives the end of the process without waiting for the disk. */
-export const LOG_DATABASE_PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = normal;';
+export const LOG_DATABASE_PRAGMAS = [
+  // The change of one workout nearly fills a default page of 4 kB. This applies only to a new file.
+  'pragma page_size = 16384',
+  // With these two, a commit survives the end of the process without waiting for the disk.
+  'pragma journal_mode = wal',
+  'pragma synchronous = normal',
+  // 16 MB of cache holds one slice of an import.
+  'pragma cache_size = -16000',
+].join(';');

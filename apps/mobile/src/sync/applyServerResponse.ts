@@ -7,7 +7,7 @@ import { appendChange, deleteChange, readChange, type StoredChange } from '../da
 import { type Log, runWriteTransaction } from '../database/Log';
 import { changes } from '../database/tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
-import { rebuildRows } from './rebuildRows';
+import { rebuildRows } from '../database/rebuildRows';
 import { readSyncCursor, writeSyncCursor } from './syncCursor';
 
 function updateChange(database: SqliteDatabase, id: string, fields: Partial<StoredChange>): void {

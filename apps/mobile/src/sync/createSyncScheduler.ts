@@ -2,6 +2,7 @@ import type { Instant } from '@workout-meal-log/domain/dates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, ApiError } from '../api/createApiClient';
+import { rollBackInterruptedBatches } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import type { CoreServices } from '../services/CoreServices';
 import { pullChanges } from './pullChanges';
@@ -47,6 +48,8 @@ export function createSyncScheduler(
 
   async function pushAndPull(): Promise<void> {
     try {
+      // A rollback that failed on a full disk blocks the push until it is repeated.
+      await rollBackInterruptedBatches(log);
       await pushChanges(log, api);
       await pullChanges(log, api, (pullProgress) => status.setState({ pullProgress }));
       failureCount = 0;

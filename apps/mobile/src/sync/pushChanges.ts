@@ -11,6 +11,7 @@ import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { ApiClient } from '../api/createApiClient';
+import { readOpenBatchIds } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import { changes } from '../database/tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
@@ -24,6 +25,9 @@ interface PendingChange {
 }
 
 function readPendingPage(database: SqliteDatabase, afterLocalIndex: number): PendingChange[] {
+  // An open batch may still be rolled back, and later changes may depend on its rows.
+  if (readOpenBatchIds(database).length > 0) return [];
+
   const candidates = database
     .select({
       localIndex: changes.localIndex,

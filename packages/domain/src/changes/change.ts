@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { type Instant, instantSchema } from '../dates';
@@ -44,6 +45,9 @@ const changeEnvelopeSchema = z.object({
   undoesChangeId: idSchema.nullable(),
 });
 
+// A compiled schema validates the sets of a large import several times faster.
+const getRowSchema = memoize((entity: EntityName) => z.compile(ROW_SCHEMAS[entity]));
+
 function parseRow(
   envelope: z.infer<typeof changeEnvelopeSchema>,
   field: 'before' | 'after',
@@ -51,7 +55,7 @@ function parseRow(
 ): Change['after'] {
   if (envelope[field] === null) return null;
 
-  const { data: row, error } = ROW_SCHEMAS[envelope.entity].safeParse(envelope[field]);
+  const { data: row, error } = getRowSchema(envelope.entity).safeParse(envelope[field]);
   if (row?.id === envelope.entityId) return row;
 
   const message = error ? z.prettifyError(error) : `id must equal entityId ${envelope.entityId}`;

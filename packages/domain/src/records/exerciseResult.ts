@@ -11,23 +11,22 @@ export interface ExerciseResult {
   distanceM: number | null;
 }
 
+function findMaximum(sets: SetLog[], getValue: (set: SetLog) => number | null): number | null {
+  const maximum = sets.reduce((max, set) => Math.max(max, getValue(set) ?? 0), 0);
+  return maximum > 0 ? maximum : null;
+}
+
 export function computeExerciseResult(sets: SetLog[], exercise: ExerciseTraits): ExerciseResult {
   const workingSets = sets.filter(isWorkingSet);
-
-  function findMaximum(getValue: (set: SetLog) => number | null): number | null {
-    const maximum = workingSets.reduce((max, set) => Math.max(max, getValue(set) ?? 0), 0);
-    return maximum > 0 ? maximum : null;
-  }
-
   // The formula needs the whole load, which a set states only for an external load.
   const hasOneRepMax = exercise.loadType === 'external';
   return {
-    weightKg: findMaximum((set) => getSetValue(set, exercise, 'heaviest')),
+    weightKg: findMaximum(workingSets, (set) => getSetValue(set, exercise, 'heaviest')),
     oneRepMaxKg: hasOneRepMax
-      ? findMaximum((set) => estimateOneRepMax(set.weightKg ?? 0, set.reps ?? 0))
+      ? findMaximum(workingSets, (set) => estimateOneRepMax(set.weightKg ?? 0, set.reps ?? 0))
       : null,
-    reps: findMaximum((set) => set.reps),
-    durationSec: findMaximum((set) => set.durationSec),
-    distanceM: findMaximum((set) => set.distanceM),
+    reps: findMaximum(workingSets, (set) => set.reps),
+    durationSec: findMaximum(workingSets, (set) => set.durationSec),
+    distanceM: findMaximum(workingSets, (set) => set.distanceM),
   };
 }

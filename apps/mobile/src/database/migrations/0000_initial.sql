@@ -35,6 +35,10 @@ CREATE INDEX `changes_batch` ON `changes` (`batch_id`);--> statement-breakpoint
 CREATE INDEX `changes_created_at` ON `changes` (`created_at`,`batch_id`,`status`) WHERE "changes"."undoes_change_id" is null;--> statement-breakpoint
 CREATE INDEX `changes_actor` ON `changes` (`actor`,`created_at`,`batch_id`,`status`) WHERE "changes"."undoes_change_id" is null;--> statement-breakpoint
 CREATE INDEX `changes_undoes` ON `changes` (`undoes_change_id`) WHERE "changes"."undoes_change_id" is not null;--> statement-breakpoint
+CREATE TABLE `open_batches` (
+	`batch_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` integer NOT NULL,
@@ -230,7 +234,7 @@ CREATE TABLE `exercise_results` (
 	`distance_m` real
 );
 --> statement-breakpoint
-CREATE INDEX `exercise_results_workout` ON `exercise_results` (`workout_id`);--> statement-breakpoint
+CREATE INDEX `exercise_results_workout` ON `exercise_results` (`started_at`);--> statement-breakpoint
 CREATE INDEX `exercise_results_exercise` ON `exercise_results` (`exercise_id`,`date`,`started_at`);--> statement-breakpoint
 CREATE TABLE `personal_records` (
 	`category_key` text PRIMARY KEY NOT NULL,
@@ -258,7 +262,7 @@ CREATE TABLE `record_candidates` (
 	`achieved_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `record_candidates_workout` ON `record_candidates` (`workout_id`);--> statement-breakpoint
+CREATE INDEX `record_candidates_workout` ON `record_candidates` (`achieved_at`);--> statement-breakpoint
 CREATE INDEX `record_candidates_rank` ON `record_candidates` (`category_key`,`sort_value`,`achieved_at`);--> statement-breakpoint
 CREATE TABLE `sleep_nights` (
 	`id` text PRIMARY KEY NOT NULL,

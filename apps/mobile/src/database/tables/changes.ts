@@ -46,3 +46,6 @@ export const syncState = sqliteTable('sync_state', {
   cursor: integer().notNull(),
   hasCompletedFirstPull: integer({ mode: 'boolean' }).notNull(),
 });
+
+/** The batches that `commitInSlices` has begun and has neither completed nor rolled back. */
+export const openBatches = sqliteTable('open_batches', { batchId: text().primaryKey() });

@@ -1,4 +1,6 @@
 // Derived from the workouts by `updateRecordTables`. These tables are neither synced nor undone.
+// The rows of a workout are indexed by its start, not its id: an import arrives in time order, so
+// it appends to that index, whereas random ids would rewrite the whole index in every transaction.
 import { RECORD_METRICS } from '@workout-meal-log/domain/records';
 import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -18,7 +20,7 @@ export const exerciseResults = sqliteTable(
     distanceM: real(),
   },
   (table) => [
-    index('exercise_results_workout').on(table.workoutId),
+    index('exercise_results_workout').on(table.startedAt),
     index('exercise_results_exercise').on(table.exerciseId, table.date, table.startedAt),
   ],
 );
@@ -39,7 +41,7 @@ export const recordCandidates = sqliteTable(
   'record_candidates',
   { categoryKey: text().notNull(), sortValue: real().notNull(), ...recordColumns },
   (table) => [
-    index('record_candidates_workout').on(table.workoutId),
+    index('record_candidates_workout').on(table.achievedAt),
     index('record_candidates_rank').on(table.categoryKey, table.sortValue, table.achievedAt),
   ],
 );

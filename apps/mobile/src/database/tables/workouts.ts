@@ -1,11 +1,12 @@
 import {
   type HeartRateSample,
   type RoutePoint,
-  type SetLog,
   WORKOUT_SOURCES,
   WORKOUT_TYPES,
 } from '@workout-meal-log/domain/workouts';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { setListColumn } from '../setListColumn';
 
 export const workouts = sqliteTable(
   'workouts',
@@ -22,7 +23,7 @@ export const workouts = sqliteTable(
     kcal: real(),
     source: text({ enum: WORKOUT_SOURCES }).notNull(),
     sourceName: text(),
-    sets: text({ mode: 'json' }).$type<SetLog[]>().notNull(),
+    sets: setListColumn().notNull(),
   },
   (table) => [
     index('workouts_date').on(table.date, table.startedAt),

@@ -77,7 +77,7 @@ test('names the entry whose later edit blocks a batch undo', async () => {
 
   await pressButton('Undo all 2');
 
-  expect(screen.getByText(/can’t be undone for Soup,/)).toBeOnTheScreen();
+  expect(screen.getByText(/can’t be undone for Soup \(Today\),/)).toBeOnTheScreen();
 });
 
 test('undoes the rest of a blocked batch', async () => {

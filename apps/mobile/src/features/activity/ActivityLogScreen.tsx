@@ -23,7 +23,7 @@ import { useUndo } from './useUndo';
 
 export function ActivityLogScreen(): ReactNode {
   const { timeZone, formatRelativeDate } = useFormatter();
-  const { undoBatch, blockedUndoPrompt } = useUndo();
+  const { undoBatch, undoSheet } = useUndo();
   const [actor, setActor] = useState<Actor | null>(null);
   const { items: batches, loadNextPage } = usePagedLogQuery({
     key: ['batches', actor],
@@ -85,7 +85,7 @@ export function ActivityLogScreen(): ReactNode {
           />
         }
       />
-      {blockedUndoPrompt}
+      {undoSheet}
     </>
   );
 }

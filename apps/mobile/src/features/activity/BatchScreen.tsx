@@ -5,23 +5,20 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAccount } from '../../account/AccountContext';
-import { useLogAction } from '../../account/useCommit';
-import { useLogQuery } from '../../account/useLogQuery';
 import { usePagedLogQuery } from '../../account/usePagedLogQuery';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { useCloseScreen } from '../../components/screen/useCloseScreen';
-import { readBatchChanges } from '../../database/changeLog';
-import { redoChanges } from '../../database/undoChanges';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { spacing } from '../../theme/tokens';
-import { type ChangeItem, readBatchSummary, readChangePage } from './activityQueries';
+import { type ChangeItem, readChangePage } from './activityQueries';
 import { ChangeRow } from './ChangeRow';
 import { describeChange } from './descriptions/describeChange';
 import { DifferenceTable } from './DifferenceTable';
+import { ImportBatchRow } from './ImportBatchRow';
+import { useBatchSummary } from './useBatches';
 import { useDescriptionContext } from './useDescriptionContext';
 import { isUndoOffered, useUndo } from './useUndo';
 
@@ -40,34 +37,13 @@ function ChangeCard({ change, isUndone, onUndo }: ChangeItem & { onUndo?: () => 
   );
 }
 
-function RedoButton({ batchId }: { batchId: string }): ReactNode {
-  const { log } = useAccount();
-  const runLogAction = useLogAction();
-  const closeScreen = useCloseScreen();
-
-  function redoBatch(): void {
-    runLogAction(() => {
-      if (!redoChanges(log, readBatchChanges(log.database, batchId))) {
-        return { message: 'This was changed again, so it can’t be redone', isError: true };
-      }
-      closeScreen();
-      return { message: 'Redone' };
-    });
-  }
-
-  return <Button variant="secondary" icon={Redo2} label="Redo" onPress={redoBatch} />;
-}
-
 /** The before and after of every change in one batch. */
 export function BatchScreen({ route }: StaticScreenProps<{ batchId: string }>): ReactNode {
   const { batchId } = route.params;
   const { timeZone, formatRelativeDate } = useFormatter();
-  const { undoChange, undoBatch, blockedUndoPrompt } = useUndo();
-  const batch = useLogQuery({
-    key: ['batch', batchId],
-    dependsOn: ['changes'],
-    read: (database) => readBatchSummary(database, batchId),
-  });
+  const { undoChange, undoBatch, redoBatch, undoSheet } = useUndo();
+  const closeScreen = useCloseScreen();
+  const batch = useBatchSummary(batchId);
   const { items: storedItems, loadNextPage } = usePagedLogQuery({
     key: ['batchChanges', batchId],
     dependsOn: ['changes'],
@@ -87,6 +63,14 @@ export function BatchScreen({ route }: StaticScreenProps<{ batchId: string }>): 
       onPress={() => undoBatch(batchId)}
     />
   );
+  const redoButton = (
+    <Button
+      variant="secondary"
+      icon={Redo2}
+      label="Redo"
+      onPress={() => redoBatch(batchId, closeScreen)}
+    />
+  );
 
   return (
     <>
@@ -97,7 +81,14 @@ export function BatchScreen({ route }: StaticScreenProps<{ batchId: string }>): 
             subtitle={date ? formatRelativeDate(date) : undefined}
           />
         }
-        footer={batch?.isUndone ? <RedoButton batchId={batchId} /> : undoButton}
+        footer={batch?.isUndone ? redoButton : undoButton}
+        ListHeaderComponent={
+          batch?.importBatch && (
+            <Card style={styles.card}>
+              <ImportBatchRow importBatch={batch.importBatch} />
+            </Card>
+          )
+        }
         data={items}
         keyExtractor={({ change }) => change.id}
         onEndReached={loadNextPage}
@@ -108,7 +99,7 @@ export function BatchScreen({ route }: StaticScreenProps<{ batchId: string }>): 
           />
         )}
       />
-      {blockedUndoPrompt}
+      {undoSheet}
     </>
   );
 }

@@ -1,11 +1,18 @@
-import type { Actor, EntityName } from '@workout-meal-log/domain/changes';
-import { and, count, desc, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
+import {
+  type Actor,
+  type EntityName,
+  isChangeOf,
+  listLinkedChanges,
+} from '@workout-meal-log/domain/changes';
+import type { ImportBatch } from '@workout-meal-log/domain/importBatches';
+import { and, count, desc, eq, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { sumBy } from 'es-toolkit';
 
 import type { Page } from '../../account/usePagedLogQuery';
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { isChangeUndone, type StoredChange } from '../../database/changeLog';
+import { readOpenBatchIds } from '../../database/commitInSlices';
 import { changes } from '../../database/tables/changes';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
@@ -23,6 +30,14 @@ const MOVE_CHANGE_COUNT = 2;
 
 const isApplied = ne(changes.status, 'rejected');
 
+// The change that names the file of an import describes its batch, and is not one of its entries.
+const isAppliedEntry = and(isApplied, ne(changes.entity, 'importBatch'));
+
+export interface ImportBatchSummary extends ImportBatch {
+  /** `pending` while this phone writes the batch or rolls it back. */
+  status: 'pending' | 'applied' | 'undone';
+}
+
 /** The changes of one commit. */
 export interface BatchSummary {
   /** The first counted change. It has the batch's id, actor and time. */
@@ -33,6 +48,7 @@ export interface BatchSummary {
   /** Whether `mainChange` combines the two changes that move a night to another date. */
   isMove: boolean;
   isUndone: boolean;
+  importBatch: ImportBatchSummary | null;
 }
 
 export interface ChangeItem {
@@ -42,7 +58,8 @@ export interface ChangeItem {
 
 // A page runs each of these once for every batch.
 const getBatchStatements = cachePerDatabase((database) => {
-  const isInBatch = and(eq(changes.batchId, sql.placeholder('batchId')), isApplied);
+  const matchesBatchId = eq(changes.batchId, sql.placeholder('batchId'));
+  const isInBatch = and(matchesBatchId, isAppliedEntry);
   const undos = alias(changes, 'undos');
   const undoQuery = database
     .select({ id: undos.id })
@@ -56,6 +73,13 @@ const getBatchStatements = cachePerDatabase((database) => {
       .groupBy(changes.entity, changes.operation)
       .prepare(),
     selectFirstChange: database
+      .select()
+      .from(changes)
+      .where(matchesBatchId)
+      .orderBy(changes.localIndex)
+      .limit(1)
+      .prepare(),
+    selectFirstOfEntity: database
       .select()
       .from(changes)
       .where(and(isInBatch, eq(changes.entity, sql.placeholder('entity'))))
@@ -86,26 +110,40 @@ function readNightMove(database: SqliteDatabase, batchId: string): StoredChange 
   return isMove ? { ...save, operation: 'update', before: deletion.before } : null;
 }
 
+function readImportBatch(
+  database: SqliteDatabase,
+  batchId: string,
+  isUndone: boolean,
+): ImportBatchSummary | null {
+  const change = getBatchStatements(database).selectFirstChange.get({ batchId });
+  if (!change || !isChangeOf(change, 'importBatch') || !change.after) return null;
+
+  if (readOpenBatchIds(database).includes(batchId)) return { ...change.after, status: 'pending' };
+  return { ...change.after, status: isUndone ? 'undone' : 'applied' };
+}
+
 /** Returns `null` when no change of the batch was applied. */
 export function readBatchSummary(database: SqliteDatabase, batchId: string): BatchSummary | null {
-  const { selectGroups, selectFirstChange, selectChangeInEffect } = getBatchStatements(database);
+  const { selectGroups, selectFirstOfEntity, selectChangeInEffect } = getBatchStatements(database);
   const groups = selectGroups.all({ batchId });
   const countedGroups = groups.filter(
     (group) => !groups.some(({ entity }) => entity === PARENT_ENTITIES[group.entity]),
   );
   const [mainGroup] = countedGroups;
-  const mainChange = mainGroup && selectFirstChange.get({ batchId, entity: mainGroup.entity });
+  const mainChange = mainGroup && selectFirstOfEntity.get({ batchId, entity: mainGroup.entity });
   if (!mainChange) return null;
 
   const entryCount = sumBy(countedGroups, ({ changeCount }) => changeCount);
   const mayBeMove = mainChange.entity === 'sleepNight' && entryCount === MOVE_CHANGE_COUNT;
   const move = mayBeMove ? readNightMove(database, batchId) : null;
+  const isUndone = selectChangeInEffect.get({ batchId }) === undefined;
   return {
     mainChange: move ?? mainChange,
     entryCount: move ? 1 : entryCount,
     isMove: move !== null,
     isUniform: countedGroups.length === 1,
-    isUndone: selectChangeInEffect.get({ batchId }) === undefined,
+    isUndone,
+    importBatch: readImportBatch(database, batchId, isUndone),
   };
 }
 
@@ -137,12 +175,28 @@ export function readChangePage(
   return database
     .select()
     .from(changes)
-    .where(and(eq(changes.batchId, batchId), isApplied))
+    .where(and(eq(changes.batchId, batchId), isAppliedEntry))
     .orderBy(changes.localIndex)
     .limit(page.limit)
     .offset(page.offset)
     .all()
     .map((change) => ({ change, isUndone: isChangeUndone(database, change.id) }));
+}
+
+/** Returns the changes that can only be undone together with `change`, including it. */
+export function readLinkedChanges(database: SqliteDatabase, change: StoredChange): StoredChange[] {
+  // A workout shares its id with its samples. Only its plan, or a plan's workout, has another id.
+  const mayBeLinked =
+    change.entity === 'plannedWorkout'
+      ? undefined
+      : or(eq(changes.entityId, change.entityId), eq(changes.entity, 'plannedWorkout'));
+  const candidates = database
+    .select()
+    .from(changes)
+    .where(and(eq(changes.batchId, change.batchId), mayBeLinked))
+    .orderBy(changes.localIndex)
+    .all();
+  return listLinkedChanges(change, candidates);
 }
 
 export function readRejectedChanges(database: SqliteDatabase, limit: number): StoredChange[] {

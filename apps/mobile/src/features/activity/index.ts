@@ -1,1 +1,6 @@
+export { describeRow } from './descriptions/describeChange';
+export { ImportBatchRow } from './ImportBatchRow';
 export { activityRoutes } from './routes';
+export { useBatchSummary, useRecentBatches } from './useBatches';
+export { useDescriptionContext } from './useDescriptionContext';
+export { useUndo } from './useUndo';

@@ -1,85 +1,60 @@
-import { listLinkedChanges } from '@workout-meal-log/domain/changes';
 import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '../../account/AccountContext';
-import { useLogAction } from '../../account/useCommit';
-import { Button } from '../../components/Button';
-import { ModalSheet } from '../../components/sheet/ModalSheet';
-import { SheetMessage } from '../../components/sheet/Sheet';
-import { readBatchChanges, type StoredChange } from '../../database/changeLog';
-import { undoChanges, type UndoPlan } from '../../database/undoChanges';
-import { describeChange } from './descriptions/describeChange';
-import { useDescriptionContext } from './useDescriptionContext';
-
-const MAX_NAMED_ENTRY_COUNT = 3;
-
-interface BlockedUndoSheetProps {
-  plan: UndoPlan;
-  onUndoRest: () => void;
-  onClose: () => void;
-}
-
-function BlockedUndoSheet({ plan, onUndoRest, onClose }: BlockedUndoSheetProps): ReactNode {
-  const context = useDescriptionContext();
-  const { blockedChanges, undoableChanges } = plan;
-  const names = blockedChanges
-    .slice(0, MAX_NAMED_ENTRY_COUNT)
-    .map((change) => describeChange(change, context).name);
-  const unnamedCount = blockedChanges.length - names.length;
-  const nameList =
-    unnamedCount > 0
-      ? `${names.join(', ')} and ${context.formatNumber(unnamedCount)} more`
-      : names.join(', ');
-
-  return (
-    <ModalSheet
-      title="Changed again since"
-      onClose={onClose}
-      footer={
-        <>
-          {undoableChanges.length > 0 && <Button label="Undo the rest" onPress={onUndoRest} />}
-          <Button variant="secondary" label="Keep everything" onPress={onClose} />
-        </>
-      }
-    >
-      <SheetMessage>
-        This can’t be undone for {nameList}, because a later change would be lost. Undo that change
-        first.
-      </SheetMessage>
-    </ModalSheet>
-  );
-}
+import { useCancellableJob } from '../../account/useCancellableJob';
+import { useWriteErrorToast } from '../../account/useCommit';
+import { useShowToast } from '../../components/toast/ToastContext';
+import { readBatchReferences, type StoredChange } from '../../database/changeLog';
+import { redoInSlices, undoInSlices } from '../../database/undoInSlices';
+import type { UndoPlan } from '../../database/undoPlan';
+import { readLinkedChanges } from './activityQueries';
+import { UndoSheet } from './UndoSheet';
 
 interface UndoActions {
-  undoChange: (change: StoredChange) => void;
-  undoBatch: (batchId: string) => void;
-  /** Render this in the screen. It explains an undo that a later change blocks. */
-  blockedUndoPrompt: ReactNode;
+  undoChange: (change: StoredChange) => Promise<void>;
+  undoBatch: (batchId: string) => Promise<void>;
+  redoBatch: (batchId: string, onRedone: () => void) => Promise<void>;
+  /** Render this in the screen. It shows progress, and explains an undo that is blocked. */
+  undoSheet: ReactNode;
 }
 
 export function useUndo(): UndoActions {
   const { log } = useAccount();
-  const runLogAction = useLogAction();
+  const showToast = useShowToast();
+  const { jobState, runJob, cancelJob } = useCancellableJob(useWriteErrorToast());
   const [blockedPlan, setBlockedPlan] = useState<UndoPlan | null>(null);
 
-  function attemptUndo(changes: StoredChange[]): void {
-    runLogAction(() => {
-      const plan = undoChanges(log, changes);
+  function attemptUndo(changes: Pick<StoredChange, 'id'>[]): Promise<void> {
+    return runJob(async (options) => {
+      const plan = await undoInSlices(log, changes, options);
       const isBlocked = plan.blockedChanges.length > 0;
       setBlockedPlan(isBlocked ? plan : null);
-      return isBlocked ? null : { message: 'Undone' };
+      if (!isBlocked) showToast({ message: 'Undone' });
+    });
+  }
+
+  function redoBatch(batchId: string, onRedone: () => void): Promise<void> {
+    return runJob(async (options) => {
+      if (await redoInSlices(log, readBatchReferences(log.database, batchId), options)) {
+        onRedone();
+        showToast({ message: 'Redone' });
+      } else {
+        showToast({ message: 'This was changed again, so it can’t be redone', isError: true });
+      }
     });
   }
 
   return {
-    undoChange: (change) =>
-      attemptUndo(listLinkedChanges(change, readBatchChanges(log.database, change.batchId))),
-    undoBatch: (batchId) => attemptUndo(readBatchChanges(log.database, batchId)),
-    blockedUndoPrompt: blockedPlan && (
-      <BlockedUndoSheet
-        plan={blockedPlan}
-        onUndoRest={() => attemptUndo(blockedPlan.undoableChanges)}
-        onClose={() => setBlockedPlan(null)}
+    undoChange: (change) => attemptUndo(readLinkedChanges(log.database, change)),
+    undoBatch: (batchId) => attemptUndo(readBatchReferences(log.database, batchId)),
+    redoBatch,
+    undoSheet: (
+      <UndoSheet
+        jobState={jobState}
+        blockedPlan={blockedPlan}
+        onCancelJob={cancelJob}
+        onUndoRest={() => attemptUndo(blockedPlan?.undoableChanges ?? [])}
+        onKeepAll={() => setBlockedPlan(null)}
       />
     ),
   };

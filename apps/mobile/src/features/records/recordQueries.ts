@@ -11,6 +11,7 @@ import { omit } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { personalRecords, recordCandidates } from '../../database/tables/records';
+import { workouts } from '../../database/tables/workouts';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
 /** The `dependsOn` of every query that reads records or exercise results. */
@@ -28,7 +29,14 @@ const getStatements = cachePerDatabase((database) => {
     selectCandidates: database
       .select(omit(getTableColumns(recordCandidates), ['sortValue']))
       .from(recordCandidates)
-      .where(eq(recordCandidates.workoutId, sql.placeholder('workoutId')))
+      .innerJoin(
+        workouts,
+        and(
+          eq(workouts.startedAt, recordCandidates.achievedAt),
+          eq(workouts.id, recordCandidates.workoutId),
+        ),
+      )
+      .where(eq(workouts.id, sql.placeholder('workoutId')))
       .prepare(),
     selectEarlierBest: database
       .select({ value: recordCandidates.value })

@@ -104,3 +104,17 @@ test('removes the record of a custom exercise that becomes assisted', () => {
 
   expect(readHeaviest(log, exercise.id)).toBeNull();
 });
+
+test('moves a record with a workout that is moved twice in one commit', () => {
+  const workout = buildLiftWorkout('2026-06-01', 80);
+  const log = createWorkoutLog(workout);
+  const movedWorkout = { ...buildLiftWorkout('2026-06-02', 80), id: workout.id };
+  const finalWorkout = { ...buildLiftWorkout('2026-06-03', 80), id: workout.id };
+
+  commitChanges(log, [
+    draftSave('workout', workout, movedWorkout),
+    draftSave('workout', movedWorkout, finalWorkout),
+  ]);
+
+  expect(readExerciseRecords(log.database, 'bench-press')).toMatchObject([{ date: '2026-06-03' }]);
+});

@@ -1,34 +1,55 @@
-import { eq } from 'drizzle-orm';
+import type { Workout } from '@workout-meal-log/domain/workouts';
 import { uniq } from 'es-toolkit';
 
+import { readWorkoutIdsOfExercise } from '../../database/exerciseUsage';
 import type { RowWrite } from '../../database/Log';
 import { readRow } from '../../database/rows';
-import { exerciseResults } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 import { refreshRecord } from './refreshRecord';
 import { deleteWorkoutResults, insertWorkoutResults } from './workoutResults';
 
-function listAffectedWorkoutIds(database: SqliteDatabase, write: RowWrite): string[] {
-  if (write.entity === 'workout' || write.entity === 'workoutSamples') return [write.entityId];
-  if (write.entity !== 'customExercise') return [];
-  return database
-    .select({ workoutId: exerciseResults.workoutId })
-    .from(exerciseResults)
-    .where(eq(exerciseResults.exerciseId, write.entityId))
-    .all()
-    .map(({ workoutId }) => workoutId);
+/** A workout at the start and at the end of a transaction. */
+interface WorkoutVersions {
+  before: Workout | null;
+  after: Workout | null;
+}
+
+function isWorkoutWrite(write: RowWrite): write is RowWrite & WorkoutVersions {
+  return write.entity === 'workout';
+}
+
+/** Returns the workouts whose results depend on the written samples or custom exercise. */
+function listDependentWorkoutIds(database: SqliteDatabase, write: RowWrite): string[] {
+  if (write.entity === 'workoutSamples') return [write.entityId];
+  if (write.entity === 'customExercise') return readWorkoutIdsOfExercise(database, write.entityId);
+  return [];
+}
+
+function listAffectedWorkouts(database: SqliteDatabase, rowWrites: RowWrite[]): WorkoutVersions[] {
+  const versionsById = new Map<string, WorkoutVersions>();
+  for (const write of rowWrites.filter(isWorkoutWrite)) {
+    const { before } = versionsById.get(write.entityId) ?? write;
+    versionsById.set(write.entityId, { before, after: write.after });
+  }
+
+  for (const workoutId of rowWrites.flatMap((write) => listDependentWorkoutIds(database, write))) {
+    if (versionsById.has(workoutId)) continue;
+    const workout = readRow(database, 'workout', workoutId);
+    versionsById.set(workoutId, { before: workout, after: workout });
+  }
+  return [...versionsById.values()];
 }
 
 /** Returns the keys of the categories whose candidates were deleted or inserted. */
-function replaceWorkoutResults(database: SqliteDatabase, workoutId: string): string[] {
-  const deletedKeys = deleteWorkoutResults(database, workoutId);
-  const workout = readRow(database, 'workout', workoutId);
-  return workout ? [...deletedKeys, ...insertWorkoutResults(database, workout)] : deletedKeys;
+function replaceWorkoutResults(database: SqliteDatabase, workout: WorkoutVersions): string[] {
+  const deletedKeys = workout.before ? deleteWorkoutResults(database, workout.before) : [];
+  const insertedKeys = workout.after ? insertWorkoutResults(database, workout.after) : [];
+  return [...deletedKeys, ...insertedKeys];
 }
 
 /** The `CommitHandler` that keeps exercise results and records consistent with the workouts. */
 export function updateRecordTables(database: SqliteDatabase, rowWrites: RowWrite[]): void {
-  const workoutIds = uniq(rowWrites.flatMap((write) => listAffectedWorkoutIds(database, write)));
-  const categoryKeys = uniq(workoutIds.flatMap((id) => replaceWorkoutResults(database, id)));
-  for (const categoryKey of categoryKeys) refreshRecord(database, categoryKey);
+  const workouts = listAffectedWorkouts(database, rowWrites);
+  const categoryKeys = workouts.flatMap((workout) => replaceWorkoutResults(database, workout));
+  for (const categoryKey of uniq(categoryKeys)) refreshRecord(database, categoryKey);
 }

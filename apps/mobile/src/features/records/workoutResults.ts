@@ -13,7 +13,7 @@ import {
   isPerformedSet,
   type Workout,
 } from '@workout-meal-log/domain/workouts';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { prepareInsert, readRow } from '../../database/rows';
@@ -29,8 +29,15 @@ const UNKNOWN_EXERCISE: ExerciseTraits = {
 
 const getStatements = cachePerDatabase((database) => {
   const workoutId = sql.placeholder('workoutId');
-  const matchesCandidate = eq(recordCandidates.workoutId, workoutId);
-  const matchesResult = eq(exerciseResults.workoutId, workoutId);
+  const startedAt = sql.placeholder('startedAt');
+  const matchesCandidate = and(
+    eq(recordCandidates.achievedAt, startedAt),
+    eq(recordCandidates.workoutId, workoutId),
+  );
+  const matchesResult = and(
+    eq(exerciseResults.startedAt, startedAt),
+    eq(exerciseResults.workoutId, workoutId),
+  );
   return {
     selectCategoryKeys: database
       .select({ categoryKey: recordCandidates.categoryKey })
@@ -82,10 +89,11 @@ export function insertWorkoutResults(database: SqliteDatabase, workout: Workout)
 }
 
 /** Deletes what `insertWorkoutResults` inserted; returns the category keys of the deleted rows. */
-export function deleteWorkoutResults(database: SqliteDatabase, workoutId: string): string[] {
+export function deleteWorkoutResults(database: SqliteDatabase, workout: Workout): string[] {
+  const workoutKey = { workoutId: workout.id, startedAt: workout.startedAt };
   const { selectCategoryKeys, deleteCandidates, deleteResults } = getStatements(database);
-  const candidates = selectCategoryKeys.all({ workoutId });
-  deleteCandidates.run({ workoutId });
-  deleteResults.run({ workoutId });
+  const candidates = selectCategoryKeys.all(workoutKey);
+  deleteCandidates.run(workoutKey);
+  deleteResults.run(workoutKey);
   return candidates.map(({ categoryKey }) => categoryKey);
 }

@@ -69,13 +69,20 @@ function summarizeDifference({ label, before, after }: FieldDifference): string 
   return before !== '' && after !== '' && fitsInline ? text : label;
 }
 
+export function describeRow<Entity extends EntityName>(
+  entity: Entity,
+  row: RowByEntity[Entity],
+  context: DescriptionContext,
+): RowDescription {
+  return ROW_DESCRIBERS[entity](row, context);
+}
+
 export function describeChange<Entity extends EntityName>(
   change: Change<Entity>,
   context: DescriptionContext,
 ): ChangeDescription {
-  const describeRow = ROW_DESCRIBERS[change.entity];
-  const before = change.before && describeRow(change.before, context);
-  const after = change.after && describeRow(change.after, context);
+  const before = change.before && describeRow(change.entity, change.before, context);
+  const after = change.after && describeRow(change.entity, change.after, context);
   const row = after ?? before;
   invariant(row, `Change ${change.id} has neither before nor after`);
 
@@ -97,5 +104,5 @@ export function describeBatch(batch: BatchSummary, context: DescriptionContext):
     context.formatNumber(batch.entryCount),
     description.pluralName,
   );
-  return { ...description, title, summary: '' };
+  return { ...description, title, summary: batch.importBatch?.fileName ?? '' };
 }

@@ -7,11 +7,11 @@ import {
 import { and, desc, eq } from 'drizzle-orm';
 import { isEqual, uniqBy } from 'es-toolkit';
 
-import { cachePerDatabase } from '../database/cachePerDatabase';
-import { matchesRowReference } from '../database/changeLog';
-import type { RowWrite } from '../database/Log';
-import { readRow, writeRow } from '../database/rows';
-import { changes } from '../database/tables/changes';
+import { cachePerDatabase } from './cachePerDatabase';
+import { matchesRowReference } from './changeLog';
+import type { RowWrite } from './Log';
+import { readRow, writeRow } from './rows';
+import { changes } from './tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 
 const getStatements = cachePerDatabase((database) => ({
@@ -44,7 +44,8 @@ export function rebuildRows(database: SqliteDatabase, references: RowReference[]
     const after = computeRow(database, { entity, entityId });
     if (isEqual(before, after)) return [];
 
-    writeRow(database, { entity, entityId }, after);
-    return [{ entity, entityId, before, after }];
+    const write = { entity, entityId, before, after };
+    writeRow(database, write);
+    return [write];
   });
 }
