@@ -1,6 +1,6 @@
-// SCAFFOLD
 import type { ImportServices } from '../../services/ImportServices';
+import { pickFile } from './pickFile';
 
 export function createNativeImportServices(): ImportServices {
-  return {};
+  return { pickFile };
 }

@@ -1,4 +1,3 @@
-// SCAFFOLD
 import { ImportScreen } from './ImportScreen';
 
 export const importRoutes = { Import: ImportScreen };

@@ -1,4 +1,4 @@
-export { formatDateRange } from './calendar/formatDateRange';
+export { formatDateRange } from '../../formatting/formatDateRange';
 export { describeTemplate } from './describePlan';
 export { planRoutes } from './routes';
 export { TemplateDetails } from './steps/TemplateDetails';

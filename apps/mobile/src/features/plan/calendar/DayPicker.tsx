@@ -13,7 +13,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { CalendarGrid } from './CalendarGrid';
-import { formatDateRange } from './formatDateRange';
+import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useCalendarDays } from './useCalendarDays';
 
 const PAGE_DAY_COUNT = 4 * DAYS_PER_WEEK;

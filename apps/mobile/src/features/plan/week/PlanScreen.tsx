@@ -20,7 +20,7 @@ import { useScrollIntoView } from '../../../components/screen/useScrollIntoView'
 import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { CalendarGrid } from '../calendar/CalendarGrid';
-import { formatDateRange } from '../calendar/formatDateRange';
+import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useCalendarDays } from '../calendar/useCalendarDays';
 import { RoutinesSection } from '../routines/RoutinesSection';
 import { DayListCard } from './DayListCard';

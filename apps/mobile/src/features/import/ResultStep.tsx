@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ImportSummary } from '@workout-meal-log/domain/import';
+import Check from 'lucide-react-native/icons/check';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { useCloseScreen } from '../../components/screen/useCloseScreen';
+import { formatDateRange } from '../../formatting/formatDateRange';
+import { useFormatter } from '../../formatting/FormatterContext';
+import { joinDetails } from '../../formatting/joinDetails';
+import { ImportBatchRow, useBatchSummary, useUndo } from '../activity';
+import { formatEntryCount } from './formatEntryCount';
+import { ImportStep } from './ImportStep';
+
+function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: boolean }): ReactNode {
+  const formatter = useFormatter();
+  const countText = formatEntryCount(summary, formatter);
+  if (isUndone) {
+    return (
+      <EmptyState
+        icon={Undo2}
+        title="Import undone"
+        message={`Removed ${countText} from your log.`}
+      />
+    );
+  }
+
+  const details = joinDetails([
+    summary.setCount > 0 && formatter.formatCount(summary.setCount, 'set'),
+    summary.dateRange && formatDateRange(summary.dateRange, formatter),
+  ]);
+  return <EmptyState icon={Check} title={`Imported ${countText}`} message={details} />;
+}
+
+interface ResultStepProps {
+  batchId: string;
+  summary: ImportSummary;
+  onChooseFile: () => void;
+}
+
+export function ResultStep({ batchId, summary, onChooseFile }: ResultStepProps): ReactNode {
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const { undoBatch, undoSheet } = useUndo();
+  const importBatch = useBatchSummary(batchId)?.importBatch;
+
+  return (
+    <ImportStep
+      footer={
+        <>
+          {importBatch?.status === 'applied' && (
+            <Button
+              variant="secondary"
+              icon={Undo2}
+              label="Undo import"
+              onPress={() => undoBatch(batchId)}
+            />
+          )}
+          <Button label="Done" onPress={closeScreen} />
+        </>
+      }
+    >
+      <Outcome summary={summary} isUndone={importBatch?.status === 'undone'} />
+      <ListCard>
+        {importBatch && (
+          <ImportBatchRow
+            importBatch={importBatch}
+            onPress={() => navigation.navigate('ActivityBatch', { batchId })}
+          />
+        )}
+        <ListRow
+          leading={<IconBadge icon={FilePlus} />}
+          title="Import another file"
+          subtitle="Only new entries are added"
+          onPress={onChooseFile}
+        />
+      </ListCard>
+      {undoSheet}
+    </ImportStep>
+  );
+}
