@@ -57,7 +57,11 @@ function checkSuggestedMapping({ formatName, mapping, columns }: ImportFile): vo
   const assignments = compact(
     mapping.fields.map((field, index) => field && `${columns[index]?.header ?? ''} = ${field}`),
   );
-  if (assignments.length < columns.length / 2) throw new Error(UNKNOWN_FORMAT_MESSAGE);
+  if (assignments.length < columns.length / 2) {
+    throw new Error(
+      `${UNKNOWN_FORMAT_MESSAGE} Known columns: ${assignments.join(', ') || 'none'}.`,
+    );
+  }
   console.error(`Not a known export. Read as ${mapping.kind}: ${assignments.join(', ')}.`);
 }
 

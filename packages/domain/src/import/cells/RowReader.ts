@@ -34,7 +34,10 @@ export class RowReader {
   }
 
   getCell(field: ImportField): string {
-    const parser = this.parsers.get(field);
+    return this.getColumnCell(this.parsers.get(field));
+  }
+
+  private getColumnCell(parser: ColumnParser | undefined): string {
     return parser ? (this.cells[parser.index]?.trim() ?? '') : '';
   }
 
@@ -55,7 +58,8 @@ export class RowReader {
 
   /** Returns the cell as `normalizeLabel` does. */
   readLabel(field: ImportField): string {
-    return this.parsers.get(field)?.parseLabel(this.getCell(field)) ?? '';
+    const parser = this.parsers.get(field);
+    return parser?.parseLabel(this.getColumnCell(parser)) ?? '';
   }
 
   readBoolean(field: ImportField): boolean {
@@ -78,7 +82,7 @@ export class RowReader {
   /** Returns the value in the stored unit. Exports write 0 for "not recorded", so 0 is `null`. */
   readQuantity(field: ImportField, { dimension, range, unitField }: QuantityRule): number | null {
     const parser = this.parsers.get(field);
-    const cell = this.getCell(field);
+    const cell = this.getColumnCell(parser);
     if (!parser || cell === '') return null;
     const terms = parser.parseTerms(cell);
     if (!terms) return isMissingValue(cell) ? null : this.rejectCell(field, 'is not a number');

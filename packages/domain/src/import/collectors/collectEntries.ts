@@ -2,7 +2,6 @@ import type { CustomExercise } from '../../exercises';
 import { createColumnParsers, type MappedTable } from '../cells/columnParsers';
 import { RowReader } from '../cells/RowReader';
 import { createTimestampResolver } from '../cells/timestamps';
-import type { CsvRow } from '../csv/parseRows';
 import type { ImportKind } from '../mapping/fields';
 import { addIgnoredRows, addProblem, createEmptyReport, type ImportReport } from '../report';
 import { type ImportTask, SLICE_ROW_COUNT } from '../task';
@@ -23,7 +22,11 @@ const COLLECTOR_FACTORIES: Record<ImportKind, (context: CollectorContext) => Col
 };
 
 /** An unquoted delimiter or a stray quote may have moved values under the wrong headers. */
-function checkAlignment({ cells, hasStrayQuote }: CsvRow, columnCount: number): RowOutcome | null {
+function checkAlignment(
+  cells: string[],
+  hasStrayQuote: boolean,
+  columnCount: number,
+): RowOutcome | null {
   if (cells.length === columnCount) return null;
   if (hasStrayQuote) {
     return { status: 'unreadable', cause: 'A stray quotation mark mixes up the values from here.' };
@@ -67,7 +70,8 @@ export function* collectEntries(
     if (index % SLICE_ROW_COUNT === 0) yield index / rows.length;
     const cells = preset?.hasUnquotedText ? rejoinUnquotedCells(row.cells, mapping) : row.cells;
     const reader = new RowReader(cells, parsers);
-    const outcome = checkAlignment({ ...row, cells }, columnCount) ?? collector.addRow(reader);
+    const outcome =
+      checkAlignment(cells, row.hasStrayQuote, columnCount) ?? collector.addRow(reader);
     reportRow(report, row.lineNumber, outcome, reader.causes);
   }
 

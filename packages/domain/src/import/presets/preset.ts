@@ -3,7 +3,7 @@ import type { HeadersByField } from '../mapping/matchHeaders';
 import type { Answer } from '../questions';
 
 /** A column that is identified by its index and by the form of its first value. */
-export type LayoutColumn = [field: ImportField | null, valuePattern: RegExp];
+type LayoutColumn = [field: ImportField | null, valuePattern: RegExp];
 
 /** A known export. What a file itself states takes precedence over the defaults here. */
 export interface Preset {
