@@ -1,4 +1,5 @@
 export { assertImportFileSize, ImportFileError, MAX_IMPORT_FILE_BYTES } from './csv/fileChecks';
+export { createExerciseFinder, createExerciseSuggester } from './exercises/exerciseNames';
 export type { UnmatchedExercise } from './exercises/resolveExercises';
 export * from './importDrafts';
 export { assignField, type ColumnMapping, type ImportColumn } from './mapping/columnMapping';

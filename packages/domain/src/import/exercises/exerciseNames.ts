@@ -1,6 +1,6 @@
 import { memoize, orderBy, partition, union } from 'es-toolkit';
 
-import type { Exercise } from '../../exercises';
+import { type Exercise, findExerciseByName } from '../../exercises';
 import { normalizeLabel } from '../cells/text';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -31,6 +31,21 @@ export function createSpellingKey(name: string): string {
     EQUIPMENT_WORDS.has(word),
   );
   return [...otherWords, ...equipmentWords].join('');
+}
+
+/** Returns a function that finds one of `exercises` by any spelling of its name or an alias. */
+export function createExerciseFinder(
+  exercises: readonly Exercise[],
+): (name: string) => Exercise | undefined {
+  // Names come last, so that they replace an alias with the same key.
+  const exercisesByKey = new Map([
+    ...exercises.flatMap((exercise) =>
+      exercise.aliases.map((alias) => [createSpellingKey(alias), exercise] as const),
+    ),
+    ...exercises.map((exercise) => [createSpellingKey(exercise.name), exercise] as const),
+  ]);
+  return (name) =>
+    findExerciseByName(exercises, name) ?? exercisesByKey.get(createSpellingKey(name));
 }
 
 /** Returns the share of common words, or 0 when only the equipment is the same. */

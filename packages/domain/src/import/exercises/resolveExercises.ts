@@ -1,18 +1,13 @@
 import { flatten, groupBy, orderBy } from 'es-toolkit';
 
-import {
-  createExerciseCatalog,
-  type CustomExercise,
-  type Exercise,
-  findExerciseByName,
-} from '../../exercises';
+import { createExerciseCatalog, type CustomExercise, type Exercise } from '../../exercises';
 import type { ImportTask } from '../task';
 import {
   createCustomExercise,
   deriveCustomExerciseId,
   type ExerciseUsage,
 } from './createCustomExercise';
-import { createExerciseSuggester, createSpellingKey } from './exerciseNames';
+import { createExerciseFinder, createExerciseSuggester, createSpellingKey } from './exerciseNames';
 
 export interface UnmatchedExercise {
   /** The exercise that is created unless the user matches the name to an existing one. */
@@ -29,20 +24,6 @@ function mergeSpellings(usages: ExerciseUsage[]): ExerciseUsage[] {
     name: spellings[0]?.name ?? '',
     sets: flatten(spellings.map(({ sets }) => sets)),
   }));
-}
-
-function createExerciseFinder(
-  exercises: readonly Exercise[],
-): (name: string) => Exercise | undefined {
-  // Names come last, so that they replace an alias with the same key.
-  const exercisesByKey = new Map([
-    ...exercises.flatMap((exercise) =>
-      exercise.aliases.map((alias) => [createSpellingKey(alias), exercise] as const),
-    ),
-    ...exercises.map((exercise) => [createSpellingKey(exercise.name), exercise] as const),
-  ]);
-  return (name) =>
-    findExerciseByName(exercises, name) ?? exercisesByKey.get(createSpellingKey(name));
 }
 
 /**
