@@ -7,7 +7,7 @@ import {
 import { invariant } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
-import { buildRunStep } from '../builders/player';
+import { buildHoldStep, buildRunStep } from '../builders/player';
 import { disableWrites, readAllRows } from '../support/testLog';
 import { createWatchPair, startSharedWorkout, type WatchPair } from '../support/watchPair';
 
@@ -160,6 +160,20 @@ describe('Finish on the watch', () => {
     pair.deliverSnapshot();
 
     expect(pair.getWatch().pendingEvents).toMatchObject([{ type: 'finish' }]);
+  });
+
+  test('does not log the holds that the phone’s timers completed after it', () => {
+    const pair = startSharedWorkout({ type: 'hold', steps: [buildHoldStep(3)] });
+    pair.tapWatch({ type: 'play' });
+    pair.synchronize();
+    pair.advanceClock(20);
+    pair.tapWatch({ type: 'finish' });
+    pair.advanceClock(DAY_SEC);
+    pair.tapPhone({ type: 'tick' });
+
+    pair.synchronize();
+
+    expect(listLoggedSetStates(pair)).toEqual([[true, false, false]]);
   });
 
   test('logs the distance and energy of a run', () => {

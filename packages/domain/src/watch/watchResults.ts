@@ -7,14 +7,25 @@ import {
   type PlayerState,
   stopWorkout,
 } from '../player';
+import { updateSets } from '../player/updateSteps';
 import { DURATION_RANGE_SEC, type SetLog, type Workout } from '../workouts';
 import { listChangedSets } from './mergeWatchEvent';
 import type { WatchEvent } from './messages';
+import { getWatchElapsedSec } from './workoutActions';
+
+/** Reopens the timed sets that the phone's timers went on to complete after the watch had finished. */
+function reopenUnperformedSets(state: PlayerState, { workout, atMs }: WatchEvent): PlayerState {
+  const hasLaterSets = state.lastSetElapsedSec > getWatchElapsedSec(workout, atMs);
+  if (!hasLaterSets || !workout.progress.isAutoAdvancing) return state;
+  const unperformedSets = workout.sets.filter(({ isTimed, status }) => isTimed && status !== 'done');
+  const setIds = unperformedSets.map(({ id }) => id);
+  return updateSets(state, setIds, { status: 'pending', measured: null });
+}
 
 /** Returns the workout that a `finish` event logs. `state` already includes the event's sets. */
 export function createWatchFinishedWorkout(state: PlayerState, event: WatchEvent): Workout {
   // The watch has already completed the set that was under way.
-  const stoppedState = stopWorkout({ ...state, timer: null }, event.atMs);
+  const stoppedState = stopWorkout({ ...reopenUnperformedSets(state, event), timer: null }, event.atMs);
   const workout = createFinishedWorkout(stoppedState, event.atMs);
   const hasLongerDistance =
     isEnduranceType(state.type) && event.distanceM > (workout.distanceM ?? 0);

@@ -16,8 +16,8 @@ async function renderCompletedWorkout() {
   await fireEventAsync.press(await screen.findByRole('switch', { name: 'Apple Health' }));
   await pressButton('Back');
   await setWatchLink(app.services, 'inRange');
-  await app.advanceClock(600);
   await pressButton('Complete set');
+  await app.advanceClock(600);
   return app;
 }
 

@@ -21,7 +21,9 @@ export function describeWatchEntry(
     set.durationSec !== null && formatter.formatStopwatch(set.durationSec),
     describeIntensity({ ...step, effort: null }, type, formatter),
   ]);
-  return isEnduranceType(type)
-    ? { title: describeInterval(step, exercise), position: describeSetIndex(entry), target }
-    : { title: exercise.name, position: describeSetPosition(entry), target };
+  if (!isEnduranceType(type)) {
+    return { title: exercise.name, position: describeSetPosition(entry), target };
+  }
+  const position = step.sets.length > 1 ? describeSetIndex(entry) : '';
+  return { title: describeInterval(step, exercise), position, target };
 }
