@@ -3,6 +3,7 @@ export { mergeWatchEvent } from './mergeWatchEvent';
 export * from './messages';
 export * from './toPlayerState';
 export { getWatchUnits, toWatchWorkout, type WatchSetText } from './toWatchWorkout';
+export * from './watchResults';
 export {
   INITIAL_WATCH_STATE,
   listSendableEvents,
@@ -18,4 +19,3 @@ export {
   getCurrentSet,
   getWatchElapsedSec,
 } from './workoutActions';
-export * from './watchResults';

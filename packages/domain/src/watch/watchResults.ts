@@ -17,7 +17,9 @@ import { getWatchElapsedSec } from './workoutActions';
 function reopenUnperformedSets(state: PlayerState, { workout, atMs }: WatchEvent): PlayerState {
   const hasLaterSets = state.lastSetElapsedSec > getWatchElapsedSec(workout, atMs);
   if (!hasLaterSets || !workout.progress.isAutoAdvancing) return state;
-  const unperformedSets = workout.sets.filter(({ isTimed, status }) => isTimed && status !== 'done');
+  const unperformedSets = workout.sets.filter(
+    ({ isTimed, status }) => isTimed && status !== 'done',
+  );
   const setIds = unperformedSets.map(({ id }) => id);
   return updateSets(state, setIds, { status: 'pending', measured: null });
 }
@@ -25,7 +27,10 @@ function reopenUnperformedSets(state: PlayerState, { workout, atMs }: WatchEvent
 /** Returns the workout that a `finish` event logs. `state` already includes the event's sets. */
 export function createWatchFinishedWorkout(state: PlayerState, event: WatchEvent): Workout {
   // The watch has already completed the set that was under way.
-  const stoppedState = stopWorkout({ ...reopenUnperformedSets(state, event), timer: null }, event.atMs);
+  const stoppedState = stopWorkout(
+    { ...reopenUnperformedSets(state, event), timer: null },
+    event.atMs,
+  );
   const workout = createFinishedWorkout(stoppedState, event.atMs);
   const hasLongerDistance =
     isEnduranceType(state.type) && event.distanceM > (workout.distanceM ?? 0);

@@ -1,9 +1,9 @@
 export { startPlayerDriver } from './driver/startPlayerDriver';
 export { usePlannedIdInProgress } from './hooks/usePlayerState';
+export { createLogReaders } from './logReaders';
 export { playerRoutes } from './routes';
 export { ResumeBar } from './start/ResumeBar';
 export { useStartWorkout } from './start/useStartWorkout';
-export { createLogReaders } from './logReaders';
 export { getPlayerStore } from './store/playerStore';
 export { applyWatchEvent } from './watch/applyWatchEvent';
 export { createSnapshotContent, type SnapshotContent } from './watch/createSnapshotContent';

@@ -6,8 +6,8 @@ import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { FinishButton } from '../finish/FinishButton';
 import { useNowMs } from '../../../services/useNowMs';
+import { FinishButton } from '../finish/FinishButton';
 import { WatchIndicator } from '../watch/WatchIndicator';
 import { StepProgress } from './StepProgress';
 

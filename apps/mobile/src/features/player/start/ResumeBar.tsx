@@ -15,10 +15,10 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
+import { useNowMs } from '../../../services/useNowMs';
 import { radius, size, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { DiscardSheet } from '../finish/DiscardSheet';
-import { useNowMs } from '../../../services/useNowMs';
 import { usePlayerState } from '../hooks/usePlayerState';
 import { useOpenPlayer } from './useStartWorkout';
 

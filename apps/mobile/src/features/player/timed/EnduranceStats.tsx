@@ -15,9 +15,9 @@ import { Row } from '../../../components/Stack';
 import { Statistic } from '../../../components/Statistic';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { getPaceDisplay } from '../../../formatting/intensity';
+import { useNowMs } from '../../../services/useNowMs';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { useNowMs } from '../../../services/useNowMs';
 
 /** Takes half of its row, so that a changing value moves nothing. */
 function LiveStatistic(props: { label: string; value: string }): ReactNode {

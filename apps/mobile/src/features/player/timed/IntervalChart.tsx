@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useNowMs } from '../../../services/useNowMs';
 import { applyOpacity } from '../../../theme/colors';
 import { opacity, radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { useNowMs } from '../../../services/useNowMs';
 import { type IntervalBar, listIntervalBars } from './intervalBars';
 
 const MAX_BAR_HEIGHT = 48;

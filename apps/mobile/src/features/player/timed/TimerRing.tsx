@@ -11,9 +11,9 @@ import { ProgressRing } from '../../../components/progress/ProgressRing';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
+import { useNowMs } from '../../../services/useNowMs';
 import { motion, spacing } from '../../../theme/tokens';
 import { maxFontSizeMultiplier } from '../../../theme/typography';
-import { useNowMs } from '../../../services/useNowMs';
 import { describeDial } from './describeDial';
 
 const DIAMETER = 264;

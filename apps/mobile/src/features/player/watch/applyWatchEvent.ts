@@ -10,8 +10,8 @@ import {
   type WatchReceipt,
 } from '@workout-meal-log/domain/watch';
 
-import { commitChanges } from '../../../database/commitChanges';
 import { hasRowHistory } from '../../../database/changeLog';
+import { commitChanges } from '../../../database/commitChanges';
 import type { Log } from '../../../database/Log';
 import { readRow } from '../../../database/rows';
 import { saveActiveWorkout } from '../store/activeWorkoutQueries';
