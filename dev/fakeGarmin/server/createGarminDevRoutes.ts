@@ -24,6 +24,7 @@ export function createGarminDevRoutes(services: ServerServices, fakeGarmin: Fake
   routes.get('/:userId', (context) => {
     const account = getAccount(fakeGarmin.state, context.req.param('userId'));
     return context.json({
+      id: account.id,
       isRegistered: account.tokens !== null,
       permissions: account.permissions,
       calendar: listCalendarEntries(account),

@@ -17,11 +17,11 @@ const { config, clock, tokenStore } = previewCoreServices;
 
 // The panel uses the browser's fetch, so that it works while the fake device is offline.
 const connection = { config, fetch: window.fetch.bind(window) };
-const api = createApiClient(connection);
+export const api = createApiClient(connection);
 
 const sentCodesSchema = z.array(z.object({ email: z.string(), code: z.string() }));
 
-async function readSession(): Promise<Session | null> {
+export async function readSession(): Promise<Session | null> {
   const storedSession = await tokenStore.read();
   return storedSession === null ? null : sessionSchema.parse(JSON.parse(storedSession));
 }

@@ -62,6 +62,18 @@ test('keeps a failed job for a retry, without its error', async ({ server: { ser
   expect(rows).toEqual([{ state: 'retry', output: null }]);
 });
 
+test('queues a job on its schedule', async ({ server: { services } }) => {
+  const { keys, handler } = createRecordingHandler();
+
+  const workers = await startJobWorkers(services, [
+    { ...handler, name: 'maintainGarminLinks', cron: '* * * * *' },
+  ]);
+  await vi.waitUntil(() => keys.length > 0, { timeout: 60_000 });
+  await workers.stop();
+
+  expect(keys).toEqual(['']);
+});
+
 test('runs each job once when two instances poll', async ({ server: { services } }) => {
   const { keys, handler } = createRecordingHandler();
   await enqueueJobs(services.database, JOB_NAME, range(20).map(String));

@@ -1,3 +1,3 @@
-// SCAFFOLD
+import { GarminScreen } from './GarminScreen';
 
-export const garminRoutes = {};
+export const garminRoutes = { Garmin: GarminScreen };

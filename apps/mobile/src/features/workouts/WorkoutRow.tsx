@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import type { ReactNode } from 'react';
 
+import { GarminAttribution } from '../../components/GarminAttribution';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/list/ListRow';
 import { WORKOUT_TYPE_ICONS } from '../../components/workoutTypes';
@@ -30,6 +31,8 @@ export function WorkoutRow({ workout, startFormat = 'date' }: WorkoutRowProps): 
       subtitle={`${start} · ${formatter.formatDuration(workout.durationSec)}`}
       value={describeWorkoutTotal(workout, getExercise, formatter)}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
-    />
+    >
+      <GarminAttribution workout={workout} />
+    </ListRow>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLogQuery } from '../../../account/useLogQuery';
 import { Badge } from '../../../components/Badge';
+import { GarminAttribution } from '../../../components/GarminAttribution';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/list/ListRow';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -41,7 +42,9 @@ export function LoggedWorkoutRow({ workout }: { workout: Workout }): ReactNode {
       }
       hasChevron={false}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
-    />
+    >
+      <GarminAttribution workout={workout} />
+    </ListRow>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { compareWorkouts } from '@workout-meal-log/domain/coach';
 import type { Workout } from '@workout-meal-log/domain/workouts';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy, union, uniq } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -33,6 +33,7 @@ function Comparison({ earlierWorkout, laterWorkout, onSelect }: ComparisonProps)
   const later = useSession(laterWorkout);
   const { headline, sleepSummary } = compareWorkouts(earlier, later, { units, getExercise });
   const subtitle = uniq([earlierWorkout.title, laterWorkout.title]).join(' and ');
+  const attribution = union(earlier.garminAttributions, later.garminAttributions).join(' and ');
 
   return (
     <Screen header={<NavigationBar title="Compare" subtitle={subtitle} />}>
@@ -41,6 +42,11 @@ function Comparison({ earlierWorkout, laterWorkout, onSelect }: ComparisonProps)
           {headline}
         </Text>
         <Text color="textSecondary">{sleepSummary}</Text>
+        {attribution !== '' && (
+          <Text variant="footnote" color="textSecondary">
+            Includes data from {attribution}
+          </Text>
+        )}
       </Column>
       <ComparisonTable earlier={earlier} later={later} onSelect={onSelect} />
       <HeartRateComparison earlier={earlier} later={later} />

@@ -1,4 +1,5 @@
 import type { SessionRecord } from '@workout-meal-log/domain/coach';
+import { getGarminAttribution } from '@workout-meal-log/domain/garmin';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -15,6 +16,7 @@ import { listWorkoutStats, type WorkoutStat } from '../workoutDetail/workoutStat
 export interface Session extends SessionRecord {
   heartRateSummary: HeartRateSummary | null;
   stats: WorkoutStat[];
+  garminAttributions: string[];
 }
 
 export interface SessionPair {
@@ -23,7 +25,9 @@ export interface SessionPair {
 }
 
 export function useSession(workout: Workout): Session {
-  const heartRates = useRow('workoutSamples', workout.id)?.heartRates;
+  const samples = useRow('workoutSamples', workout.id);
+  const heartRates = samples?.heartRates;
+  const garminAttributions = compact(compact([workout, samples]).map(getGarminAttribution));
   const nights = compact([useNight(workout.date)]);
   const heartRateSummary = useMemo(
     () => (heartRates?.length ? summarizeHeartRate(heartRates) : null),
@@ -35,5 +39,12 @@ export function useSession(workout: Workout): Session {
       label: 'Heart rate',
       value: `${heartRateSummary.averageBpm}${NO_BREAK_SPACE}bpm`,
     });
-  return { workout, heartRates: heartRates ?? [], nights, heartRateSummary, stats };
+  return {
+    workout,
+    heartRates: heartRates ?? [],
+    nights,
+    heartRateSummary,
+    stats,
+    garminAttributions,
+  };
 }

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { getGarminAttribution } from '@workout-meal-log/domain/garmin';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +18,7 @@ export function WorkoutRouteScreen({ route }: StaticScreenProps<{ workoutId: str
   return (
     <Column flex={1}>
       <FloatingHeader>
-        <NavigationBar dismissIcon="close" />
+        <NavigationBar dismissIcon="close" title={getGarminAttribution(samples) ?? undefined} />
       </FloatingHeader>
       <WorkoutMap route={samples.route} topInset={insets.top} isInteractive />
     </Column>

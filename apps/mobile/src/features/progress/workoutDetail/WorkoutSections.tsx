@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 
 import { Card, CardHeader } from '../../../components/Card';
 import { ListCard } from '../../../components/list/ListCard';
+import { SectionFootnote } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -57,9 +58,11 @@ interface WorkoutSectionsProps {
 
 export function WorkoutSections({ workout, samples }: WorkoutSectionsProps): ReactNode {
   const newRecords = useNewRecords(workout.id);
+  const otherDeviceName = samples?.sourceName === workout.sourceName ? null : samples?.sourceName;
   return (
     <>
       <WorkoutOverview workout={workout} newRecords={newRecords} />
+      {otherDeviceName && <SectionFootnote>Includes data from {otherDeviceName}</SectionFootnote>}
       {workout.notes !== '' && <NotesCard notes={workout.notes} />}
       {samples && samples.heartRates.length > 0 && <HeartRateCard samples={samples.heartRates} />}
       {samples && <SplitsCard route={samples.route} workoutType={workout.type} />}
