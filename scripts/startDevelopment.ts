@@ -13,8 +13,8 @@ import { createConfiguredModel } from '@workout-meal-log/server/src/adapters/coa
 import { createServer } from '@workout-meal-log/server/src/createServer';
 import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
 import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
-import { createGarminJobHandlers } from '@workout-meal-log/server/src/features/garmin';
 import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
+import { createJobHandlers } from '@workout-meal-log/server/src/jobHandlers';
 import { startJobWorkers } from '@workout-meal-log/server/src/jobs/jobWorkers';
 import { createLogger } from '@workout-meal-log/server/src/logger';
 
@@ -44,7 +44,7 @@ async function prepareServices(): Promise<DevServices> {
 }
 
 async function servePreview(services: DevServices): Promise<number | undefined> {
-  await startJobWorkers(services, createGarminJobHandlers(services));
+  await startJobWorkers(services, createJobHandlers(services));
   await startHttpServer(createDevServer(services), { host: '127.0.0.1', port: Number(API_PORT) });
   console.log(`Server:  ${LOOPBACK_URL}`);
   console.log(`Preview: http://localhost:${BUNDLER_PORT} (the first load takes about a minute)`);

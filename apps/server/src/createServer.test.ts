@@ -20,6 +20,8 @@ test('refuses a missing token on every route but the public ones', async ({ serv
     'POST /api/sign-in/email',
     'POST /api/sign-in/apple-nonce',
     'POST /api/sign-in/apple',
+    'POST /api/account/status',
+    'POST /api/account/apple-notifications',
     'POST /api/store-notifications/apple',
     'POST /api/store-notifications/google',
     'GET /garmin/callback',

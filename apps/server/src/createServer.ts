@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE_BYTES } from '@workout-meal-log/domain/api';
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 
+import { createAccountRoutes, createPublicAccountRoutes } from './features/account';
 import { createAssistantLinkRoutes, createAssistantRoutes } from './features/assistantAuth';
 import {
   createAuth,
@@ -33,16 +34,18 @@ export function createServer(services: ServerServices): Hono {
     return context.json({ status: 'ok' });
   });
   app.route('/api/sign-in', createSignInRoutes(auth, services));
+  app.route('/api/account', createPublicAccountRoutes(services));
   app.route('/api/store-notifications', createStoreNotificationRoutes(services));
   app.route('/garmin', createGarminCallbackRoutes(services));
   app.route('/', createAssistantRoutes(services));
 
   // Every route below this line needs a session.
-  app.use('/api/*', requireSession(auth));
+  app.use('/api/*', requireSession(auth, services));
   // The photo routes set their own, larger body limit.
   app.route('/api/photos', createPhotoRoutes(services));
   app.use('/api/*', limitBodySize(MAX_PAGE_SIZE_BYTES));
   app.route('/api/session', createSessionRoutes(auth));
+  app.route('/api/account', createAccountRoutes(services));
   app.route('/api/changes', createSyncRoutes(services));
   app.route('/api/entitlements', createEntitlementRoutes(services));
   app.route('/api/coach', createCoachRoutes(services));

@@ -10,8 +10,8 @@ import { parseEnvironment } from './config';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
-import { createGarminJobHandlers } from './features/garmin';
 import { startHttpServer } from './http/startHttpServer';
+import { createJobHandlers } from './jobHandlers';
 import { startJobWorkers } from './jobs/jobWorkers';
 import { createLogger } from './logger';
 import type { ServerServices } from './services/ServerServices';
@@ -43,7 +43,7 @@ async function main(): Promise<void> {
     ...createCoachServices(environment),
     ...createGarminServices(environment),
   };
-  const jobWorkers = await startJobWorkers(services, createGarminJobHandlers(services));
+  const jobWorkers = await startJobWorkers(services, createJobHandlers(services));
   const app = createServer(services);
   const server = await startHttpServer(app, { host: environment.HOST, port: environment.PORT });
 

@@ -1,5 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 
+import { requestDeletion } from '@workout-meal-log/test/support/accountClient';
 import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
 import {
   buildLineItem,
@@ -179,4 +180,10 @@ test('refuses a push token that is signed with another key', async ({
 
 test('refuses a push without a token', async ({ pushNotification }) => {
   expect(await pushNotification({}, '')).toBe(401);
+});
+
+test('acknowledges the renewal of a deleted account', async ({ subscriber, sendEvent }) => {
+  await requestDeletion(subscriber);
+
+  expect(await sendEvent('renewed', RENEWED)).toBe(200);
 });

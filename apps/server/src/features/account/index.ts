@@ -1,0 +1,2 @@
+export { createAccountRoutes, createPublicAccountRoutes } from './accountRoutes';
+export { createAccountJobHandlers } from './deletion/deleteAccount';
