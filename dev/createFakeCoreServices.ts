@@ -12,15 +12,21 @@ export const SESSION_STORAGE_KEY = 'session';
 /** What differs between the browser preview and a test process. */
 export interface FakeHost extends Pick<
   CoreServices,
-  'clock' | 'createId' | 'fetch' | 'keyValueStore' | 'openLogDatabase' | 'reportError'
+  | 'clock'
+  | 'createId'
+  | 'fetch'
+  | 'keyValueStore'
+  | 'openLogDatabase'
+  | 'deleteLogDatabase'
+  | 'reportError'
 > {
   apiUrl: string;
   device: FakeDevice;
+  /** Stands in for the share sheet. */
+  shareFile: (fileName: string, content: ArrayBuffer) => void;
 }
 
-export interface FakeCoreServices extends CoreServices {
-  device: FakeDevice;
-}
+export type FakeCoreServices = CoreServices & Pick<FakeHost, 'device' | 'shareFile'>;
 
 function createFakeTokenStore(store: KeyValueStore): TokenStore {
   return {

@@ -29,7 +29,7 @@ export function parsePlayerOutput(json: string | null): FakePlayerOutput {
   return json === null ? INITIAL_PLAYER_OUTPUT : (JSON.parse(json) as FakePlayerOutput);
 }
 
-export function readPlayerOutput(store: KeyValueStore): FakePlayerOutput {
+export function readPlayerOutput(store: Pick<KeyValueStore, 'getItem'>): FakePlayerOutput {
   return parsePlayerOutput(store.getItem(PLAYER_OUTPUT_STORAGE_KEY));
 }
 

@@ -4,13 +4,14 @@ import {
   type SqliteDatabase,
 } from '@workout-meal-log/mobile/src/services/SqliteDatabase';
 import { drizzle } from 'drizzle-orm/sql-js';
-import { createStore, get, set, setMany } from 'idb-keyval';
+import { clear, createStore, get, set, setMany } from 'idb-keyval';
 import type { SqlJsStatic, SqlValue } from 'sql.js';
 
 // Defined by a script element in public/index.html.
 declare const initSqlJs: (config: { locateFile: (name: string) => string }) => Promise<SqlJsStatic>;
 
 const CATALOG_URL = '/generated/food-catalog.db';
+const STORE_NAME = 'database';
 const MAX_JOURNAL_LENGTH = 500;
 
 interface JournalEntry {
@@ -48,7 +49,7 @@ function acquireLock(name: string): Promise<() => void> {
  */
 export async function openBrowserDatabase(name: string): Promise<SqliteConnection> {
   const [sqlJs, releaseLock] = await Promise.all([loadSqlJs(), acquireLock(name)]);
-  const store = createStore(name, 'database');
+  const store = createStore(name, STORE_NAME);
   const client = new sqlJs.Database(await get<Uint8Array>('snapshot', store));
   let journal = (await get<JournalEntry[]>('journal', store)) ?? [];
   for (const { query, params } of journal) client.run(query, params);
@@ -79,4 +80,8 @@ export async function openBrowserDatabase(name: string): Promise<SqliteConnectio
       releaseLock();
     },
   };
+}
+
+export function deleteBrowserDatabase(name: string): Promise<void> {
+  return clear(createStore(name, STORE_NAME));
 }

@@ -25,6 +25,7 @@ export interface TestServiceOptions extends Partial<FakeHost> {
 
 export interface TestServices extends FakeCoreServices {
   reportedErrors: unknown[];
+  sharedFileNames: string[];
 }
 
 export function openSqliteDatabase(filePath = ':memory:') {
@@ -37,6 +38,7 @@ function createMemoryStore(): KeyValueStore {
     getItem: (key) => values.get(key) ?? null,
     setItem: (key, value) => values.set(key, value),
     removeItem: (key) => values.delete(key),
+    listKeys: () => [...values.keys()],
   };
 }
 
@@ -48,6 +50,11 @@ export function createTestServices({
   ...overrides
 }: TestServiceOptions = {}): TestServices {
   const reportedErrors: unknown[] = [];
+  const sharedFileNames: string[] = [];
+  const openLogDatabase = memoize(async (_userId: string) => ({
+    database: openSqliteDatabase(),
+    close: asyncNoop,
+  }));
   const services = createFakeCoreServices({
     apiUrl: '',
     device,
@@ -55,9 +62,11 @@ export function createTestServices({
     createId: randomUUID,
     fetch: () => Promise.reject(new TypeError('This test has no server')),
     keyValueStore: createMemoryStore(),
-    openLogDatabase: memoize(async () => ({ database: openSqliteDatabase(), close: asyncNoop })),
+    openLogDatabase,
+    deleteLogDatabase: async (userId) => void openLogDatabase.cache.delete(userId),
+    shareFile: (fileName) => sharedFileNames.push(fileName),
     reportError: (error) => reportedErrors.push(error),
     ...overrides,
   });
-  return { ...services, reportedErrors };
+  return { ...services, reportedErrors, sharedFileNames };
 }

@@ -19,7 +19,7 @@ export interface Account {
 export type AccountState =
   | { status: 'loading' }
   | { status: 'failed' }
-  | { status: 'signedOut' }
+  | { status: 'signedOut'; isAccountDeleted?: boolean }
   | { status: 'signedIn'; account: Account };
 
 export interface AccountManager {
@@ -29,4 +29,6 @@ export interface AccountManager {
   signIn: (session: Session) => Promise<void>;
   /** Keeps the account's database, so its pending changes sync after the next sign-in. */
   signOut: () => Promise<void>;
+  /** Clears this phone only after the server has confirmed the deletion, and rejects otherwise. */
+  deleteAccount: () => Promise<void>;
 }

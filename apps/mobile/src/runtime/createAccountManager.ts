@@ -5,6 +5,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Account, AccountManager, AccountState } from '../account/Account';
 import { ApiError } from '../api/createApiClient';
 import type { CoreServices } from '../services/CoreServices';
+import type { ExportServices } from '../services/ExportServices';
+import { deleteLocalData, deleteServerAccount, watchForDeletion } from './accountDeletion';
 import { openAccount } from './openAccount';
 
 async function revokeSession({ api }: Account): Promise<void> {
@@ -16,15 +18,34 @@ async function revokeSession({ api }: Account): Promise<void> {
   }
 }
 
-export function createAccountManager(services: CoreServices): AccountManager {
+export function createAccountManager(services: CoreServices & ExportServices): AccountManager {
   const { tokenStore, reportError } = services;
   const state = createStore<AccountState>(() => ({ status: 'loading' }));
   let previousAccountClosed = Promise.resolve();
 
-  async function activateSession(session: Session): Promise<void> {
-    // The same user may sign in again, and their database must not be open twice.
+  function getOpenAccount(): Account | null {
+    const currentState = state.getState();
+    return currentState.status === 'signedIn' ? currentState.account : null;
+  }
+
+  async function closeAccount(account: Account): Promise<void> {
+    await account.close();
+    services.deleteExport();
+  }
+
+  async function clearDeletedAccount(account: Account): Promise<void> {
+    if (getOpenAccount() !== account) return;
+    state.setState({ status: 'signedOut', isAccountDeleted: true }, true);
+    previousAccountClosed = closeAccount(account)
+      .then(() => deleteLocalData(account.session.userId, services))
+      .catch(reportError);
     await previousAccountClosed;
-    state.setState({ status: 'signedIn', account: await openAccount(session, services) }, true);
+  }
+
+  async function activateSession(session: Session): Promise<void> {
+    const account = await openAccount(session, services);
+    watchForDeletion(account, () => clearDeletedAccount(account), services);
+    state.setState({ status: 'signedIn', account }, true);
   }
 
   return {
@@ -43,19 +64,28 @@ export function createAccountManager(services: CoreServices): AccountManager {
     },
 
     async signIn(session) {
+      // The same user may sign in again, and their database must not be open twice.
+      await previousAccountClosed;
       await tokenStore.write(JSON.stringify(session));
       await activateSession(session);
     },
 
     async signOut() {
-      const previousState = state.getState();
+      const account = getOpenAccount();
       await tokenStore.clear();
       state.setState({ status: 'signedOut' }, true);
-      if (previousState.status !== 'signedIn') return;
+      if (!account) return;
 
-      previousAccountClosed = previousState.account.close().catch(reportError);
+      previousAccountClosed = closeAccount(account).catch(reportError);
       await previousAccountClosed;
-      await revokeSession(previousState.account);
+      await revokeSession(account);
+    },
+
+    async deleteAccount() {
+      const account = getOpenAccount();
+      if (!account) return;
+      await deleteServerAccount(account);
+      await clearDeletedAccount(account);
     },
   };
 }

@@ -10,11 +10,15 @@ export interface AppConfig {
   privacyPolicyUrl: string;
 }
 
-/** Holds caches and preferences. Nothing in it is the only copy of a user's data. */
+/**
+ * Holds caches and preferences. Nothing in it is the only copy of a user's data. Deleting an
+ * account removes every key that contains its user id.
+ */
 export interface KeyValueStore {
   getItem: (key: string) => string | null;
   setItem: (key: string, value: string) => void;
   removeItem: (key: string) => void;
+  listKeys: () => string[];
 }
 
 /** Holds the serialized session in the device's secure storage. */
@@ -42,6 +46,8 @@ export interface CoreServices {
   createId: () => string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openLogDatabase: (userId: string) => Promise<SqliteConnection>;
+  /** The database must be closed. */
+  deleteLogDatabase: (userId: string) => Promise<void>;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
   networkStatus: NetworkStatus;

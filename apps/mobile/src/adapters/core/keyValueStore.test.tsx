@@ -21,3 +21,10 @@ test('returns null for a removed key', () => {
 
   expect(store.getItem('key')).toBeNull();
 });
+
+test('lists the stored keys', () => {
+  const store = createKeyValueStore();
+  store.setItem('key', 'value');
+
+  expect(store.listKeys()).toEqual(['key']);
+});

@@ -8,5 +8,6 @@ export function createKeyValueStore(): KeyValueStore {
     getItem: (key) => storage.getString(key) ?? null,
     setItem: (key, value) => storage.set(key, value),
     removeItem: (key) => storage.remove(key),
+    listKeys: () => storage.getAllKeys(),
   };
 }

@@ -1,8 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { sql } from 'drizzle-orm';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { openLogDatabase } from './logDatabase';
+import { deleteLogDatabase, openLogDatabase } from './logDatabase';
 
 const executeSync = jest.fn<(values: unknown[]) => object>().mockReturnValue({});
 const mockClient = {
@@ -43,4 +44,16 @@ test('closes the native connection', async () => {
   await connection.close();
 
   expect(mockClient.closeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('deletes the database and write-ahead log of one user only', async () => {
+  const directory = new Directory(Paths.document, 'SQLite');
+  directory.create();
+  for (const name of ['log-user-1.db', 'log-user-1.db-wal', 'log-user-2.db']) {
+    new File(directory, name).create();
+  }
+
+  await deleteLogDatabase('user-1');
+
+  expect(directory.list().map(({ name }) => name)).toEqual(['log-user-2.db']);
 });

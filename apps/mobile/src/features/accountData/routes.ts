@@ -1,5 +1,8 @@
-// SCAFFOLD
+import { SHEET_ROUTE } from '../../components/screen/routePresentation';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportSheet } from './ExportSheet';
 
-export const accountDataRoutes = { Export: ExportSheet, DeleteAccount: DeleteAccountSheet };
+export const accountDataRoutes = {
+  Export: { screen: ExportSheet, ...SHEET_ROUTE },
+  DeleteAccount: { screen: DeleteAccountSheet, ...SHEET_ROUTE },
+};

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useAccountManager } from '../../account/AccountContext';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { ExternalLink } from '../../components/ExternalLink';
@@ -15,6 +19,14 @@ import { useServices } from '../../services/ServicesContext';
 import { size, spacing } from '../../theme/tokens';
 import { useSignIn } from './useSignIn';
 import { WelcomeIllustration } from './WelcomeIllustration';
+
+function DeletionNotice(): ReactNode {
+  const state = useStore(useAccountManager().state);
+  if (state.status !== 'signedOut' || !state.isAccountDeleted) return null;
+  return (
+    <Banner icon={CircleCheck} title="Account deleted." message="All of its data was erased." />
+  );
+}
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
@@ -31,6 +43,7 @@ export function WelcomeScreen(): ReactNode {
       }
       footer={
         <Column gap="sm" style={isBusy && styles.inert}>
+          <DeletionNotice />
           <ErrorMessage message={errorMessage} />
           {appleSignIn && <appleSignIn.Button onPress={() => void signInWithApple(appleSignIn)} />}
           <Button

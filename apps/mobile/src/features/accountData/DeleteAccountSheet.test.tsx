@@ -1,0 +1,81 @@
+import { expect, test } from '@jest/globals';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
+import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+
+const acceptDeletion = createStubFetch({ 'DELETE /api/account': { body: {} } });
+
+async function typeConfirmation(text = 'DELETE'): Promise<void> {
+  await openRoute('DeleteAccount');
+  await fillField('Type DELETE to confirm', text);
+}
+
+test.each(['', 'DELET', 'yes'])('keeps the button disabled after typing %j', async (text) => {
+  await renderApp();
+
+  await typeConfirmation(text);
+
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+test('confirms the deletion on Welcome', async () => {
+  await renderApp({ fetch: acceptDeletion });
+  await typeConfirmation();
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('Account deleted.')).toBeOnTheScreen();
+});
+
+test('removes the rest timer of a workout in progress from the lock screen', async () => {
+  const { readOutput } = await renderPlayer({}, { fetch: acceptDeletion });
+  await toggleCheckbox(/set 1/i);
+  await waitFor(() => expect(readOutput().restCountdown).not.toBeNull());
+  await typeConfirmation();
+
+  await pressButton('Delete account');
+
+  await waitFor(() => expect(readOutput().restCountdown).toBeNull());
+});
+
+test.each([
+  ['internalError', /could not be deleted/],
+  ['unauthorized', /Sign in again/],
+  ['captive portal', /could not be confirmed/],
+])('explains the failure %s', async (code, expectedMessage) => {
+  const response = { status: 500, body: { code, message: '' } };
+  await renderApp({ fetch: createStubFetch({ 'DELETE /api/account': response }) });
+  await typeConfirmation();
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('disables the deletion while offline', async () => {
+  const { device } = await renderApp();
+  await typeConfirmation();
+
+  await act(async () => device.setState({ isOnline: false }));
+
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+test('says that deletion does not cancel store billing', async () => {
+  await renderApp();
+
+  await openRoute('DeleteAccount');
+
+  expect(screen.getByText(/doesn’t cancel App Store or Google Play billing/)).toBeOnTheScreen();
+});
+
+test('warns a subscriber whose plan will renew', async () => {
+  await renderApp({ keyValueStore: createEntitlementsCache({ tier: 'coach' }) });
+
+  await openRoute('DeleteAccount');
+
+  expect(screen.getByText('Cancel your subscription first.')).toBeOnTheScreen();
+});
