@@ -29,9 +29,11 @@ function findIndexAtDistance(route: RoutePoint[], distanceM: number): number {
   return lowIndex;
 }
 
-/** Returns where and when `route` first reached `distanceM`. */
-export function interpolateRoutePoint(route: RoutePoint[], distanceM: number): RoutePoint {
-  const endIndex = findIndexAtDistance(route, distanceM);
+function interpolateBeforeIndex(
+  route: RoutePoint[],
+  endIndex: number,
+  distanceM: number,
+): RoutePoint {
   const end = route[endIndex];
   invariant(end, 'route must have at least one point');
   const start = route[endIndex - 1];
@@ -44,6 +46,11 @@ export function interpolateRoutePoint(route: RoutePoint[], distanceM: number): R
     latitude: start.latitude + fraction * (end.latitude - start.latitude),
     longitude: start.longitude + fraction * (end.longitude - start.longitude),
   };
+}
+
+/** Returns where and when `route` first reached `distanceM`. */
+export function interpolateRoutePoint(route: RoutePoint[], distanceM: number): RoutePoint {
+  return interpolateBeforeIndex(route, findIndexAtDistance(route, distanceM), distanceM);
 }
 
 function computeSegmentDuration(route: RoutePoint[], startM: number, lengthM: number): number {
@@ -65,14 +72,30 @@ export function computeSplits(route: RoutePoint[], splitLengthM: number): Split[
   });
 }
 
+/** Returns a function that gives the second at which `route` reached each of rising distances. */
+function createOffsetCursor(route: RoutePoint[]): (distanceM: number) => number {
+  let endIndex = 0;
+  return (distanceM) => {
+    while (endIndex < route.length - 1 && (route[endIndex]?.distanceM ?? 0) < distanceM) endIndex++;
+    return interpolateBeforeIndex(route, endIndex, distanceM).offsetSec;
+  };
+}
+
 /** Returns the fewest seconds in which `route` covers `lengthM`, or `null` if it is shorter. */
 export function findBestSegmentDuration(route: RoutePoint[], lengthM: number): number | null {
   const lastStartM = getRouteDistance(route) - lengthM;
+  let bestSec: number | null = null;
   // Speed is constant between two points, so the best segment starts or ends at a point.
-  const durationsSec = route
-    .flatMap(({ distanceM }) => [distanceM, distanceM - lengthM])
-    .filter((startM) => startM >= 0 && startM <= lastStartM)
-    .map((startM) => computeSegmentDuration(route, startM, lengthM));
-  if (durationsSec.length === 0) return null;
-  return durationsSec.reduce((bestSec, durationSec) => Math.min(bestSec, durationSec));
+  for (const shiftM of [0, lengthM]) {
+    const getStartSec = createOffsetCursor(route);
+    const getEndSec = createOffsetCursor(route);
+    for (const { distanceM } of route) {
+      const startM = distanceM - shiftM;
+      if (startM > lastStartM) break;
+      if (startM < 0) continue;
+      const durationSec = getEndSec(startM + lengthM) - getStartSec(startM);
+      if (bestSec === null || durationSec < bestSec) bestSec = durationSec;
+    }
+  }
+  return bestSec;
 }
