@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import type { Account, AccountManager } from '../account/Account';
+import { startGarminStatusRefresh } from '../features/garmin';
 import { startHealthSync } from '../features/health';
 import { startPlayerDriver } from '../features/player';
 import { startPurchaseDelivery } from '../features/subscriptions';
@@ -30,6 +31,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const accountManager = createAccountManager(services);
   runWhileSignedIn(accountManager, (account) => startPlayerDriver(account.log, services));
   runWhileSignedIn(accountManager, (account) => startPurchaseDelivery({ account, services }));
+  runWhileSignedIn(accountManager, (account) => startGarminStatusRefresh(account, services));
   runWhileSignedIn(accountManager, (account) => startHealthSync(account, services));
   runWhileSignedIn(accountManager, (account) => startWatchSync(account, services));
   void accountManager.restoreSession();
