@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { draftSave } from '@workout-meal-log/domain/changes';
 import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildProfile, draftOnboarding } from '@workout-meal-log/test/builders/profile';
+import { assertAccessibleNames } from '@workout-meal-log/test/support/browser/accessibility';
 import { BROWSER_CLOCK, openAppPage } from '@workout-meal-log/test/support/browser/appPage';
 import { waitForThumbnails } from '@workout-meal-log/test/support/browser/exercisePicker';
 import type { ScreenshotScenario } from '@workout-meal-log/test/support/browser/ScreenshotScenario';
@@ -73,6 +74,7 @@ async function captureScenario(
 
   try {
     await scenario.prepare(page, user);
+    await assertAccessibleNames(page);
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
       // The page learns of the new theme in its next frame.
