@@ -17,13 +17,13 @@ import type { TestUser } from '../support/testUser';
 // linkAssistant reads the redirect and does not follow it.
 const CLAUDE = { name: 'Claude', redirectUri: 'https://claude.ai/api/mcp/auth_callback' };
 
-async function subscribe(page: Page, user: TestUser): Promise<void> {
+async function startSubscription(page: Page, user: TestUser): Promise<void> {
   await grantTier(user, 'connect');
   await page.reload();
 }
 
-async function subscribeAndLink(page: Page, user: TestUser): Promise<void> {
-  await subscribe(page, user);
+async function linkClaude(page: Page, user: TestUser): Promise<void> {
+  await startSubscription(page, user);
   const { accessToken } = await linkAssistant(user, CLAUDE);
   await postMcpRequest(user.apiUrl, accessToken);
 }
@@ -50,11 +50,11 @@ const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {
     await showSection(page, 'Get Connect');
   },
   async 'assistant.code'(page, user) {
-    await subscribeAndLink(page, user);
+    await linkClaude(page, user);
     await requestCode(page);
   },
   async 'assistant.expired-code'(page, user) {
-    await subscribe(page, user);
+    await startSubscription(page, user);
     await requestCode(page);
     await selectOption(page, 'ChatGPT');
     const laterTimeMs = Date.parse(BROWSER_CLOCK.now) + 20 * MS_PER_MINUTE;
@@ -62,36 +62,36 @@ const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {
     await showSection(page, 'Your code has expired');
   },
   async 'assistant.just-linked'(page, user) {
-    await subscribeAndLink(page, user);
+    await linkClaude(page, user);
     await requestCode(page);
     await linkAssistant(user, { name: 'Marathon and strength training companion' });
     await showSection(page, 'is linked');
   },
   async 'assistant.revoke'(page, user) {
-    await subscribeAndLink(page, user);
+    await linkClaude(page, user);
     await openConnections(page);
     await pressButton(page, 'Revoke Claude');
   },
   async 'assistant.subscription-ended'(page, user) {
-    await subscribeAndLink(page, user);
+    await linkClaude(page, user);
     await grantTier(user, 'free');
     await openConnections(page);
     await showSection(page, 'Your subscription has ended');
   },
   async 'assistant.loading'(page, user) {
-    await subscribe(page, user);
+    await startSubscription(page, user);
     await page.route('**/api/assistants', noop);
     await openConnections(page);
     await showSection(page, 'Link an assistant');
   },
   async 'assistant.failed'(page, user) {
-    await subscribe(page, user);
+    await startSubscription(page, user);
     await page.route('**/api/assistants', (route) => route.abort());
     await openConnections(page);
     await showSection(page, 'Can’t load your assistants');
   },
   async 'assistant.code-failed'(page, user) {
-    await subscribe(page, user);
+    await startSubscription(page, user);
     await page.route('**/connect-codes', (route) => route.abort());
     await openConnections(page);
     await selectOption(page, 'Grok');
@@ -99,7 +99,7 @@ const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {
     await showSection(page, 'Couldn’t get a code');
   },
   async 'assistant.offline'(page, user) {
-    await subscribeAndLink(page, user);
+    await linkClaude(page, user);
     await openConnections(page);
     await findVisibleText(page, 'Link another assistant').waitFor();
     await setDeviceState(page, { isOnline: false });

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { NumberedStep } from '../../components/NumberedStep';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { AddressField } from './AddressField';
 import { ConnectCodePanel } from './ConnectCodePanel';
 import { ASSISTANT_KINDS, ASSISTANT_NAMES, type AssistantKind, LINK_GUIDES } from './linkGuides';
-import { LinkStep } from './LinkStep';
 
 export function LinkCard({ assistants }: { assistants: LinkedAssistant[] | undefined }): ReactNode {
   const [kind, setKind] = useState<AssistantKind>('claude');
@@ -27,11 +27,11 @@ export function LinkCard({ assistants }: { assistants: LinkedAssistant[] | undef
           value={kind}
           onChange={setKind}
         />
-        <LinkStep number={1} text={guide.openStep} />
-        <LinkStep number={2} text={guide.addressStep}>
+        <NumberedStep number={1} text={guide.openStep} />
+        <NumberedStep number={2} text={guide.addressStep}>
           <AddressField />
-        </LinkStep>
-        <LinkStep number={3} text={guide.codeStep} />
+        </NumberedStep>
+        <NumberedStep number={3} text={guide.codeStep} />
         <ConnectCodePanel assistants={assistants} />
       </Column>
     </Card>
