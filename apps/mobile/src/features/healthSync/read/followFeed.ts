@@ -9,7 +9,8 @@ import type {
 import { readCursor, writeCursor } from '../connectionQueries';
 import type { ReadRun } from './ReadRun';
 
-const RECORDS_PER_CHUNK = 50;
+/** How many changes are handled before the UI runs again. */
+const CHUNK_SIZES: Record<HealthFeed, number> = { workouts: 5, weighIns: 20, sleep: 50 };
 
 /** Both functions must be idempotent: a page is read again when the app ends before it is done. */
 interface FeedConsumer<Item> {
@@ -35,6 +36,7 @@ export async function followFeed<Item extends HealthRecord>(
   const grant = run.access.read[feed];
   if (grant === 'denied') return;
 
+  const chunkSize = CHUNK_SIZES[feed];
   let cursor = readCursor(database, feed);
   // A denied HealthKit read looks like an empty one. Storing its cursor would skip the history
   // that becomes readable when the user allows it later.
@@ -44,11 +46,11 @@ export async function followFeed<Item extends HealthRecord>(
     const page = await readChanges(cursor);
     await run.checkInterruption();
     const records = listCurrentRecords(page);
-    for (const externalIds of chunk(page.deletedIds, RECORDS_PER_CHUNK)) {
+    for (const externalIds of chunk(page.deletedIds, chunkSize)) {
       deleteRecords(run, externalIds);
       await run.checkInterruption();
     }
-    for (const recordChunk of chunk(records, RECORDS_PER_CHUNK)) {
+    for (const recordChunk of chunk(records, chunkSize)) {
       saveRecords(run, recordChunk);
       await run.checkInterruption();
     }

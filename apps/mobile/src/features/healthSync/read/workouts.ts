@@ -31,6 +31,13 @@ function isRouteHidden(database: SqliteDatabase, workout: HealthWorkout): boolea
   return !readRow(database, 'workoutSamples', workoutId)?.route.length;
 }
 
+/** Building a route and storing it are the longest steps of a sync, so the UI runs between them. */
+async function commitWorkout(run: ReadRun, workout: HealthWorkout): Promise<void> {
+  const drafts = draftHealthWorkout(run.log, workout);
+  await run.checkInterruption();
+  run.commitDrafts(drafts);
+}
+
 export async function updateWorkout(
   run: ReadRun,
   reference: HealthWorkoutReference,
@@ -42,7 +49,7 @@ export async function updateWorkout(
 
   // While Garmin is linked, the server receives its workouts directly.
   const isSkipped = workout === null || (run.isGarminLinked && isGarminCopy(workout));
-  if (!isSkipped) run.commitDrafts(draftHealthWorkout(run.log, workout));
+  if (!isSkipped) await commitWorkout(run, workout);
   const needsRouteConsent = !isSkipped && isRouteHidden(database, workout);
   markWorkoutRead(database, reference.externalId, { needsRouteConsent });
 }
