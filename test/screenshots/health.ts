@@ -36,7 +36,7 @@ const STORE_STATES: StoreState[] = [
   {
     state: 'importing',
     health: { changes: { ...CHANGES, workouts: LONG_HISTORY } },
-    statusText: /history, \d\d%/,
+    statusText: /history, \d\d/,
   },
   { state: 'partly-granted', health: { answer: 'partlyGranted' }, statusText: /Some access/ },
   { state: 'denied', health: { answer: 'denied' }, statusText: /Access is off/ },

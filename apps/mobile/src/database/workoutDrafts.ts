@@ -4,9 +4,9 @@ import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { eq } from 'drizzle-orm';
 
+import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { readRow } from './rows';
 import { plannedWorkouts } from './tables/plans';
-import type { SqliteDatabase } from '../services/SqliteDatabase';
 
 function readCompletedPlan(
   database: SqliteDatabase,

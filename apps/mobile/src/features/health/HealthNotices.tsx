@@ -6,19 +6,11 @@ import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { useFormatter } from '../../formatting/FormatterContext';
-import { HEALTH_FEEDS } from '../../services/HealthServices';
 import { useServices } from '../../services/ServicesContext';
-import { getHealthStatus, type HealthSyncState } from '../healthSync';
+import { getHealthStatus } from '../healthSync';
+import { describeMissingAccess } from './describeMissingAccess';
 import { useHealthAction } from './useHealthAction';
 import { useHealthSync } from './useHealthSync';
-
-function describeMissingAccess(state: HealthSyncState): string | null {
-  const status = getHealthStatus(state);
-  if (status === 'denied') return 'Nothing syncs until you allow it.';
-  if (status === 'partlyGranted') return 'Want to sync the rest?';
-  const hasEmptyFeed = HEALTH_FEEDS.some((feed) => !state.readableFeeds.includes(feed));
-  return status === 'connected' && hasEmptyFeed ? 'Missing data? Access may be off.' : null;
-}
 
 /** Says what keeps data from syncing, and what the user can do about it. */
 export function HealthNotices(): ReactNode {

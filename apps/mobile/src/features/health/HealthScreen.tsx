@@ -1,6 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,12 +14,11 @@ import { useShowToast } from '../../components/toast/ToastContext';
 import { useServices } from '../../services/ServicesContext';
 import type { HealthStatus } from '../healthSync';
 import { AccessSections } from './AccessSections';
+import { describeMissingAccess } from './describeMissingAccess';
 import { HealthNotices } from './HealthNotices';
 import { HealthStatusRow } from './HealthStatusRow';
 import { useHealthAction } from './useHealthAction';
 import { useHealthStatus, useHealthSync } from './useHealthSync';
-
-const BLOCKED_STATUSES: HealthStatus[] = ['updateRequired', 'denied', 'partlyGranted'];
 
 function ConnectionActions(): ReactNode {
   const { healthStore } = useServices();
@@ -88,15 +88,13 @@ export function HealthScreen(): ReactNode {
   const { healthStore } = useServices();
   const status = useHealthStatus();
   const settings = useHealthAction(healthStore.openSettings);
+  const missingAccess = useStore(useHealthSync().state, describeMissingAccess);
+  const needsSettings = status === 'updateRequired' || missingAccess !== null;
   const settingsLabel = `${status === 'updateRequired' ? 'Update' : 'Open'} ${healthStore.name}`;
   return (
     <Screen
       header={<NavigationBar title={healthStore.name} />}
-      footer={
-        BLOCKED_STATUSES.includes(status) && (
-          <Button label={settingsLabel} onPress={settings.mutate} />
-        )
-      }
+      footer={needsSettings && <Button label={settingsLabel} onPress={settings.mutate} />}
     >
       <HealthContent status={status} />
     </Screen>

@@ -10,6 +10,8 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/list/ListRow';
 import { ProgressBar } from '../../components/progress/ProgressBar';
 import { Row } from '../../components/Stack';
+import { formatProgress } from '../../formatting/formatProgress';
+import { type Formatter, useFormatter } from '../../formatting/FormatterContext';
 import { useTimeAgo } from '../../formatting/useTimeAgo';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/tokens';
@@ -17,7 +19,11 @@ import { getHealthStatus, type HealthSyncState, isStoreAvailable } from '../heal
 import { useHealthAction } from './useHealthAction';
 import { useHealthSync } from './useHealthSync';
 
-function describeStatus(state: HealthSyncState, timeAgo: string | null): string | undefined {
+function describeStatus(
+  state: HealthSyncState,
+  timeAgo: string | null,
+  formatter: Formatter,
+): string | undefined {
   const lastSync = timeAgo === null ? undefined : `Synced ${timeAgo}`;
   switch (getHealthStatus(state)) {
     case 'unavailable':
@@ -30,7 +36,7 @@ function describeStatus(state: HealthSyncState, timeAgo: string | null): string 
       return 'Access is off';
     case 'importing':
       if (state.progress === null) return 'Reading your history…';
-      return `Importing history, ${Math.round(state.progress * 100)}%`;
+      return `Importing history, ${formatProgress(state.progress, formatter)}`;
     case 'partlyGranted':
       return compact([lastSync, 'Some access is off']).join('\n');
     case 'failed':
@@ -42,6 +48,7 @@ function describeStatus(state: HealthSyncState, timeAgo: string | null): string 
 /** The store's name, state and switch. `accessory` is placed before the switch. */
 export function HealthStatusRow({ accessory }: { accessory?: ReactNode }): ReactNode {
   const { healthStore } = useServices();
+  const formatter = useFormatter();
   const healthSync = useHealthSync();
   const state = useStore(healthSync.state);
   const status = getHealthStatus(state);
@@ -52,7 +59,7 @@ export function HealthStatusRow({ accessory }: { accessory?: ReactNode }): React
     <ListRow
       leading={<IconBadge icon={HeartPulse} />}
       title={healthStore.name}
-      subtitle={describeStatus(state, timeAgo)}
+      subtitle={describeStatus(state, timeAgo, formatter)}
       trailing={
         <Row gap="xs">
           {accessory}

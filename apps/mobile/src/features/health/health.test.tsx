@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { appendHealthChange } from '@workout-meal-log/dev/fakeHealth/editFakeHealth';
 import { DEFAULT_DEVICE_STATE } from '@workout-meal-log/dev/fakeDevice';
+import { appendHealthChange } from '@workout-meal-log/dev/fakeHealth/editFakeHealth';
 import {
   DEFAULT_HEALTH_STATE,
   type FakeHealthState,

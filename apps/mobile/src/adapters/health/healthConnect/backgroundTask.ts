@@ -1,6 +1,6 @@
+import { withTimeout } from 'es-toolkit';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { withTimeout } from 'es-toolkit';
 
 import { reportError } from '../../reportError';
 
@@ -33,7 +33,7 @@ defineTask(TASK_NAME, async () => {
   }
 });
 
-/** Health Connect has no observer, so a periodic task stands in for one. */
+/** Health Connect has no observer, so a periodic task polls it. */
 export async function startObserving(onChange: ChangeListener): Promise<void> {
   changeListener = onChange;
   resolveListener?.(onChange);

@@ -1,9 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import * as HealthKit from '@kingstinct/react-native-healthkit';
-import { asMock } from '@workout-meal-log/test/support/screens/asMock';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { asMock } from '@workout-meal-log/test/support/screens/asMock';
 import { asyncNoop } from 'es-toolkit';
 
 import { healthKitStore } from './healthKitStore';

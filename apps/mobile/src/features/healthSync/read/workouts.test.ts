@@ -1,7 +1,5 @@
 import { draftCreate, draftDelete, draftSave, draftUndo } from '@workout-meal-log/domain/changes';
 import { MS_PER_DAY } from '@workout-meal-log/domain/dates';
-import { buildPlayerState } from '@workout-meal-log/test/builders/player';
-import { activeWorkout } from '../../../database/tables/player';
 import { createSyncIdentifier } from '@workout-meal-log/domain/health';
 import {
   buildHealthWorkout,
@@ -9,6 +7,7 @@ import {
   LOCATION_READING,
 } from '@workout-meal-log/test/builders/health';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { buildPlayerState } from '@workout-meal-log/test/builders/player';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { connectHealthPhone } from '@workout-meal-log/test/support/healthPhone';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -16,6 +15,7 @@ import { invariant, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { commitChanges } from '../../../database/commitChanges';
+import { activeWorkout } from '../../../database/tables/player';
 
 const LOGGED_RUN = {
   type: 'run',

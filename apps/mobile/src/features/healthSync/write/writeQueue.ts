@@ -33,9 +33,9 @@ function isWriteBackCandidate({ entity, before, after }: RowWrite): boolean {
   return isWriteBackEntity(entity) && [before, after].some((row) => row && !hasExternalSource(row));
 }
 
-function isCreatedExternally(database: SqliteDatabase, rowWrite: RowWrite): boolean {
+function isCreatedInApp(database: SqliteDatabase, rowWrite: RowWrite): boolean {
   const [creation] = readRowHistory(database, rowWrite);
-  return creation !== undefined && isExternalActor(creation.actor);
+  return creation !== undefined && !isExternalActor(creation.actor);
 }
 
 /**
@@ -47,7 +47,7 @@ export function queueHealthWrites(database: SqliteDatabase, rowWrites: RowWrite[
   if (candidates.length === 0 || !readConnection(database).isConnected) return;
 
   for (const rowWrite of candidates) {
-    if (isCreatedExternally(database, rowWrite)) continue;
+    if (!isCreatedInApp(database, rowWrite)) continue;
     getEnqueueStatement(database).run({ entity: rowWrite.entity, entityId: rowWrite.entityId });
   }
 }

@@ -10,10 +10,14 @@ import { useCommit } from '../../../account/useCommit';
 import { useEditedRow } from '../../../account/useLogQuery';
 import type { FormActionsProps } from '../../../components/form/FormActions';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import {
+  draftNewWorkout,
+  draftWorkoutDeletion,
+  draftWorkoutUpdate,
+} from '../../../database/workoutDrafts';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useServices } from '../../../services/ServicesContext';
 import { readNewRecords } from '../../records';
-import { draftNewWorkout, draftWorkoutDeletion, draftWorkoutUpdate } from '../../../database/workoutDrafts';
 import {
   createDefaultWorkout,
   createWorkoutFormSchema,

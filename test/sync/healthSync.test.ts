@@ -1,0 +1,30 @@
+import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
+import { pullChanges } from '@workout-meal-log/mobile/src/sync/pullChanges';
+import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
+import { noop } from 'es-toolkit';
+import { expect } from 'vitest';
+
+import { buildHealthSleep } from '../builders/health';
+import { connectHealthPhone } from '../support/healthPhone';
+import { test } from '../support/serverTest';
+import { readAllRows } from '../support/testLog';
+import { createTestServices } from '../support/testServices';
+
+test('the server accepts a night that its tracker deleted and wrote again', async ({ user }) => {
+  const api = createApiClient(
+    createTestServices({ apiUrl: user.apiUrl, fetch }),
+    user.session.token,
+  );
+  const phone = await connectHealthPhone();
+  phone.saveRecord('sleep', buildHealthSleep());
+  await phone.syncStore();
+  phone.deleteRecord('sleep', 'A');
+  await phone.syncStore();
+  phone.saveRecord('sleep', buildHealthSleep({ externalId: 'B', sourceName: 'Oura' }));
+  await phone.syncStore();
+
+  await pushChanges(phone.log, api);
+  await pullChanges(phone.log, api, noop);
+
+  expect(readAllRows(phone.log, 'sleepNight')).toMatchObject([{ sourceName: 'Oura' }]);
+});
