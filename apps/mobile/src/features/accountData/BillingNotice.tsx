@@ -12,7 +12,7 @@ export function BillingNotice(): ReactNode {
   const { subscription } = useEntitlements();
 
   if (!subscription?.renewalTier) {
-    return <SheetMessage>It doesn’t cancel App Store or Google Play billing.</SheetMessage>;
+    return <SheetMessage>It doesn’t cancel a store subscription.</SheetMessage>;
   }
 
   const manageAction = {

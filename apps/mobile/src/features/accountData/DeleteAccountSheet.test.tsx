@@ -69,7 +69,7 @@ test('says that deletion does not cancel store billing', async () => {
 
   await openRoute('DeleteAccount');
 
-  expect(screen.getByText(/doesn’t cancel App Store or Google Play billing/)).toBeOnTheScreen();
+  expect(screen.getByText(/doesn’t cancel a store subscription/)).toBeOnTheScreen();
 });
 
 test('warns a subscriber whose plan will renew', async () => {

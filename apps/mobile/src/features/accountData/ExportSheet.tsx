@@ -38,11 +38,7 @@ function ExportButton({ controls }: { controls: ExportControls }): ReactNode {
   return (
     <>
       {!isOnline && (
-        <Banner
-          icon={CloudOff}
-          title="Needs connection."
-          message="Go online to download your data."
-        />
+        <Banner icon={CloudOff} title="Needs connection." message="Go online to download." />
       )}
       <Button
         icon={Download}

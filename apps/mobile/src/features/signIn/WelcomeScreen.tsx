@@ -43,7 +43,6 @@ export function WelcomeScreen(): ReactNode {
       }
       footer={
         <Column gap="sm" style={isBusy && styles.inert}>
-          <DeletionNotice />
           <ErrorMessage message={errorMessage} />
           {appleSignIn && <appleSignIn.Button onPress={() => void signInWithApple(appleSignIn)} />}
           <Button
@@ -59,6 +58,7 @@ export function WelcomeScreen(): ReactNode {
         </Column>
       }
     >
+      <DeletionNotice />
       <WelcomeIllustration />
       <Column justify="center" style={styles.intro}>
         <ScreenIntro
