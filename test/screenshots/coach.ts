@@ -56,6 +56,17 @@ async function sendInterceptedMessage(page: Page, handleRequest: (route: Route) 
   await sendChatMessage(page, 'What should I have for dinner to reach my protein target?');
 }
 
+/** Adds the attribution that the server gives a comparison of Garmin workouts. */
+async function compareWithAttribution(page: Page) {
+  await page.route('**/api/coach/messages', async (route) => {
+    const response = await route.fetch();
+    const attribution = '"attribution":"Includes data from Garmin Forerunner 265."';
+    const body = (await response.text()).replace('"kind":"comparison"', `$&,${attribution}`);
+    await route.fulfill({ contentType: 'application/json', body });
+  });
+  await askCoach(page, 'Did sleep affect my last run?');
+}
+
 function createFailureScenario(name: string, code: ErrorCode): ScreenshotScenario {
   return createScenario(name, async (page, user) => {
     if (code === 'dailyLimitReached') await restartWithTier(page, user, 'coach');
@@ -115,6 +126,7 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('coach.comparison', (page) => askCoach(page, 'Did sleep affect my last run?'), {
     account: 'demo',
   }),
+  createScenario('coach.comparison-garmin', compareWithAttribution, { account: 'demo' }),
   createScenario('coach.sending', (page) => sendInterceptedMessage(page, noop)),
   createFailureScenario('coach.timeout', 'coachTimeout'),
   createFailureScenario('coach.busy', 'coachBusy'),

@@ -1,5 +1,14 @@
-import type { Client } from '@modelcontextprotocol/client';
 import { z } from 'zod';
+
+/** The official client of either protocol. */
+interface ToolClient {
+  callTool: (request: { name: string; arguments: Record<string, unknown> }) => Promise<unknown>;
+}
+
+const callResultSchema = z.object({
+  content: z.tuple([z.object({ text: z.string() })]),
+  isError: z.boolean().optional(),
+});
 
 const toolOutputSchema = z.looseObject({
   batchId: z.string().optional(),
@@ -10,19 +19,19 @@ export type ToolOutput = z.infer<typeof toolOutputSchema>;
 
 /** Returns the parsed result of a tool, or rejects with the text of its error. */
 export async function callTool(
-  client: Client,
+  client: ToolClient,
   name: string,
   input: Record<string, unknown> = {},
 ): Promise<ToolOutput> {
-  const { content, isError } = await client.callTool({ name, arguments: input });
-  const text = content.map((block) => (block.type === 'text' ? block.text : '')).join('');
+  const { content, isError } = callResultSchema.parse(await client.callTool({ name, arguments: input }));
+  const [{ text }] = content;
   if (isError) throw new Error(text);
   return toolOutputSchema.parse(JSON.parse(text));
 }
 
 /** Follows `nextCursor` to the last page. */
 export async function readAllPages(
-  client: Client,
+  client: ToolClient,
   name: string,
   input: Record<string, unknown>,
 ): Promise<ToolOutput[]> {

@@ -14,14 +14,16 @@ export interface TargetOverrides {
   setCount: number | null;
   reps: number | null;
   weightKg: number | null;
+  durationSec?: number;
 }
 
 /** Changes the working sets of `step`. Warm-up sets stay as they are. */
-export function overrideTargets(step: Step, { setCount, reps, weightKg }: TargetOverrides): Step {
+export function overrideTargets(step: Step, { setCount, reps, weightKg, durationSec }: TargetOverrides): Step {
   const [warmUpSets, workingSets] = partition(step.sets, ({ kind }) => kind === 'warmUp');
   const sets = resizeSets(workingSets, setCount ?? workingSets.length).map((set) => ({
     ...set,
     reps: step.kind === 'reps' ? (reps ?? set.reps) : set.reps,
+    durationSec: step.kind === 'time' ? (durationSec ?? set.durationSec) : set.durationSec,
     weightKg: weightKg ?? set.weightKg,
   }));
   return { ...step, sets: [...warmUpSets, ...sets] };

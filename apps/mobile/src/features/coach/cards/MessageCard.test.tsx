@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
-import type { CoachCard } from '@workout-meal-log/domain/coach';
+import { type CoachCard, compareWorkouts } from '@workout-meal-log/domain/coach';
+import { createExerciseCatalog } from '@workout-meal-log/domain/exercises';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { buildFoodCard, buildPlanUpdateCard } from '@workout-meal-log/test/builders/chat';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
@@ -125,4 +126,14 @@ test('Show how opens the exercise guide', async () => {
   await pressButton('Show how');
 
   expect(await screen.findByRole('heading', { name: 'Bench press' })).toBeOnTheScreen();
+});
+
+test('shows the attribution of a comparison', async () => {
+  const session = { workout: buildWorkout(), heartRates: [], nights: [] };
+  const comparison = compareWorkouts(session, session, { ...createExerciseCatalog([]), units: 'metric' });
+  const attribution = 'Includes data from Garmin Forerunner 265.';
+
+  await receiveCard({ id: randomUUID(), kind: 'comparison', comparison, attribution });
+
+  expect(screen.getByText(attribution)).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import {
 import { includeExercisesOf, resolveExerciseName } from './exerciseInput';
 import { loadSchema } from './quantityInput';
 import { resolveAtPath } from './resolveEach';
+import { durationSecSchema } from './setInput';
 
 const MAX_ADJUSTMENT_COUNT = 20;
 
@@ -23,7 +24,7 @@ const adjustmentSchema = z.strictObject({
   action: z
     .enum(STEP_ACTIONS)
     .describe(
-      'easier, harder and setDuration change the whole workout. The others need exercise, and take setCount, reps and weight',
+      'easier, harder and setDuration change the whole workout. The others need exercise, and take setCount, reps, weight and durationSec',
     ),
   durationMin: sessionDurationSchema.optional().describe('For setDuration'),
   exercise: nameSchema.optional(),
@@ -31,6 +32,7 @@ const adjustmentSchema = z.strictObject({
   setCount: z.int().min(1).max(MAX_SET_COUNT).optional(),
   reps: z.int().min(1).max(REPS_RANGE.max).optional(),
   weight: loadSchema.optional(),
+  durationSec: durationSecSchema.optional().describe('Of each set of a timed exercise'),
 });
 
 export const adjustmentsSchema = z.array(adjustmentSchema).max(MAX_ADJUSTMENT_COUNT);
@@ -50,11 +52,11 @@ function findOnlyStepIndex(steps: Step[], name: string, log: UserLog): number {
 }
 
 function createStepEdit(steps: Step[], adjustment: Adjustment, log: UserLog): StepEdit {
-  const { action, setCount = null, reps = null, weight = null } = adjustment;
+  const { action, setCount = null, reps = null, weight = null, durationSec } = adjustment;
   const newExerciseField = action === 'addExercise' ? 'exercise' : 'newExercise';
   return {
     action,
-    overrides: { setCount, reps, weightKg: weight },
+    overrides: { setCount, reps, weightKg: weight, durationSec },
     getDurationMin: () => requireArgument(adjustment, 'durationMin'),
     getStepIndex: () => findOnlyStepIndex(steps, requireArgument(adjustment, 'exercise'), log),
     getNewExercise: () =>

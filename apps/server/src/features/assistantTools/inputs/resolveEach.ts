@@ -36,6 +36,7 @@ export function resolveEach<Item, Result>(
     } catch (error) {
       problems.push(...listProblems(error, `${argumentName}.${index}`));
     }
+    if (problems.length >= MAX_PROBLEM_COUNT) break;
   }
   if (problems.length === 0) return results;
   throw new ToolInputError(problems.slice(0, MAX_PROBLEM_COUNT).join('\n'));

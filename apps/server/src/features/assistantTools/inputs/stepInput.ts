@@ -26,7 +26,7 @@ const TARGET_FIELDS = [
 
 const stepSchema = z.strictObject({
   exercise: nameSchema.describe(
-    `The usual English name, such as "Bench press", "Running" or "Cycling", or "${REST_EXERCISE}" for a timed pause`,
+    `The usual English name, such as "Bench press" or "Downward dog", of one specific exercise. Each part of a run or ride is "Running", "Walking" or "Cycling". "${REST_EXERCISE}" is a timed pause`,
   ),
   sets: createSetListSchema(setSchema),
   restSec: z

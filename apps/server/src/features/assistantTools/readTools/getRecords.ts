@@ -1,12 +1,11 @@
 import { MILE_M } from '@workout-meal-log/domain/records';
 import { computePace } from '@workout-meal-log/domain/routes';
 import { UNITS, type UnitSystem } from '@workout-meal-log/domain/units';
-import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
 import { z } from 'zod';
 
 import { describeAttribution, type UserLog } from '../../logTools';
 import { defineReadTool } from '../assistantTool';
-import { exerciseFilterSchema, resolveExerciseName } from '../inputs/exerciseInput';
+import { resolveTrainingFilter, trainingFilterShape } from '../inputs/exerciseInput';
 import { getPageByIndex, indexCursorSchema } from '../pages';
 import { readRecords, type SourcedRecord } from '../records/readRecords';
 import { formatDistance, formatPace, formatQuantity, formatWeight } from '../views/quantities';
@@ -48,16 +47,12 @@ export const getRecordsTool = defineReadTool({
   name: 'get_records',
   title: 'Get personal records',
   description:
-    'Returns the all-time personal records, newest first: the heaviest set and the longest hold of each exercise, the farthest and longest workout of each type, and the fastest times over standard run and ride distances (1 km to marathon).',
-  inputSchema: z.strictObject({
-    exercise: exerciseFilterSchema,
-    type: z.enum(WORKOUT_TYPES).optional(),
-    cursor: indexCursorSchema,
-  }),
-  async read({ exercise, type, cursor }, log) {
-    const exerciseId = exercise && resolveExerciseName(exercise, log).id;
+    'Returns the all-time personal records, newest first: the heaviest set and the longest hold of each exercise, the farthest and longest workout of each type, and the fastest times over standard run and ride distances (1 km to marathon). get_workout has the reps of a record set.',
+  inputSchema: z.strictObject({ ...trainingFilterShape, cursor: indexCursorSchema }),
+  async read({ cursor, ...filter }, log) {
+    const { exercise, type } = resolveTrainingFilter(filter, log);
     const records = (await readRecords(log))
-      .filter((record) => !exerciseId || record.exerciseId === exerciseId)
+      .filter((record) => !exercise || record.exerciseId === exercise.id)
       .filter((record) => !type || getRecordType(record, log) === type);
     const { views, nextCursor } = getPageByIndex(records, cursor, (record) =>
       createRecordView(record, log),

@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { defineReadTool } from '../assistantTool';
+import { listSimilarNames } from '../inputs/exerciseInput';
 import { getPageByIndex, indexCursorSchema } from '../pages';
 
 export const searchExercisesTool = defineReadTool({
@@ -25,6 +26,8 @@ export const searchExercisesTool = defineReadTool({
       cursor,
       (exercise) => pick(exercise, ['name', 'equipment', 'measure', 'loadType', 'primaryMuscles']),
     );
-    return { exercises: views, nextCursor };
+    const similarNames =
+      filters.query && views.length === 0 ? listSimilarNames(filters.query, log) : null;
+    return { exercises: views, similarNames, nextCursor };
   },
 });

@@ -36,6 +36,22 @@ describe('list_workouts', () => {
     });
   });
 
+  test('finds runs by the exercise Running', async ({ call, log }) => {
+    await log.addRows('workout', [run, buildWorkout()]);
+
+    const { workouts } = await call('list_workouts', { exercise: 'Running' });
+
+    expect(workouts).toMatchObject([{ id: run.id }]);
+  });
+
+  test('totals every match of a range, beyond the page', async ({ call, log }) => {
+    await log.addRows('workout', [run, buildWorkout({ durationSec: 370, distanceM: 500 })]);
+
+    const { totals } = await call('list_workouts', { firstDate: '2026-01-01', limit: 1 });
+
+    expect(totals).toEqual({ workoutCount: 2, durationSec: 1000, distance: '2.5 km' });
+  });
+
   test('treats a wildcard in the title as text', async ({ call, log }) => {
     await log.addRows('workout', [run, buildWorkout({ title: '90% day' })]);
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { draftCreate } from '@workout-meal-log/domain/changes';
-import { customExerciseSchema, findExerciseByName } from '@workout-meal-log/domain/exercises';
+import { customExerciseSchema } from '@workout-meal-log/domain/exercises';
 import { z } from 'zod';
 
 import { ToolInputError } from '../../logTools';
 import { defineWriteTool } from '../assistantTool';
+import { findExercise } from '../inputs/exerciseInput';
 
 const { name, category, equipment, loadType, measure, primaryMuscles } = customExerciseSchema.shape;
 
@@ -24,7 +25,7 @@ export const createExerciseTool = defineWriteTool({
     measure: measure.default('reps').describe('What a set counts'),
   }),
   draft(input, log) {
-    const existingExercise = findExerciseByName(log.exercises, input.name);
+    const existingExercise = findExercise(input.name, log);
     if (existingExercise) {
       throw new ToolInputError(`name is already in the catalog. Use "${existingExercise.name}".`);
     }

@@ -10,6 +10,9 @@ import { createPlanView } from '../views/trainingViews';
 
 const sessionSchema = z.strictObject({
   ...sessionRequestSchema.shape,
+  focus: sessionRequestSchema.shape.focus.describe(
+    'easy, tempo, intervals and long are for a run or ride; the others for strength',
+  ),
   distance: distanceSchema.optional(),
 });
 

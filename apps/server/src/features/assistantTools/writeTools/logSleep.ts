@@ -15,7 +15,7 @@ export const logSleepTool = defineWriteTool({
   name: 'log_sleep',
   title: 'Log or correct sleep',
   description:
-    'Logs one night from its bed and wake times. A night belongs to the date of waking, so last night is "today". A date has one night: this replaces one that was entered before, and is shown instead of a tracker’s.',
+    'Logs one night from its bed and wake times; given only a duration, count back from the usual wake time. A night belongs to the date of waking, so last night is "today". A date has one night: this replaces one that was entered before, and is shown instead of a tracker’s.',
   isDestructive: true,
   inputSchema: z.strictObject({
     bedtime: timeSchema,

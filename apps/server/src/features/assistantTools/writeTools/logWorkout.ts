@@ -94,7 +94,7 @@ export const logWorkoutTool = defineWriteTool({
   name: 'log_workout',
   title: 'Log a workout',
   description:
-    'Logs a workout or sport that the user has done, and marks the matching planned workout as done. Workouts from a watch arrive by themselves, so do not log those again. For a future workout, use create_plan.',
+    'Logs a workout or sport that the user has done, and marks the matching planned workout as done. For one that was done as planned, pass the exercise and sets of its steps from get_plan as exercises. Workouts from a watch arrive by themselves, so do not log those again. For a future workout, use create_plan.',
   isDestructive: false,
   inputSchema,
   async draft(input, log) {

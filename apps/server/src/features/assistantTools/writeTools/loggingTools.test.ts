@@ -109,8 +109,16 @@ describe('log_workout', () => {
     const exercises = [{ exercise: 'Incline', sets: [{ reps: 8 }] }];
 
     await expect(call('log_workout', { ...session, exercises })).rejects.toThrow(
-      /exercises\.0\.exercise "Incline" is not in the catalog\. Use one of .*Incline bench press/,
+      /exercises\.0\.exercise "Incline" is not in the catalog\. Similar: .*Incline/,
     );
+  });
+
+  test('accepts another spelling of an exercise', async ({ call, log }) => {
+    const exercises = [{ exercise: 'leg presses', sets: [{ reps: 8 }] }];
+
+    await call('log_workout', { ...session, exercises });
+
+    expect(await log.readRows('workout')).toMatchObject([{ sets: [{ exerciseId: 'leg-press' }] }]);
   });
 
   test('refuses a future date', async ({ call }) => {

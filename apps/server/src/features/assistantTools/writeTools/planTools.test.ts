@@ -120,6 +120,16 @@ describe('update_plan', () => {
     ]);
   });
 
+  test('adds a hold of a stated duration', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [plan]);
+    const adjustments = [{ action: 'addExercise', exercise: 'Plank', setCount: 1, durationSec: 75 }];
+
+    await call('update_plan', { updates: [{ id, adjustments }] });
+
+    const [updatedPlan] = await log.readRows('plannedWorkout');
+    expect(updatedPlan?.steps[1]).toMatchObject({ exerciseId: 'plank', sets: [{ durationSec: 75 }] });
+  });
+
   test.for([
     [{ action: 'setDuration' }, 'adjustments.0.durationMin is required'],
     [{ action: 'setTargets', exercise: 'Deadlift' }, 'one of the steps ["Bench press"]'],
