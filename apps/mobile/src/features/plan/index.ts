@@ -1,4 +1,3 @@
-export { formatDateRange } from '../../formatting/formatDateRange';
 export { describeTemplate } from './describePlan';
 export { planRoutes } from './routes';
 export { TemplateDetails } from './steps/TemplateDetails';

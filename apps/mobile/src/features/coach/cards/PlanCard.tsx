@@ -9,7 +9,8 @@ import { CardHeader } from '../../../components/Card';
 import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
-import { DateLabel, describeTemplate, formatDateRange } from '../../plan';
+import { formatDateRange } from '../../../formatting/formatDateRange';
+import { DateLabel, describeTemplate } from '../../plan';
 import { ProposalCard } from '../../proposals';
 
 function formatTitle(plans: PlannedWorkout[], formatter: Formatter): string {
