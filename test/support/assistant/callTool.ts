@@ -23,7 +23,9 @@ export async function callTool(
   name: string,
   input: Record<string, unknown> = {},
 ): Promise<ToolOutput> {
-  const { content, isError } = callResultSchema.parse(await client.callTool({ name, arguments: input }));
+  const { content, isError } = callResultSchema.parse(
+    await client.callTool({ name, arguments: input }),
+  );
   const [{ text }] = content;
   if (isError) throw new Error(text);
   return toolOutputSchema.parse(JSON.parse(text));

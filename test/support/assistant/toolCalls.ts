@@ -2,11 +2,11 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import { addDays } from '@workout-meal-log/domain/dates';
 import { range } from 'es-toolkit';
 
+import { buildChange } from '../../builders/changes';
 import { buildFoodEntry } from '../../builders/food';
 import { buildPlannedWorkout } from '../../builders/plans';
 import { buildRoute } from '../../builders/routes';
 import { buildWorkout, buildWorkoutSamples } from '../../builders/workouts';
-import { buildChange } from '../../builders/changes';
 import type { TestUser } from '../testUser';
 
 const RUN_DURATION_SEC = 3600;
@@ -26,7 +26,9 @@ export function buildSetsCsv(workoutCount: number): string {
 }
 
 /** Logs the rows that they refer to, and returns typical arguments for every tool but `undo`. */
-export async function prepareToolCalls(user: TestUser): Promise<Record<string, Record<string, unknown>>> {
+export async function prepareToolCalls(
+  user: TestUser,
+): Promise<Record<string, Record<string, unknown>>> {
   const runFields = { type: 'run', distanceM: 10_000, durationSec: RUN_DURATION_SEC } as const;
   const run = buildWorkout(runFields);
   const heartRates = range(RUN_DURATION_SEC).map((offsetSec) => ({ offsetSec, bpm: 150 }));
@@ -62,7 +64,12 @@ export async function prepareToolCalls(user: TestUser): Promise<Record<string, R
     generate_plan: { sessions: ['run', 'strength'].map((type) => ({ type, count: 2 })) },
     create_plan: { workouts: [{ date: 'sunday', title: 'Lifts', type: 'strength', steps: LIFTS }] },
     update_plan: { updates: [{ id: plan.id, adjustments: [{ action: 'harder' }] }] },
-    create_exercise: { name: 'Atlas stone', equipment: 'other', loadType: 'external', primaryMuscles: ['glutes'] },
+    create_exercise: {
+      name: 'Atlas stone',
+      equipment: 'other',
+      loadType: 'external',
+      primaryMuscles: ['glutes'],
+    },
     edit_entry: { id: entry.id, food: { scaleBy: 0.5 } },
     delete_entries: { ids: [entry.id] },
     import_csv: { csv: buildSetsCsv(50) },

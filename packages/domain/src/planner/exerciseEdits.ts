@@ -18,7 +18,10 @@ export interface TargetOverrides {
 }
 
 /** Changes the working sets of `step`. Warm-up sets stay as they are. */
-export function overrideTargets(step: Step, { setCount, reps, weightKg, durationSec }: TargetOverrides): Step {
+export function overrideTargets(
+  step: Step,
+  { setCount, reps, weightKg, durationSec }: TargetOverrides,
+): Step {
   const [warmUpSets, workingSets] = partition(step.sets, ({ kind }) => kind === 'warmUp');
   const sets = resizeSets(workingSets, setCount ?? workingSets.length).map((set) => ({
     ...set,

@@ -1,10 +1,10 @@
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { undoChanges } from '@workout-meal-log/mobile/src/database/undoChanges';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { connectAssistant } from '@workout-meal-log/test/support/assistant/mcpClients';
 import { test } from '@workout-meal-log/test/support/assistant/toolTest';
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
 import { pushDrafts } from '@workout-meal-log/test/support/coachTest';
-import { draftCreate } from '@workout-meal-log/domain/changes';
-import { undoChanges } from '@workout-meal-log/mobile/src/database/undoChanges';
+import { grantTier } from '@workout-meal-log/test/support/entitlements';
 import { readAllChanges } from '@workout-meal-log/test/support/testLog';
 import { startTestPhone } from '@workout-meal-log/test/support/testPhone';
 import { expect, vi } from 'vitest';

@@ -130,7 +130,10 @@ test('Show how opens the exercise guide', async () => {
 
 test('shows the attribution of a comparison', async () => {
   const session = { workout: buildWorkout(), heartRates: [], nights: [] };
-  const comparison = compareWorkouts(session, session, { ...createExerciseCatalog([]), units: 'metric' });
+  const comparison = compareWorkouts(session, session, {
+    ...createExerciseCatalog([]),
+    units: 'metric',
+  });
   const attribution = 'Includes data from Garmin Forerunner 265.';
 
   await receiveCard({ id: randomUUID(), kind: 'comparison', comparison, attribution });

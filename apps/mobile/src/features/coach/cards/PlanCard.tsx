@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import { CardHeader } from '../../../components/Card';
 import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
-import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
 import { formatDateRange } from '../../../formatting/formatDateRange';
+import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
 import { DateLabel, describeTemplate } from '../../plan';
 import { ProposalCard } from '../../proposals';
 

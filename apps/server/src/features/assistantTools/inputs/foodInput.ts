@@ -42,7 +42,9 @@ const foodSchema = z.strictObject({
   foodId: nameSchema.optional().describe('From search_foods, for that exact food. Needs grams'),
   nutrients: nutrientsSchema
     .optional()
-    .describe('Totals for the amount eaten, used instead of the catalog’s. Estimate any that are not stated'),
+    .describe(
+      'Totals for the amount eaten, used instead of the catalog’s. Estimate any that are not stated',
+    ),
 });
 
 export const foodsSchema = z.array(foodSchema).min(1).max(MAX_FOOD_COUNT);

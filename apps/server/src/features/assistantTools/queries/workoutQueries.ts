@@ -41,7 +41,11 @@ function matchFilter(
 }
 
 /** Returns the newest workout first. */
-export function searchWorkouts(owner: LogOwner, filter: WorkoutFilter, maxCount: number): Promise<Workout[]> {
+export function searchWorkouts(
+  owner: LogOwner,
+  filter: WorkoutFilter,
+  maxCount: number,
+): Promise<Workout[]> {
   return owner.database
     .select()
     .from(workouts)
@@ -50,7 +54,10 @@ export function searchWorkouts(owner: LogOwner, filter: WorkoutFilter, maxCount:
     .limit(maxCount);
 }
 
-export async function sumWorkouts(owner: LogOwner, filter: WorkoutFilter): Promise<WorkoutTotals | undefined> {
+export async function sumWorkouts(
+  owner: LogOwner,
+  filter: WorkoutFilter,
+): Promise<WorkoutTotals | undefined> {
   const [totals] = await owner.database
     .select({
       workoutCount: count(),

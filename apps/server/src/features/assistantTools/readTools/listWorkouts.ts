@@ -1,8 +1,8 @@
 import { MIN_DATE } from '@workout-meal-log/domain/dates';
+import type { Exercise } from '@workout-meal-log/domain/exercises';
 import { nameSchema } from '@workout-meal-log/domain/fields';
 import { computeExerciseResult } from '@workout-meal-log/domain/records';
 import type { Workout } from '@workout-meal-log/domain/workouts';
-import type { Exercise } from '@workout-meal-log/domain/exercises';
 import { z } from 'zod';
 
 import type { UserLog } from '../../logTools';
@@ -56,6 +56,10 @@ export const listWorkoutsTool = defineReadTool({
     const hasMore = workouts.length > views.length;
     // Without a first date, the totals would read the whole history on every call.
     const totals = firstDate && !cursor ? await sumWorkouts(log, filter) : null;
-    return { totals: totals && createTotalsView(totals, log), workouts: views, nextCursor: hasMore ? workouts[views.length - 1]?.id : null };
+    return {
+      totals: totals && createTotalsView(totals, log),
+      workouts: views,
+      nextCursor: hasMore ? workouts[views.length - 1]?.id : null,
+    };
   },
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { listDraftedRows } from '@workout-meal-log/domain/changes';
 import { toInstant } from '@workout-meal-log/domain/dates';
 import { nameSchema, textSchema } from '@workout-meal-log/domain/fields';
 import { draftWorkoutCreation } from '@workout-meal-log/domain/planCompletion';
@@ -30,7 +31,6 @@ import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { distanceSchema } from '../inputs/quantityInput';
 import { durationSecSchema, loggedExercisesSchema, resolveSetLogs } from '../inputs/setInput';
 import { createWorkoutView } from '../views/trainingViews';
-import { listDraftedRows } from '@workout-meal-log/domain/changes';
 
 const inputSchema = z.strictObject({
   title: nameSchema.describe('Such as "Morning run" or "Jiu-jitsu"'),

@@ -31,7 +31,10 @@ describe('log_food', () => {
   });
 
   test('logs a search result by its id and weight', async ({ call, log }) => {
-    await call('log_food', { ...banana, foods: [{ text: 'Fruit', foodId: 'common:banana', grams: 100 }] });
+    await call('log_food', {
+      ...banana,
+      foods: [{ text: 'Fruit', foodId: 'common:banana', grams: 100 }],
+    });
 
     expect(await log.readRows('foodEntry')).toMatchObject([{ kcal: 89 }]);
   });

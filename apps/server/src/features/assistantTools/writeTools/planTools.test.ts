@@ -122,12 +122,17 @@ describe('update_plan', () => {
 
   test('adds a hold of a stated duration', async ({ call, log }) => {
     await log.addRows('plannedWorkout', [plan]);
-    const adjustments = [{ action: 'addExercise', exercise: 'Plank', setCount: 1, durationSec: 75 }];
+    const adjustments = [
+      { action: 'addExercise', exercise: 'Plank', setCount: 1, durationSec: 75 },
+    ];
 
     await call('update_plan', { updates: [{ id, adjustments }] });
 
     const [updatedPlan] = await log.readRows('plannedWorkout');
-    expect(updatedPlan?.steps[1]).toMatchObject({ exerciseId: 'plank', sets: [{ durationSec: 75 }] });
+    expect(updatedPlan?.steps[1]).toMatchObject({
+      exerciseId: 'plank',
+      sets: [{ durationSec: 75 }],
+    });
   });
 
   test.for([

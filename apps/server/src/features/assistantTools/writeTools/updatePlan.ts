@@ -1,7 +1,9 @@
 import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
 import { createPlanUpdate } from '@workout-meal-log/domain/coach';
 import { nameSchema, textSchema } from '@workout-meal-log/domain/fields';
+import type { TrainingHistory } from '@workout-meal-log/domain/planner';
 import { movePlan, type PlannedWorkout } from '@workout-meal-log/domain/plans';
+import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -14,8 +16,6 @@ import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { resolveAtPath } from '../inputs/resolveEach';
 import { resolveSteps, stepsSchema } from '../inputs/stepInput';
 import { createPlanHeaderView } from '../views/trainingViews';
-import type { TrainingHistory } from '@workout-meal-log/domain/planner';
-import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
 
 const MAX_UPDATE_COUNT = 30;
 
