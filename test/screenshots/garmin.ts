@@ -73,7 +73,7 @@ export const scenarios: ScreenshotScenario[] = [
       await page.route('**/api/garmin', (route) =>
         route.fulfill({ json: { isConfigured: false, link: null } }),
       );
-      await findVisibleText(page, /isn’t set up/).waitFor();
+      await findVisibleText(page, /can still reach your log/).waitFor();
     },
   },
   ...Object.entries(LINKS_BY_STATE).map(([state, link]): ScreenshotScenario => ({

@@ -17,13 +17,13 @@ export function ConsentSection({ consents, onChange }: ConsentSectionProps): Rea
       <ListCard>
         <ToggleRow
           title="Send sessions to your watch"
-          subtitle="Shares the next four weeks of your plan with Garmin: names, steps, targets and notes."
+          subtitle="Garmin gets the next four weeks of your plan, with targets and notes."
           isOn={consents.allowsSendingWorkouts}
           onChange={(allowsSendingWorkouts) => onChange({ allowsSendingWorkouts })}
         />
         <ToggleRow
           title="Let AI read Garmin data"
-          subtitle="The coach and any assistant you link can read your Garmin workouts, heart rate and routes."
+          subtitle="The coach and your assistants can read its workouts, heart rate and routes."
           isOn={consents.allowsAiAccess}
           onChange={(allowsAiAccess) => onChange({ allowsAiAccess })}
         />

@@ -98,7 +98,7 @@ describe('linking', () => {
   test('is not offered by a server without Garmin credentials', async () => {
     await openGarmin({ isConfigured: false, link: null });
 
-    expect(await screen.findByText('Garmin isn’t set up on this server')).toBeOnTheScreen();
+    expect(await screen.findByText('Not set up on this server')).toBeOnTheScreen();
   });
 });
 

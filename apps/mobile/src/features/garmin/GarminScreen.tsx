@@ -17,7 +17,7 @@ export function GarminScreen(): ReactNode {
     <GarminLayout>
       <EmptyState
         icon={Unplug}
-        title="Garmin isn’t set up on this server"
+        title="Not set up on this server"
         message="Your Garmin workouts can still reach your log through your phone’s health data, or an import."
       />
     </GarminLayout>

@@ -18,13 +18,13 @@ export function LinkIntro(): ReactNode {
       <Row gap="lg" aria-hidden style={styles.illustration}>
         <Logo size={LOGO_SIZE} />
         <Icon glyph={ArrowLeftRight} color="textTertiary" />
-        <IconBadge icon={Watch} size="large" tone="body" />
+        <IconBadge icon={Watch} size="large" tone="training" />
       </Row>
       <Text role="heading" variant="title" align="center">
         Train with your Garmin
       </Text>
       <Text color="textSecondary" align="center">
-        From now on, what you record on your watch lands in your log, with heart rate and route.
+        Once linked, what you record on your watch lands in your log, with heart rate and route.
       </Text>
     </Column>
   );

@@ -23,6 +23,8 @@ export function LinkStatusCard({ link, canSync }: LinkStatusCardProps): ReactNod
   const isOnline = useIsOnline();
   const timeAgo = useTimeAgo(link.lastSyncedAt);
   const syncAction = useSyncAction();
+  const canSend =
+    link.consents.allowsSendingWorkouts && !link.missingPermissions.includes('WORKOUT_IMPORT');
   const hasSessions = link.scheduledWorkoutCount > 0;
 
   return (
@@ -30,7 +32,7 @@ export function LinkStatusCard({ link, canSync }: LinkStatusCardProps): ReactNod
       <ListRow
         title={link.deviceName ?? GARMIN_NAME}
         subtitle={describeLastSync(timeAgo)}
-        leading={<IconBadge icon={Watch} tone="body" />}
+        leading={<IconBadge icon={Watch} />}
         trailing={
           canSync && (
             <Button
@@ -44,7 +46,7 @@ export function LinkStatusCard({ link, canSync }: LinkStatusCardProps): ReactNod
           )
         }
       />
-      {link.consents.allowsSendingWorkouts && (
+      {canSend && (
         <ListRow
           title={
             hasSessions

@@ -20,12 +20,12 @@ const PERMISSION_HINT = 'In Garmin Connect, open Settings, then Connected Apps, 
 const PROBLEMS: Record<GarminLinkError | GarminPermission, LinkProblem> = {
   authorizationExpired: {
     title: 'The link has expired',
-    message: 'Nothing is sent or received until you link again.',
+    message: 'Nothing syncs until you link again.',
     needsAction: true,
   },
   rateLimited: {
     title: 'Garmin is busy',
-    message: 'Your remaining sessions will be sent automatically.',
+    message: 'We’ll send your other sessions later.',
     needsAction: false,
   },
   unavailable: {

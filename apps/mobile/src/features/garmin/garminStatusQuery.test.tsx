@@ -1,0 +1,22 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, waitFor } from '@testing-library/react-native';
+import { buildLinkedStatus } from '@workout-meal-log/test/builders/garminStatus';
+import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
+
+import { isGarminLinked } from './garminStatusCache';
+import { startGarminStatusRefresh } from './garminStatusQuery';
+
+test('learns of a link from another phone when the app returns to the foreground', async () => {
+  const fetch = jest.fn(createStubFetch({}));
+  const { device, services, ...account } = await renderApp({ fetch });
+  await act(async () => device.setState({ isInForeground: false }));
+  startGarminStatusRefresh(account, services);
+  fetch.mockImplementation(createStubFetch({ 'GET /api/garmin': { body: buildLinkedStatus() } }));
+
+  await act(async () => device.setState({ isInForeground: true }));
+
+  await waitFor(() =>
+    expect(isGarminLinked(services.keyValueStore, account.session.userId)).toBe(true),
+  );
+});
