@@ -5,18 +5,14 @@ import { createStubFetch } from '@workout-meal-log/test/support/screens/createSt
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
 import { isGarminLinked } from './garminStatusCache';
-import { startGarminStatusRefresh } from './garminStatusQuery';
 
 test('learns of a link from another phone when the app returns to the foreground', async () => {
   const fetch = jest.fn(createStubFetch({}));
-  const { device, services, ...account } = await renderApp({ fetch });
+  const { device, services, session } = await renderApp({ fetch });
   await act(async () => device.setState({ isInForeground: false }));
-  startGarminStatusRefresh(account, services);
   fetch.mockImplementation(createStubFetch({ 'GET /api/garmin': { body: buildLinkedStatus() } }));
 
   await act(async () => device.setState({ isInForeground: true }));
 
-  await waitFor(() =>
-    expect(isGarminLinked(services.keyValueStore, account.session.userId)).toBe(true),
-  );
+  await waitFor(() => expect(isGarminLinked(services.keyValueStore, session.userId)).toBe(true));
 });

@@ -1,13 +1,14 @@
-import type { FetchQueryOptions, QueryFunction } from '@tanstack/react-query';
+import type { QueryExecuteOptions, QueryFunction } from '@tanstack/react-query';
 import { type GarminStatus, garminStatusSchema } from '@workout-meal-log/domain/garmin';
 
 import type { Account } from '../../account/Account';
+import { ApiError } from '../../api/createApiClient';
 import type { CoreServices } from '../../services/CoreServices';
 import { writeCachedStatus } from './garminStatusCache';
 
 const QUERY_KEY = ['garminStatus'];
 
-interface StatusQuery extends FetchQueryOptions<GarminStatus> {
+interface StatusQuery extends QueryExecuteOptions<GarminStatus> {
   queryFn: QueryFunction<GarminStatus>;
 }
 
@@ -43,11 +44,14 @@ export async function storeStatus(
  * function that stops it.
  */
 export function startGarminStatusRefresh(account: Account, services: CoreServices): () => void {
-  const { appLifecycle } = services;
+  const { appLifecycle, reportError } = services;
 
   function refreshStatus(): void {
-    if (appLifecycle.isInForeground())
-      void account.queryClient.prefetchQuery(createStatusQuery(account, services));
+    if (!appLifecycle.isInForeground()) return;
+    account.queryClient.query(createStatusQuery(account, services)).catch((error: unknown) => {
+      // While the server cannot be asked, the cached status stays in use.
+      if (!(error instanceof ApiError)) reportError(error);
+    });
   }
 
   refreshStatus();
