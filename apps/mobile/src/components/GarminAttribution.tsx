@@ -9,7 +9,7 @@ export function GarminAttribution({ workout }: { workout: Workout }): ReactNode 
   const attribution = getGarminAttribution(workout);
   if (attribution === null) return null;
   return (
-    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+    <Text variant="caption" color="textSecondary">
       {attribution}
     </Text>
   );
