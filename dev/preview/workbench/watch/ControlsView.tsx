@@ -7,7 +7,7 @@ import {
 import { Column, Row } from '@workout-meal-log/mobile/src/components/Stack';
 import { type ReactNode, useState } from 'react';
 
-import { ActionButton, Caption, dispatch, DispatchButton, WatchText } from './watchControls';
+import { ActionButton, Caption, dispatchAction, DispatchButton, WatchText } from './watchControls';
 
 interface ControlsViewProps {
   workout: WatchWorkout;
@@ -21,7 +21,7 @@ export function ControlsView({ workout, onContinue }: ControlsViewProps): ReactN
 
   function renderContinueButton(label: string, type: 'play' | 'pause' | 'skip'): ReactNode {
     function handlePress(): void {
-      dispatch({ type });
+      dispatchAction({ type });
       onContinue();
     }
     return (

@@ -15,7 +15,7 @@ import { previewCoreServices } from '../../previewCoreServices';
 import {
   ActionButton,
   Caption,
-  dispatch,
+  dispatchAction,
   DispatchButton,
   WATCH_COLORS,
   watchFormatter,
@@ -44,7 +44,9 @@ export function TodayView({ app }: { app: WatchState }): ReactNode {
           </Column>
           <ActionButton
             label="Start"
-            onPress={() => dispatch({ type: 'start', template: workout, workoutId: createId() })}
+            onPress={() =>
+              dispatchAction({ type: 'start', template: workout, workoutId: createId() })
+            }
           />
         </Column>
       ))}

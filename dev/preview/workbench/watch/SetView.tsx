@@ -11,7 +11,7 @@ import type { StepViewProps } from './StepViewProps';
 import {
   ActionButton,
   Caption,
-  dispatch,
+  dispatchAction,
   DispatchButton,
   WATCH_COLORS,
   watchFormatter,
@@ -39,14 +39,20 @@ function createFields({ set, units }: SetViewProps): Record<FieldName, Field> {
           toDisplayValue(set.weightKg ?? 0, units.weight) / units.weightStep,
         );
         const weightKg = toStoredValue((stepIndex + stepCount) * units.weightStep, units.weight);
-        dispatch({ type: 'editWeight', weightKg: clamp(weightKg, 0, LOAD_RANGE_KG.max) || null });
+        dispatchAction({
+          type: 'editWeight',
+          weightKg: clamp(weightKg, 0, LOAD_RANGE_KG.max) || null,
+        });
       },
     },
     reps: {
       value: String(set.reps ?? '–'),
       unitName: 'reps',
       addSteps(stepCount) {
-        dispatch({ type: 'editReps', reps: clamp((set.reps ?? 0) + stepCount, 0, REPS_RANGE.max) });
+        dispatchAction({
+          type: 'editReps',
+          reps: clamp((set.reps ?? 0) + stepCount, 0, REPS_RANGE.max),
+        });
       },
     },
   };

@@ -22,7 +22,7 @@ const BUTTON_COLORS = {
   destructive: { background: 'control', label: 'danger' },
 } as const;
 
-export function dispatch(action: WatchAction): void {
+export function dispatchAction(action: WatchAction): void {
   dispatchWatchAction(previewCoreServices, action);
 }
 
@@ -61,7 +61,7 @@ interface DispatchButtonProps extends Omit<ActionButtonProps, 'onPress'> {
 }
 
 export function DispatchButton({ type, ...props }: DispatchButtonProps): ReactNode {
-  return <ActionButton {...props} onPress={() => dispatch({ type })} />;
+  return <ActionButton {...props} onPress={() => dispatchAction({ type })} />;
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,11 @@ async function getAvailability(): Promise<WatchAvailability> {
   return (await getReachability()) ? 'reachable' : 'unreachable';
 }
 
-function subscribe({ onAvailabilityChange, onMessage, onError }: WatchListener): () => void {
+function subscribeToEvents({
+  onAvailabilityChange,
+  onMessage,
+  onError,
+}: WatchListener): () => void {
   function handlePayload({ json }: WatchPayload): void {
     onMessage(String(json));
   }
@@ -55,7 +59,7 @@ function subscribe({ onAvailabilityChange, onMessage, onError }: WatchListener):
 /** A payload is a property list, which cannot hold `null`, so each message is one JSON string. */
 export const watchConnection: WatchConnection = {
   getAvailability,
-  subscribe,
+  subscribe: subscribeToEvents,
   sendSnapshot(json) {
     updateApplicationContext({ json });
     // This fails whenever the watch is unreachable. The application context then delivers it later.
