@@ -33,5 +33,5 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactNode 
 
 const styles = StyleSheet.create({
   badge: { minHeight: 22, borderRadius: radius.badge, paddingHorizontal: spacing.sm },
-  label: { fontFamily: typography.footnoteStrong.fontFamily },
+  label: { flexShrink: 1, fontFamily: typography.footnoteStrong.fontFamily },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { AdaptiveRow, Row } from './Stack';
 import { Text } from './Text';
 import { type TextAction, TextButton } from './TextButton';
 
@@ -21,10 +21,12 @@ export function Banner({ icon, title, message, action }: BannerProps): ReactNode
   return (
     <Row gap="sm" aria-live="polite" style={[styles.banner, { backgroundColor: colors.control }]}>
       <Icon glyph={icon} size="small" />
-      <Text variant="footnote" style={styles.message}>
-        <Text variant="footnoteStrong">{title}</Text> {message}
-      </Text>
-      {action && <TextButton {...action} />}
+      <AdaptiveRow gap="sm" flex={1}>
+        <Text variant="footnote" style={styles.message}>
+          <Text variant="footnoteStrong">{title}</Text> {message}
+        </Text>
+        {action && <TextButton {...action} />}
+      </AdaptiveRow>
     </Row>
   );
 }

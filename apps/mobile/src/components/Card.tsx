@@ -1,24 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '../theme/tokens';
 import { type Tone, TONES } from '../theme/tones';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { AdaptiveRow, Column, Row } from './Stack';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_PAIRED_FONT_SCALE = 1.3;
 
 interface CardProps extends PropsWithChildren {
   /** Makes the whole card one button. It must then contain no other control. */
@@ -60,14 +52,16 @@ export function CardHeader({
   return (
     <Row style={styles.header}>
       <Icon glyph={icon} size="small" color={TONES[tone].graphic} />
-      <Text variant="footnoteStrong" color={TONES[tone].text} style={styles.title}>
-        {title}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="footnote" color="textSecondary" align="right" style={styles.detail}>
-          {detail}
+      <Row justify="space-between" style={styles.titles}>
+        <Text variant="footnoteStrong" color={TONES[tone].text}>
+          {title}
         </Text>
-      )}
+        {detail !== undefined && (
+          <Text variant="footnote" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </Row>
       {hasChevron && <Icon glyph={ChevronRight} size="small" color="textTertiary" />}
     </Row>
   );
@@ -75,20 +69,17 @@ export function CardHeader({
 
 /** Places cards side by side, or one above the other when the text size is large. */
 export function CardPair({ children }: PropsWithChildren): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_PAIRED_FONT_SCALE) return <Column gap="cardGap">{children}</Column>;
   return (
-    <Row gap="cardGap" align="stretch">
+    <AdaptiveRow gap="cardGap" align="stretch">
       {Children.map(children, (card) => (
         <Column flex={1}>{card}</Column>
       ))}
-    </Row>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderCurve: 'continuous', padding: spacing.cardPadding },
   header: { gap: 6 },
-  title: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1 },
+  titles: { flex: 1, flexWrap: 'wrap', columnGap: spacing.sm },
 });

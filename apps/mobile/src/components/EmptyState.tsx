@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { IconBadge } from './IconBadge';
+import { useFontScale } from './largeText';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+const MESSAGE_MAX_WIDTH = 290;
 
 interface EmptyStateProps {
   title: string;
@@ -17,6 +20,7 @@ interface EmptyStateProps {
 
 /** Centres itself in the free space. Its action belongs in the screen's footer. */
 export function EmptyState({ title, message, icon, tone }: EmptyStateProps): ReactNode {
+  const maxWidth = MESSAGE_MAX_WIDTH * useFontScale();
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       {icon && <IconBadge icon={icon} tone={tone} size="large" />}
@@ -24,7 +28,7 @@ export function EmptyState({ title, message, icon, tone }: EmptyStateProps): Rea
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text color="textSecondary" align="center" style={{ maxWidth }}>
           {message}
         </Text>
       </Column>
@@ -34,5 +38,4 @@ export function EmptyState({ title, message, icon, tone }: EmptyStateProps): Rea
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.lg },
-  message: { maxWidth: 290 },
 });

@@ -6,7 +6,7 @@ import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { AdaptiveRow, Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface FailureCardProps {
@@ -20,18 +20,20 @@ export function FailureCard({ title, message, onRetry }: FailureCardProps): Reac
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <Icon glyph={CircleAlert} color="danger" />
-        <Column flex={1}>
-          <Text role="alert" variant="bodyStrong">
-            {title}
-          </Text>
-          <Text variant="footnote" color="textSecondary">
-            {message}
-          </Text>
-        </Column>
+      <AdaptiveRow gap="md">
+        <Row gap="md" flex={1}>
+          <Icon glyph={CircleAlert} color="danger" />
+          <Column flex={1}>
+            <Text role="alert" variant="bodyStrong">
+              {title}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {message}
+            </Text>
+          </Column>
+        </Row>
         <Button size="medium" label="Retry" onPress={onRetry} />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

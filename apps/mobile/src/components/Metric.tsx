@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useMaxFontScale } from './largeText';
 import { Text, type TextProps } from './Text';
 
 // Captures a number with its sign and separators, or the leading dash of an unknown value.
@@ -25,7 +26,12 @@ interface MetricProps extends TextProps {
 
 /** Shows numbers large, and their units small on the same baseline. */
 export function Metric({ variant = 'metric', children, suffix, ...props }: MetricProps): ReactNode {
-  const unitProps = { variant: UNIT_VARIANTS[variant], color: 'textSecondary' } as const;
+  const unitProps = {
+    variant: UNIT_VARIANTS[variant],
+    color: 'textSecondary',
+    // A unit stops growing with its number.
+    maxFontSizeMultiplier: useMaxFontScale(variant),
+  } as const;
   return (
     <Text variant={variant} {...props}>
       {children.split(NUMBER_PATTERN).map((part, index) =>

@@ -14,8 +14,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, trailing }: SectionHeaderProps): ReactNode {
   return (
-    <Row gap="sm" style={styles.header}>
-      <Text role="heading" variant="headline" style={styles.title}>
+    <Row justify="space-between" style={styles.header}>
+      <Text role="heading" variant="headline">
         {title}
       </Text>
       {detail !== undefined && (
@@ -38,7 +38,12 @@ export function SectionFootnote({ children }: { children: ReactNode }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, marginBottom: -spacing.xs },
-  title: { flex: 1 },
+  header: {
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   footnote: { paddingHorizontal: spacing.xs },
 });

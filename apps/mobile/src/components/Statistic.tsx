@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { type Tone, TONES } from '../theme/tones';
 import { Metric } from './Metric';
@@ -31,6 +31,7 @@ export function Statistic({
         <Text
           variant={tone ? 'footnoteStrong' : 'footnote'}
           color={tone ? TONES[tone].text : 'textSecondary'}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -40,3 +41,5 @@ export function Statistic({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

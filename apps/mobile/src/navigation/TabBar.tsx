@@ -8,11 +8,11 @@ import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
+import { CompactText } from '../components/largeText';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { radius, size, spacing } from '../theme/tokens';
-import { maxFontSizeMultiplier } from '../theme/typography';
 import { useColors } from '../theme/useColors';
 
 const TABS = [
@@ -53,13 +53,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             >
               <Icon glyph={icon} color={color} />
             </View>
-            <Text
-              variant="caption"
-              color={color}
-              maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-            >
-              {name}
-            </Text>
+            <CompactText>
+              <Text variant="caption" color={color}>
+                {name}
+              </Text>
+            </CompactText>
           </Touchable>
         );
       })}

@@ -66,3 +66,26 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The largest font scale of bars, tables and charts. */
+export const COMPACT_FONT_SCALE = 1.2;
+
+/** Above this font scale, content that shares a row is stacked. */
+export const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** As on both platforms, a large style grows less than body text, so that its words fit a line. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  timer: 1.2,
+  metricLarge: 1.2,
+  metricMedium: 1.2,
+  metric: 1.3,
+  metricSmall: 1.6,
+  largeTitle: 1.25,
+  title: 1.5,
+  headline: 1.8,
+  body: 2,
+  bodyStrong: 2,
+  footnote: 2,
+  footnoteStrong: 2,
+  caption: 2,
+};

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { maxFontSizeMultiplier, typography } from '../../theme/typography';
+import { typography } from '../../theme/typography';
+import { CompactText } from '../largeText';
 import { Text } from '../Text';
 
 // The box is larger than any label, so a label is positioned without measuring it.
@@ -38,15 +39,16 @@ export function ChartText({
   const { offset, alignItems } = ANCHORS[anchor];
   return (
     <View style={[styles.box, { left: x - offset, top: y - BOX_HEIGHT / 2, alignItems }]}>
-      <Text
-        variant="caption"
-        color={isStrong ? 'textPrimary' : color}
-        maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        numberOfLines={1}
-        style={isStrong && styles.strong}
-      >
-        {children}
-      </Text>
+      <CompactText>
+        <Text
+          variant="caption"
+          color={isStrong ? 'textPrimary' : color}
+          numberOfLines={1}
+          style={isStrong && styles.strong}
+        >
+          {children}
+        </Text>
+      </CompactText>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../Icon';
+import { CompactText } from '../largeText';
 import { Column } from '../Stack';
 import { useControlColor } from '../SurfaceContext';
 import { Text } from '../Text';
@@ -42,13 +43,15 @@ export function OptionCard({
         color={props.isSelected ? selectedIconColor : 'textSecondary'}
       />
       {isTile ? (
-        <Text
-          variant="bodyStrong"
-          align="center"
-          color={props.isSelected ? 'textPrimary' : 'textSecondary'}
-        >
-          {label}
-        </Text>
+        <CompactText>
+          <Text
+            variant="bodyStrong"
+            align="center"
+            color={props.isSelected ? 'textPrimary' : 'textSecondary'}
+          >
+            {label}
+          </Text>
+        </CompactText>
       ) : (
         <Column flex={1}>
           <Text variant="bodyStrong">{label}</Text>

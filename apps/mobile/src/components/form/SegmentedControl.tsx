@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { motion, radius, size } from '../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { CompactText } from '../largeText';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Selectable } from './Selectable';
@@ -56,14 +56,15 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: HIT_SLOP, bottom: HIT_SLOP }}
             style={styles.segment}
           >
-            <Text
-              variant="footnoteStrong"
-              color={option === value ? 'textPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-              numberOfLines={1}
-            >
-              {labels[option]}
-            </Text>
+            <CompactText>
+              <Text
+                variant="footnoteStrong"
+                color={option === value ? 'textPrimary' : 'textSecondary'}
+                numberOfLines={1}
+              >
+                {labels[option]}
+              </Text>
+            </CompactText>
           </Selectable>
         ))}
       </Row>

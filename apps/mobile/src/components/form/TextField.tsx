@@ -3,9 +3,10 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { radius, size, spacing } from '../../theme/tokens';
-import { maxFontSizeMultiplier, type TextVariant, typography } from '../../theme/typography';
+import { type TextVariant, typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 import { ErrorMessage } from '../ErrorMessage';
+import { CompactText, useMaxFontScale } from '../largeText';
 import { Column, Row } from '../Stack';
 import { useControlColor } from '../SurfaceContext';
 import { Text } from '../Text';
@@ -18,12 +19,13 @@ export interface InputProps extends TextInputProps {
 /** A `TextInput` in the app's type and colours, without a frame. */
 export function Input({ variant = 'body', style, ...props }: InputProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale(variant);
   // On iOS, a line height moves the text of a single-line input off centre.
   const { lineHeight, ...font } = typography[variant];
   return (
     <TextInput
       placeholderTextColor={colors.textTertiary}
-      maxFontSizeMultiplier={maxFontSizeMultiplier['fontVariant' in font ? 'numeric' : 'text']}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.input,
         font,
@@ -70,7 +72,11 @@ export function TextField({
           style={[styles.framedInput, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
-        {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
+        {suffix !== undefined && (
+          <CompactText>
+            <Text color="textSecondary">{suffix}</Text>
+          </CompactText>
+        )}
       </Row>
       <ErrorMessage message={errorMessage} />
     </Column>

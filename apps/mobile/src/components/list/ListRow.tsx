@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/colors';
 import { size, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../Icon';
+import { useIsLargeText } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -37,32 +38,35 @@ export function ListRow({ title, subtitle, value, onPress, ...props }: ListRowPr
   // Every row has the border, so that a recycled row keeps its height.
   const borderColor = use(SeparatorContext) ? colors.separator : 'transparent';
   const isTwoLine = subtitle !== undefined || props.children !== undefined;
+  const layout = useIsLargeText() ? wrappingLayout : inlineLayout;
 
   const content = (
     <>
       {props.leading}
       <Row gap="sm" style={[styles.content, isTwoLine && styles.twoLine, { borderColor }]}>
-        <Column style={styles.titles}>
-          <Text
-            variant={isTwoLine ? 'bodyStrong' : 'body'}
-            color={props.titleColor}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="footnote" color="textSecondary">
-              {subtitle}
+        <Row style={layout.cells}>
+          <Column style={layout.titles}>
+            <Text
+              variant={isTwoLine ? 'bodyStrong' : 'body'}
+              color={props.titleColor}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="footnote" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+            {props.children}
+          </Column>
+          {value !== undefined && (
+            <Text color="textSecondary" numberOfLines={2} style={layout.value}>
+              {value}
             </Text>
           )}
-          {props.children}
-        </Column>
-        {value !== undefined && (
-          <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        )}
-        {props.trailing}
+          {props.trailing}
+        </Row>
         {(props.hasChevron ?? onPress !== undefined) && (
           <Icon glyph={ChevronRight} size="small" color="textTertiary" />
         )}
@@ -87,6 +91,17 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, borderTopWidth: 1, minHeight: size.listRow, paddingVertical: 6 },
   twoLine: { minHeight: size.listRowTwoLine, paddingVertical: 10 },
+});
+
+const inlineLayout = StyleSheet.create({
+  cells: { flex: 1, gap: spacing.sm },
   titles: { flex: 1 },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
+});
+
+// The titles keep most of the width. What does not fit in the rest moves below them.
+const wrappingLayout = StyleSheet.create({
+  cells: { flex: 1, flexWrap: 'wrap', columnGap: spacing.sm, paddingVertical: spacing.xs },
+  titles: { flexGrow: 1, flexBasis: '75%' },
+  value: { maxWidth: '100%' },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../theme/typography';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -20,11 +19,7 @@ export function LargeTitleHeader({ title, overline, trailing }: LargeTitleHeader
         <Text variant="footnoteStrong" color="textSecondary">
           {overline}
         </Text>
-        <Text
-          role="heading"
-          variant="largeTitle"
-          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        >
+        <Text role="heading" variant="largeTitle">
           {title}
         </Text>
       </Column>

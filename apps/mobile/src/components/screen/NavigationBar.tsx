@@ -41,7 +41,7 @@ export function NavigationBar({
       </Row>
       <Column align="center" flex={1}>
         {title !== undefined && (
-          <Text role="heading" variant="headline" numberOfLines={1}>
+          <Text role="heading" variant="headline" align="center" numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { CompactText } from '../largeText';
 import { SurfaceContext } from '../SurfaceContext';
 import { ToastOutlet } from '../toast/ToastOutlet';
 
+/** The slots do not scroll, so their text is compact. */
 export interface ScreenSlots {
   header?: ReactNode;
   /** The screen's actions. They stay above the safe area and the keyboard. */
@@ -40,7 +42,11 @@ export function ScreenFrame({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      {header !== undefined && <View style={styles.header}>{header}</View>}
+      {header !== undefined && (
+        <View style={styles.header}>
+          <CompactText>{header}</CompactText>
+        </View>
+      )}
       <View style={styles.fill}>{children}</View>
       <KeyboardStickyView enabled={isFocused} offset={{ opened: tabBarHeight ?? bottomInset }}>
         {isFocused && <ToastOutlet />}
@@ -52,7 +58,11 @@ export function ScreenFrame({
           ]}
         >
           <SurfaceContext value={isPanel}>
-            {hasFooter && <View style={styles.footer}>{footer}</View>}
+            {hasFooter && (
+              <View style={styles.footer}>
+                <CompactText>{footer}</CompactText>
+              </View>
+            )}
           </SurfaceContext>
         </View>
       </KeyboardStickyView>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CompactTextContext } from '../largeText';
 import { SeparatorContext } from '../list/ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 import { SheetOverlay } from './SheetOverlay';
@@ -16,7 +17,9 @@ export function ModalSheet(props: SheetProps): ReactNode {
       <GestureHandlerRootView>
         <SheetOverlay onClose={props.onClose}>
           <SeparatorContext value={false}>
-            <Sheet {...props} />
+            <CompactTextContext value={false}>
+              <Sheet {...props} />
+            </CompactTextContext>
           </SeparatorContext>
         </SheetOverlay>
       </GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from '../IconButton';
+import { CompactText } from '../largeText';
 import { Column, Row } from '../Stack';
 import { SurfaceContext } from '../SurfaceContext';
 import { Text } from '../Text';
@@ -35,7 +36,7 @@ export function Sheet({ title, onClose, trailing, footer, children }: SheetProps
           <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          {trailing}
+          <CompactText>{trailing}</CompactText>
           <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
         </Row>
         <ScrollView
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, trailing, footer, children }: SheetProps
         </ScrollView>
         {footer !== undefined && (
           <Column gap="sm" style={styles.footer}>
-            {footer}
+            <CompactText>{footer}</CompactText>
           </Column>
         )}
       </View>

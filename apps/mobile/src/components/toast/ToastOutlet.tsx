@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { motion, radius, size, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../Icon';
+import { CompactText } from '../largeText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { CurrentToastContext } from './ToastContext';
@@ -24,16 +25,18 @@ export function ToastOutlet(): ReactNode {
   return (
     <Animated.View style={[styles.toast, { backgroundColor: colors.toast }, FADE_IN]}>
       <Icon glyph={toast.isError ? CircleAlert : (toast.icon ?? Check)} color="onToast" />
-      <Text color="onToast" numberOfLines={3} style={styles.message}>
-        {toast.message}
-      </Text>
-      {toast.onUndo && (
-        <Touchable onPress={toast.onUndo} style={styles.undoButton}>
-          <Text variant="bodyStrong" color="onToast">
-            Undo
-          </Text>
-        </Touchable>
-      )}
+      <CompactText>
+        <Text color="onToast" numberOfLines={3} style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.onUndo && (
+          <Touchable onPress={toast.onUndo} style={styles.undoButton}>
+            <Text variant="bodyStrong" color="onToast">
+              Undo
+            </Text>
+          </Touchable>
+        )}
+      </CompactText>
     </Animated.View>
   );
 }
