@@ -2,6 +2,7 @@ import type { BodyMetric } from '../body';
 import type { EntityName } from '../changes';
 import type { DateRange } from '../dates';
 import type { PlannedWorkout } from '../plans';
+import type { SleepNight } from '../sleep';
 import type { Workout } from '../workouts';
 
 /** The reads that an import needs from the phone's log or the server's. */
@@ -11,4 +12,5 @@ export interface ImportLogReader {
   readWorkouts: (range: DateRange) => Promise<Workout[]>;
   readPlannedWorkouts: (range: DateRange) => Promise<PlannedWorkout[]>;
   readBodyMetrics: (range: DateRange) => Promise<BodyMetric[]>;
+  readSleepNights?: (range: DateRange) => Promise<SleepNight[]>;
 }

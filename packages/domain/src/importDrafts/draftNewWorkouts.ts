@@ -22,8 +22,9 @@ function draftWorkout(
 ): ChangeDraft[] {
   const loggedWorkout = findLoggedWorkout(workout, nearbyWorkouts);
   if (loggedWorkout) return draftMissingSets(workout, loggedWorkout);
-  // Only our own export names a plan. That plan is in another file, and is already completed.
-  if (workout.plannedId !== null) return [draftCreate('workout', workout)];
+  // Only our own export names a plan or another source. It states which plan was completed, if any.
+  const isOwnExport = workout.plannedId !== null || workout.source !== 'import';
+  if (isOwnExport) return [draftCreate('workout', workout)];
   return draftWorkoutCreation(workout, plannedWorkouts);
 }
 

@@ -1,10 +1,12 @@
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { expect, test } from 'vitest';
 
 import { type ChangeDraft, draftCreate, listDraftedRows } from '../changes';
+import type { SleepNight } from '../sleep';
 import type { Workout } from '../workouts';
 import { selectNewDrafts } from './selectNewDrafts';
 
@@ -13,6 +15,7 @@ function selectDrafts(fileDrafts: ChangeDraft[], storedDrafts: ChangeDraft[]) {
     readStoredIds: async (entity) => listDraftedRows(storedDrafts, entity).map(({ id }) => id),
     readWorkouts: async () => listDraftedRows(storedDrafts, 'workout'),
     readPlannedWorkouts: async () => listDraftedRows(storedDrafts, 'plannedWorkout'),
+    readSleepNights: async () => listDraftedRows(storedDrafts, 'sleepNight'),
     readBodyMetrics: async () => listDraftedRows(storedDrafts, 'bodyMetric'),
   });
 }
@@ -23,6 +26,11 @@ function draftWorkout(overrides: Partial<Workout> = {}): ChangeDraft {
 
 function draftWeighIn(date: string, weightKg: number, bodyFatPct: number | null = null) {
   return draftCreate('bodyMetric', buildBodyMetric({ date, weightKg, bodyFatPct }));
+}
+
+function draftNight(overrides: Partial<SleepNight>) {
+  const stages = { deepMin: 0, lightMin: 0, remMin: 0 };
+  return draftCreate('sleepNight', buildSleepNight({ source: 'import', ...stages, ...overrides }));
 }
 
 test('leaves out a row whose id is stored', async () => {
@@ -105,3 +113,39 @@ test('keeps the body fat of a weigh-in whose weight is logged', async () => {
 
   expect(drafts).toMatchObject([{ after: { weightKg: null, bodyFatPct: 18.5 } }]);
 });
+
+test('completes no plan with an unplanned workout of our own export', async () => {
+  const draft = draftWorkout({ source: 'app' });
+
+  const { drafts } = await selectDrafts(
+    [draft],
+    [draftCreate('plannedWorkout', buildPlannedWorkout())],
+  );
+
+  expect(drafts).toEqual([draft]);
+});
+
+test.each([
+  ['is longer', draftNight({ unstagedMin: 450 })],
+  ['has stages', draftNight({ unstagedMin: 0, lightMin: 300 })],
+])('replaces an imported night with one that %s', async (_, draft) => {
+  const storedDraft = draftNight({ unstagedMin: 400 });
+
+  const { drafts } = await selectDrafts([draft], [storedDraft]);
+
+  expect(drafts).toMatchObject([
+    { operation: 'update', before: storedDraft.after, after: draft.after },
+  ]);
+});
+
+test.each([400, 45])(
+  'keeps an imported night of 400 min against one of %d min',
+  async (unstagedMin) => {
+    const result = await selectDrafts(
+      [draftNight({ unstagedMin })],
+      [draftNight({ unstagedMin: 400 })],
+    );
+
+    expect(result).toEqual({ drafts: [], loggedCount: 1 });
+  },
+);

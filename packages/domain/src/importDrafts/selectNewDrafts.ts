@@ -2,11 +2,12 @@ import { uniq } from 'es-toolkit';
 
 import { type ChangeDraft, listDraftedRows } from '../changes';
 import { draftNewBodyMetrics } from './draftNewBodyMetrics';
+import { draftNewNights } from './draftNewNights';
 import { draftNewWorkouts } from './draftNewWorkouts';
 import type { ImportLogReader } from './ImportLogReader';
 
 interface NewDrafts {
-  /** Besides creates, there are updates that complete a plan or add sets to a logged workout. */
+  /** The updates among them complete a plan, add sets to a logged workout or replace a night. */
   drafts: ChangeDraft[];
   /** The number of entries that were left out because the log has them. */
   loggedCount: number;
@@ -32,7 +33,9 @@ export async function selectNewDrafts(
   fileDrafts: ChangeDraft[],
   reader: ImportLogReader,
 ): Promise<NewDrafts> {
-  const unknownDrafts = await omitStoredRows(fileDrafts, reader);
+  const nights = listDraftedRows(fileDrafts, 'sleepNight');
+  const otherDrafts = fileDrafts.filter(({ entity }) => entity !== 'sleepNight');
+  const unknownDrafts = await omitStoredRows(otherDrafts, reader);
   const workouts = listDraftedRows(unknownDrafts, 'workout');
   const metrics = listDraftedRows(unknownDrafts, 'bodyMetric');
   const workoutDrafts = await draftNewWorkouts(workouts, reader);
@@ -40,6 +43,7 @@ export async function selectNewDrafts(
     ...unknownDrafts.filter(({ entity }) => entity !== 'workout' && entity !== 'bodyMetric'),
     ...workoutDrafts,
     ...(await draftNewBodyMetrics(metrics, reader)),
+    ...(await draftNewNights(nights, reader)),
   ];
 
   const completedPlanCount = listDraftedRows(workoutDrafts, 'plannedWorkout').length;

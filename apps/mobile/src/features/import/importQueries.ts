@@ -8,6 +8,7 @@ import { ENTITY_TABLES } from '../../database/entityTables';
 import { bodyMetrics } from '../../database/tables/body';
 import { customExercises } from '../../database/tables/exercises';
 import { plannedWorkouts } from '../../database/tables/plans';
+import { sleepNights } from '../../database/tables/sleep';
 import { workouts } from '../../database/tables/workouts';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
@@ -33,6 +34,8 @@ export function createImportLogReader(database: SqliteDatabase): ImportLogReader
     readWorkouts: (range) => database.select().from(workouts).where(isInRange(workouts, range)),
     readPlannedWorkouts: (range) =>
       database.select().from(plannedWorkouts).where(isInRange(plannedWorkouts, range)),
+    readSleepNights: (range) =>
+      database.select().from(sleepNights).where(isInRange(sleepNights, range)),
     readBodyMetrics: (range) =>
       database.select().from(bodyMetrics).where(isInRange(bodyMetrics, range)),
   };
