@@ -47,7 +47,7 @@ export function appendChange(
   sequence: number | null,
 ): void {
   const status = sequence === null ? 'pending' : 'confirmed';
-  const row = { ...change, sequence, status, localIndex: null, rejectionReason: null };
+  const row = { sequence, status, localIndex: null, rejectionReason: null, ...change };
   getStatements(database).insertChange(row);
 }
 

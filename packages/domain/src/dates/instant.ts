@@ -27,6 +27,11 @@ function getZoneOrUtc(timeZone: string): Zone {
   return zone.isValid ? zone : FixedOffsetZone.utcInstance;
 }
 
+/** Drops the seconds that some offsets had before standard time. */
+export function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  return Math.floor(getZoneOrUtc(timeZone).offset(epochMs)) * MS_PER_MINUTE;
+}
+
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
   const zone = getZoneOrUtc(timeZone);
   // The fixed locale keeps the digits Latin on every device.

@@ -18,7 +18,7 @@ interface RecordSet {
   set: SetLog;
 }
 
-function isHold({ measure, category }: ExerciseTraits): boolean {
+export function isHold({ measure, category }: ExerciseTraits): boolean {
   return measure === 'time' && category !== 'run' && category !== 'ride';
 }
 

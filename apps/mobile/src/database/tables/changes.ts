@@ -1,6 +1,8 @@
-import { ACTORS, type EntityName, OPERATIONS, type Row } from '@workout-meal-log/domain/changes';
+import { ACTORS, type EntityName, OPERATIONS } from '@workout-meal-log/domain/changes';
 import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { rowColumn } from '../compactColumns';
 
 /** The Activity log, the undo history and the offline queue. */
 export const changes = sqliteTable(
@@ -21,8 +23,8 @@ export const changes = sqliteTable(
     entityId: text().notNull(),
     operation: text({ enum: OPERATIONS }).notNull(),
     undoesChangeId: text(),
-    before: text({ mode: 'json' }).$type<Row>(),
-    after: text({ mode: 'json' }).$type<Row>(),
+    before: rowColumn(),
+    after: rowColumn(),
   },
   (table) => [
     index('changes_status').on(table.status),

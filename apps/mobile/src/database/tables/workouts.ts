@@ -6,7 +6,7 @@ import {
 } from '@workout-meal-log/domain/workouts';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { setListColumn } from '../setListColumn';
+import { setListColumn } from '../compactColumns';
 
 export const workouts = sqliteTable(
   'workouts',

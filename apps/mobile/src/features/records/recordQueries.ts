@@ -6,12 +6,12 @@ import {
   type NewRecord,
   type PersonalRecord,
 } from '@workout-meal-log/domain/records';
-import { and, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, getViewSelectedFields, lt, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
+import { readRow } from '../../database/rows';
 import { personalRecords, recordCandidates } from '../../database/tables/records';
-import { workouts } from '../../database/tables/workouts';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
 /** The `dependsOn` of every query that reads records or exercise results. */
@@ -27,19 +27,18 @@ const getStatements = cachePerDatabase((database) => {
       .where(eq(personalRecords.exerciseId, sql.placeholder('exerciseId')))
       .prepare(),
     selectCandidates: database
-      .select(omit(getTableColumns(recordCandidates), ['sortValue']))
+      .select(omit(getViewSelectedFields(recordCandidates), ['sortValue']))
       .from(recordCandidates)
-      .innerJoin(
-        workouts,
+      .where(
         and(
-          eq(workouts.startedAt, recordCandidates.achievedAt),
-          eq(workouts.id, recordCandidates.workoutId),
+          eq(recordCandidates.achievedAt, sql.placeholder('startedAt')),
+          eq(recordCandidates.workoutId, sql.placeholder('workoutId')),
         ),
       )
-      .where(eq(workouts.id, sql.placeholder('workoutId')))
       .prepare(),
+    // SQLite uses the rank indexes of the view only when the sorted column is selected.
     selectEarlierBest: database
-      .select({ value: recordCandidates.value })
+      .select({ value: recordCandidates.value, sortValue: recordCandidates.sortValue })
       .from(recordCandidates)
       .where(
         and(
@@ -78,9 +77,12 @@ export function readExerciseBest(database: SqliteDatabase, exerciseId: string): 
  * notable first. The first value of a category beats nothing, so it is not among them.
  */
 export function readNewRecords(database: SqliteDatabase, workoutId: string): NewRecord[] {
+  const workout = readRow(database, 'workout', workoutId);
+  if (!workout) return [];
+
   const { selectCandidates, selectEarlierBest } = getStatements(database);
   return selectCandidates
-    .all({ workoutId })
+    .all({ workoutId, startedAt: workout.startedAt })
     .flatMap(({ categoryKey, ...record }) => {
       const previous = selectEarlierBest.get({ categoryKey, achievedAt: record.achievedAt });
       if (!previous || !isBetterValue(record.metric, record.value, previous.value)) return [];

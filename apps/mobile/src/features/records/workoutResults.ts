@@ -3,6 +3,7 @@ import {
   computeExerciseResult,
   type ExerciseTraits,
   getCategoryKey,
+  isHold,
   listExerciseCandidates,
   listWorkoutCandidates,
   type RecordCandidate,
@@ -11,13 +12,15 @@ import {
 import {
   groupSetsByExercise,
   isPerformedSet,
+  type SetLog,
   type Workout,
 } from '@workout-meal-log/domain/workouts';
 import { and, eq, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { prepareInsert, readRow } from '../../database/rows';
-import { exerciseResults, recordCandidates } from '../../database/tables/records';
+import { exerciseResults, storedCandidates } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
 // The weight of an unknown exercise may be assistance, so it sets no record until its row arrives.
@@ -31,8 +34,8 @@ const getStatements = cachePerDatabase((database) => {
   const workoutId = sql.placeholder('workoutId');
   const startedAt = sql.placeholder('startedAt');
   const matchesCandidate = and(
-    eq(recordCandidates.achievedAt, startedAt),
-    eq(recordCandidates.workoutId, workoutId),
+    eq(storedCandidates.achievedAt, startedAt),
+    eq(storedCandidates.workoutId, workoutId),
   );
   const matchesResult = and(
     eq(exerciseResults.startedAt, startedAt),
@@ -40,19 +43,29 @@ const getStatements = cachePerDatabase((database) => {
   );
   return {
     selectCategoryKeys: database
-      .select({ categoryKey: recordCandidates.categoryKey })
-      .from(recordCandidates)
+      .select({ categoryKey: storedCandidates.categoryKey })
+      .from(storedCandidates)
       .where(matchesCandidate)
       .prepare(),
-    deleteCandidates: database.delete(recordCandidates).where(matchesCandidate).prepare(),
+    deleteCandidates: database.delete(storedCandidates).where(matchesCandidate).prepare(),
     deleteResults: database.delete(exerciseResults).where(matchesResult).prepare(),
-    insertCandidate: prepareInsert(database, recordCandidates),
+    insertCandidate: prepareInsert(database, storedCandidates),
     insertResult: prepareInsert(database, exerciseResults),
   };
 });
 
 function readExerciseTraits(database: SqliteDatabase, id: string): ExerciseTraits {
   return findBuiltInExercise(id) ?? readRow(database, 'customExercise', id) ?? UNKNOWN_EXERCISE;
+}
+
+function listHoldCandidates(sets: SetLog[], exercise: ExerciseTraits): RecordCandidate[] {
+  if (!isHold(exercise)) return [];
+  return listExerciseCandidates(sets, exercise).filter(({ metric }) => metric === 'longest');
+}
+
+/** The category key of a heaviest set is the id of its exercise. */
+function listHeaviestKeys({ sets }: Workout): string[] {
+  return uniq(sets.map(({ exerciseId }) => exerciseId));
 }
 
 /** Returns the category key of the inserted row. */
@@ -83,9 +96,10 @@ export function insertWorkoutResults(database: SqliteDatabase, workout: Workout)
     const exercise = readExerciseTraits(database, exerciseId);
     const result = computeExerciseResult(sets, exercise);
     getStatements(database).insertResult({ workoutId, exerciseId, date, startedAt, ...result });
-    candidates.push(...listExerciseCandidates(sets, exercise));
+    candidates.push(...listHoldCandidates(sets, exercise));
   }
-  return candidates.map((candidate) => insertCandidate(database, workout, candidate));
+  const storedKeys = candidates.map((candidate) => insertCandidate(database, workout, candidate));
+  return [...storedKeys, ...listHeaviestKeys(workout)];
 }
 
 /** Deletes what `insertWorkoutResults` inserted; returns the category keys of the deleted rows. */
@@ -95,5 +109,5 @@ export function deleteWorkoutResults(database: SqliteDatabase, workout: Workout)
   const candidates = selectCategoryKeys.all(workoutKey);
   deleteCandidates.run(workoutKey);
   deleteResults.run(workoutKey);
-  return candidates.map(({ categoryKey }) => categoryKey);
+  return [...candidates.map(({ categoryKey }) => categoryKey), ...listHeaviestKeys(workout)];
 }

@@ -3,16 +3,16 @@ import { memoize } from 'es-toolkit';
 import {
   DAYS_PER_WEEK,
   fromEpochDay,
+  getUtcOffsetMs,
   type Instant,
   type LocalDate,
   type LocalTime,
   MS_PER_DAY,
   MS_PER_MINUTE,
-  toLocalDateTime,
 } from '../../dates';
 
-/** No zone changes its offset and changes it back within this interval. */
-const OFFSET_INTERVAL_MS = 2 * DAYS_PER_WEEK * MS_PER_DAY;
+/** No zone changes its offset and changes it back within one of these intervals. */
+const OFFSET_INTERVALS_MS = [2 * DAYS_PER_WEEK * MS_PER_DAY, MS_PER_DAY];
 
 export interface Timestamp {
   epochMs: number;
@@ -35,21 +35,17 @@ export function toTimeMs(time: LocalTime): number {
   return Date.parse(`${fromEpochDay(0)}T${time}Z`);
 }
 
-/** A zone lookup is slow, so it is made per instant only in an interval with a clock change. */
+/** A zone lookup is slow, so it is made per instant only on the day of a clock change. */
 function createOffsetLookup(timeZone: string): (epochMs: number) => number {
-  function computeOffsetMs(epochMs: number): number {
-    const minuteMs = Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE;
-    const { date, time } = toLocalDateTime(new Date(minuteMs).toISOString(), timeZone);
-    return Date.parse(`${date}T${time}Z`) - minuteMs;
-  }
-  const getIntervalOffsetMs = memoize((index: number) =>
-    computeOffsetMs(index * OFFSET_INTERVAL_MS),
-  );
+  const getOffsetMs = memoize((epochMs: number) => getUtcOffsetMs(epochMs, timeZone));
 
   return (epochMs) => {
-    const index = Math.floor(epochMs / OFFSET_INTERVAL_MS);
-    const offsetMs = getIntervalOffsetMs(index);
-    return offsetMs === getIntervalOffsetMs(index + 1) ? offsetMs : computeOffsetMs(epochMs);
+    for (const intervalMs of OFFSET_INTERVALS_MS) {
+      const startMs = Math.floor(epochMs / intervalMs) * intervalMs;
+      const offsetMs = getOffsetMs(startMs);
+      if (offsetMs === getOffsetMs(startMs + intervalMs)) return offsetMs;
+    }
+    return getOffsetMs(epochMs);
   };
 }
 

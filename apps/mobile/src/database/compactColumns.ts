@@ -1,4 +1,7 @@
-import type { SetKind, SetLog } from '@workout-meal-log/domain/workouts';
+// JSON columns that store each set as an array. As objects, the field names of its sets would be
+// most of a workout's bytes, and most of the time that an import takes to write it.
+import type { Row } from '@workout-meal-log/domain/changes';
+import type { SetKind, SetLog, Workout } from '@workout-meal-log/domain/workouts';
 import { customType } from 'drizzle-orm/sqlite-core';
 
 /** This order is a storage format: add a field only at the end. */
@@ -14,6 +17,8 @@ type StoredSet = [
   done: boolean,
 ];
 
+type StoredRow = Exclude<Row, Workout> | (Omit<Workout, 'sets'> & { sets: StoredSet[] });
+
 function encodeSet(set: SetLog): StoredSet {
   const { exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done } = set;
   return [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done];
@@ -24,10 +29,24 @@ function decodeSet(storedSet: StoredSet): SetLog {
   return { kind, reps, weightKg, durationSec, distanceM, exerciseId, rpe, notes, done };
 }
 
-/** Stores each set as a JSON array. As objects, the field names would be most of a workout's bytes. */
+function encodeRow(row: Row | null): StoredRow | null {
+  return row && 'sets' in row ? { ...row, sets: row.sets.map(encodeSet) } : row;
+}
+
+function decodeRow(row: StoredRow | null): Row | null {
+  return row && 'sets' in row ? { ...row, sets: row.sets.map(decodeSet) } : row;
+}
+
+// The casts below hold because only `toDriver` writes these columns.
+
 export const setListColumn = customType<{ data: SetLog[]; driverData: string }>({
   dataType: () => 'text',
   toDriver: (sets) => JSON.stringify(sets.map(encodeSet)),
-  // Only `toDriver` writes this column.
   fromDriver: (json) => (JSON.parse(json) as StoredSet[]).map(decodeSet),
+});
+
+export const rowColumn = customType<{ data: Row | null; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (row) => JSON.stringify(encodeRow(row)),
+  fromDriver: (json) => decodeRow(JSON.parse(json) as StoredRow | null),
 });
