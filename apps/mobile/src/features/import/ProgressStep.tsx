@@ -3,15 +3,13 @@ import { View } from 'react-native';
 
 import type { JobState } from '../../account/useCancellableJob';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Metric } from '../../components/Metric';
-import { ProgressRing } from '../../components/progress/ProgressRing';
-import { Column } from '../../components/Stack';
 import { formatProgress } from '../../formatting/formatProgress';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { ImportStep } from './ImportStep';
+import { RingMessage } from './RingMessage';
 
-const RING = { diameter: 152, strokeWidth: 14 };
+const CANCELLING_TEXT = { title: 'Cancelling', message: 'Your log stays as it was.' };
 
 interface ProgressStepProps {
   title: string;
@@ -30,20 +28,11 @@ export function ProgressStep({ title, message, jobState, onCancel }: ProgressSte
         <Button variant="secondary" label="Cancel" isBusy={isCancelling} onPress={onCancel} />
       }
     >
-      <Column flex={1} gap="md" align="center" justify="center">
+      <RingMessage progress={progress} {...(isCancelling ? CANCELLING_TEXT : { title, message })}>
         <View accessible role="progressbar" aria-label={title} aria-valuetext={progressText}>
-          <ProgressRing {...RING} progress={progress} color="actionPrimary">
-            <Metric variant="metricMedium">{progressText}</Metric>
-          </ProgressRing>
+          <Metric variant="metricMedium">{progressText}</Metric>
         </View>
-        <View>
-          {isCancelling ? (
-            <EmptyState title="Cancelling" message="Your log stays as it was." />
-          ) : (
-            <EmptyState title={title} message={message} />
-          )}
-        </View>
-      </Column>
+      </RingMessage>
     </ImportStep>
   );
 }

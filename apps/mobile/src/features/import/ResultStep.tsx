@@ -14,12 +14,17 @@ import { useCloseScreen } from '../../components/screen/useCloseScreen';
 import { formatDateRange } from '../../formatting/formatDateRange';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useColors } from '../../theme/useColors';
 import { ImportBatchRow, useBatchSummary, useUndo } from '../activity';
 import { formatEntryCount } from './formatEntryCount';
 import { ImportStep } from './ImportStep';
+import { RingMessage } from './RingMessage';
+
+const CHECK_SIZE = 56;
 
 function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: boolean }): ReactNode {
   const formatter = useFormatter();
+  const colors = useColors();
   const countText = formatEntryCount(summary, formatter);
   if (isUndone) {
     return (
@@ -35,7 +40,11 @@ function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: bool
     summary.setCount > 0 && formatter.formatCount(summary.setCount, 'set'),
     summary.dateRange && formatDateRange(summary.dateRange, formatter),
   ]);
-  return <EmptyState icon={Check} title={`Imported ${countText}`} message={details} />;
+  return (
+    <RingMessage progress={1} title={`Imported ${countText}`} message={details}>
+      <Check aria-hidden size={CHECK_SIZE} color={colors.textPrimary} />
+    </RingMessage>
+  );
 }
 
 interface ResultStepProps {

@@ -1,3 +1,5 @@
+import { getGarminAttribution } from '@workout-meal-log/domain/garmin';
+import { joinDetails } from '../../../formatting/joinDetails';
 import type { CustomExercise } from '@workout-meal-log/domain/exercises';
 import type { PlannedWorkout, Routine } from '@workout-meal-log/domain/plans';
 import type { Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
@@ -22,7 +24,10 @@ export function describeWorkout(workout: Workout, context: DescriptionContext): 
     tone: 'training',
     name: workout.title,
     pluralName: 'workouts',
-    summary: context.formatDuration(workout.durationSec),
+    summary: joinDetails([
+      context.formatDuration(workout.durationSec),
+      getGarminAttribution(workout),
+    ]),
     fields: {
       Name: workout.title,
       Type: WORKOUT_TYPE_LABELS[workout.type],
@@ -42,15 +47,19 @@ export function describeWorkout(workout: Workout, context: DescriptionContext): 
 }
 
 export function describeWorkoutSamples(
-  { route, heartRates }: WorkoutSamples,
+  samples: WorkoutSamples,
   { formatCount }: DescriptionContext,
 ): RowDescription {
+  const { route, heartRates } = samples;
   return {
     icon: Route,
     tone: 'training',
     name: 'workout recording',
     pluralName: 'workout recordings',
-    summary: route.length > 0 ? 'Route' : 'Heart rate',
+    summary: joinDetails([
+      route.length > 0 ? 'Route' : 'Heart rate',
+      getGarminAttribution(samples),
+    ]),
     fields: {
       Route: route.length > 0 ? formatCount(route.length, 'point') : null,
       'Heart rate': heartRates.length > 0 ? formatCount(heartRates.length, 'reading') : null,

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { entityNameSchema } from '@workout-meal-log/domain/changes';
 import { useId } from 'react';
 
 import { useAccount } from '../../../account/AccountContext';
@@ -16,9 +17,7 @@ export function useImportPlan(
   return useQuery({
     queryKey: ['importPlan', fileKey, settings],
     queryFn: ({ signal }) => planImport(log, file, settings, { signal }),
-    meta: {
-      dependsOn: ['workout', 'plannedWorkout', 'bodyMetric', 'customExercise', 'importBatch'],
-    },
+    meta: { dependsOn: entityNameSchema.options },
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
