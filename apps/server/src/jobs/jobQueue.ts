@@ -3,7 +3,7 @@ import PgBoss from 'pg-boss';
 
 import type { QueryExecutor } from '../database/connection';
 
-export const JOB_NAMES = [
+const JOB_NAMES = [
   'importGarminActivities',
   'syncGarminWorkouts',
   'checkGarminLink',

@@ -30,7 +30,7 @@ export interface GarminTokens {
   accessTokenLifetimeSec: number;
 }
 
-export interface GarminWorkoutKey {
+interface GarminWorkoutKey {
   workoutId: string;
   ownerId: string;
 }
