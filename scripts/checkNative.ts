@@ -14,6 +14,13 @@ const PLATFORMS = ['ios', 'android'];
 const DEV_ONLY_SOURCE =
   /^\/(dev|test)\/|\.test\.tsx?$|\/node_modules\/(canvaskit-wasm|react-native-web|sql\.js)\//;
 
+// Each of these needs its native code as soon as it is imported, so it throws on the other platform.
+const PLATFORM_ONLY_SOURCES = [
+  { platform: 'ios', pattern: /\/@kingstinct\/react-native-healthkit\/.*\/modules\.[jt]s$/ },
+  { platform: 'ios', pattern: /\/react-native-watch-connectivity\/.*\/NativeWatchConnectivity\./ },
+  { platform: 'android', pattern: /\/react-native-health-connect\/.*\/NativeHealthConnect\./ },
+];
+
 const BUILD_ENVIRONMENT = {
   APP_BUNDLE_ID: 'com.example.workoutmeallog',
   APP_API_URL: 'https://api.example.com',
@@ -44,6 +51,16 @@ async function runAppExpo(...args: string[]): Promise<string> {
   return z.string().parse(stdout);
 }
 
+function checkPlatformSources(bundlePlatform: string, sources: string[]): void {
+  for (const { platform, pattern } of PLATFORM_ONLY_SOURCES) {
+    assert.equal(
+      sources.some((source) => pattern.test(source)),
+      platform === bundlePlatform,
+      `${String(pattern)} must be in the ${platform} bundle only, which fails for ${bundlePlatform}`,
+    );
+  }
+}
+
 async function checkBundle(platform: string): Promise<void> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'workout-meal-log-export-'));
   try {
@@ -65,6 +82,7 @@ async function checkBundle(platform: string): Promise<void> {
       sources.filter((source) => DEV_ONLY_SOURCE.test(source)),
       [],
     );
+    checkPlatformSources(platform, sources);
     console.log(`The ${platform} bundle has ${sources.length} modules and no fake.`);
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });
