@@ -30,7 +30,7 @@ export function HealthStep({ navigation }: { navigation: StepNavigation }): Reac
   return (
     <OnboardingStep
       {...navigation}
-      title="Bring in your health data"
+      title="Add your health data"
       message={`Connect ${name}, and what your watch, ring or scale records appears in your log.`}
       footer={status === 'disconnected' ? connectButtons : undefined}
     >

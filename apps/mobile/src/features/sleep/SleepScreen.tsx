@@ -4,6 +4,7 @@ import { hasSleepStages, type SleepNight } from '@workout-meal-log/domain/sleep'
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useLogQuery } from '../../account/useLogQuery';
 import { Button } from '../../components/Button';
@@ -24,6 +25,9 @@ import { SleepStages } from './SleepStages';
 import { getSleepWeek } from './sleepWeek';
 import { SleepWeekPager } from './SleepWeekPager';
 import { useLatestNight, useNight } from './useNight';
+
+// In a shorter window, the empty chart would push the explanation behind the buttons.
+const MIN_EMPTY_CHART_WINDOW_HEIGHT = 740;
 
 interface AddNightButtonProps {
   date: LocalDate;
@@ -47,6 +51,7 @@ function EmptySleepScreen(): ReactNode {
   const { today } = useFormatter();
   const { healthStore } = useServices();
   const hasHealthStore = useHealthStatus() !== 'unavailable';
+  const hasRoomForChart = useWindowDimensions().height >= MIN_EMPTY_CHART_WINDOW_HEIGHT;
   return (
     <Screen
       header={<NavigationBar title="Sleep" />}
@@ -57,9 +62,11 @@ function EmptySleepScreen(): ReactNode {
         </>
       }
     >
-      <Card>
-        <EmptySleepChart week={getSleepWeek(today, today)} />
-      </Card>
+      {hasRoomForChart && (
+        <Card>
+          <EmptySleepChart week={getSleepWeek(today, today)} />
+        </Card>
+      )}
       <EmptyState
         icon={Moon}
         tone="sleep"
