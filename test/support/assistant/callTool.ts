@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The official client of either protocol. */
-interface ToolClient {
+export interface ToolClient {
   callTool: (request: { name: string; arguments: Record<string, unknown> }) => Promise<unknown>;
 }
 

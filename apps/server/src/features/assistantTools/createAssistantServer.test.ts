@@ -18,6 +18,7 @@ test('marks the tools that can change existing entries as destructive', async ({
     'update_plan',
     'edit_entry',
     'delete_entries',
+    'import_csv',
     'undo',
   ]);
 });

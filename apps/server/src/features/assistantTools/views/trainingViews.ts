@@ -55,7 +55,7 @@ function createSetLogView(set: SetLog, units: UnitSystem): object {
   };
 }
 
-export function createExerciseViews(setLogs: SetLog[], { getExercise, units }: UserLog): object[] {
+function createExerciseViews(setLogs: SetLog[], { getExercise, units }: UserLog): object[] {
   return groupSetsByExercise(setLogs).map(({ exerciseId, sets }) => ({
     exercise: getExercise(exerciseId).name,
     sets: mergeEqualSets(sets.map((set) => createSetLogView(set, units))),

@@ -65,7 +65,8 @@ export const importCsvTool = defineWriteTool({
   title: 'Import history from CSV',
   description:
     'Imports up to 4 MB of CSV with workouts, food, body measurements or sleep as one batch, and skips entries that are already logged. Exports of Strong, Hevy, FitNotes, Fitbod, Garmin, Strava, MyFitnessPal, Cronometer, Lose It, Withings, Fitbit, Whoop, Oura and this app need only csv. For history in another form, write CSV with ISO dates and units in the headers, such as "Date,Exercise,Weight (kg),Reps" or "Date,Weight (lb)". If the file leaves something open, nothing is saved and the error names the argument to add.',
-  isDestructive: false,
+  // It can replace an imported night, and add sets to a logged workout.
+  isDestructive: true,
   inputSchema: importInputSchema,
   async draft(input, log) {
     const { file, mapping, preview } = await readImportFile(log, input);
