@@ -53,6 +53,8 @@ function draftTraining(): ChangeDraft[] {
     draftCreate('routine', routine),
     draftCreate('plannedWorkout', plan),
     draftCreate('workout', buildWorkout({ plannedId: plan.id, notes: ' Heavy,\n- slow ', sets })),
+    // The run did not complete this plan, although it has the same date and type.
+    draftCreate('plannedWorkout', buildPlannedWorkout({ type: 'run', date: run.date })),
     draftCreate('workout', run),
     draftCreate('workoutSamples', samples),
   ];

@@ -19,7 +19,7 @@ interface AppleState {
   revokedTokens: string[];
 }
 
-export interface TestApple {
+interface TestApple {
   state: AppleState;
   config: AppleTokenConfig;
   stop: () => Promise<void>;

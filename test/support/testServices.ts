@@ -51,7 +51,7 @@ export function createTestServices({
 }: TestServiceOptions = {}): TestServices {
   const reportedErrors: unknown[] = [];
   const sharedFileNames: string[] = [];
-  const openLogDatabase = memoize(async (_userId: string) => ({
+  const openLogDatabase = memoize<FakeHost['openLogDatabase']>(async () => ({
     database: openSqliteDatabase(),
     close: asyncNoop,
   }));

@@ -128,3 +128,12 @@ test('sends no old change to a new account with the same email', async ({ user }
 
   expect((await newUser.pullPage()).changes).toEqual([]);
 });
+
+test('deletes the export, but not the log, at sign-out', async ({ user }) => {
+  const phone = await startPhone(user);
+
+  await phone.manager.signOut();
+
+  expect(phone.deleteExport).toHaveBeenCalledOnce();
+  expect(phone.deleteLogDatabase).not.toHaveBeenCalled();
+});

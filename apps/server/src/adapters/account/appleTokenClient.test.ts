@@ -32,7 +32,8 @@ test('rejects with the cause when Apple refuses the client secret', async () => 
 });
 
 test('rejects when Apple does not answer within the timeout', async () => {
-  const app = new Hono().use(async ({ req: request }) => {
+  const app = new Hono();
+  app.use(async ({ req: request }) => {
     await once(request.raw.signal, 'abort');
     return new Response();
   });

@@ -142,7 +142,7 @@ test('stores nothing from a push that was authenticated before the deletion', as
 
 test('discards a photo whose upload overlaps the deletion', async ({ server, subscriber }) => {
   const { photoStore } = server.services;
-  const { savePhoto } = photoStore;
+  const savePhoto = photoStore.savePhoto.bind(photoStore);
   vi.spyOn(photoStore, 'savePhoto').mockImplementation(async (key, jpeg) => {
     await requestDeletion(subscriber);
     await savePhoto(key, jpeg);
