@@ -20,8 +20,8 @@ import { ExportStatus } from './ExportStatus';
 import { type ExportControls, useExport } from './useExport';
 
 const EXPORT_CONTENTS = [
-  { icon: Table, title: 'Spreadsheets', text: 'Workouts, meals, weight, sleep and plans as CSV' },
-  { icon: Braces, title: 'Complete copy', text: 'Everything as JSON, with chat and activity log' },
+  { icon: Table, title: 'Spreadsheets', text: 'Workouts, meals and more as CSV files' },
+  { icon: Braces, title: 'Complete copy', text: 'Your log, chat and activity as JSON' },
   { icon: Images, title: 'Photos', text: 'The plate photos you sent to the coach' },
 ];
 

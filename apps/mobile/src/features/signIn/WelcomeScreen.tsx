@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccountManager } from '../../account/AccountContext';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { ExternalLink } from '../../components/ExternalLink';
@@ -20,18 +18,21 @@ import { size, spacing } from '../../theme/tokens';
 import { useSignIn } from './useSignIn';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-function DeletionNotice(): ReactNode {
-  const state = useStore(useAccountManager().state);
-  if (state.status !== 'signedOut' || !state.isAccountDeleted) return null;
-  return (
-    <Banner icon={CircleCheck} title="Account deleted." message="All of its data was erased." />
-  );
-}
+const WELCOME_INTRO = {
+  title: 'Train, eat, sleep.\nSee how it adds up.',
+  message: 'One log for workouts, meals, weight and sleep. Logging is free, with no ads.',
+};
+const DELETION_INTRO = {
+  title: 'Account deleted.',
+  message: 'All of its data was erased. You can start a new log at any time.',
+};
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
   const { appleSignIn, config } = useServices();
   const { signInWithApple, errorMessage, isBusy } = useSignIn();
+  const accountState = useStore(useAccountManager().state);
+  const isAccountDeleted = accountState.status === 'signedOut' && accountState.isAccountDeleted;
 
   return (
     <Screen
@@ -58,13 +59,9 @@ export function WelcomeScreen(): ReactNode {
         </Column>
       }
     >
-      <DeletionNotice />
       <WelcomeIllustration />
       <Column justify="center" style={styles.intro}>
-        <ScreenIntro
-          title={'Train, eat, sleep.\nSee how it adds up.'}
-          message="One log for workouts, meals, weight and sleep. Logging is free, with no ads."
-        />
+        <ScreenIntro {...(isAccountDeleted ? DELETION_INTRO : WELCOME_INTRO)} />
       </Column>
     </Screen>
   );
