@@ -6,6 +6,7 @@ import {
 import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
+import { CompactText } from '../components/largeText';
 import { CoachScreen } from '../features/coach';
 import { FoodScreen } from '../features/food';
 import { PlanScreen } from '../features/plan';
@@ -19,10 +20,10 @@ function BottomBars(props: BottomTabBarProps): ReactNode {
   const reportLayout = use(TabBarLayoutCallbackContext);
   return (
     <View onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}>
-      <ResumeBar />
-      <TabBarLayoutCallbackContext value={undefined}>
+      <CompactText>
+        <ResumeBar />
         <TabBar {...props} />
-      </TabBarLayoutCallbackContext>
+      </CompactText>
     </View>
   );
 }

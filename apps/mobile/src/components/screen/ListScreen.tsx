@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -19,6 +20,8 @@ export function ListScreen<Item>({
   emptyState,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const padding = {
     paddingHorizontal: spacing.screenMargin,
@@ -35,6 +38,7 @@ export function ListScreen<Item>({
         </ScrollView>
       ) : (
         <FlashList
+          ref={listRef}
           keyboardShouldPersistTaps="handled"
           // A row that is added at the top must come into view.
           maintainVisibleContentPosition={{ disabled: true }}

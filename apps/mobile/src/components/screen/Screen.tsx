@@ -1,8 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   type ComponentRef,
   type PropsWithChildren,
   type ReactNode,
-  type Ref,
+  type RefObject,
+  useRef,
   useState,
 } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +16,7 @@ import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
 export type ScrollViewHandle = ComponentRef<typeof KeyboardAwareScrollView>;
 
 export interface ScreenScrollProps {
-  scrollRef?: Ref<ScrollViewHandle>;
+  scrollRef?: RefObject<ScrollViewHandle | null>;
   /** Called with the height between the header and the footer. */
   onViewportHeightChange?: (height: number) => void;
 }
@@ -32,10 +34,14 @@ export function Screen({
   ...slots
 }: ScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
+  const defaultRef = useRef<ScrollViewHandle>(null);
+  const ref = scrollRef ?? defaultRef;
+  useScrollToTop(ref);
+
   return (
     <ScreenFrame {...slots} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={ref}
         onLayout={(event) => onViewportHeightChange?.(event.nativeEvent.layout.height)}
         bottomOffset={footerHeight + spacing.lg}
         keyboardShouldPersistTaps="handled"
