@@ -40,6 +40,17 @@ export const scenarios: ScreenshotScenario[] = [
     },
   },
   {
+    name: 'today.first-sync-failed',
+    account: 'empty',
+    device: { isOnline: false },
+    async prepare(page) {
+      await findVisibleText(page, 'Needs connection').waitFor();
+      await page.route('**/api/changes*', (route) => route.abort());
+      await setDeviceState(page, { isOnline: true });
+      await findVisibleText(page, 'The download did not finish').waitFor();
+    },
+  },
+  {
     name: 'today.first-sync-offline',
     account: 'empty',
     device: { isOnline: false },
