@@ -6,6 +6,7 @@ import {
   type LocalDate,
 } from '@workout-meal-log/domain/dates';
 import { Stepper } from '@workout-meal-log/mobile/src/components/form/Stepper';
+import { CompactText } from '@workout-meal-log/mobile/src/components/largeText';
 import { ModalSheet } from '@workout-meal-log/mobile/src/components/sheet/ModalSheet';
 import { Column, Row } from '@workout-meal-log/mobile/src/components/Stack';
 import { Text } from '@workout-meal-log/mobile/src/components/Text';
@@ -48,41 +49,43 @@ export function FakeDatePicker({
 
   return (
     <ModalSheet title={title} onClose={onClose}>
-      <Stepper valueName="month" onStep={stepMonth}>
-        <Text variant="bodyStrong">{formatDate(monthStart, 'month')}</Text>
-      </Stepper>
-      <Row style={styles.grid}>
-        {dates.slice(0, DAYS_PER_WEEK).map((date) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="textTertiary"
-            align="center"
-            style={styles.cell}
-          >
-            {formatDate(date, 'weekdayShort')}
-          </Text>
-        ))}
-        {dates.map((date) => (
-          <Column key={date} align="center" style={styles.cell}>
-            {getMonthStart(date) === monthStart && (
-              <Touchable
-                aria-label={date}
-                disabled={maxDate !== undefined && date > maxDate}
-                onPress={() => pickDate(date)}
-                style={[styles.day, date === value && { backgroundColor: colors.actionPrimary }]}
-              >
-                <Text
-                  variant="bodyStrong"
-                  color={date === value ? 'onActionPrimary' : 'textPrimary'}
+      <CompactText>
+        <Stepper valueName="month" onStep={stepMonth}>
+          <Text variant="bodyStrong">{formatDate(monthStart, 'month')}</Text>
+        </Stepper>
+        <Row style={styles.grid}>
+          {dates.slice(0, DAYS_PER_WEEK).map((date) => (
+            <Text
+              key={date}
+              variant="caption"
+              color="textTertiary"
+              align="center"
+              style={styles.cell}
+            >
+              {formatDate(date, 'weekdayShort')}
+            </Text>
+          ))}
+          {dates.map((date) => (
+            <Column key={date} align="center" style={styles.cell}>
+              {getMonthStart(date) === monthStart && (
+                <Touchable
+                  aria-label={date}
+                  disabled={maxDate !== undefined && date > maxDate}
+                  onPress={() => pickDate(date)}
+                  style={[styles.day, date === value && { backgroundColor: colors.actionPrimary }]}
                 >
-                  {formatDate(date, 'day')}
-                </Text>
-              </Touchable>
-            )}
-          </Column>
-        ))}
-      </Row>
+                  <Text
+                    variant="bodyStrong"
+                    color={date === value ? 'onActionPrimary' : 'textPrimary'}
+                  >
+                    {formatDate(date, 'day')}
+                  </Text>
+                </Touchable>
+              )}
+            </Column>
+          ))}
+        </Row>
+      </CompactText>
     </ModalSheet>
   );
 }

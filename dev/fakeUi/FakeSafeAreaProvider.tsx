@@ -21,7 +21,9 @@ export function FakeSafeAreaProvider({ children }: PropsWithChildren): ReactNode
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
         <Row style={styles.statusBar}>
           <Row flex={1} justify="center">
-            <Text variant="headline">9:41</Text>
+            <Text variant="headline" allowFontScaling={false}>
+              9:41
+            </Text>
           </Row>
           <View style={styles.island} />
           <Row flex={1} gap="sm" justify="center">

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { Card, CardHeader } from './Card';
+import { useFontScale, useIsLargeText } from './largeText';
 import { Metric } from './Metric';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -27,10 +28,13 @@ export function SummaryCard({
   children,
   ...header
 }: SummaryCardProps): ReactNode {
+  const isStacked = useIsLargeText();
+  // In half the screen's width, an enlarged title needs the chevron's room.
+  const hasChevron = useFontScale() <= 1 || isStacked;
   return (
     <Card onPress={onPress} style={styles.card}>
       <Column gap="xs">
-        <CardHeader {...header} hasChevron />
+        <CardHeader {...header} hasChevron={hasChevron} />
         <Column>
           {value !== undefined && <Metric>{value}</Metric>}
           <Text variant="footnote" color="textSecondary">

@@ -10,7 +10,6 @@ export const spacing = {
   screenMargin: 16,
   cardPadding: 16,
   cardGap: 12,
-  sectionGap: 20,
 } as const;
 
 export const radius = {
@@ -66,11 +65,10 @@ export const motion = {
     skeletonPulse: 1200,
     confetti: 1600,
     toast: 5000,
-    skeletonDelay: 200,
   },
   staggerMs: 60,
   pressScale: 0.97,
-  easing: { standard: [0.2, 0, 0, 1], exit: [0.4, 0, 1, 1] },
+  easing: { standard: [0.2, 0, 0, 1] },
   spring: {
     control: { damping: 22, stiffness: 320, mass: 1 },
     bottomSheet: { damping: 30, stiffness: 260, mass: 1 },

@@ -6,6 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { ColorName } from '../../theme/colors';
 import { opacity } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { CompactText } from '../largeText';
 import { useAnimatedProgress } from './useAnimatedProgress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -63,7 +64,7 @@ export function ProgressRing({
           />
         </Svg>
       </View>
-      {children}
+      <CompactText>{children}</CompactText>
     </View>
   );
 }

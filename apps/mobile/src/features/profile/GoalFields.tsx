@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { OptionCard } from '../../components/form/OptionCard';
 import { SectionFootnote } from '../../components/SectionHeader';
-import { Column, Row } from '../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../components/Stack';
 import { Statistic } from '../../components/Statistic';
 import { type Formatter, useFormatter } from '../../formatting/FormatterContext';
 import { LIMIT_EXPLANATIONS } from '../calories';
@@ -69,7 +69,7 @@ export function GoalFields({ inputs, onChange }: GoalFieldsProps): ReactNode {
               onChange={(paceKgPerWeek) => onChange({ paceKgPerWeek })}
             />
           )}
-          <Row>
+          <AdaptiveRow gap="sm">
             <Column flex={1}>
               <Statistic tone="calories" label="Daily target" value={formatter.formatKcal(kcal)} />
             </Column>
@@ -80,7 +80,7 @@ export function GoalFields({ inputs, onChange }: GoalFieldsProps): ReactNode {
                 value={formatter.formatWeight(projectedWeightKg, { fractionDigits: 1 })}
               />
             </Column>
-          </Row>
+          </AdaptiveRow>
         </Column>
       </Card>
       <SectionFootnote>{explainTarget(inputs, rateKgPerWeek, formatter)}</SectionFootnote>

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 
 const METRIC_STEP_KG = 0.1;
-const IMPERIAL_STEP_KG = toStoredValue(0.2, UNITS.pound);
+const IMPERIAL_STEP_KG = toStoredValue(0.5, UNITS.pound);
 
 interface PaceSliderProps {
   paceKgPerWeek: number;
@@ -30,7 +30,7 @@ export function PaceSlider({ paceKgPerWeek, onChange }: PaceSliderProps): ReactN
         accessibilityLabel="Pace"
         valueText={paceText}
         color="body"
-        stepIndex={Math.round(paceKgPerWeek / stepKg)}
+        stepIndex={Math.min(Math.round(paceKgPerWeek / stepKg), maxStepIndex)}
         maxStepIndex={maxStepIndex}
         onChange={(stepIndex) => onChange(stepIndex * stepKg)}
       />

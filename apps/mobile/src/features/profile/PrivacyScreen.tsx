@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Plug from 'lucide-react-native/icons/plug';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -18,12 +19,12 @@ const PRIVACY_FACTS = [
   {
     icon: Smartphone,
     title: 'On this phone',
-    text: 'Your whole log, so that it works offline. It stays here after you sign out, until you remove the app.',
+    text: 'Your whole log, so that it works offline. It stays here after you sign out, until you remove the app or delete your account.',
   },
   {
     icon: Server,
     title: 'On our server',
-    text: 'Your email address, your profile, your subscription and a copy of your log, including workout routes and the history of every change.',
+    text: 'Your email address, your profile, your subscription and a copy of your log, including routes, synced health data and the history of every change.',
   },
   {
     icon: Sparkles,
@@ -34,6 +35,11 @@ const PRIVACY_FACTS = [
     icon: KeyRound,
     title: 'Who can read it',
     text: 'You, on any phone that you sign in to, and the people who run the server. No other user can.',
+  },
+  {
+    icon: Plug,
+    title: 'What you connect',
+    text: 'An assistant that you link can read and change your log. Garmin receives your planned workouts, and your phone’s health app your workouts, food and weigh-ins. Turn each off in Connections.',
   },
   {
     icon: EyeOff,

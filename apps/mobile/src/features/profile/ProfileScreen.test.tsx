@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildDailyTarget } from '@workout-meal-log/test/builders/targets';
 import {
@@ -29,6 +29,16 @@ test('applies a new goal from today and keeps earlier targets', async () => {
 
   expect(readDailyTarget(log.database, '2026-06-10')?.kcal).toBe(2977);
   expect(readDailyTarget(log.database, '2026-06-09')?.kcal).toBe(2200);
+});
+
+test('steps the pace by half a pound in imperial units', async () => {
+  await renderProfile({ profile: { units: 'imperial', paceKgPerWeek: 0.45359237 } });
+  await pressButton('Goal');
+  const slider = await screen.findByRole('slider', { name: 'Pace' });
+
+  await fireEventAsync(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(slider).toHaveAccessibilityValue({ text: '1.5\u00A0lb a week' });
 });
 
 test('changes the figure without changing the sex or the target', async () => {

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/AccountContext';
 import { useSignOut } from '../../account/useSignOut';
 import { useSyncStatus } from '../../account/useSyncStatus';
+import { CompactText } from '../../components/largeText';
 import { ListCard } from '../../components/list/ListCard';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
@@ -29,9 +30,10 @@ function AccountSummary(): ReactNode {
     <Row gap="lg" style={styles.account}>
       <Avatar isLarge />
       <Column flex={1}>
-        <Text variant="headline" numberOfLines={2}>
-          {email ?? 'Your account'}
-        </Text>
+        {/* An email address has no spaces to wrap at. */}
+        <CompactText>
+          <Text variant="headline">{email ?? 'Your account'}</Text>
+        </CompactText>
         <Text variant="footnote" color="textSecondary">
           {SIGN_IN_METHOD_LABELS[signInMethod]}
         </Text>

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Stack';
+import { AdaptiveRow, Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { describeSubscription, TIER_NAMES } from './subscriptionText';
@@ -25,7 +25,7 @@ export function TierCard(): ReactNode {
 
   return (
     <Card>
-      <Row gap="sm">
+      <AdaptiveRow gap="sm">
         <Column flex={1}>
           <Text variant="bodyStrong">{TIER_NAMES[tier]} plan</Text>
           <Text variant="footnote" color={statusColor}>
@@ -38,7 +38,7 @@ export function TierCard(): ReactNode {
           label={subscription ? 'Manage' : 'See plans'}
           onPress={() => navigation.navigate('Paywall', { tier: subscription?.tier })}
         />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

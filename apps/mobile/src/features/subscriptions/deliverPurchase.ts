@@ -48,8 +48,9 @@ export async function deliverPurchase(
     await purchase.finish().catch(reportError);
     return { status: 'verified', entitlements };
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'purchaseRejected')
+    if (error instanceof ApiError && error.code === 'purchaseRejected') {
       return { status: 'rejected' };
+    }
     if (!(error instanceof ApiError)) reportError(error);
     return { status: 'unconfirmed' };
   }

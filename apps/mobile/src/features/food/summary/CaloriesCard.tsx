@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, CardHeader } from '../../../components/Card';
+import { useFontScale, useIsLargeText } from '../../../components/largeText';
 import { MACROS } from '../../../components/macros';
 import { Metric } from '../../../components/Metric';
 import { ProgressRing } from '../../../components/progress/ProgressRing';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { motion, size, spacing } from '../../../theme/tokens';
@@ -17,7 +18,7 @@ import { useDailyTarget } from '../../calories';
 import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalance';
 import { useFoodEntries } from '../useFoodEntries';
 
-// On a narrower screen, the full-size ring would make the macro values wrap.
+// On a narrower screen or with larger text, the full-size ring would make the macro values wrap.
 const MIN_REGULAR_WIDTH = 390;
 const NARROW_RING = { diameter: 130, strokeWidth: 12 };
 
@@ -56,7 +57,8 @@ export function CaloriesCard(): ReactNode {
   const target = useDailyTarget(today);
   const eaten = sumNutrients(useFoodEntries(today));
   const balance = computeEnergyBalance(eaten.kcal, target.kcal);
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isStacked = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH * useFontScale() && !isStacked;
 
   return (
     <Card onPress={() => navigation.navigate('Calories')} style={styles.card}>
@@ -67,19 +69,19 @@ export function CaloriesCard(): ReactNode {
         detail={`${formatNumber(eaten.kcal)} of ${formatNumber(target.kcal)}`}
         hasChevron
       />
-      <Row gap={isNarrow ? 'lg' : 'xxl'}>
+      <AdaptiveRow gap={isNarrow ? 'lg' : 'xxl'} stackedAlign="center">
         <ProgressRing
           {...(isNarrow ? NARROW_RING : size.progressRing.calories)}
           color="calories"
           progress={computeProgress(eaten.kcal, target.kcal)}
         >
-          <Text variant="metricMedium">{formatNumber(balance.kcal)}</Text>
+          <Text variant={isNarrow ? 'metric' : 'metricMedium'}>{formatNumber(balance.kcal)}</Text>
           <Text variant="footnote" color="textSecondary">
             kcal {balance.label}
           </Text>
         </ProgressRing>
         <MacroRings eaten={eaten} target={target} />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

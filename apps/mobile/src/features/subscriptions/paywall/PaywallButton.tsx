@@ -37,8 +37,9 @@ export function PaywallButton({ selection, offersState, checkout }: PaywallState
   const action = getPaywallAction(selection);
   if (action === 'manageElsewhere') return null;
   if (action === 'manage') return <ManageButton tier={subscription?.tier ?? tier} />;
-  if (offersState.status === 'unavailable')
+  if (offersState.status === 'unavailable') {
     return <Button label="Try again" onPress={offersState.reloadOffers} />;
+  }
   if (checkout.lastStatus === 'pending') return <Button label="Done" onPress={closeScreen} />;
   if (checkout.lastStatus === 'unconfirmed') {
     return <Button label="Check again" onPress={() => checkout.start('restore')} />;

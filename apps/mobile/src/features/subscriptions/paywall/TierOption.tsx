@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Selectable, type SelectableProps } from '../../../components/form/Selectable';
 import { Icon } from '../../../components/Icon';
+import { CompactText, useFontScale } from '../../../components/largeText';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { radius, size, spacing } from '../../../theme/tokens';
@@ -55,9 +56,11 @@ function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
 }
 
 function BenefitRow({ text, condition }: Benefit): ReactNode {
+  // Keeps the mark centred on the first line of the text.
+  const height = size.icon.large * useFontScale();
   return (
     <Row align="flex-start" style={styles.row}>
-      <View style={styles.mark}>
+      <View style={[styles.mark, { height }]}>
         <Icon glyph={Check} size="small" color="textSecondary" />
       </View>
       <View style={styles.benefit}>
@@ -85,17 +88,19 @@ export function TierOption({
     <Selectable style={[styles.card, { backgroundColor: colors.surface, borderColor }]} {...props}>
       <Row style={[styles.row, styles.header]}>
         <RadioMark isSelected={props.isSelected} />
-        <Text variant="title">{TIER_NAMES[tier]}</Text>
-        <View style={styles.price}>
+        <Row flex={1} justify="space-between" style={styles.titles}>
+          <Text variant="title">{TIER_NAMES[tier]}</Text>
           <TierPrice offer={offer} isLoading={isLoading} />
-        </View>
+        </Row>
       </Row>
       {BENEFITS[tier].map((benefit) => (
         <BenefitRow key={benefit.text} {...benefit} />
       ))}
       {isCurrent && (
         <View style={[styles.badge, { backgroundColor: colors.surface }]}>
-          <Badge label="Current plan" />
+          <CompactText>
+            <Badge label="Current plan" />
+          </CompactText>
         </View>
       )}
     </Selectable>
@@ -112,7 +117,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   row: { columnGap: 10 },
-  header: { flexWrap: 'wrap', paddingVertical: spacing.xxs },
+  header: { paddingVertical: spacing.xxs },
+  titles: { flexWrap: 'wrap', columnGap: spacing.sm },
   mark: {
     width: size.icon.large,
     height: size.icon.large,
@@ -121,6 +127,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   badge: { position: 'absolute', top: -spacing.md, right: spacing.lg, borderRadius: radius.badge },
-  price: { marginLeft: 'auto' },
   benefit: { flex: 1, paddingTop: spacing.xxs },
 });
