@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { StoreName } from '@workout-meal-log/domain/api';
 import { createAppStoreVerifier } from '@workout-meal-log/server/src/adapters/store/appStoreVerifier';
 import { createGooglePlayVerifier } from '@workout-meal-log/server/src/adapters/store/googlePlayVerifier';
 import { test as baseTest } from 'vitest';
@@ -50,20 +49,3 @@ export const test = baseTest.extend<StoreFixtures>({
   user: async ({ apiUrl }, provide) => provide(await createTestUser(apiUrl)),
   id: ({}, provide) => provide(randomUUID()),
 });
-
-/** Returns the HTTP status, which tells a store whether to repeat the notification. */
-export async function postNotification(
-  apiUrl: string,
-  store: StoreName,
-  { body, token }: { body: object; token?: string },
-): Promise<number> {
-  const response = await fetch(`${apiUrl}/api/store-notifications/${store}`, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
-  });
-  return response.status;
-}

@@ -1,11 +1,9 @@
 import { Environment, Status } from '@apple/app-store-server-library';
 import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
 import { generateCertificateChain } from '@workout-meal-log/test/support/stores/certificateChain';
+import { postNotification } from '@workout-meal-log/test/support/stores/postNotification';
 import { PAST_EXPIRY, RENEWED_EXPIRY } from '@workout-meal-log/test/support/stores/storeDates';
-import {
-  postNotification,
-  test as storeTest,
-} from '@workout-meal-log/test/support/stores/storeTest';
+import { test as storeTest } from '@workout-meal-log/test/support/stores/storeTest';
 import {
   type AppleSubscription,
   signNotification,

@@ -6,11 +6,9 @@ import {
   buildLineItem,
   buildPlayPurchase,
 } from '@workout-meal-log/test/support/stores/playPurchases';
+import { postNotification } from '@workout-meal-log/test/support/stores/postNotification';
 import { RENEWED_EXPIRY } from '@workout-meal-log/test/support/stores/storeDates';
-import {
-  postNotification,
-  test as storeTest,
-} from '@workout-meal-log/test/support/stores/storeTest';
+import { test as storeTest } from '@workout-meal-log/test/support/stores/storeTest';
 import type { TestUser } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
 
