@@ -1,15 +1,32 @@
+import { sendWebhook } from '@workout-meal-log/dev/fakeGarmin/server/fakeGarminActions';
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { addDays, toLocalDateTime } from '@workout-meal-log/domain/dates';
+import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { z } from 'zod';
 
 import { buildChange } from '../builders/changes';
 import { buildFoodEntry } from '../builders/food';
+import { buildGarminSummary } from '../builders/garmin';
+import { buildPlannedWorkout } from '../builders/plans';
 import { sendCoachMessage } from '../support/coachClient';
+import { createGarminUser, runGarminJobs } from '../support/garminUser';
+import type { TestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
 import { test } from '../support/twoInstancesTest';
 
 function buildMealChange() {
   return buildChange(draftCreate('foodEntry', buildFoodEntry()));
+}
+
+/** Competes with the second instance's workers until the user has no job left. */
+async function completeJobs({ services }: TestServer, { session }: TestUser): Promise<void> {
+  async function runAndCountJobs(): Promise<number> {
+    await runGarminJobs(services);
+    return services.database.$count(sql`pgboss.job`, sql`singleton_key = ${session.userId}`);
+  }
+  await expect.poll(runAndCountJobs, { timeout: 60_000 }).toBe(0);
 }
 
 test('stores a change once when both instances receive it', async ({ user, secondClient }) => {
@@ -51,4 +68,31 @@ test('refuses a session on one instance after sign-out on the other', async ({
   await user.api.request('DELETE /api/session', z.unknown());
 
   await expect(secondClient.pullPage()).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('logs an activity once when both instances receive its webhook', async ({
+  server,
+  secondInstance,
+  user,
+}) => {
+  const garmin = createGarminUser(server, user);
+  await garmin.link();
+  const webhook = { activities: [{ ...buildGarminSummary(), userId: garmin.account.id }] };
+
+  await Promise.all([sendWebhook(server.url, webhook), sendWebhook(secondInstance.url, webhook)]);
+  await completeJobs(server, user);
+
+  expect(await user.pullChangesOf('workout')).toHaveLength(1);
+});
+
+test('runs a job that the other instance queued', async ({ server, user }) => {
+  const garmin = createGarminUser(server, user);
+  await garmin.link();
+  const date = addDays(toLocalDateTime(new Date().toISOString(), 'UTC').date, 1);
+
+  await user.pushChanges([
+    buildChange(draftCreate('plannedWorkout', buildPlannedWorkout({ date }))),
+  ]);
+
+  await expect.poll(garmin.listCalendar, { timeout: 60_000 }).toHaveLength(1);
 });

@@ -1,3 +1,5 @@
+import { FAKE_GARMIN_CREDENTIALS } from '@workout-meal-log/dev/fakeGarmin/server/fakeGarminState';
+
 import { buildCompletion, startModelServer } from './modelServer';
 import { type ServerProcess, startServerProcess } from './serverProcess';
 import { test as serverTest } from './serverTest';
@@ -15,9 +17,16 @@ export const test = serverTest.extend<TwoInstancesFixtures>({
     async ({ server }, provide) => {
       const completion = buildCompletion('vLLM', { text: 'Hello.', toolCalls: [] });
       const modelServer = await startModelServer(() => Response.json(completion));
+      const garminUrl = server.services.fakeGarmin.url;
       const instance = await startServerProcess(server, {
         COACH_MODEL_URL: modelServer.baseUrl,
         COACH_MODEL_NAME: 'test-model',
+        GARMIN_CLIENT_ID: FAKE_GARMIN_CREDENTIALS.clientId,
+        GARMIN_CLIENT_SECRET: FAKE_GARMIN_CREDENTIALS.clientSecret,
+        GARMIN_WEBHOOK_SECRET: FAKE_GARMIN_CREDENTIALS.webhookSecret,
+        GARMIN_AUTHORIZATION_URL: `${garminUrl}/oauth/authorize`,
+        GARMIN_TOKEN_URL: `${garminUrl}/oauth/token`,
+        GARMIN_API_URL: garminUrl,
       });
       await provide(instance);
       await instance.stop();

@@ -1,7 +1,11 @@
 import { draftCreate, draftDelete, draftSave, draftUndo } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { buildChange } from '@workout-meal-log/test/builders/changes';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import {
+  buildSet,
+  buildWorkout,
+  buildWorkoutSamples,
+} from '@workout-meal-log/test/builders/workouts';
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { readServerRows } from '@workout-meal-log/test/support/testServer';
 import { range } from 'es-toolkit';
@@ -112,6 +116,15 @@ test('refuses a push of more than 500 changes and names the limit', async ({ use
   const changes = range(501).map(() => buildCreation());
 
   await expect(user.pushChanges(changes)).rejects.toThrow('500');
+});
+
+test('rejects a series of more than 20,000 samples', async ({ user }) => {
+  const heartRates = range(20_001).map((offsetSec) => ({ offsetSec, bpm: 120 }));
+  const change = buildChange(draftCreate('workoutSamples', buildWorkoutSamples({ heartRates })));
+
+  const { rejections } = await user.pushChanges([change]);
+
+  expect(rejections).toEqual([{ changeId: change.id, reason: 'invalid' }]);
 });
 
 test('ends a pull page at 500 changes', async ({ user }) => {
