@@ -30,7 +30,7 @@ export function createFakeServices(
     ...createFakeHealthServices(core),
     ...createFakeWatchServices(core),
     ...createFakeGarminServices(core),
-    ...createFakeImportServices(core),
+    ...createFakeImportServices(),
     ...createFakeExportServices(core),
     ...createFakeAssistantServices(),
   };

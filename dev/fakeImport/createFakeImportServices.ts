@@ -4,8 +4,6 @@ import type {
 } from '@workout-meal-log/mobile/src/services/ImportServices';
 import { noop } from 'es-toolkit';
 
-import type { FakeCoreServices } from '../createFakeCoreServices';
-
 function openFileDialog(): Promise<File | undefined> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
@@ -23,6 +21,6 @@ async function pickFile(): Promise<PickedFile | null> {
 }
 
 /** The browser's file dialog stands in for the system picker, so real exports can be tried. */
-export function createFakeImportServices(_core: FakeCoreServices): ImportServices {
+export function createFakeImportServices(): ImportServices {
   return { pickFile };
 }
