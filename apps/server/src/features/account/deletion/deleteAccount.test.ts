@@ -103,12 +103,24 @@ test('keeps the account when the photo store is down', async ({ server, user }) 
 });
 
 test('deregisters the user at Garmin', async ({ server, user }) => {
-  const { link, account } = createGarminUser(server, user);
-  await link();
+  const garminUser = createGarminUser(server, user);
+  await garminUser.link();
 
   await requestDeletion(user);
 
-  expect(account.requests).toContainEqual(expect.stringMatching(/^DELETE .*registration$/));
+  expect(garminUser.account.requests).toContainEqual(
+    expect.stringMatching(/^DELETE .*registration$/),
+  );
+});
+
+test('deletes the account while Garmin is down', async ({ server, user }) => {
+  const garminUser = createGarminUser(server, user);
+  await garminUser.link();
+  garminUser.account.failures = [{ request: 'DELETE', status: 503 }];
+
+  await requestDeletion(user);
+
+  expect(await listTablesContaining(server, user.session.userId)).toEqual([]);
 });
 
 test('refuses the next push of another phone', async ({ user }) => {
@@ -142,7 +154,7 @@ test('stores nothing from a push that was authenticated before the deletion', as
 
 test('discards a photo whose upload overlaps the deletion', async ({ server, subscriber }) => {
   const { photoStore } = server.services;
-  const savePhoto = photoStore.savePhoto.bind(photoStore);
+  const { savePhoto } = photoStore;
   vi.spyOn(photoStore, 'savePhoto').mockImplementation(async (key, jpeg) => {
     await requestDeletion(subscriber);
     await savePhoto(key, jpeg);
