@@ -1,9 +1,8 @@
 import { partition } from 'es-toolkit';
 
 import type { Exercise } from '../exercises';
-import { DEFAULT_REST_SEC, type Step } from '../plans';
+import { DEFAULT_REST_SEC, resizeSets, type Step } from '../plans';
 import { isWorkStep } from './phases';
-import { resizeSets } from './resizeWorkout';
 import { createExerciseStep } from './strengthSteps';
 import type { TrainingHistory } from './trainingHistory';
 

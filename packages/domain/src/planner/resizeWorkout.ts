@@ -1,4 +1,4 @@
-import { clamp, maxBy, range, sumBy } from 'es-toolkit';
+import { clamp, maxBy, sumBy } from 'es-toolkit';
 
 import { SECONDS_PER_MINUTE } from '../dates';
 import {
@@ -7,12 +7,13 @@ import {
   groupLinkedSteps,
   MAX_SET_COUNT,
   removeLinkedStep,
+  resizeSets,
   type Step,
   type WorkoutTemplate,
 } from '../plans';
 import { isEnduranceType } from '../player';
 import type { UnitSystem } from '../units';
-import { DISTANCE_RANGE_M, DURATION_RANGE_SEC, type SetValues } from '../workouts';
+import { DISTANCE_RANGE_M, DURATION_RANGE_SEC } from '../workouts';
 import { getDistanceIncrementM } from './enduranceWorkout';
 import { isWorkStep } from './phases';
 
@@ -26,11 +27,6 @@ function scaleByIncrements(value: number, factor: number, increment: number, max
   const incrementCount = Math.max(1, Math.round((value * Math.abs(factor - 1)) / increment));
   const scaledValue = value + Math.sign(factor - 1) * incrementCount * increment;
   return clamp(scaledValue, Math.min(value, increment), max);
-}
-
-/** Drops sets from the end, or repeats the last one. */
-export function resizeSets(sets: SetValues[], setCount: number): SetValues[] {
-  return range(setCount).flatMap((index) => sets[index] ?? sets.at(-1) ?? []);
 }
 
 function scaleSets(step: Step, factor: number, incrementSec: number, units: UnitSystem): Step {
