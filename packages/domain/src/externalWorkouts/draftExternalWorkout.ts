@@ -1,15 +1,15 @@
 import { clamp, pick } from 'es-toolkit';
 
-import { type ChangeDraft, draftSave } from '../changes';
+import type { ChangeDraft } from '../changes';
 import { draftWorkoutCreation } from '../planCompletion';
 import type { PlannedWorkout } from '../plans';
 import { DURATION_RANGE_SEC, type Workout, type WorkoutSamples, workoutSchema } from '../workouts';
-import { createSampleSeries, type SampleSeries } from './createSampleSeries';
+import { createSampleSeries } from './createSampleSeries';
 import { type ExternalWorkout, getExternalWorkoutId } from './externalWorkout';
 import { findLoggedWorkout } from './loggedWorkout';
+import { draftSamplesMerge } from './mergeWorkouts';
 
 const FALLBACK_TITLE = 'Workout';
-const EMPTY_SERIES: SampleSeries = { route: [], heartRates: [] };
 
 /** The part of the log around an external workout. */
 export interface NearbyLog {
@@ -47,34 +47,16 @@ export function createWorkoutRow(external: ExternalWorkout): Workout {
   };
 }
 
-/** A longer series replaces one from an earlier delivery, but never one from another device. */
-function selectSeries<Sample>(stored: Sample[], received: Sample[], isOwn: boolean): Sample[] {
-  const canReplace = isOwn || stored.length === 0;
-  return canReplace && received.length > stored.length ? received : stored;
-}
-
 /** Drafts the series of `external` that `before`, the stored samples of `workout`, lacks. */
 export function draftExternalSamples(
   external: ExternalWorkout,
   workout: Workout,
   before: WorkoutSamples | null,
 ): ChangeDraft[] {
-  const recording = createWorkoutRow(external);
-  const isOwnWorkout = workout.id === recording.id;
-  const isSameDevice =
-    before?.source === recording.source && before.sourceName === recording.sourceName;
-  const stored = before ?? EMPTY_SERIES;
+  const { id, source, sourceName } = createWorkoutRow(external);
   // The start of a workout that was typed in is a guess, so offsets count from the recording's own.
-  const received = createSampleSeries(external, external.startedAt);
-  // In another workout, the phone may have recorded the route before this device added heart rates.
-  const route = selectSeries(stored.route, received.route, isOwnWorkout);
-  const heartRates = selectSeries(stored.heartRates, received.heartRates, isSameDevice);
-  if (route === stored.route && heartRates === stored.heartRates) return [];
-
-  // A row that holds Garmin data stays marked: attribution and the AI consent depend on it.
-  const { source, sourceName } = before?.source === 'garmin' ? before : recording;
-  const after = { id: workout.id, route, heartRates, source, sourceName };
-  return [draftSave('workoutSamples', before, after)];
+  const series = createSampleSeries(external, external.startedAt);
+  return draftSamplesMerge(workout, before, { id, source, sourceName, ...series });
 }
 
 /**

@@ -40,3 +40,12 @@ export function getExternalWorkoutId({
 }: Pick<ExternalWorkout, 'source' | 'externalId'>): string {
   return deriveId('workout', source, externalId);
 }
+
+/** Whether a workout, or its samples, came from the health store or Garmin. */
+export function isRecording({ source }: Pick<Workout, 'source'>): boolean {
+  return source === 'health' || source === 'garmin';
+}
+
+export function isLoggedInApp({ source }: Pick<Workout, 'source'>): boolean {
+  return source === 'app' || source === 'watch' || source === 'assistant';
+}

@@ -1,3 +1,4 @@
 export * from './draftExternalWorkout';
 export * from './externalWorkout';
 export * from './loggedWorkout';
+export * from './mergeWorkouts';

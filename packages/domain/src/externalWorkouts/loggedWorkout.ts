@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../dates';
+import { addDays, type LocalDate, MS_PER_MINUTE, MS_PER_SECOND } from '../dates';
 import type { Workout } from '../workouts';
 
 const MAX_START_DIFFERENCE_MS = 10 * MS_PER_MINUTE;
@@ -30,6 +30,11 @@ function isSameWorkout(first: WorkoutSpan, second: WorkoutSpan): boolean {
   const overlapSec = getOverlapSec(first, second);
   const shorterDurationSec = Math.min(first.durationSec, second.durationSec);
   return overlapSec > 0 && overlapSec >= MIN_OVERLAP_FRACTION * shorterDurationSec;
+}
+
+/** The dates on which another source may have logged a session of `date`. */
+export function listNearbyDates(date: LocalDate): LocalDate[] {
+  return [addDays(date, -1), date, addDays(date, 1)];
 }
 
 /**

@@ -1,5 +1,4 @@
 import { type ChangeDraft } from '@workout-meal-log/domain/changes';
-import { addDays } from '@workout-meal-log/domain/dates';
 import {
   createWorkoutRow,
   draftExternalSamples,
@@ -12,21 +11,18 @@ import {
   toExternalWorkout,
 } from '@workout-meal-log/domain/health';
 import type { Workout } from '@workout-meal-log/domain/workouts';
-import { between } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
 import { hasRowHistory } from '../../../database/changeLog';
 import type { Log } from '../../../database/Log';
 import { readRow } from '../../../database/rows';
-import { workouts } from '../../../database/tables/workouts';
-import { draftNewWorkout, draftWorkoutUpdate } from '../../../database/workoutDrafts';
+import {
+  draftNewWorkout,
+  draftWorkoutUpdate,
+  readNearbyWorkouts,
+} from '../../../database/workoutDrafts';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
 import { isEditedInApp, isUndoneInApp } from '../rowHistory';
-
-function readLoggedWorkout(database: SqliteDatabase, external: ExternalWorkout): Workout | null {
-  const isNearby = between(workouts.date, addDays(external.date, -1), addDays(external.date, 1));
-  return findLoggedWorkout(external, database.select().from(workouts).where(isNearby).all());
-}
 
 function draftSamples(
   database: SqliteDatabase,
@@ -68,10 +64,10 @@ export function draftHealthWorkout(
     ];
   }
 
+  const loggedWorkout = findLoggedWorkout(external, readNearbyWorkouts(database, external.date));
+  if (loggedWorkout) return draftSamples(database, external, loggedWorkout);
+
   const wasDeleted = hasRowHistory(database, { entity: 'workout', entityId: received.id });
   if (wasDeleted) return [];
-
-  const loggedWorkout = readLoggedWorkout(database, external);
-  if (loggedWorkout) return draftSamples(database, external, loggedWorkout);
   return [...draftNewWorkout(database, received), ...draftSamples(database, external, received)];
 }

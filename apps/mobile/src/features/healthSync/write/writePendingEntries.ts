@@ -1,3 +1,4 @@
+import { isRecording } from '@workout-meal-log/domain/externalWorkouts';
 import {
   getEntryInstant,
   hasExternalSource,
@@ -10,10 +11,12 @@ import { readRow } from '../../../database/rows';
 import { processQueue, type SyncRun } from '../syncRun';
 import { completeWrite, type PendingWrite, readPendingWrites } from './writeQueue';
 
-/** Returns `null` for a deleted row, and for a workout that the Apple Watch has saved meanwhile. */
+/** Returns `null` for a deleted row, and for a workout that a watch or another app also recorded. */
 function readEntry({ database }: Log, { entity, entityId }: PendingWrite): WriteBackEntry | null {
   const row = readRow(database, entity, entityId);
   if (!row || hasExternalSource(row)) return null;
+  const samples = entity === 'workout' && readRow(database, 'workoutSamples', entityId);
+  if (samples && isRecording(samples)) return null;
   // readRow returns the row type of `entity`, which TypeScript cannot correlate across the union.
   return { entity, row } as WriteBackEntry;
 }

@@ -1,3 +1,4 @@
+import type { RowReference } from '@workout-meal-log/domain/changes';
 import {
   hasExternalSource,
   isExternalActor,
@@ -33,8 +34,20 @@ function isWriteBackCandidate({ entity, before, after }: RowWrite): boolean {
   return isWriteBackEntity(entity) && [before, after].some((row) => row && !hasExternalSource(row));
 }
 
-function isCreatedInApp(database: SqliteDatabase, rowWrite: RowWrite): boolean {
-  const [creation] = readRowHistory(database, rowWrite);
+/** A workout leaves the health store when a recording is merged into it, and returns on undo. */
+function changesSamplesSource({ entity, before, after }: RowWrite): boolean {
+  const wasExternal = before !== null && hasExternalSource(before);
+  const isExternal = after !== null && hasExternalSource(after);
+  return entity === 'workoutSamples' && wasExternal !== isExternal;
+}
+
+function listAffectedEntries(rowWrite: RowWrite): RowReference[] {
+  if (changesSamplesSource(rowWrite)) return [{ entity: 'workout', entityId: rowWrite.entityId }];
+  return isWriteBackCandidate(rowWrite) ? [rowWrite] : [];
+}
+
+function isCreatedInApp(database: SqliteDatabase, reference: RowReference): boolean {
+  const [creation] = readRowHistory(database, reference);
   return creation !== undefined && !isExternalActor(creation.actor);
 }
 
@@ -43,12 +56,12 @@ function isCreatedInApp(database: SqliteDatabase, rowWrite: RowWrite): boolean {
  * its history before the store can be connected, so that history is not queued.
  */
 export function queueHealthWrites(database: SqliteDatabase, rowWrites: RowWrite[]): void {
-  const candidates = rowWrites.filter(isWriteBackCandidate);
+  const candidates = rowWrites.flatMap(listAffectedEntries);
   if (candidates.length === 0 || !readConnection(database).isConnected) return;
 
-  for (const rowWrite of candidates) {
-    if (!isCreatedInApp(database, rowWrite)) continue;
-    getEnqueueStatement(database).run({ entity: rowWrite.entity, entityId: rowWrite.entityId });
+  for (const { entity, entityId } of candidates) {
+    if (!isCreatedInApp(database, { entity, entityId })) continue;
+    getEnqueueStatement(database).run({ entity, entityId });
   }
 }
 

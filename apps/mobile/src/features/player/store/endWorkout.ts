@@ -1,5 +1,4 @@
-import { type ChangeDraft, draftCreate, draftSave } from '@workout-meal-log/domain/changes';
-import { draftWorkoutCreation } from '@workout-meal-log/domain/planCompletion';
+import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
 import {
   completeEditedSets,
   createFinishedWorkout,
@@ -8,13 +7,14 @@ import {
   stopWorkout,
 } from '@workout-meal-log/domain/player';
 import { downsampleSeries } from '@workout-meal-log/domain/routes';
-import type { Workout } from '@workout-meal-log/domain/workouts';
+import type { Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
 
 import { commitChanges } from '../../../database/commitChanges';
 import type { Log } from '../../../database/Log';
 import { readRow } from '../../../database/rows';
+import { draftNewWorkout } from '../../../database/workoutDrafts';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
-import { deleteActiveWorkout, readActiveRoute, readCandidatePlans } from './activeWorkoutQueries';
+import { deleteActiveWorkout, readActiveRoute } from './activeWorkoutQueries';
 import { getNowMs, getPlayerStore } from './playerStore';
 
 const MIN_ROUTE_POINT_COUNT = 2;
@@ -34,18 +34,10 @@ function endWorkout(log: Log, drafts: ChangeDraft[]): void {
   getPlayerStore(log.database).setState(null, true);
 }
 
-function draftSamples(database: SqliteDatabase, workoutId: string): ChangeDraft[] {
+function readRecordedSamples(database: SqliteDatabase, workoutId: string): WorkoutSamples | null {
   const route = downsampleSeries(readActiveRoute(database));
-  if (route.length < MIN_ROUTE_POINT_COUNT) return [];
-  return [
-    draftCreate('workoutSamples', {
-      id: workoutId,
-      route,
-      heartRates: [],
-      source: 'app',
-      sourceName: null,
-    }),
-  ];
+  if (route.length < MIN_ROUTE_POINT_COUNT) return null;
+  return { id: workoutId, route, heartRates: [], source: 'app', sourceName: null };
 }
 
 function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): ChangeDraft[] {
@@ -59,11 +51,11 @@ function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): Chang
 /** Commits `workout` and `otherDrafts`, and ends the workout in progress if it has the same id. */
 export function logWorkout(log: Log, workout: Workout, otherDrafts: ChangeDraft[] = []): void {
   const { database } = log;
-  const drafts = draftWorkoutCreation(workout, readCandidatePlans(database, workout));
   if (getPlayerStore(database).getState()?.workoutId === workout.id) {
-    endWorkout(log, [...drafts, ...draftSamples(database, workout.id), ...otherDrafts]);
+    const samples = readRecordedSamples(database, workout.id);
+    endWorkout(log, [...draftNewWorkout(database, workout, samples), ...otherDrafts]);
   } else {
-    commitChanges(log, [...drafts, ...otherDrafts]);
+    commitChanges(log, [...draftNewWorkout(database, workout), ...otherDrafts]);
   }
 }
 

@@ -59,10 +59,13 @@ interface WorkoutSectionsProps {
 export function WorkoutSections({ workout, samples }: WorkoutSectionsProps): ReactNode {
   const newRecords = useNewRecords(workout.id);
   const otherDeviceName = samples?.sourceName === workout.sourceName ? null : samples?.sourceName;
+  const hasSeries = samples !== null && samples.route.length + samples.heartRates.length > 0;
   return (
     <>
       <WorkoutOverview workout={workout} newRecords={newRecords} />
-      {otherDeviceName && <SectionFootnote>Includes data from {otherDeviceName}</SectionFootnote>}
+      {hasSeries && otherDeviceName && (
+        <SectionFootnote>Includes data from {otherDeviceName}</SectionFootnote>
+      )}
       {workout.notes !== '' && <NotesCard notes={workout.notes} />}
       {samples && samples.heartRates.length > 0 && <HeartRateCard samples={samples.heartRates} />}
       {samples && <SplitsCard route={samples.route} workoutType={workout.type} />}
@@ -70,7 +73,7 @@ export function WorkoutSections({ workout, samples }: WorkoutSectionsProps): Rea
       {groupSetsByExercise(workout.sets).map((group) => (
         <ExerciseSetsCard key={group.exerciseId} {...group} newRecords={newRecords} />
       ))}
-      {!samples && workout.sets.length === 0 && <NoDetailsCard workoutId={workout.id} />}
+      {!hasSeries && workout.sets.length === 0 && <NoDetailsCard workoutId={workout.id} />}
     </>
   );
 }
