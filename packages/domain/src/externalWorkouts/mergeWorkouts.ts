@@ -64,7 +64,7 @@ export function draftSamplesMerge(
   const heartRates = selectSeries(stored.heartRates, received.heartRates, isSameDevice);
   const hasNewSeries = route !== stored.route || heartRates !== stored.heartRates;
   // Even without a series, the recording's source keeps `workout` out of the health store.
-  const needsSource = isLoggedInApp(before ?? workout);
+  const needsSource = isLoggedInApp(workout) && (before === null || isLoggedInApp(before));
   if (!hasNewSeries && !needsSource) return [];
 
   // A row that holds Garmin data stays marked: attribution and the AI consent depend on it.

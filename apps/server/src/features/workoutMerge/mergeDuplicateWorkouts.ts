@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Change, type ChangeDraft, listDraftedRows } from '@workout-meal-log/domain/changes';
+import {
+  type Change,
+  type ChangeDraft,
+  isChangeOf,
+  listDraftedRows,
+} from '@workout-meal-log/domain/changes';
 import {
   draftWorkoutMerge,
   type DuplicateWorkouts,
@@ -28,9 +33,10 @@ async function draftMerge(
   });
 }
 
-/** An import has its own check for workouts that are already logged. */
-function isWorkoutCreation({ entity, operation, actor }: Change): boolean {
-  return entity === 'workout' && operation === 'create' && actor !== 'import';
+/** An import, also one by an assistant, has its own check for workouts that are already logged. */
+function isWorkoutCreation(change: Change): boolean {
+  if (!isChangeOf(change, 'workout') || change.operation !== 'create') return false;
+  return change.actor !== 'import' && change.after?.source !== 'import';
 }
 
 /**
