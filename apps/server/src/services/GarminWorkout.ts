@@ -4,7 +4,7 @@ export interface GarminStep {
   /** Counts from 1, and continues through the steps of a repeat. */
   stepOrder: number;
   description: string;
-  intensity: 'WARMUP' | 'ACTIVE' | 'REST';
+  intensity: 'WARMUP' | 'ACTIVE' | 'REST' | 'COOLDOWN';
   durationType: 'TIME' | 'FIXED_REST' | 'DISTANCE' | 'REPS' | 'OPEN';
   durationValue: number | null;
   durationValueType?: 'METER';

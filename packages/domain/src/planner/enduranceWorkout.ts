@@ -2,14 +2,15 @@ import { clamp } from 'es-toolkit';
 
 import { SECONDS_PER_MINUTE } from '../dates';
 import {
+  COOL_DOWN_NOTE,
   createEnduranceStep,
   createSets,
   createStep,
   type Step,
+  WARM_UP_NOTE,
   type WorkoutTemplate,
 } from '../plans';
 import { DISPLAY_UNITS, toDisplayValue, toStoredValue, UNITS, type UnitSystem } from '../units';
-import { COOL_DOWN_NOTE, WARM_UP_NOTE } from './phases';
 import {
   ENDURANCE_FOCUSES,
   type EnduranceFocus,

@@ -1,8 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import type { Exercise } from '../exercises';
-import { DEFAULT_REST_SEC, resizeSets, type Step } from '../plans';
-import { isWorkStep } from './phases';
+import { DEFAULT_REST_SEC, isWorkStep, resizeSets, type Step } from '../plans';
 import { createExerciseStep } from './strengthSteps';
 import type { TrainingHistory } from './trainingHistory';
 
@@ -14,18 +13,20 @@ export interface TargetOverrides {
   reps: number | null;
   weightKg: number | null;
   durationSec?: number;
+  distanceM?: number;
 }
 
 /** Changes the working sets of `step`. Warm-up sets stay as they are. */
 export function overrideTargets(
   step: Step,
-  { setCount, reps, weightKg, durationSec }: TargetOverrides,
+  { setCount, reps, weightKg, durationSec, distanceM }: TargetOverrides,
 ): Step {
   const [warmUpSets, workingSets] = partition(step.sets, ({ kind }) => kind === 'warmUp');
   const sets = resizeSets(workingSets, setCount ?? workingSets.length).map((set) => ({
     ...set,
     reps: step.kind === 'reps' ? (reps ?? set.reps) : set.reps,
     durationSec: step.kind === 'time' ? (durationSec ?? set.durationSec) : set.durationSec,
+    distanceM: step.kind === 'distance' ? (distanceM ?? set.distanceM) : set.distanceM,
     weightKg: weightKg ?? set.weightKg,
   }));
   return { ...step, sets: [...warmUpSets, ...sets] };

@@ -1,7 +1,6 @@
 export * from './createPlan';
 export * from './exerciseEdits';
 export { convertLoad } from './loads';
-export { isWorkStep } from './phases';
 export * from './planRequest';
 export * from './progression';
 export { countRecoveryConflicts } from './recovery';

@@ -1,12 +1,11 @@
 import { clamp } from 'es-toolkit';
 
 import type { Exercise } from '../exercises';
-import type { Step, WorkoutTemplate } from '../plans';
+import { isWorkStep, type Step, type WorkoutTemplate } from '../plans';
 import { isEnduranceType } from '../player';
 import type { UnitSystem } from '../units';
 import { DURATION_RANGE_SEC, REPS_RANGE, type SetValues } from '../workouts';
 import { increaseLoad, reduceLoad, REDUCTION_FACTOR } from './loads';
-import { isWorkStep } from './phases';
 import { HOLD_INCREMENT_SEC, scaleHolds, scaleMainGroup } from './resizeWorkout';
 
 const VOLUME_FACTORS = { harder: 1.05, easier: REDUCTION_FACTOR };

@@ -2,9 +2,13 @@ import { intersection } from 'es-toolkit';
 
 import { addDays, SECONDS_PER_MINUTE } from '../dates';
 import { type Muscle, resolveExercise } from '../exercises';
-import { estimateDurationSec, type PlannedWorkout, type WorkoutTemplate } from '../plans';
+import {
+  estimateDurationSec,
+  isWorkStep,
+  type PlannedWorkout,
+  type WorkoutTemplate,
+} from '../plans';
 import { isWorkingSet, type Workout } from '../workouts';
-import { isWorkStep } from './phases';
 
 // Smaller muscles recover within a day, and take part in most workouts.
 const LEG_MUSCLES: Muscle[] = ['glutes', 'quadriceps', 'hamstrings'];

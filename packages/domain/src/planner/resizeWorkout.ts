@@ -5,6 +5,7 @@ import {
   countRounds,
   estimateDurationSec,
   groupLinkedSteps,
+  isWorkStep,
   MAX_SET_COUNT,
   removeLinkedStep,
   resizeSets,
@@ -15,7 +16,6 @@ import { isEnduranceType } from '../player';
 import type { UnitSystem } from '../units';
 import { DISTANCE_RANGE_M, DURATION_RANGE_SEC } from '../workouts';
 import { getDistanceIncrementM } from './enduranceWorkout';
-import { isWorkStep } from './phases';
 
 export const HOLD_INCREMENT_SEC = 5;
 const SET_COUNT_RANGE = { min: 2, max: 6 };

@@ -25,14 +25,14 @@ interface SessionDraft {
   template: WorkoutTemplate;
 }
 
-type Session = SessionDraft & Omit<TrainingDay, 'dayIndex'>;
+type UnscheduledSession = SessionDraft & Omit<TrainingDay, 'dayIndex'>;
 
 interface Day {
   date: LocalDate;
   dayIndex: number;
 }
 
-type ScheduledSession = Session & Day;
+type ScheduledSession = UnscheduledSession & Day;
 
 export function getWeekday(date: LocalDate): Weekday {
   return WEEKDAYS[getWeekdayIndex(date)] ?? WEEKDAYS[0];
@@ -57,7 +57,7 @@ function listCombinations(days: Day[], size: number): Day[][] {
 }
 
 /** Returns every order of `sessions` in which exactly two are swapped. */
-function listSwappedOrders(sessions: Session[]): Session[][] {
+function listSwappedOrders(sessions: UnscheduledSession[]): UnscheduledSession[][] {
   return sessions.flatMap((first, firstIndex) =>
     sessions.slice(0, firstIndex).map((second, secondIndex) => {
       const order = [...sessions];
@@ -69,13 +69,13 @@ function listSwappedOrders(sessions: Session[]): Session[][] {
 }
 
 function assignDay(
-  { weekday, template, type, loadedMuscles }: Session,
+  { weekday, template, type, loadedMuscles }: UnscheduledSession,
   { date, dayIndex }: Day,
 ): ScheduledSession {
   return { weekday, template, type, loadedMuscles, date, dayIndex };
 }
 
-function scheduleNamedSessions(sessions: Session[], days: Day[]): ScheduledSession[] {
+function scheduleNamedSessions(sessions: UnscheduledSession[], days: Day[]): ScheduledSession[] {
   if (uniq(sessions.map(({ weekday }) => weekday)).length < sessions.length) {
     throw new UnfulfillableRequestError(
       'I plan one session a day. Which day should each one be on?',
@@ -91,7 +91,7 @@ function scheduleNamedSessions(sessions: Session[], days: Day[]): ScheduledSessi
 }
 
 function findBestSchedule(
-  sessions: Session[],
+  sessions: UnscheduledSession[],
   days: Day[],
   existingDays: TrainingDay[],
 ): ScheduledSession[] | undefined {

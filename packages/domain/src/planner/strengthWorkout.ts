@@ -3,15 +3,16 @@ import { minBy, range } from 'es-toolkit';
 import { SECONDS_PER_MINUTE } from '../dates';
 import { type Equipment, type Exercise, resolveExercise } from '../exercises';
 import {
+  COOL_DOWN_NOTE,
   createHoldStep,
   createSets,
   createStep,
   estimateDurationSec,
   type Step,
+  WARM_UP_NOTE,
   type WorkoutTemplate,
 } from '../plans';
 import { type Movement, STRENGTH_PROGRAMS } from './movements';
-import { COOL_DOWN_NOTE, WARM_UP_NOTE } from './phases';
 import { type Session, STRENGTH_FOCUSES } from './planRequest';
 import { addWarmUpSet, createExerciseStep } from './strengthSteps';
 import { findLastTopSet, type TrainingHistory } from './trainingHistory';

@@ -1,9 +1,16 @@
 import { clamp, range } from 'es-toolkit';
 
 import { SECONDS_PER_MINUTE } from '../dates';
-import { createHoldStep, estimateDurationSec, type Step, type WorkoutTemplate } from '../plans';
+import {
+  COOL_DOWN_NOTE,
+  createHoldStep,
+  createTwoSidedHold,
+  estimateDurationSec,
+  type Step,
+  WARM_UP_NOTE,
+  type WorkoutTemplate,
+} from '../plans';
 import type { UnitSystem } from '../units';
-import { COOL_DOWN_NOTE, WARM_UP_NOTE } from './phases';
 import type { Session } from './planRequest';
 import { resizeWorkout } from './resizeWorkout';
 
@@ -48,7 +55,7 @@ const GENTLE_SEQUENCE = {
 
 function createPoseStep(poseId: string, durationSec: number): Step {
   return TWO_SIDED_POSE_IDS.includes(poseId)
-    ? createHoldStep(poseId, { durationSec, setCount: 2, notes: 'Left side, then right' })
+    ? createTwoSidedHold(poseId, { durationSec })
     : createHoldStep(poseId, { durationSec });
 }
 

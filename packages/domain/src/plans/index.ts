@@ -2,6 +2,7 @@
 export * from './calendar';
 export * from './createSteps';
 export * from './estimateDuration';
+export * from './phases';
 export * from './plannedWorkout';
 export * from './starterRoutines/starterRoutines';
 export * from './starterRoutines/stepFactories';

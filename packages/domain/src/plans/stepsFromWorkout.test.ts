@@ -17,6 +17,15 @@ test('makes one step of the sets of each exercise', () => {
   ]);
 });
 
+test('links exercises whose sets alternate', () => {
+  const exerciseIds = ['bench-press', 'barbell-row', 'bench-press', 'barbell-row', 'deadlift'];
+  const sets = exerciseIds.map((exerciseId) => buildSet({ exerciseId }));
+
+  const steps = createStepsFromWorkout(buildWorkout({ sets }));
+
+  expect(steps.map(({ isLinkedToNext }) => isLinkedToNext)).toEqual([true, false, false]);
+});
+
 test('omits a set that was not performed', () => {
   const workout = buildWorkout({ sets: [buildSet({ done: false })] });
 

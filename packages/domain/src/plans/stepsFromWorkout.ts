@@ -11,6 +11,7 @@ import {
 import { createSets, createStep, DEFAULT_REST_SEC } from './createSteps';
 import { MAX_STEP_COUNT } from './plannedWorkout';
 import { MAX_SET_COUNT, type Step } from './step';
+import { changeStepLink } from './stepEdits';
 
 /** The built-in exercise of which a run or a ride consists. */
 export const MAIN_EXERCISE_IDS: Partial<Record<WorkoutType, string>> = {
@@ -48,6 +49,22 @@ function createStepsFromTotals({ type, distanceM, durationSec }: WorkoutContent)
   return [createStep({ kind: 'distance', exerciseId, sets: createSets(1, { distanceM }) })];
 }
 
+/** In a superset, a set of `nextStep` directly follows one of `step` in more than one round. */
+function isSuperset(sets: SetLog[], step: Step, nextStep: Step | undefined): boolean {
+  if (!nextStep || nextStep.exerciseId === step.exerciseId) return false;
+  const rounds = sets.filter(
+    ({ exerciseId }, index) =>
+      exerciseId === step.exerciseId && sets[index + 1]?.exerciseId === nextStep.exerciseId,
+  );
+  return rounds.length > 1;
+}
+
+function linkSupersets(steps: Step[], sets: SetLog[]): Step[] {
+  return steps.map((step, index) =>
+    isSuperset(sets, step, steps[index + 1]) ? changeStepLink(step, true) : step,
+  );
+}
+
 /**
  * Returns steps whose targets are the performed sets of `workout`, one step for each exercise.
  * A run or a ride becomes one step of its total distance, or of its duration when it has none.
@@ -62,10 +79,11 @@ export function createStepsFromWorkout(workout: WorkoutContent): Step[] {
     workout.type === 'yoga'
       ? performedSets.map((set) => ({ exerciseId: set.exerciseId, sets: [set] }))
       : groupSetsByExercise(performedSets);
-  const steps = exerciseGroups.flatMap(({ exerciseId, sets }) =>
+  const allSteps = exerciseGroups.flatMap(({ exerciseId, sets }) =>
     chunk(sets, MAX_SET_COUNT).map((stepSets) =>
       createStepFromSets(exerciseId, stepSets, workout.type),
     ),
   );
-  return steps.slice(0, MAX_STEP_COUNT);
+  const steps = allSteps.slice(0, MAX_STEP_COUNT);
+  return workout.type === 'yoga' ? steps : linkSupersets(steps, performedSets);
 }

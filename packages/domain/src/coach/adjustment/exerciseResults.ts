@@ -4,11 +4,10 @@ import type { Exercise } from '../../exercises';
 import {
   type ExerciseContext,
   getProgressionField,
-  isWorkStep,
   type ProgressionField,
   shiftTarget,
 } from '../../planner';
-import type { PlannedWorkout } from '../../plans';
+import { isWorkStep, type PlannedWorkout } from '../../plans';
 import type { UnitSystem } from '../../units';
 import { isWorkingSet, type SetValues, type Workout } from '../../workouts';
 import { classifyMiss, type Outcome } from './outcome';

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
-import { convertLoad, type ExerciseContext, isWorkStep } from '../../planner';
-import type { PlannedWorkout, Step } from '../../plans';
+import { convertLoad, type ExerciseContext } from '../../planner';
+import { isWorkStep, type PlannedWorkout, type Step } from '../../plans';
 import type { UnitSystem } from '../../units';
 import type { SetValues, Workout } from '../../workouts';
 import { evaluateExercises, type ExerciseResult } from './exerciseResults';

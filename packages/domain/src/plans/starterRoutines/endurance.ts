@@ -1,14 +1,20 @@
 import { createSets, createStep } from '../createSteps';
+import { COOL_DOWN_NOTE, WARM_UP_NOTE } from '../phases';
 import type { Step } from '../step';
 import type { WorkoutTemplate } from '../templates';
 import { createEnduranceStep } from './stepFactories';
 
 function createWarmUp(exerciseId: string, durationMin: number): Step {
-  return createEnduranceStep(exerciseId, { durationMin, effort: 'easy', notes: 'Warm up' });
+  return createEnduranceStep(exerciseId, { durationMin, effort: 'easy', notes: WARM_UP_NOTE });
 }
 
 function createCoolDown(exerciseId: string): Step {
-  return createEnduranceStep(exerciseId, { durationMin: 5, effort: 'easy', notes: 'Cool down' });
+  return createEnduranceStep(exerciseId, { durationMin: 5, effort: 'easy', notes: COOL_DOWN_NOTE });
+}
+
+function createEasyRun(distanceM: number): Step {
+  const sets = createSets(1, { distanceM });
+  return createStep({ kind: 'distance', exerciseId: 'running', sets, effort: 'easy' });
 }
 
 /** Links `workStep` to an easy step that follows each of its sets. */
@@ -44,14 +50,23 @@ export const ENDURANCE_TEMPLATES: WorkoutTemplate[] = [
     title: 'Easy 5K',
     type: 'run',
     notes: 'At a pace where you can speak in full sentences.',
+    steps: [createEasyRun(5000)],
+  },
+  {
+    title: 'Tempo run',
+    type: 'run',
+    notes: 'Comfortably hard: you can speak in short phrases, but not chat.',
     steps: [
-      createStep({
-        kind: 'distance',
-        exerciseId: 'running',
-        sets: createSets(1, { distanceM: 5000 }),
-        effort: 'easy',
-      }),
+      createWarmUp('running', 10),
+      createEnduranceStep('running', { durationMin: 20, effort: 'moderate' }),
+      createCoolDown('running'),
     ],
+  },
+  {
+    title: 'Long run',
+    type: 'run',
+    notes: 'Relaxed from start to finish. Edit the distance to suit your week.',
+    steps: [createEasyRun(12_000)],
   },
   {
     title: 'Track intervals',

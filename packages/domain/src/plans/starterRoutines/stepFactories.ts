@@ -27,6 +27,10 @@ export function createHoldStep(exerciseId: string, target: HoldTarget): Step {
   return createStep({ kind: 'time', exerciseId, sets, countIn: true, ...options });
 }
 
+export function createTwoSidedHold(exerciseId: string, target: { durationSec: number }): Step {
+  return createHoldStep(exerciseId, { ...target, setCount: 2, notes: 'Left side, then right' });
+}
+
 interface EnduranceTarget extends Partial<Pick<Step, 'effort' | 'notes' | 'isLinkedToNext'>> {
   durationMin: number;
   setCount?: number;

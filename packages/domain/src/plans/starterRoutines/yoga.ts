@@ -1,10 +1,5 @@
-import type { Step } from '../step';
 import type { WorkoutTemplate } from '../templates';
-import { createHoldStep } from './stepFactories';
-
-function createTwoSidedHold(exerciseId: string, target: { durationSec: number }): Step {
-  return createHoldStep(exerciseId, { ...target, setCount: 2, notes: 'Left side, then right' });
-}
+import { createHoldStep, createTwoSidedHold } from './stepFactories';
 
 export const YOGA_TEMPLATES: WorkoutTemplate[] = [
   {

@@ -1,5 +1,5 @@
 import type { Exercise, ExerciseCatalog } from '@workout-meal-log/domain/exercises';
-import type { Step } from '@workout-meal-log/domain/plans';
+import { COOL_DOWN_NOTE, type Step, WARM_UP_NOTE } from '@workout-meal-log/domain/plans';
 import { toStoredValue, UNITS, type UnitSystem } from '@workout-meal-log/domain/units';
 import type { SetValues } from '@workout-meal-log/domain/workouts';
 import { capitalize, compact, round } from 'es-toolkit';
@@ -56,6 +56,11 @@ function convertLoad(exercise: Exercise, { weightKg }: SetValues, units: UnitSys
   return { weightValue: weightKg, weightDisplayUnit: units === 'metric' ? 'KILOGRAM' : 'POUND' };
 }
 
+function getIntensity({ notes }: Step, { kind }: SetValues): GarminStep['intensity'] {
+  if (kind === 'warmUp' || notes === WARM_UP_NOTE) return 'WARMUP';
+  return notes === COOL_DOWN_NOTE ? 'COOLDOWN' : 'ACTIVE';
+}
+
 function describeStep(exercise: Exercise, { effort, notes }: Step): string {
   const sentences = compact([exercise.name, effort && `${capitalize(effort)} effort`, notes]);
   return truncate(sentences.join('. '), { length: MAX_DESCRIPTION_LENGTH });
@@ -80,7 +85,7 @@ export function convertSet(
   const work: UnnumberedStep = {
     ...OPEN_STEP,
     description: describeStep(exercise, step),
-    intensity: set.kind === 'warmUp' ? 'WARMUP' : 'ACTIVE',
+    intensity: getIntensity(step, set),
     ...convertDuration(step, set),
     ...convertPace(step, context.sport),
     ...(context.sport === 'STRENGTH_TRAINING' && {

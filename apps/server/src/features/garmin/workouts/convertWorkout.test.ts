@@ -33,6 +33,15 @@ test('sends a set with its exercise, reps and weight, and no rest at the end', (
   ]);
 });
 
+test('marks the warm-up and the cool-down', () => {
+  const steps = [buildStep({ notes: 'Warm up', restSec: 0 }), buildStep({ notes: 'Cool down' })];
+
+  expect(convertSteps({ steps })).toMatchObject([
+    { intensity: 'WARMUP' },
+    { intensity: 'COOLDOWN' },
+  ]);
+});
+
 test('keeps the weight in kilograms for a user who sees pounds', () => {
   expect(convertSteps({ steps: [buildStep()] }, 'imperial')).toMatchObject([
     { weightValue: 80, weightDisplayUnit: 'POUND' },

@@ -8,7 +8,8 @@ import {
 } from '@workout-meal-log/domain/coach';
 import { type DateRange, SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { type Nutrients, sumNutrients } from '@workout-meal-log/domain/nutrition';
-import { getWeekday, isWorkStep } from '@workout-meal-log/domain/planner';
+import { getWeekday } from '@workout-meal-log/domain/planner';
+import { isWorkStep } from '@workout-meal-log/domain/plans';
 import {
   computeAsleepMin,
   hasSleepStages,

@@ -1,4 +1,4 @@
-import type { Step } from '../plans';
+import type { Step } from './step';
 
 export const WARM_UP_NOTE = 'Warm up';
 export const COOL_DOWN_NOTE = 'Cool down';
