@@ -1,5 +1,7 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
+import { isEnduranceType } from '@workout-meal-log/domain/player';
 import { findRecordSets, type NewRecord } from '@workout-meal-log/domain/records';
+import { computePace } from '@workout-meal-log/domain/routes';
 import type { SetLog } from '@workout-meal-log/domain/workouts';
 import { compact } from 'es-toolkit';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -11,6 +13,8 @@ import { Metric } from '../../components/Metric';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { type Formatter, useFormatter } from '../../formatting/FormatterContext';
+import { getPaceDisplay } from '../../formatting/intensity';
+import { joinDetails } from '../../formatting/joinDetails';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { describeSet, getSetMarker, SET_KIND_LABELS } from '../workouts';
@@ -24,6 +28,12 @@ function describeSetWithUnits(set: SetLog, exercise: Exercise, formatter: Format
   return `${load} × ${formatter.formatCount(set.reps, 'rep')}`;
 }
 
+function describePace(set: SetLog, { category }: Exercise, formatter: Formatter): string | null {
+  const paceSecPerKm = computePace(set.durationSec ?? 0, set.distanceM);
+  if (paceSecPerKm === null || !isEnduranceType(category)) return null;
+  return getPaceDisplay(category, formatter).format(paceSecPerKm);
+}
+
 interface SetRowProps {
   set: SetLog;
   exercise: Exercise;
@@ -32,9 +42,13 @@ interface SetRowProps {
 }
 
 function SetRow({ set, exercise, marker, isRecord }: SetRowProps): ReactNode {
-  const values = describeSetWithUnits(set, exercise, useFormatter());
+  const formatter = useFormatter();
+  const values = describeSetWithUnits(set, exercise, formatter);
   const name = set.kind === 'normal' ? `Set ${marker}` : SET_KIND_LABELS[set.kind];
-  const details = compact([!set.done && 'Skipped', set.rpe !== null && `RPE ${set.rpe}`]);
+  const details = compact([
+    set.done ? describePace(set, exercise, formatter) : 'Skipped',
+    set.rpe !== null && `RPE ${set.rpe}`,
+  ]);
   const label = compact([name, values, isRecord && 'record', ...details, set.notes]).join(', ');
 
   return (
@@ -50,7 +64,7 @@ function SetRow({ set, exercise, marker, isRecord }: SetRowProps): ReactNode {
           {isRecord && <Badge icon={Trophy} tone="record" label="Record" />}
         </Row>
         <Text variant="footnote" color="textSecondary">
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
       </Row>
       {set.notes !== '' && (

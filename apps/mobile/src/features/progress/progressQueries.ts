@@ -12,29 +12,36 @@ import type { SqliteDatabase } from '../../services/SqliteDatabase';
 // About twenty years of an exercise that is performed twice a week.
 const MAX_CHART_RESULT_COUNT = 2000;
 
-export type WorkoutDuration = Pick<Workout, 'date' | 'type' | 'durationSec'>;
+export type WorkoutTotals = Pick<Workout, 'date' | 'type' | 'durationSec' | 'distanceM'>;
 
 export interface DatedExerciseResult extends ExerciseResult {
   date: LocalDate;
 }
 
-export function readWorkoutDurations(
+export function readWorkoutTotals(
   database: SqliteDatabase,
   { firstDate, lastDate }: DateRange,
-): WorkoutDuration[] {
+): WorkoutTotals[] {
+  const { date, type, durationSec, distanceM } = workouts;
   return database
-    .select({ date: workouts.date, type: workouts.type, durationSec: workouts.durationSec })
+    .select({ date, type, durationSec, distanceM })
     .from(workouts)
     .where(between(workouts.date, firstDate, lastDate))
     .all();
 }
 
-export function countOpenPlans(database: SqliteDatabase, range: DateRange): number {
+/** A `type` of `null` matches every type. */
+export function countOpenPlans(
+  database: SqliteDatabase,
+  range: DateRange,
+  type: WorkoutType | null = null,
+): number {
+  const hasType = type === null ? undefined : eq(plannedWorkouts.type, type);
   const isInRange = between(plannedWorkouts.date, range.firstDate, range.lastDate);
   const row = database
     .select({ planCount: count() })
     .from(plannedWorkouts)
-    .where(and(isInRange, eq(plannedWorkouts.status, 'planned')))
+    .where(and(isInRange, hasType, eq(plannedWorkouts.status, 'planned')))
     .get();
   return row?.planCount ?? 0;
 }

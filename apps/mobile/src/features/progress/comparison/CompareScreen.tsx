@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 
 import { useRow } from '../../../account/useLogQuery';
 import { useProfile } from '../../../account/useProfile';
+import { DeletedScreen } from '../../../components/screen/DeletedScreen';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Screen } from '../../../components/screen/Screen';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
-import { DeletedWorkoutScreen } from '../workoutDetail/DeletedWorkoutScreen';
 import { ComparisonTable } from './ComparisonTable';
 import { ExerciseComparison } from './ExerciseComparison';
 import { HeartRateComparison } from './HeartRateComparison';
@@ -63,7 +63,7 @@ export function CompareScreen({
   const [[firstId, secondId], setWorkoutIds] = useState(route.params.workoutIds);
   const workouts = compact([useRow('workout', firstId), useRow('workout', secondId)]);
   const [earlierWorkout, laterWorkout] = sortBy(workouts, ['startedAt']);
-  if (!earlierWorkout || !laterWorkout) return <DeletedWorkoutScreen />;
+  if (!earlierWorkout || !laterWorkout) return <DeletedScreen title="This workout was deleted" />;
   return (
     <Comparison
       earlierWorkout={earlierWorkout}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { CompactText } from '../../../components/largeText';
 import { Metric } from '../../../components/Metric';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -23,43 +24,45 @@ export function ComparisonTable({ earlier, later, onSelect }: ComparisonTablePro
   const colors = useColors();
   const labels = uniq([...later.stats, ...earlier.stats].map(({ label }) => label));
   return (
-    <Card style={styles.card}>
-      <Row gap="sm">
-        <View style={styles.label} />
-        <SessionButton
-          label="Earlier session"
-          color="textSecondary"
-          workout={earlier.workout}
-          otherWorkoutId={later.workout.id}
-          onSelect={onSelect}
-        />
-        <SessionButton
-          label="Later session"
-          color="textPrimary"
-          workout={later.workout}
-          otherWorkoutId={earlier.workout.id}
-          onSelect={onSelect}
-        />
-      </Row>
-      {labels.map((label) => (
-        <Row
-          key={label}
-          accessible
-          gap="sm"
-          style={[styles.row, { borderColor: colors.separator }]}
-        >
-          <Text variant="footnote" color="textSecondary" style={styles.label}>
-            {label}
-          </Text>
-          <Metric variant="metricSmall" color="textSecondary" style={styles.value}>
-            {getStatValue(earlier, label)}
-          </Metric>
-          <Metric variant="metricSmall" style={styles.value}>
-            {getStatValue(later, label)}
-          </Metric>
+    <CompactText>
+      <Card style={styles.card}>
+        <Row gap="sm">
+          <View style={styles.label} />
+          <SessionButton
+            label="Earlier session"
+            color="textSecondary"
+            workout={earlier.workout}
+            otherWorkoutId={later.workout.id}
+            onSelect={onSelect}
+          />
+          <SessionButton
+            label="Later session"
+            color="textPrimary"
+            workout={later.workout}
+            otherWorkoutId={earlier.workout.id}
+            onSelect={onSelect}
+          />
         </Row>
-      ))}
-    </Card>
+        {labels.map((label) => (
+          <Row
+            key={label}
+            accessible
+            gap="sm"
+            style={[styles.row, { borderColor: colors.separator }]}
+          >
+            <Text variant="footnote" color="textSecondary" style={styles.label}>
+              {label}
+            </Text>
+            <Metric variant="metricSmall" color="textSecondary" style={styles.value}>
+              {getStatValue(earlier, label)}
+            </Metric>
+            <Metric variant="metricSmall" style={styles.value}>
+              {getStatValue(later, label)}
+            </Metric>
+          </Row>
+        ))}
+      </Card>
+    </CompactText>
   );
 }
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, CardHeader } from '../../../components/Card';
+import { CompactText } from '../../../components/largeText';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -32,35 +33,37 @@ export function ExerciseComparison({ earlier, later }: SessionPair): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
-      <Row gap="sm" style={styles.header}>
-        <Column style={styles.name}>
-          <CardHeader icon={Dumbbell} tone="training" title="Exercises" />
-        </Column>
-        {[earlier, later].map(({ workout }) => (
-          <Text key={workout.id} variant="footnote" color="textSecondary" style={styles.sets}>
-            {formatter.formatDate(workout.date, 'short')}
-          </Text>
-        ))}
-      </Row>
-      {exerciseIds.map((exerciseId) => (
-        <Row
-          key={exerciseId}
-          accessible
-          gap="sm"
-          align="flex-start"
-          style={[styles.row, { borderColor: colors.separator }]}
-        >
-          <Text style={styles.name}>{getExercise(exerciseId).name}</Text>
-          <Text color="textSecondary" style={styles.sets}>
-            {describeExerciseSets(earlierSets, exerciseId)}
-          </Text>
-          <Text variant="bodyStrong" style={styles.sets}>
-            {describeExerciseSets(laterSets, exerciseId)}
-          </Text>
+    <CompactText>
+      <Card style={styles.card}>
+        <Row gap="sm" style={styles.header}>
+          <Column style={styles.name}>
+            <CardHeader icon={Dumbbell} tone="training" title="Exercises" />
+          </Column>
+          {[earlier, later].map(({ workout }) => (
+            <Text key={workout.id} variant="footnote" color="textSecondary" style={styles.sets}>
+              {formatter.formatDate(workout.date, 'short')}
+            </Text>
+          ))}
         </Row>
-      ))}
-    </Card>
+        {exerciseIds.map((exerciseId) => (
+          <Row
+            key={exerciseId}
+            accessible
+            gap="sm"
+            align="flex-start"
+            style={[styles.row, { borderColor: colors.separator }]}
+          >
+            <Text style={styles.name}>{getExercise(exerciseId).name}</Text>
+            <Text color="textSecondary" style={styles.sets}>
+              {describeExerciseSets(earlierSets, exerciseId)}
+            </Text>
+            <Text variant="bodyStrong" style={styles.sets}>
+              {describeExerciseSets(laterSets, exerciseId)}
+            </Text>
+          </Row>
+        ))}
+      </Card>
+    </CompactText>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Card, CardHeader } from '../../../components/Card';
 import { ChartLegend } from '../../../components/charts/ChartLegend';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { HeartRateChart } from '../workoutDetail/HeartRateChart';
 import type { SessionPair } from './useSession';
@@ -28,12 +28,12 @@ export function HeartRateComparison({ earlier, later }: SessionPair): ReactNode 
   return (
     <Card>
       <Column gap="sm">
-        <Row gap="sm">
+        <AdaptiveRow gap="sm">
           <Column flex={1}>
             <CardHeader icon={HeartPulse} tone="heartRate" title="Heart rate, bpm" />
           </Column>
           <ChartLegend items={series} />
-        </Row>
+        </AdaptiveRow>
         <HeartRateChart
           accessibilityLabel={`Heart rate. ${averages.join('. ')}`}
           series={[...series].reverse()}

@@ -34,6 +34,25 @@ test('counts the done sessions of this week against the planned ones', async () 
   expect(screen.getByText('2 of 3 sessions')).toBeOnTheScreen();
 });
 
+test('opens with the weekly distance for someone who mostly runs', async () => {
+  const longRun = buildWorkout({ type: 'run', date: '2026-06-08', distanceM: 12_300 });
+  await renderApp({ drafts: [...drafts, draftCreate('workout', longRun)] });
+
+  await openTab('Progress');
+
+  expect(screen.getByLabelText(/Running this week: 17.3\skm/)).toBeOnTheScreen();
+});
+
+test('leaves runs out of the weekly distance of rides', async () => {
+  const ride = buildWorkout({ type: 'ride', distanceM: 30_000 });
+  await renderApp({ drafts: [...drafts, draftCreate('workout', ride)] });
+  await openTab('Progress');
+
+  await selectOption('Cycling');
+
+  expect(screen.getByLabelText(/Cycling this week: 30.0\skm/)).toBeOnTheScreen();
+});
+
 test('filters the history by type', async () => {
   await renderApp({ drafts });
   await openTab('Progress');

@@ -11,7 +11,7 @@ import { Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { WorkoutRow } from '../../workouts';
-import { readHistoryPage, readWorkoutDurations } from '../progressQueries';
+import { readHistoryPage, readWorkoutTotals } from '../progressQueries';
 import { EmptyHistoryCard } from './EmptyHistoryCard';
 import { ExerciseLookupButton } from './ExerciseLookupButton';
 import { HistoryHeader } from './HistoryHeader';
@@ -24,9 +24,9 @@ export function ProgressScreen(): ReactNode {
   const { today, formatCount } = useFormatter();
   const [selectedType, setSelectedType] = useState<WorkoutType | null>(null);
   const chartWorkouts = useLogQuery({
-    key: ['workoutDurations', today],
+    key: ['workoutTotals', today],
     dependsOn: ['workout'],
-    read: (database) => readWorkoutDurations(database, getChartRange(today)),
+    read: (database) => readWorkoutTotals(database, getChartRange(today)),
   });
   const { items: workouts, loadNextPage } = usePagedLogQuery({
     key: ['workoutHistory', selectedType],

@@ -8,7 +8,7 @@ import {
 import { hasPlausibleDuration } from '@workout-meal-log/domain/records';
 import { groupBy, range, sumBy } from 'es-toolkit';
 
-import type { WorkoutDuration } from '../progressQueries';
+import type { WorkoutTotals } from '../progressQueries';
 
 const CHART_WEEK_COUNT = 12;
 export const RECENT_WEEK_COUNT = 4;
@@ -17,6 +17,7 @@ export interface TrainingWeek {
   firstDate: LocalDate;
   workoutCount: number;
   durationSec: number;
+  distanceM: number;
 }
 
 /** Returns the `CHART_WEEK_COUNT` whole weeks that end with the week of `today`. */
@@ -26,10 +27,7 @@ export function getChartRange(today: LocalDate): DateRange {
 }
 
 /** Returns every week of the chart, oldest first. A timer that was left running adds no time. */
-export function computeTrainingWeeks(
-  workouts: WorkoutDuration[],
-  today: LocalDate,
-): TrainingWeek[] {
+export function computeTrainingWeeks(workouts: WorkoutTotals[], today: LocalDate): TrainingWeek[] {
   const workoutsByWeek = groupBy(workouts, ({ date }) => getWeekRange(date).firstDate);
   return range(CHART_WEEK_COUNT).map((weekIndex) => {
     const firstDate = addDays(getChartRange(today).firstDate, weekIndex * DAYS_PER_WEEK);
@@ -39,11 +37,12 @@ export function computeTrainingWeeks(
       firstDate,
       workoutCount: weekWorkouts.length,
       durationSec: sumBy(timedWorkouts, ({ durationSec }) => durationSec),
+      distanceM: sumBy(weekWorkouts, ({ distanceM }) => distanceM ?? 0),
     };
   });
 }
 
-export function countRecentWorkouts(workouts: WorkoutDuration[], today: LocalDate): number {
+export function countRecentWorkouts(workouts: WorkoutTotals[], today: LocalDate): number {
   const firstDate = addDays(today, 1 - RECENT_WEEK_COUNT * DAYS_PER_WEEK);
   return workouts.filter(({ date }) => date >= firstDate && date <= today).length;
 }

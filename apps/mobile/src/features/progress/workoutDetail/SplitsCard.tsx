@@ -1,7 +1,7 @@
 import { computeSplits, type Split } from '@workout-meal-log/domain/routes';
-import { toDisplayValue } from '@workout-meal-log/domain/units';
+import { toDisplayValue, type Unit } from '@workout-meal-log/domain/units';
 import type { RoutePoint, WorkoutType } from '@workout-meal-log/domain/workouts';
-import { minBy } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 
@@ -22,9 +22,13 @@ interface SplitsCardProps {
   workoutType: WorkoutType;
 }
 
+function isWholeSplit({ distanceM }: Split, unit: Unit): boolean {
+  return toDisplayValue(distanceM, unit) >= MIN_WHOLE_SPLIT_FRACTION;
+}
+
 /** The number of a whole split, or the length of the remainder. */
 function formatSplitLabel(split: Split, index: number, { units, formatValue }: Formatter): string {
-  const isWhole = toDisplayValue(split.distanceM, units.distance) >= MIN_WHOLE_SPLIT_FRACTION;
+  const isWhole = isWholeSplit(split, units.distance);
   return isWhole ? String(index + 1) : formatValue(split.distanceM, units.distance);
 }
 
@@ -38,7 +42,9 @@ export function SplitsCard({ route, workoutType }: SplitsCardProps): ReactNode {
   const unit = formatter.units.distance;
   const [isExpanded, setIsExpanded] = useState(false);
   const splits = computeSplits(route, unit.storedValuePerUnit);
-  const fastestSplit = minBy(splits, ({ paceSecPerKm }) => paceSecPerKm);
+  // A sprint over the last metres would otherwise be the fastest split of most runs.
+  const wholeSplits = splits.filter((split) => isWholeSplit(split, unit));
+  const fastestSplit = minBy(wholeSplits, ({ paceSecPerKm }) => paceSecPerKm);
   if (!fastestSplit || splits.length < 2) return null;
 
   const isRide = workoutType === 'ride';
@@ -50,7 +56,7 @@ export function SplitsCard({ route, workoutType }: SplitsCardProps): ReactNode {
       value: isRide
         ? formatter.formatSpeedValue(split.paceSecPerKm)
         : formatSplitPace(split, formatter),
-      barFraction: Math.max(relativeSpeed ** BAR_CONTRAST_EXPONENT, MIN_BAR_FRACTION),
+      barFraction: clamp(relativeSpeed ** BAR_CONTRAST_EXPONENT, MIN_BAR_FRACTION, 1),
       isFastest: split === fastestSplit,
     };
   });

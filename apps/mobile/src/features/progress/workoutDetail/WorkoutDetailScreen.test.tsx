@@ -4,7 +4,7 @@ import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes'
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import { buildRoute } from '@workout-meal-log/test/builders/routes';
-import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -55,6 +55,23 @@ test('highlights the fastest split', async () => {
   await openWorkout(run, samplesDraft);
 
   expect(screen.getByLabelText('Split 2: 4:50, fastest')).toBeOnTheScreen();
+});
+
+test('does not count a final sprint as the fastest split', async () => {
+  const finish = { offsetSec: 630, distanceM: 2100, latitude: 52.5, longitude: 13.4 };
+  const route = [...samples.route, finish];
+
+  await openWorkout(run, draftCreate('workoutSamples', { ...samples, route }));
+
+  expect(screen.getByLabelText('Split 2: 4:50, fastest')).toBeOnTheScreen();
+});
+
+test('shows the pace of an interval', async () => {
+  const interval = { exerciseId: 'running', distanceM: 400, durationSec: 96 };
+
+  await openWorkout({ ...run, sets: [buildSet({ ...interval, reps: null, weightKg: null })] });
+
+  expect(screen.getByText('4:00 /km')).toBeOnTheScreen();
 });
 
 test('states the average and maximum heart rate', async () => {

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import { useRow } from '../../../account/useLogQuery';
 import { IconButton } from '../../../components/IconButton';
+import { DeletedScreen } from '../../../components/screen/DeletedScreen';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Screen } from '../../../components/screen/Screen';
-import { DeletedWorkoutScreen } from './DeletedWorkoutScreen';
 import { MapScreenLayout } from './MapScreenLayout';
 import { WorkoutSections } from './WorkoutSections';
 
@@ -17,7 +17,7 @@ export function WorkoutDetailScreen({
   const navigation = useNavigation();
   const workout = useRow('workout', workoutId);
   const samples = useRow('workoutSamples', workoutId);
-  if (!workout) return <DeletedWorkoutScreen />;
+  if (!workout) return <DeletedScreen title="This workout was deleted" />;
 
   const header = (
     <NavigationBar

@@ -15,7 +15,7 @@ import { List } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Sheet } from '../../../components/sheet/Sheet';
-import { draftWorkoutDeletion } from '../../workouts';
+import { draftWorkoutDeletion } from '../../../database/workoutDrafts';
 
 /** This sheet and the workout's screen below it. */
 const WORKOUT_SCREEN_COUNT = 2;

@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Statistic } from '../../../components/Statistic';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { CompareButton } from '../comparison/CompareButton';
@@ -53,17 +54,17 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
 
   return (
     <Column gap="lg" style={styles.overview}>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column flex={1}>
           <Text role="heading" variant="title">
             {workout.title}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {compact([start, workout.sourceName ?? SOURCE_LABELS[workout.source]]).join(' · ')}
+            {joinDetails([start, workout.sourceName ?? SOURCE_LABELS[workout.source]])}
           </Text>
         </Column>
         <CompareButton workout={workout} />
-      </Row>
+      </AdaptiveRow>
       <Row gap="md" style={styles.stats}>
         {stats.map((stat) => (
           <Column key={stat.label} style={statStyle}>

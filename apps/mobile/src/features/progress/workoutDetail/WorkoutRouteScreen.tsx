@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRow } from '../../../account/useLogQuery';
+import { DeletedScreen } from '../../../components/screen/DeletedScreen';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Column } from '../../../components/Stack';
-import { DeletedWorkoutScreen } from './DeletedWorkoutScreen';
 import { FloatingHeader } from './FloatingHeader';
 import { WorkoutMap } from './WorkoutMap';
 
 export function WorkoutRouteScreen({ route }: StaticScreenProps<{ workoutId: string }>): ReactNode {
   const insets = useSafeAreaInsets();
   const samples = useRow('workoutSamples', route.params.workoutId);
-  if (!samples) return <DeletedWorkoutScreen />;
+  if (!samples) return <DeletedScreen title="This workout was deleted" />;
 
   return (
     <Column flex={1}>
