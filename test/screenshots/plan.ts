@@ -68,6 +68,20 @@ export const scenarios: ScreenshotScenario[] = [
     },
   },
   { name: 'plan.next-week', ...MIXED_WEEK, prepare: pressFromPlanTab('Next week') },
+  {
+    name: 'plan.repeat-week',
+    account: 'empty',
+    drafts: [draftPlan('Long run', { date: '2026-10-11' }), draftRun('2026-10-15', 1580)],
+    prepare: pressFromPlanTab(),
+  },
+  {
+    name: 'plan.long-name',
+    ...MIXED_WEEK,
+    async prepare(page) {
+      await openTab(page, 'Plan');
+      await page.getByRole('radio', { name: /^Wednesday/ }).click();
+    },
+  },
   { name: 'plan.add', account: 'empty', prepare: pressFromPlanTab('Add to plan') },
   { name: 'planned-workout.strength', account: 'demo', prepare: pressFromPlanTab('View steps') },
   {
@@ -150,6 +164,12 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'today.rest-day',
     ...MIXED_WEEK,
     prepare: (page) => findVisibleText(page, 'Rest day').waitFor(),
+  },
+  {
+    name: 'today.missed-workout',
+    account: 'empty',
+    drafts: [draftPlan('Long run', { date: '2026-10-14' })],
+    prepare: (page) => findVisibleText(page, 'Long run').scrollIntoViewIfNeeded(),
   },
   {
     name: 'today.workout-done',

@@ -1,4 +1,8 @@
-import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import {
+  buildPlannedWorkout,
+  buildRoutine,
+  buildStep,
+} from '@workout-meal-log/test/builders/plans';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { expect, test } from 'vitest';
 
@@ -32,7 +36,7 @@ test('reopens a skipped workout when it is moved', () => {
 test('copies a completed plan to the same weekday as an open plan of the user', () => {
   const plan = buildPlannedWorkout({ status: 'done', createdBy: 'coach' });
 
-  expect(copyPlanToNextWeek(plan)).toMatchObject({
+  expect(copyPlanToNextWeek(plan, [])).toMatchObject({
     date: '2026-06-17',
     status: 'planned',
     createdBy: 'user',
@@ -42,5 +46,20 @@ test('copies a completed plan to the same weekday as an open plan of the user', 
 test('gives two copies of one plan the same id', () => {
   const plan = buildPlannedWorkout();
 
-  expect(copyPlanToNextWeek(plan).id).toBe(copyPlanToNextWeek(plan).id);
+  expect(copyPlanToNextWeek(plan, []).id).toBe(copyPlanToNextWeek(plan, []).id);
 });
+
+test.for([
+  { type: 'strength', status: 'done', expectedNotes: 'routine' },
+  { type: 'strength', status: 'planned', expectedNotes: 'plan' },
+  { type: 'run', status: 'done', expectedNotes: 'plan' },
+] as const)(
+  'copies a $status $type plan with the steps of the $expectedNotes',
+  ({ expectedNotes, ...overrides }) => {
+    const routine = buildRoutine({ steps: [buildStep({ notes: 'routine' })] });
+    const steps = [buildStep({ notes: 'plan' })];
+    const plan = buildPlannedWorkout({ ...overrides, routineId: routine.id, steps });
+
+    expect(copyPlanToNextWeek(plan, [routine]).steps).toMatchObject([{ notes: expectedNotes }]);
+  },
+);

@@ -1,7 +1,8 @@
 import { addDays, type DateRange, DAYS_PER_WEEK, listDates, type LocalDate } from '../dates';
 import { deriveId } from '../fields';
 import type { Workout } from '../workouts';
-import type { PlannedWorkout } from './plannedWorkout';
+import type { PlannedWorkout, Routine } from './plannedWorkout';
+import type { Step } from './step';
 import { createPlannedWorkout } from './templates';
 
 /** `missed` is derived from the date, so no device has to write it at midnight. */
@@ -39,9 +40,16 @@ export function movePlan(plan: PlannedWorkout, date: LocalDate): PlannedWorkout 
   return { ...plan, date, status: plan.status === 'done' ? 'done' : 'planned' };
 }
 
+/** Finishing a strength workout saves its new weights to the routine, not to the plan. */
+function getCurrentSteps(plan: PlannedWorkout, routines: Routine[]): Step[] {
+  if (plan.type !== 'strength' || plan.status !== 'done') return plan.steps;
+  return routines.find(({ id }) => id === plan.routineId)?.steps ?? plan.steps;
+}
+
 /** The id of the copy is derived, so a double tap or a second device creates it once. */
-export function copyPlanToNextWeek(plan: PlannedWorkout): PlannedWorkout {
+export function copyPlanToNextWeek(plan: PlannedWorkout, routines: Routine[]): PlannedWorkout {
   const date = addDays(plan.date, DAYS_PER_WEEK);
   const id = deriveId('planCopy', plan.id, date);
-  return createPlannedWorkout(plan, { id, date, routineId: plan.routineId });
+  const template = { ...plan, steps: getCurrentSteps(plan, routines) };
+  return createPlannedWorkout(template, { id, date, routineId: plan.routineId });
 }

@@ -1,10 +1,12 @@
 import type { DateRange, LocalDate } from '@workout-meal-log/domain/dates';
 import type { PlannedWorkout, Routine } from '@workout-meal-log/domain/plans';
-import { and, between, eq, gt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, sql } from 'drizzle-orm';
 
 import { plannedWorkouts, routines } from '../../database/tables/plans';
+import { workouts } from '../../database/tables/workouts';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
+const RECENT_WORKOUT_COUNT = 30;
 const PLAN_ORDER = [plannedWorkouts.date, plannedWorkouts.title, plannedWorkouts.id];
 
 export function readPlansInRange(database: SqliteDatabase, range: DateRange): PlannedWorkout[] {
@@ -35,4 +37,15 @@ export function readRoutines(database: SqliteDatabase): Routine[] {
     .from(routines)
     .orderBy(sql`${routines.title} collate nocase`, routines.id)
     .all();
+}
+
+/** Newest first. */
+export function readRecentWorkoutTitles(database: SqliteDatabase): string[] {
+  const rows = database
+    .select({ title: workouts.title })
+    .from(workouts)
+    .orderBy(desc(workouts.date), desc(workouts.startedAt))
+    .limit(RECENT_WORKOUT_COUNT)
+    .all();
+  return rows.map(({ title }) => title);
 }

@@ -7,7 +7,6 @@ import { Selectable } from '../../../components/form/Selectable';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { radius, spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 
 const CIRCLE_SIZE = 38;
@@ -43,11 +42,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
         collapsable={false}
         style={[styles.circle, isSelected && { backgroundColor: colors.actionPrimary }]}
       >
-        <Text
-          variant="bodyStrong"
-          color={isSelected ? 'onActionPrimary' : unselectedColor}
-          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        >
+        <Text variant="bodyStrong" color={isSelected ? 'onActionPrimary' : unselectedColor}>
           {formatDate(day.date, 'day')}
         </Text>
       </View>

@@ -9,11 +9,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
+import { CompactText } from '../../../components/largeText';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { CalendarGrid } from './CalendarGrid';
-import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useCalendarDays } from './useCalendarDays';
 
 const PAGE_DAY_COUNT = 4 * DAYS_PER_WEEK;
@@ -44,7 +45,9 @@ export function DayPicker({ selectedDate, onSelect }: DayPickerProps): ReactNode
           accessibilityLabel="Earlier weeks"
           onPress={() => setFirstDate(addDays(firstDate, -PAGE_DAY_COUNT))}
         />
-        <Text variant="bodyStrong">{formatDateRange(range, formatter)}</Text>
+        <CompactText>
+          <Text variant="bodyStrong">{formatDateRange(range, formatter)}</Text>
+        </CompactText>
         <IconButton
           variant="plain"
           icon={ChevronRight}

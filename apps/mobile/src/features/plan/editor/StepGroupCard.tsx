@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, CardHeader } from '../../../components/Card';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { getGroupLabel } from '../describePlan';
@@ -27,7 +27,7 @@ export function StepGroupCard({ group, editor }: StepGroupCardProps): ReactNode 
   return (
     <Card style={styles.card}>
       {group.length > 1 && (
-        <Row gap="sm" style={styles.header}>
+        <AdaptiveRow gap="sm" style={styles.header}>
           <Column flex={1}>
             <CardHeader icon={Repeat} tone="training" title={getGroupLabel(editor.type)} />
           </Column>
@@ -39,7 +39,7 @@ export function StepGroupCard({ group, editor }: StepGroupCardProps): ReactNode 
             range={ROUND_COUNT_RANGE}
             onChange={(count) => editor.setRounds(group, count)}
           />
-        </Row>
+        </AdaptiveRow>
       )}
       {group.map((step) => (
         <StepEditor key={step.key} step={step} editor={editor} />

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
+import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import {
   getSetMarker,
@@ -72,9 +73,11 @@ export function TargetTable({ sets, columns, onChange }: TargetTableProps): Reac
             kind={set.kind}
             onChange={(kind) => changeKind(setIndex, kind)}
           />
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.kind}>
-            {set.kind !== 'normal' && SET_KIND_LABELS[set.kind]}
-          </Text>
+          <CompactText>
+            <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.kind}>
+              {set.kind !== 'normal' && SET_KIND_LABELS[set.kind]}
+            </Text>
+          </CompactText>
           {columns.map((column) => (
             <SetValueInput
               key={column.field}

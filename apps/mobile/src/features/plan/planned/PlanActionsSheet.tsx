@@ -1,4 +1,6 @@
+import { getPlanState } from '@workout-meal-log/domain/plans';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -9,6 +11,7 @@ import { View } from 'react-native';
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { List } from '../../../components/list/ListCard';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
+import { useFormatter } from '../../../formatting/FormatterContext';
 import { DayPicker } from '../calendar/DayPicker';
 import { ActionRow } from '../sheets/ActionRow';
 import { type PlanActionOptions, usePlanActions } from './usePlanActions';
@@ -16,6 +19,7 @@ import { type PlanActionOptions, usePlanActions } from './usePlanActions';
 /** The day picker replaces the menu in the same modal: iOS cannot open one while another closes. */
 export function PlanActionsSheet(props: PlanActionOptions): ReactNode {
   const { plan, onClose } = props;
+  const { today } = useFormatter();
   const actions = usePlanActions(props);
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -26,6 +30,14 @@ export function PlanActionsSheet(props: PlanActionOptions): ReactNode {
       ) : (
         <View>
           <List>
+            {getPlanState(plan, today) === 'missed' && (
+              <ActionRow
+                icon={CalendarCheck}
+                tone="training"
+                title="Move to today"
+                onPress={() => actions.moveToDate(today)}
+              />
+            )}
             {plan.status !== 'done' && (
               <ActionRow
                 icon={CalendarDays}

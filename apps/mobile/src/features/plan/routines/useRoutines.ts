@@ -1,9 +1,13 @@
-import { type Routine, STARTER_ROUTINES } from '@workout-meal-log/domain/plans';
-import { uniqBy } from 'es-toolkit';
+import {
+  listStarterRoutines,
+  type Routine,
+  STARTER_ROUTINES,
+} from '@workout-meal-log/domain/plans';
+import { union, uniq, uniqBy } from 'es-toolkit';
 
 import { useLogQuery } from '../../../account/useLogQuery';
 import { useStartWorkout } from '../../player';
-import { readRoutines } from '../planQueries';
+import { readRecentWorkoutTitles, readRoutines } from '../planQueries';
 
 const PREVIEW_ROUTINE_COUNT = 6;
 
@@ -12,13 +16,29 @@ export function useRoutines(): Routine[] {
   return useLogQuery({ key: ['routines'], dependsOn: ['routine'], read: readRoutines });
 }
 
-/** The user's first routines, or one starter routine of each type while the user has none. */
+/** A workout does not store its routine, so the title identifies it. */
+export function useRecentRoutines(savedRoutines: Routine[]): Routine[] {
+  const recentTitles = useLogQuery({
+    key: ['recentWorkoutTitles'],
+    dependsOn: ['workout'],
+    read: readRecentWorkoutTitles,
+  });
+  const routines = [...savedRoutines, ...listStarterRoutines(savedRoutines)];
+  return uniq(recentTitles).flatMap(
+    (title) => routines.find((routine) => routine.title === title) ?? [],
+  );
+}
+
+/** Recently performed routines, then the user's own or, without any, one starter of each type. */
 export function useRoutinePreview(): { title: string; routines: Routine[] } {
-  const routines = useRoutines();
-  if (routines.length === 0) {
-    return { title: 'Starter routines', routines: uniqBy(STARTER_ROUTINES, ({ type }) => type) };
-  }
-  return { title: 'Your routines', routines: routines.slice(0, PREVIEW_ROUTINE_COUNT) };
+  const savedRoutines = useRoutines();
+  const recentRoutines = useRecentRoutines(savedRoutines);
+  const hasSaved = savedRoutines.length > 0;
+  const otherRoutines = hasSaved ? savedRoutines : uniqBy(STARTER_ROUTINES, ({ type }) => type);
+  return {
+    title: hasSaved ? 'Your routines' : 'Starter routines',
+    routines: union(recentRoutines, otherRoutines).slice(0, PREVIEW_ROUTINE_COUNT),
+  };
 }
 
 export function useStartRoutine(): (routine: Routine) => void {

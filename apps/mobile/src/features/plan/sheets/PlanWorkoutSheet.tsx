@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '@workout-meal-log/domain/dates';
 import { listStarterRoutines, type Routine } from '@workout-meal-log/domain/plans';
+import { difference } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -9,7 +10,7 @@ import { ErrorMessage } from '../../../components/ErrorMessage';
 import { DateButton } from '../../../components/form/DateButton';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Sheet } from '../../../components/sheet/Sheet';
-import { useRoutines } from '../routines/useRoutines';
+import { useRecentRoutines, useRoutines } from '../routines/useRoutines';
 import { useTemplateActions } from '../useTemplateActions';
 import { TemplateChoices } from './TemplateChoices';
 
@@ -17,6 +18,7 @@ export function PlanWorkoutSheet({ route }: StaticScreenProps<{ date: LocalDate 
   const navigation = useNavigation();
   const closeSheet = useCloseScreen();
   const routines = useRoutines();
+  const recentRoutines = useRecentRoutines(routines);
   const { planTemplate, commitError } = useTemplateActions(closeSheet);
   const [date, setDate] = useState(route.params.date);
 
@@ -42,14 +44,20 @@ export function PlanWorkoutSheet({ route }: StaticScreenProps<{ date: LocalDate 
       }
     >
       <TemplateChoices
+        title="Recent"
+        templates={recentRoutines}
+        actionIcon={Plus}
+        onSelect={planRoutine}
+      />
+      <TemplateChoices
         title="Your routines"
-        templates={routines}
+        templates={difference(routines, recentRoutines)}
         actionIcon={Plus}
         onSelect={planRoutine}
       />
       <TemplateChoices
         title="Starter routines"
-        templates={listStarterRoutines(routines)}
+        templates={difference(listStarterRoutines(routines), recentRoutines)}
         actionIcon={Plus}
         onSelect={planRoutine}
       />

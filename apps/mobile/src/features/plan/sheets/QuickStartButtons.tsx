@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { CompactText } from '../../../components/largeText';
 import { Row } from '../../../components/Stack';
 import { useControlColor } from '../../../components/SurfaceContext';
 import { Text } from '../../../components/Text';
@@ -35,9 +36,11 @@ export function QuickStartButtons(): ReactNode {
           style={[styles.tile, { backgroundColor }]}
         >
           <Icon glyph={WORKOUT_TYPE_ICONS[type]} size="large" color="trainingText" />
-          <Text variant="footnoteStrong" align="center">
-            {label}
-          </Text>
+          <CompactText>
+            <Text variant="footnoteStrong" align="center">
+              {label}
+            </Text>
+          </CompactText>
         </Touchable>
       ))}
     </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CardHeader } from '../../../components/Card';
+import { useIsLargeText } from '../../../components/largeText';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -22,6 +23,7 @@ export function PlannedTodayCard({ plan }: { plan: PlannedWorkout }): ReactNode 
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { getExercise } = useExercises();
+  const isLargeText = useIsLargeText();
   const isInProgress = usePlannedIdInProgress() === plan.id;
   const firstExerciseId = plan.steps.find(({ kind }) => kind !== 'rest')?.exerciseId;
 
@@ -46,7 +48,7 @@ export function PlannedTodayCard({ plan }: { plan: PlannedWorkout }): ReactNode 
             </Text>
           </Column>
         </Column>
-        {firstExerciseId && (
+        {firstExerciseId && !isLargeText && (
           <View style={styles.figure}>
             <ExerciseThumbnail
               exercise={getExercise(firstExerciseId)}

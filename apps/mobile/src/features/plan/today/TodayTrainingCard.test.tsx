@@ -37,6 +37,27 @@ test('shows a rest day when the workout of today is skipped', async () => {
   expect(screen.getByText('Rest day')).toBeOnTheScreen();
 });
 
+test('does not call it a rest day in a week without plans', async () => {
+  await renderToday([{ date: '2026-06-01', status: 'done' }]);
+
+  expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+});
+
+test('moves a workout that was missed yesterday to today', async () => {
+  await renderToday([{ title: 'Easy run', date: '2026-06-09' }]);
+
+  await pressButton(/Easy run/);
+  await pressButton('Move to today');
+
+  expect(screen.getByText('Planned today')).toBeOnTheScreen();
+});
+
+test('does not mention a workout that was skipped yesterday', async () => {
+  await renderToday([{ title: 'Easy run', date: '2026-06-09', status: 'skipped' }]);
+
+  expect(screen.queryByText('Easy run')).toBeNull();
+});
+
 test('lists a workout that was logged today', async () => {
   await renderApp({ drafts: [draftCreate('workout', buildWorkout({ title: 'Jiu-jitsu' }))] });
 

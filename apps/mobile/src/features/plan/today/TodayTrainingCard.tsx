@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getWeekRange } from '@workout-meal-log/domain/dates';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -8,10 +9,13 @@ import { StyleSheet } from 'react-native';
 import { Card, CardHeader } from '../../../components/Card';
 import { List, ListCard } from '../../../components/list/ListCard';
 import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { WorkoutRow } from '../../workouts';
+import { usePlansInRange } from '../calendar/usePlansInRange';
 import { PlanStateBadge } from '../planned/PlanStateBadge';
 import { TemplateRow } from '../TemplateRow';
+import { MissedPlansCard } from './MissedPlansCard';
 import { NextPlanRow } from './NextPlanRow';
 import { PlannedTodayCard } from './PlannedTodayCard';
 import { useTodayTraining } from './useTodayTraining';
@@ -28,11 +32,12 @@ function TodayPlanRow({ plan }: { plan: PlannedWorkout }): ReactNode {
 }
 
 function RestDayCard({ cancelledPlans }: { cancelledPlans: PlannedWorkout[] }): ReactNode {
+  const weekPlans = usePlansInRange(getWeekRange(useFormatter().today));
   return (
     <Card style={styles.card}>
       <CardHeader icon={Dumbbell} tone="training" title="Training" />
       <Text variant="title" style={styles.title}>
-        Rest day
+        {weekPlans.length > 0 ? 'Rest day' : 'Nothing planned'}
       </Text>
       <List>
         {cancelledPlans.map((plan) => (
@@ -47,7 +52,7 @@ function RestDayCard({ cancelledPlans }: { cancelledPlans: PlannedWorkout[] }): 
 export function TodayTrainingCard(): ReactNode {
   const { openPlans, cancelledPlans, workouts } = useTodayTraining();
   const [firstPlan, ...laterPlans] = openPlans;
-  if (!firstPlan && workouts.length === 0) return <RestDayCard cancelledPlans={cancelledPlans} />;
+  const isRestDay = !firstPlan && workouts.length === 0;
 
   return (
     <>
@@ -59,6 +64,8 @@ export function TodayTrainingCard(): ReactNode {
           ))}
         </ListCard>
       )}
+      <MissedPlansCard />
+      {isRestDay && <RestDayCard cancelledPlans={cancelledPlans} />}
       {workouts.length > 0 && (
         <Card style={styles.card}>
           <CardHeader icon={CircleCheck} tone="training" title="Done today" />

@@ -29,7 +29,6 @@ export function EmptyWeekCard({ week, onPlanWorkout }: EmptyWeekCardProps): Reac
     );
   }
 
-  const remainingRange = week.firstDate < today ? { ...week, firstDate: today } : week;
   return (
     <Card style={styles.card}>
       <EmptyState
@@ -39,7 +38,7 @@ export function EmptyWeekCard({ week, onPlanWorkout }: EmptyWeekCardProps): Reac
         message="Put a routine on a day, or build your own workout step by step."
       />
       <Button label="Plan a workout" onPress={onPlanWorkout} />
-      <RepeatWeekButton range={remainingRange} />
+      <RepeatWeekButton week={week} />
     </Card>
   );
 }

@@ -5,7 +5,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLogQuery } from '../../../account/useLogQuery';
 import { Badge } from '../../../components/Badge';
 import { GarminAttribution } from '../../../components/GarminAttribution';
 import { Icon } from '../../../components/Icon';
@@ -13,7 +12,7 @@ import { ListRow } from '../../../components/list/ListRow';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { readNewRecords, RECORD_DEPENDENCIES } from '../../records';
+import { useNewRecords } from '../../progress';
 import { describeWorkout } from '../../workouts';
 import { DateLabel } from './DateLabel';
 
@@ -21,11 +20,7 @@ export function LoggedWorkoutRow({ workout }: { workout: Workout }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const backgroundColor = useColors().actionTraining;
-  const hasRecord = useLogQuery({
-    key: ['hasNewRecord', workout.id],
-    dependsOn: RECORD_DEPENDENCIES,
-    read: (database) => readNewRecords(database, workout.id).length > 0,
-  });
+  const hasRecord = useNewRecords(workout.id).length > 0;
 
   return (
     <ListRow

@@ -95,3 +95,22 @@ test('repeats the week before only on the days that are still ahead', async () =
   const openPlans = readAllRows(log, 'plannedWorkout').filter(({ status }) => status === 'planned');
   expect(openPlans).toMatchObject([{ date: '2026-06-12' }]);
 });
+
+test('repeats the week before around a workout that is already logged', async () => {
+  const { log } = await renderPlanScreen([
+    draftPlan({ date: '2026-06-03', status: 'done' }),
+    draftPlan({ date: '2026-06-05', status: 'done' }),
+    draftCreate('workout', buildWorkout({ date: '2026-06-10' })),
+  ]);
+
+  await pressButton('Repeat the week before');
+
+  const openPlans = readAllRows(log, 'plannedWorkout').filter(({ status }) => status === 'planned');
+  expect(openPlans).toMatchObject([{ date: '2026-06-12' }]);
+});
+
+test('does not offer to repeat the week before in a week with plans', async () => {
+  await renderPlanScreen([draftPlan({ date: '2026-06-05' }), draftPlan({ date: '2026-06-11' })]);
+
+  expect(screen.queryByRole('button', { name: 'Repeat the week before' })).toBeNull();
+});

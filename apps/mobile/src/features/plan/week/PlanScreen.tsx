@@ -18,13 +18,14 @@ import { LargeTitleHeader } from '../../../components/screen/LargeTitleHeader';
 import { Screen } from '../../../components/screen/Screen';
 import { useScrollIntoView } from '../../../components/screen/useScrollIntoView';
 import { Column } from '../../../components/Stack';
+import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { CalendarGrid } from '../calendar/CalendarGrid';
-import { formatDateRange } from '../../../formatting/formatDateRange';
 import { useCalendarDays } from '../calendar/useCalendarDays';
 import { RoutinesSection } from '../routines/RoutinesSection';
 import { DayListCard } from './DayListCard';
 import { EmptyWeekCard } from './EmptyWeekCard';
+import { RepeatWeekButton } from './RepeatWeekButton';
 import { SelectedDay } from './SelectedDay';
 
 /** While today is selected, the selection follows it past midnight. */
@@ -110,7 +111,10 @@ export function PlanScreen(): ReactNode {
         onLayout={(event) => setSelectedDayLayout(event.nativeEvent.layout)}
       >
         {selectedDay ? (
-          <SelectedDay day={selectedDay} />
+          <>
+            <SelectedDay day={selectedDay} />
+            <RepeatWeekButton week={week} />
+          </>
         ) : (
           <EmptyWeekCard week={week} onPlanWorkout={planWorkout} />
         )}

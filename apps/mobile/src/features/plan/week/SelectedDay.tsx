@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
@@ -54,7 +54,7 @@ function PlanCard({ plan }: { plan: PlannedWorkout }): ReactNode {
       }
     >
       {plan.notes !== '' && <PlanNotes plan={plan} />}
-      <Row gap="sm">
+      <AdaptiveRow gap="sm">
         <Button
           variant="secondary"
           size="medium"
@@ -63,7 +63,7 @@ function PlanCard({ plan }: { plan: PlannedWorkout }): ReactNode {
           style={styles.fill}
         />
         <StartPlanButton plan={plan} size="medium" style={styles.fill} />
-      </Row>
+      </AdaptiveRow>
     </DayCard>
   );
 }

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { CompactText } from '../../../components/largeText';
 import { Row } from '../../../components/Stack';
 import { Statistic } from '../../../components/Statistic';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -49,19 +50,21 @@ export function EnduranceStats({ state }: { state: PlayerState }): ReactNode {
   const intervalSec = readTimer(state, nowMs)?.elapsedSec;
 
   return (
-    <Card style={styles.card}>
-      {isLocationNeeded(state) && <PaceRow state={state} elapsedSec={elapsedSec} />}
-      <Row style={styles.row}>
-        <LiveStatistic
-          label={intervalSec === undefined ? 'Time' : 'This interval'}
-          value={formatStopwatch(Math.floor(intervalSec ?? elapsedSec))}
-        />
-        <LiveStatistic
-          label="Total distance"
-          value={formatDistance(getTotalDistance(state), { fractionDigits: 2 })}
-        />
-      </Row>
-    </Card>
+    <CompactText>
+      <Card style={styles.card}>
+        {isLocationNeeded(state) && <PaceRow state={state} elapsedSec={elapsedSec} />}
+        <Row style={styles.row}>
+          <LiveStatistic
+            label={intervalSec === undefined ? 'Time' : 'This interval'}
+            value={formatStopwatch(Math.floor(intervalSec ?? elapsedSec))}
+          />
+          <LiveStatistic
+            label="Total distance"
+            value={formatDistance(getTotalDistance(state), { fractionDigits: 2 })}
+          />
+        </Row>
+      </Card>
+    </CompactText>
   );
 }
 

@@ -13,7 +13,6 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { useNowMs } from '../../../services/useNowMs';
 import { motion, spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { describeDial } from './describeDial';
 
 const DIAMETER = 264;
@@ -26,7 +25,6 @@ const PULSE = {
   animationName: { from: { transform: [{ scale: 1.2 }] } },
   animationDuration: motion.durationMs.transition,
 };
-const SMALL_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: maxFontSizeMultiplier.numeric };
 
 interface TimerRingProps {
   state: PlayerState;
@@ -56,7 +54,7 @@ export function TimerRing({ state, label }: TimerRingProps): ReactNode {
           variant="footnoteStrong"
           color={isPaused ? 'textSecondary' : 'trainingText'}
           style={styles.label}
-          {...SMALL_TEXT}
+          numberOfLines={1}
         >
           {isPaused ? 'Paused' : (dial.label ?? label)}
         </Text>
@@ -73,7 +71,7 @@ export function TimerRing({ state, label }: TimerRingProps): ReactNode {
             {dial.value}
           </Text>
         </Animated.View>
-        <Text variant="footnote" color="textSecondary" {...SMALL_TEXT}>
+        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
           {dial.caption}
         </Text>
       </ProgressRing>
