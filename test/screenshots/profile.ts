@@ -1,6 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, selectOption } from '../support/browser/appPage';
+import {
+  fillField,
+  findVisibleText,
+  pressButton,
+  selectOption,
+  setDeviceState,
+} from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 import { advanceOnboarding } from '../support/browser/signUp';
 
@@ -33,11 +39,30 @@ export const scenarios: ScreenshotScenario[] = [
   { name: 'onboarding.health', account: 'new', prepare: (page) => advanceOnboarding(page, 5) },
   { name: 'onboarding.targets', account: 'new', prepare: (page) => advanceOnboarding(page, 6) },
   { name: 'profile.filled', account: 'empty', prepare: (page) => pressButton(page, 'Profile') },
+  {
+    name: 'profile.offline',
+    account: 'empty',
+    async prepare(page) {
+      await pressButton(page, 'Profile');
+      await setDeviceState(page, { isOnline: false });
+      await selectOption(page, 'Woman');
+      await findVisibleText(page, 'not synced yet').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'goal.filled', account: 'empty', prepare: (page) => openSetting(page, /^Goal/) },
   {
     name: 'about-you.filled',
     account: 'empty',
     prepare: (page) => openSetting(page, /^About you/),
+  },
+  {
+    name: 'about-you.discard',
+    account: 'empty',
+    async prepare(page) {
+      await openSetting(page, /^About you/);
+      await fillField(page, 'Birth year', '1990');
+      await pressButton(page, 'Back');
+    },
   },
   { name: 'privacy.default', account: 'empty', prepare: (page) => openSetting(page, /^Privacy/) },
 ];

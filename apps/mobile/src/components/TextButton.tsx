@@ -8,7 +8,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HIT_SLOP = (size.minTouchTarget - typography.footnoteStrong.lineHeight) / 2;
+/** Extends one line of footnote text to the minimum touch target. */
+export const FOOTNOTE_HIT_SLOP = (size.minTouchTarget - typography.footnoteStrong.lineHeight) / 2;
 
 export interface TextAction {
   label: string;
@@ -27,7 +28,7 @@ export function TextButton({
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      hitSlop={HIT_SLOP}
+      hitSlop={FOOTNOTE_HIT_SLOP}
       onPress={() => onPress()}
       style={styles.button}
     >

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useSignOut } from '../../account/useSignOut';
-import { ErrorMessage } from '../../components/ErrorMessage';
+import { FormActions } from '../../components/form/FormActions';
 import { FormatterProvider } from '../../formatting/FormatterContext';
 import { useHealthStatus } from '../health';
 import { isStoreAvailable } from '../healthSync';
@@ -77,13 +77,13 @@ function TargetStep({ targetInputs, saveProfile, saveError, navigation }: StepPr
   return (
     <OnboardingStep
       {...navigation}
-      onContinue={saveProfile}
-      continueLabel="Start logging"
       title="Your daily targets"
       message="This is a starting point. Weigh in regularly, and it adjusts each Monday to keep your pace."
+      footer={
+        <FormActions saveLabel="Start logging" onSave={saveProfile} errorMessage={saveError} />
+      }
     >
       {targetInputs && <FirstTargetSummary inputs={targetInputs} />}
-      <ErrorMessage message={saveError} />
     </OnboardingStep>
   );
 }

@@ -41,7 +41,6 @@ function StepHeader({ stepIndex, stepCount, onBack }: StepNavigation): ReactNode
 interface OnboardingStepProps extends StepNavigation, PropsWithChildren {
   title: string;
   message: string;
-  continueLabel?: string;
   /** Replaces the Continue button. */
   footer?: ReactNode;
 }
@@ -49,7 +48,6 @@ interface OnboardingStepProps extends StepNavigation, PropsWithChildren {
 export function OnboardingStep({
   title,
   message,
-  continueLabel = 'Continue',
   footer,
   children,
   ...navigation
@@ -69,7 +67,7 @@ export function OnboardingStep({
   return (
     <Screen
       header={<StepHeader {...navigation} />}
-      footer={footer ?? <Button label={continueLabel} onPress={onContinue} />}
+      footer={footer ?? <Button label="Continue" onPress={onContinue} />}
     >
       <ScreenIntro title={title} message={message} />
       {children}

@@ -1,10 +1,13 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plug from 'lucide-react-native/icons/plug';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 
 import { IconBadge } from '../../components/IconBadge';
@@ -19,7 +22,7 @@ const PRIVACY_FACTS = [
   {
     icon: Smartphone,
     title: 'On this phone',
-    text: 'Your whole log, so that it works offline. It stays here after you sign out, until you remove the app or delete your account.',
+    text: 'Your whole log, so that it works offline. It stays here after you sign out, and is left out of your phone’s backups.',
   },
   {
     icon: Server,
@@ -34,12 +37,27 @@ const PRIVACY_FACTS = [
   {
     icon: KeyRound,
     title: 'Who can read it',
-    text: 'You, on any phone that you sign in to, and the people who run the server. No other user can.',
+    text: 'You, on any phone that you sign in to, the people who run the server, and the services below if you connect them. No other user can.',
+  },
+  {
+    icon: HeartPulse,
+    title: 'Your health app',
+    text: 'If you connect it, its workouts, sleep and weight join your log, and it gets the workouts, food and weigh-ins that you log.',
+  },
+  {
+    icon: Watch,
+    title: 'Garmin',
+    text: 'If you link it, its activities join your log. You choose whether Garmin gets your planned workouts, and whether the coach and assistants can read Garmin data.',
   },
   {
     icon: Plug,
-    title: 'What you connect',
-    text: 'An assistant that you link can read and change your log. Garmin receives your planned workouts, and your phone’s health app your workouts, food and weigh-ins. Turn each off in Connections.',
+    title: 'Your assistant',
+    text: 'If you link one, it can read and change your log until you revoke it. Its provider receives what it reads.',
+  },
+  {
+    icon: Trash,
+    title: 'Your copy, and deletion',
+    text: 'Download all data gives you a copy of everything. Delete account erases it from our server and your signed-in phones. Entries already shared with your health app, Garmin or an assistant stay there.',
   },
   {
     icon: EyeOff,

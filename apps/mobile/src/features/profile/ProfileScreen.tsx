@@ -67,7 +67,7 @@ export function ProfileScreen(): ReactNode {
       {problem !== null && pendingCount > 0 && (
         <SectionFootnote>
           {formatCount(pendingCount, 'change')} not synced yet. If you sign out, this phone keeps
-          them until you sign in again.
+          your log until you sign in again.
         </SectionFootnote>
       )}
     </Screen>

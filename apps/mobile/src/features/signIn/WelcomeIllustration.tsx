@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, CardHeader } from '../../components/Card';
+import { CompactText, useFontScale } from '../../components/largeText';
 import { Metric } from '../../components/Metric';
 import { ProgressRing } from '../../components/progress/ProgressRing';
 import { ProportionBar } from '../../components/progress/ProportionBar';
@@ -16,7 +17,7 @@ import { useFormatter } from '../../formatting/FormatterContext';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 
-// Below this window height, two of the four cards leave room for the headline.
+// In a lower window or with larger text, two of the four cards leave room for the headline.
 const MIN_FULL_HEIGHT = 780;
 
 const SAMPLE_WEIGHTS_KG = [82, 81.7, 81.6, 81.5, 81.3, 81, 80.8, 80.5, 80.3, 80.1, 80];
@@ -44,49 +45,51 @@ function SampleBars(): ReactNode {
 /** A picture of the app, drawn with its own components and sample values. */
 export function WelcomeIllustration(): ReactNode {
   const { formatWeight } = useFormatter();
-  const hasRoomForAllCards = useWindowDimensions().height >= MIN_FULL_HEIGHT;
+  const hasRoomForAllCards = useWindowDimensions().height >= MIN_FULL_HEIGHT * useFontScale();
   return (
-    <Row aria-hidden gap="cardGap" align="stretch">
-      <Column gap="cardGap" flex={1}>
-        <Card style={styles.card}>
-          <CardHeader icon={Flame} tone="calories" title="Food" />
-          <Column align="center" style={styles.ring}>
-            <ProgressRing progress={0.64} color="calories" diameter={124} strokeWidth={12}>
-              <Metric>785</Metric>
-              <Text variant="footnote" color="textSecondary">
-                kcal left
-              </Text>
-            </ProgressRing>
-          </Column>
-        </Card>
-        {hasRoomForAllCards && (
+    <CompactText>
+      <Row aria-hidden gap="cardGap" align="stretch">
+        <Column gap="cardGap" flex={1}>
           <Card style={styles.card}>
-            <CardHeader icon={Moon} tone="sleep" title="Sleep" />
-            <Metric style={styles.value}>7 h 24 min</Metric>
-            <ProportionBar segments={SAMPLE_SLEEP_STAGES} height={20} />
-          </Card>
-        )}
-      </Column>
-      <Column gap="cardGap" flex={1}>
-        <Card style={styles.card}>
-          <CardHeader icon={Weight} tone="body" title="Weight" />
-          <Metric style={styles.value}>{formatWeight(80, { fractionDigits: 1 })}</Metric>
-          <Sparkline values={SAMPLE_WEIGHTS_KG} minSpan={2} color="body" />
-        </Card>
-        {hasRoomForAllCards && (
-          <Card style={styles.card}>
-            <CardHeader icon={Dumbbell} tone="training" title="Workouts" />
-            <Column style={styles.value}>
-              <Metric>{formatWeight(82.5)}</Metric>
-              <Text variant="footnote" color="textSecondary">
-                New bench record
-              </Text>
+            <CardHeader icon={Flame} tone="calories" title="Food" />
+            <Column align="center" style={styles.ring}>
+              <ProgressRing progress={0.64} color="calories" diameter={124} strokeWidth={12}>
+                <Metric>785</Metric>
+                <Text variant="footnote" color="textSecondary">
+                  kcal left
+                </Text>
+              </ProgressRing>
             </Column>
-            <SampleBars />
           </Card>
-        )}
-      </Column>
-    </Row>
+          {hasRoomForAllCards && (
+            <Card style={styles.card}>
+              <CardHeader icon={Moon} tone="sleep" title="Sleep" />
+              <Metric style={styles.value}>7 h 24 min</Metric>
+              <ProportionBar segments={SAMPLE_SLEEP_STAGES} height={20} />
+            </Card>
+          )}
+        </Column>
+        <Column gap="cardGap" flex={1}>
+          <Card style={styles.card}>
+            <CardHeader icon={Weight} tone="body" title="Weight" />
+            <Metric style={styles.value}>{formatWeight(80, { fractionDigits: 1 })}</Metric>
+            <Sparkline values={SAMPLE_WEIGHTS_KG} minSpan={2} color="body" />
+          </Card>
+          {hasRoomForAllCards && (
+            <Card style={styles.card}>
+              <CardHeader icon={Dumbbell} tone="training" title="Workouts" />
+              <Column style={styles.value}>
+                <Metric>{formatWeight(82.5)}</Metric>
+                <Text variant="footnote" color="textSecondary">
+                  New bench record
+                </Text>
+              </Column>
+              <SampleBars />
+            </Card>
+          )}
+        </Column>
+      </Row>
+    </CompactText>
   );
 }
 

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useAccountManager } from '../../account/AccountContext';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { ExternalLink } from '../../components/ExternalLink';
+import { LegalNotice } from '../../components/LegalNotice';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenIntro } from '../../components/screen/ScreenIntro';
@@ -29,7 +29,7 @@ const DELETION_INTRO = {
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
-  const { appleSignIn, config } = useServices();
+  const { appleSignIn } = useServices();
   const { signInWithApple, errorMessage, isBusy } = useSignIn();
   const accountState = useStore(useAccountManager().state);
   const isAccountDeleted = accountState.status === 'signedOut' && accountState.isAccountDeleted;
@@ -52,10 +52,7 @@ export function WelcomeScreen(): ReactNode {
             label="Continue with email"
             onPress={() => navigation.navigate('SignInEmail')}
           />
-          <Text variant="footnote" color="textTertiary" align="center" style={styles.legalNotice}>
-            By continuing you accept the <ExternalLink label="Terms" url={config.termsUrl} /> and{' '}
-            <ExternalLink label="Privacy Policy" url={config.privacyPolicyUrl} />.
-          </Text>
+          <LegalNotice text="By continuing you accept the" />
         </Column>
       }
     >
@@ -70,6 +67,5 @@ export function WelcomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   brand: { minHeight: size.navigationBar, paddingHorizontal: spacing.xs, marginBottom: spacing.sm },
   intro: { flexGrow: 1 },
-  legalNotice: { paddingTop: spacing.sm },
   inert: { pointerEvents: 'none' },
 });

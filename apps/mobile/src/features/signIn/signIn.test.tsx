@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderSignedOutApp, TEST_SESSION } from '@workout-meal-log/test/support/screens/renderApp';
@@ -47,4 +47,13 @@ test('offers no Apple button on a platform without Sign in with Apple', async ()
   await renderSignedOutApp({ services: { appleSignIn: null } });
 
   expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
+});
+
+test('opens the configured terms from Welcome', async () => {
+  const openUrl = jest.fn();
+  const { config } = await renderSignedOutApp({ services: { openUrl } });
+
+  await fireEventAsync.press(screen.getByRole('link', { name: 'Terms' }));
+
+  expect(openUrl).toHaveBeenCalledWith(config.termsUrl);
 });

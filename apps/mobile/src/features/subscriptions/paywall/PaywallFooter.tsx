@@ -2,9 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { ExternalLink } from '../../../components/ExternalLink';
-import { Text } from '../../../components/Text';
-import { useServices } from '../../../services/ServicesContext';
+import { LegalNotice } from '../../../components/LegalNotice';
 import { STORE_LABELS } from '../subscriptionText';
 import { getPaywallAction, type PaywallSelection } from './paywallAction';
 import { PaywallButton, type PaywallState } from './PaywallButton';
@@ -25,7 +23,6 @@ function describeBilling(selection: PaywallSelection): string {
 export function PaywallFooter(props: PaywallState): ReactNode {
   const { selection, offersState, checkout } = props;
   const { subscription } = selection;
-  const { config } = useServices();
   const noticeName = selectNotice(selection, offersState.status, checkout.lastStatus);
 
   return (
@@ -39,11 +36,7 @@ export function PaywallFooter(props: PaywallState): ReactNode {
         />
       )}
       <PaywallButton {...props} />
-      <Text variant="footnote" color="textTertiary" align="center">
-        {describeBilling(selection)} <ExternalLink label="Terms" url={config.termsUrl} />
-        {' · '}
-        <ExternalLink label="Privacy" url={config.privacyPolicyUrl} />
-      </Text>
+      <LegalNotice text={describeBilling(selection)} />
     </>
   );
 }
