@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { draftCreate } from '@workout-meal-log/domain/changes';
+import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import {
   fillField,
   pressButton,
@@ -8,8 +10,8 @@ import {
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
-async function renderPicker() {
-  const { log } = await renderApp();
+async function renderPicker(options?: Parameters<typeof renderApp>[0]) {
+  const { log } = await renderApp(options);
   await openRoute('LogWorkout');
   await pressButton(/Add sets/);
   return log;
@@ -31,6 +33,14 @@ test('adds exercises from several searches in the order of selection', async () 
   expect(readAllRows(log, 'workout')).toMatchObject([
     { sets: [{ exerciseId: 'plank' }, { exerciseId: 'deadlift' }] },
   ]);
+});
+
+test('lists a recently performed exercise first', async () => {
+  const workout = buildWorkout({ sets: [buildSet({ exerciseId: 'pull-up' })] });
+
+  await renderPicker({ drafts: [draftCreate('workout', workout)] });
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Pull-up');
 });
 
 test('filters by muscle and equipment', async () => {

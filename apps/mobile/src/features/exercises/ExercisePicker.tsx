@@ -12,6 +12,7 @@ import { ExerciseList } from './list/ExerciseList';
 import { ExerciseRow } from './list/ExerciseRow';
 import { SelectableExerciseRow } from './list/SelectableExerciseRow';
 import { useExercises } from './useExercises';
+import { useSuggestions } from './useSuggestions';
 
 const DEFAULT_TITLES = { single: 'Choose exercise', multiple: 'Add exercises' };
 
@@ -19,6 +20,8 @@ interface ExercisePickerProps {
   selection: 'single' | 'multiple';
   title?: string;
   initialFilters?: ExerciseFilters;
+  /** Exercises that are similar to this one are listed first. */
+  replacedExerciseId?: string | null;
   /** Receives the exercises in the order of selection; exactly one for `single`. */
   onPick: (exercises: [Exercise, ...Exercise[]]) => void;
   /** Called after `onPick`, and when the user cancels. */
@@ -30,10 +33,12 @@ export function ExercisePicker({
   selection,
   title = DEFAULT_TITLES[selection],
   initialFilters = {},
+  replacedExerciseId = null,
   onPick,
   onClose,
 }: ExercisePickerProps): ReactNode {
   const { exercises, getExercise } = useExercises();
+  const suggestions = useSuggestions(replacedExerciseId);
   const { formatCount } = useFormatter();
   const [filters, setFilters] = useState(initialFilters);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -74,6 +79,7 @@ export function ExercisePicker({
     <FullScreenModal onClose={onClose}>
       <ExerciseList
         exercises={exercises}
+        suggestions={suggestions}
         filters={filters}
         onFiltersChange={setFilters}
         renderRow={renderRow}

@@ -1,22 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  type Exercise,
-  type ExerciseFilters,
-  searchExercises,
-} from '@workout-meal-log/domain/exercises';
+import { type Exercise, type ExerciseFilters } from '@workout-meal-log/domain/exercises';
 import { MAX_NAME_LENGTH } from '@workout-meal-log/domain/fields';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
 import { ListCardItem } from '../../../components/list/ListCard';
 import { ListScreen } from '../../../components/screen/ListScreen';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
+import { spacing } from '../../../theme/tokens';
+import { type Suggestions } from '../useSuggestions';
 import { ExerciseFilterBar } from './ExerciseFilterBar';
+import { type ExerciseItem, listExerciseItems } from './exerciseItems';
 
 interface ExerciseListProps {
   exercises: readonly Exercise[];
+  suggestions?: Suggestions;
   filters: ExerciseFilters;
   onFiltersChange: (filters: ExerciseFilters) => void;
   renderRow: (exercise: Exercise) => ReactNode;
@@ -28,10 +30,10 @@ interface ExerciseListProps {
 
 /** A whole screen: the search field, the filters and the matching exercises. */
 export function ExerciseList({ exercises, filters, ...props }: ExerciseListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Exercise>>(null);
-  const matches = useMemo(() => searchExercises(exercises, filters), [exercises, filters]);
-  const listProps = { ref: listRef, data: matches };
-  const emptyAction = matches.length === 0 && props.emptyAction;
+  const listRef = useRef<FlashListRef<ExerciseItem>>(null);
+  const items = listExerciseItems(exercises, filters, props.suggestions);
+  const listProps = { ref: listRef, data: items };
+  const emptyAction = items.length === 0 && props.emptyAction;
   const hasFooter = Boolean(emptyAction) || Boolean(props.footer);
 
   function changeFilters(nextFilters: ExerciseFilters): void {
@@ -65,12 +67,15 @@ export function ExerciseList({ exercises, filters, ...props }: ExerciseListProps
           </>
         )
       }
-      keyExtractor={(exercise) => exercise.id}
+      keyExtractor={({ exercise }) => exercise.id}
       keyboardDismissMode="on-drag"
-      renderItem={({ item, index }) => (
-        <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
-          {props.renderRow(item)}
-        </ListCardItem>
+      renderItem={({ item: { exercise, sectionTitle, isFirst, isLast }, index }) => (
+        <Column gap="md" style={isFirst && index > 0 && styles.laterSection}>
+          {isFirst && sectionTitle !== null && <SectionHeader title={sectionTitle} />}
+          <ListCardItem isFirst={isFirst} isLast={isLast}>
+            {props.renderRow(exercise)}
+          </ListCardItem>
+        </Column>
       )}
       emptyState={
         <EmptyState
@@ -82,3 +87,5 @@ export function ExerciseList({ exercises, filters, ...props }: ExerciseListProps
     />
   );
 }
+
+const styles = StyleSheet.create({ laterSection: { paddingTop: spacing.cardGap } });

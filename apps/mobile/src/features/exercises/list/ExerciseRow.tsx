@@ -1,5 +1,4 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,16 +6,17 @@ import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../../../components/exerciseLab
 import { ListRow } from '../../../components/list/ListRow';
 import { Row } from '../../../components/Stack';
 import { WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { ExerciseThumbnail, THUMBNAIL_SIZE } from '../../exerciseAnimation';
 
 /** `Barbell · Chest`, `Yoga · Hamstrings` or `Custom · Machine · Lats` */
 function describeExercise({ origin, category, equipment, primaryMuscles }: Exercise): string {
   const [mainMuscle] = primaryMuscles;
-  return compact([
+  return joinDetails([
     origin === 'custom' && 'Custom',
     category === 'strength' ? EQUIPMENT_LABELS[equipment] : WORKOUT_TYPE_LABELS[category],
     mainMuscle && MUSCLE_LABELS[mainMuscle],
-  ]).join(' · ');
+  ]);
 }
 
 interface ExerciseRowProps {

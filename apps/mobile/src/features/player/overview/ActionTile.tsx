@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { ColorName } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 
 interface ActionTileProps {
@@ -33,14 +33,11 @@ export function ActionTile({
       style={[styles.tile, { backgroundColor: colors.control }]}
     >
       <Icon glyph={icon} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-      >
-        {label}
-      </Text>
+      <CompactText>
+        <Text variant="caption" color={color} numberOfLines={1}>
+          {label}
+        </Text>
+      </CompactText>
     </Touchable>
   );
 }

@@ -34,14 +34,22 @@ test('adds an exercise', async () => {
   expect(readExerciseIds()).toEqual(['bench-press', 'deadlift', 'back-squat']);
 });
 
-test('swaps an exercise', async () => {
+test('swaps an exercise for a similar one without a search', async () => {
   const { readExerciseIds } = await openOverview();
 
-  await pressButton('Edit Bench press');
   await pressButton('Swap');
-  await pressButton(/^Back squat/);
+  await pressButton(/^Dumbbell bench press/);
 
-  expect(readExerciseIds()).toEqual(['back-squat', 'deadlift']);
+  expect(readExerciseIds()).toEqual(['dumbbell-bench-press', 'deadlift']);
+});
+
+test('returns to the player after the current exercise is swapped', async () => {
+  await openOverview();
+
+  await pressButton('Swap');
+  await pressButton(/^Dumbbell bench press/);
+
+  expect(screen.getByRole('heading', { name: 'Dumbbell bench press' })).toBeOnTheScreen();
 });
 
 test('moves an exercise earlier', async () => {
@@ -67,7 +75,6 @@ test('asks before it removes an exercise with a completed set', async () => {
   await pressButton('Complete set');
   await pressButton('Workout overview');
 
-  await pressButton('Edit Bench press');
   await pressButton('Remove');
 
   expect(screen.getByText('Its 1 completed set won’t be saved.')).toBeOnTheScreen();

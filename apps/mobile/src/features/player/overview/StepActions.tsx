@@ -19,7 +19,14 @@ import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 import { readLastSets } from '../store/startWorkout';
 import { ActionTile } from './ActionTile';
 
-function SwapTile({ step }: { step: PlayerStep }): ReactNode {
+interface StepActionsProps {
+  step: PlayerStep;
+  isFirst: boolean;
+  isLast: boolean;
+  onSwap?: () => void;
+}
+
+function SwapTile({ step, onSwap }: Pick<StepActionsProps, 'step' | 'onSwap'>): ReactNode {
   const { database } = useAccount().log;
   const dispatch = usePlayerDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -27,6 +34,7 @@ function SwapTile({ step }: { step: PlayerStep }): ReactNode {
   function swapExercise(exercise: Exercise): void {
     const replacement = createReplacementStep(step, exercise, readLastSets(database, exercise.id));
     dispatch({ type: 'swapStep', stepId: step.id, replacement });
+    onSwap?.();
   }
 
   return (
@@ -41,6 +49,7 @@ function SwapTile({ step }: { step: PlayerStep }): ReactNode {
         <ExercisePicker
           selection="single"
           title="Swap exercise"
+          replacedExerciseId={step.exerciseId}
           onPick={([exercise]) => swapExercise(exercise)}
           onClose={() => setIsPickerOpen(false)}
         />
@@ -80,14 +89,8 @@ function RemoveTile({ step }: { step: PlayerStep }): ReactNode {
   );
 }
 
-interface StepActionsProps {
-  step: PlayerStep;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
 /** Shown in place instead of in a menu, so that a step can be moved several times in a row. */
-export function StepActions({ step, isFirst, isLast }: StepActionsProps): ReactNode {
+export function StepActions({ step, isFirst, isLast, onSwap }: StepActionsProps): ReactNode {
   const dispatch = usePlayerDispatch();
   const { id: stepId, isLinkedToNext } = step;
   const moveStep = (offset: 1 | -1): void => dispatch({ type: 'moveStep', stepId, offset });
@@ -105,7 +108,7 @@ export function StepActions({ step, isFirst, isLast }: StepActionsProps): ReactN
         onPress={() => moveStep(-1)}
       />
       <ActionTile icon={ArrowDown} label="Later" isDisabled={isLast} onPress={() => moveStep(1)} />
-      <SwapTile step={step} />
+      <SwapTile step={step} onSwap={onSwap} />
       <ActionTile
         icon={isLinkedToNext ? Link2Off : Link2}
         label={isLinkedToNext ? 'Unlink' : 'Superset'}

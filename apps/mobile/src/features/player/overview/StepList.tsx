@@ -1,4 +1,8 @@
-import type { PlayerState, PlayerStep } from '@workout-meal-log/domain/player';
+import {
+  getCurrentEntry,
+  type PlayerState,
+  type PlayerStep,
+} from '@workout-meal-log/domain/player';
 import { type ReactNode, useState } from 'react';
 
 import { Column } from '../../../components/Stack';
@@ -8,13 +12,14 @@ import { StepCard } from './StepCard';
 
 interface StepListProps {
   state: PlayerState;
-  /** Called after a tap has made a step current. */
+  /** Called after a tap or a swap has made a step current. */
   onSelect?: () => void;
 }
 
 export function StepList({ state, onSelect }: StepListProps): ReactNode {
   const dispatch = usePlayerDispatch();
-  const [expandedStepId, setExpandedStepId] = useState<number | null>(null);
+  const currentStepId = getCurrentEntry(state)?.step.id ?? null;
+  const [expandedStepId, setExpandedStepId] = useState(currentStepId);
 
   function selectStep({ sets }: PlayerStep): void {
     const set = sets.find(({ status }) => status === 'pending') ?? sets.at(-1);
@@ -29,7 +34,7 @@ export function StepList({ state, onSelect }: StepListProps): ReactNode {
           key={step.id}
           step={step}
           workoutType={state.type}
-          isCurrent={step.sets.some(({ id }) => id === state.currentSetId)}
+          isCurrent={step.id === currentStepId}
           isLinkedToPrevious={state.steps[index - 1]?.isLinkedToNext ?? false}
           isLinkedToNext={step.isLinkedToNext && index < state.steps.length - 1}
           onPress={() => selectStep(step)}
@@ -40,6 +45,7 @@ export function StepList({ state, onSelect }: StepListProps): ReactNode {
               step={step}
               isFirst={index === 0}
               isLast={index === state.steps.length - 1}
+              onSwap={step.id === currentStepId ? onSelect : undefined}
             />
           )}
         </StepCard>

@@ -8,17 +8,13 @@ import { ConfirmationSheet } from '../../../components/sheet/ConfirmationSheet';
 import { ExercisePicker } from '../../exercises';
 
 interface ExerciseActionsProps {
-  exerciseName: string;
-  onSwap: (exercise: Exercise) => void;
+  exercise: Exercise;
+  onSwap: (replacement: Exercise) => void;
   onRemove: () => void;
 }
 
 /** Two buttons instead of a menu, because iOS cannot present the picker while a menu is dismissed. */
-export function ExerciseActions({
-  exerciseName,
-  onSwap,
-  onRemove,
-}: ExerciseActionsProps): ReactNode {
+export function ExerciseActions({ exercise, onSwap, onRemove }: ExerciseActionsProps): ReactNode {
   const [openDialog, setOpenDialog] = useState<'swap' | 'remove' | null>(null);
   return (
     <>
@@ -26,27 +22,28 @@ export function ExerciseActions({
         variant="plain"
         icon={ArrowLeftRight}
         color="textSecondary"
-        accessibilityLabel={`Swap ${exerciseName}`}
+        accessibilityLabel={`Swap ${exercise.name}`}
         onPress={() => setOpenDialog('swap')}
       />
       <IconButton
         variant="plain"
         icon={Trash}
         color="textSecondary"
-        accessibilityLabel={`Remove ${exerciseName}`}
+        accessibilityLabel={`Remove ${exercise.name}`}
         onPress={() => setOpenDialog('remove')}
       />
       {openDialog === 'swap' && (
         <ExercisePicker
           selection="single"
           title="Swap exercise"
-          onPick={([exercise]) => onSwap(exercise)}
+          replacedExerciseId={exercise.id}
+          onPick={([replacement]) => onSwap(replacement)}
           onClose={() => setOpenDialog(null)}
         />
       )}
       {openDialog === 'remove' && (
         <ConfirmationSheet
-          title={`Remove ${exerciseName}?`}
+          title={`Remove ${exercise.name}?`}
           message="Its sets are removed from this workout."
           confirmLabel="Remove exercise"
           cancelLabel="Keep it"

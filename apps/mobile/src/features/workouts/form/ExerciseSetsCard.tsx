@@ -39,7 +39,7 @@ export function ExerciseSetsCard({
         exercise={exercise}
         trailing={
           <ExerciseActions
-            exerciseName={exercise.name}
+            exercise={exercise}
             onSwap={({ id }) => onChange(replaceExercise(workoutSets, exerciseId, id))}
             onRemove={() => onChange(without(workoutSets, ...sets))}
           />

@@ -13,6 +13,7 @@ import {
   toLocalDateTime,
 } from '@workout-meal-log/domain/dates';
 import { nameSchema, textSchema } from '@workout-meal-log/domain/fields';
+import { isEnduranceType } from '@workout-meal-log/domain/player';
 import {
   createOptionalNumberInputSchema,
   type DisplayUnits,
@@ -95,11 +96,10 @@ export function getOptionalFields(
   { type, seconds, distance }: Pick<WorkoutInput, 'type' | 'seconds' | 'distance'>,
   initialWorkout: Workout,
 ): { hasSeconds: boolean; hasDistance: boolean } {
-  const isRunOrRide = type === 'run' || type === 'ride';
   const hasStoredSeconds = initialWorkout.durationSec % SECONDS_PER_MINUTE !== 0;
   return {
-    hasSeconds: isRunOrRide || seconds !== '' || hasStoredSeconds,
-    hasDistance: isRunOrRide || distance !== '' || initialWorkout.distanceM !== null,
+    hasSeconds: isEnduranceType(type) || seconds !== '' || hasStoredSeconds,
+    hasDistance: isEnduranceType(type) || distance !== '' || initialWorkout.distanceM !== null,
   };
 }
 
