@@ -15,7 +15,7 @@ const SET_DURATION_SEC = 170;
 const NIGHT_DURATION_SEC = 41_000;
 const CONFETTI_PEAK_MS = 1000;
 
-const routine = buildRoutine();
+const routine = buildRoutine(UPPER_BODY_PLAN);
 const previousSets = buildSetTargets([60, 8], [72.5, 5], [80, 5], [72.5, 6]).map(buildSet);
 const historyDraft = draftCreate(
   'workout',
@@ -101,9 +101,18 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('player.overview', async (page) => {
     await completeSets(page, 4);
     await pressButton(page, 'Workout overview');
-    await pressButton(page, 'Edit Overhead press');
+  }),
+  createScenario('player.swap', async (page) => {
+    await pressButton(page, 'Workout overview');
+    await pressButton(page, 'Swap');
+  }),
+  createScenario('player.last-set', async (page) => {
+    await completeSets(page, 4);
+    await pressButton(page, /^Last set/);
   }),
   createScenario('player.finish', async (page) => {
+    await fillField(page, 'Set 2 weight', '77.5');
+    await fillField(page, 'Set 2 reps', '4');
     await completeSets(page, 2);
     await pressButton(page, 'Finish');
   }),
@@ -127,6 +136,7 @@ export const scenarios: ScreenshotScenario[] = [
     await pressButton(page, 'Close');
   }),
   createScenario('player.already-in-progress', async (page) => {
+    await completeSets(page, 1);
     await pressButton(page, 'Close');
     await pressButton(page, 'Add workout');
     await pressButton(page, 'Start a run');
@@ -157,6 +167,15 @@ export const scenarios: ScreenshotScenario[] = [
     async (page) => {
       await freezeClock(page);
       await completeSets(page, 5);
+    },
+    { drafts: longNameDrafts },
+  ),
+  createScenario(
+    'workout-summary.long-names',
+    async (page) => {
+      await fillField(page, 'Set 1 weight', '242.5');
+      await completeSets(page, 7);
+      await pressButton(page, 'Finish workout');
     },
     { drafts: longNameDrafts },
   ),

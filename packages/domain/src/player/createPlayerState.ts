@@ -34,6 +34,7 @@ export function createPlayerState(
     startedAtMs: nowMs,
     pausedAtMs: isEnduranceType(type) ? nowMs : null,
     pausedDurationMs: 0,
+    lastSetId: null,
     lastSetElapsedSec: 0,
     steps: [],
     currentSetId: null,

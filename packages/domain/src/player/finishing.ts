@@ -1,4 +1,4 @@
-import { excludeIdleTime } from './idleTime';
+import { excludeIdleTime, getIdleSec } from './idleTime';
 import { getTimerNowMs, isAwaitingStart, isEnduranceType, type PlayerState } from './playerState';
 import { countSets, getCurrentEntry, isTimedStep, listPendingEntries } from './setOrder';
 import { advanceTimers, completeSet } from './setProgress';
@@ -16,6 +16,11 @@ export function hasAnythingToLog(state: PlayerState): boolean {
   if (countSets(state, 'done') > 0 || hasPartialSet(state)) return true;
   if (isEnduranceType(state.type)) return !isAwaitingStart(state);
   return state.steps.length === 0 && state.type !== 'strength';
+}
+
+/** The user has completed sets and then left without finishing. */
+export function isForgotten(state: PlayerState, nowMs: number): boolean {
+  return countSets(state, 'done') > 0 && getIdleSec(state, nowMs) > 0;
 }
 
 /** Counts the sets that Finish would mark as skipped. */

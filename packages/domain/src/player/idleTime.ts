@@ -2,6 +2,7 @@ import { MINUTES_PER_HOUR, MS_PER_SECOND, SECONDS_PER_MINUTE } from '../dates';
 import { getElapsedSec, isEnduranceType, isSetInProgress, type PlayerState } from './playerState';
 import { countSets } from './setOrder';
 
+const MAX_GAP_AFTER_ALL_SETS_SEC = MINUTES_PER_HOUR * SECONDS_PER_MINUTE;
 // Long enough for a user who checks off every set at the end of the workout.
 const MAX_GAP_SEC = 3 * MINUTES_PER_HOUR * SECONDS_PER_MINUTE;
 
@@ -12,7 +13,8 @@ const MAX_GAP_SEC = 3 * MINUTES_PER_HOUR * SECONDS_PER_MINUTE;
 export function getIdleSec(state: PlayerState, nowMs: number): number {
   if (isEnduranceType(state.type) || state.steps.length === 0 || isSetInProgress(state)) return 0;
   const gapSec = getElapsedSec(state, nowMs) - state.lastSetElapsedSec;
-  return gapSec > MAX_GAP_SEC ? gapSec : 0;
+  const maxGapSec = countSets(state, 'pending') > 0 ? MAX_GAP_SEC : MAX_GAP_AFTER_ALL_SETS_SEC;
+  return gapSec > maxGapSec ? gapSec : 0;
 }
 
 /** Counts the idle time as a pause. A workout without a completed set starts anew at `nowMs`. */

@@ -7,6 +7,7 @@ export * from './plates';
 export * from './playerState';
 export * from './prefill';
 export * from './results';
+export * from './routineUpdates';
 export * from './setOrder';
 export type { SetChanges } from './stepEditing';
 export { readTimer, type TimerReading } from './timers';

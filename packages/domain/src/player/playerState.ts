@@ -46,7 +46,8 @@ export interface PlayerState {
   pausedAtMs: number | null;
   /** The sum of the pauses that have ended. */
   pausedDurationMs: number;
-  /** The elapsed time at which the latest set was completed. */
+  /** The set that was completed last, and the elapsed time at that moment. */
+  lastSetId: number | null;
   lastSetElapsedSec: number;
   steps: PlayerStep[];
   /** During a rest, the set that follows it. Never a set of a rest step. */

@@ -29,3 +29,14 @@ test('repeats the previous sets of an exercise that is added', () => {
 
   expect(createAddedStep(exercise, PREVIOUS_SETS).sets).toEqual(PREVIOUS_SETS);
 });
+
+test('does not take a weight from a failed attempt', () => {
+  const previousSets = [
+    buildSetTarget({ weightKg: 100 }),
+    buildSetTarget({ weightKg: 110, reps: 0 }),
+  ];
+
+  const step = prefillStep(buildStep({ sets: createSets(2, { reps: 5 }) }), previousSets);
+
+  expect(step.sets.map(({ weightKg }) => weightKg)).toEqual([100, 100]);
+});

@@ -1,8 +1,7 @@
-import { omit, pick, pickBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
-import type { Step } from '../plans';
 import { DURATION_RANGE_SEC, type SetLog, type SetValues, type Workout } from '../workouts';
-import { getElapsedSec, isEnduranceType, type PlayerState, type PlayerStep } from './playerState';
+import { getElapsedSec, isEnduranceType, type PlayerState } from './playerState';
 import { listSetEntries, type SetEntry } from './setOrder';
 import { getTotalDistance } from './tracking';
 
@@ -38,27 +37,4 @@ export function createFinishedWorkout(state: PlayerState, nowMs: number): Workou
     source: state.isRecordedByWatch ? 'watch' : 'app',
     sourceName: null,
   };
-}
-
-/** Returns, as `null`, the values that `routineSteps` leave open in every set of an exercise. */
-function getOpenValues(routineSteps: Step[], { exerciseId, kind }: PlayerStep): Partial<SetValues> {
-  const sets = routineSteps
-    .filter((step) => step.exerciseId === exerciseId && step.kind === kind)
-    .flatMap((step) => step.sets);
-  if (sets.length === 0) return {};
-  return pickBy({ weightKg: null, reps: null }, (_, field) =>
-    sets.every((set) => set[field] === null),
-  );
-}
-
-/**
- * Returns the steps as the user has edited them, to replace `routineSteps`. Open weights and reps
- * stay open, so that they are still prefilled from the latest workout.
- */
-export function createRoutineSteps(state: PlayerState, routineSteps: Step[] = []): Step[] {
-  return state.steps.map((step) => {
-    const openValues = getOpenValues(routineSteps, step);
-    const sets = step.sets.map((set) => ({ ...pickSetValues(set), ...openValues }));
-    return { ...omit(step, ['id', 'firstRoundIndex']), sets };
-  });
 }

@@ -51,6 +51,13 @@ export function listPendingEntries(state: PlayerState): SetEntry[] {
     .filter(({ set }) => set.status === 'pending');
 }
 
+/** Returns the set to perform next: the current one, unless the user has gone back to a done set. */
+export function getUpcomingEntry(state: PlayerState): SetEntry | null {
+  const entry = getCurrentEntry(state);
+  if (entry?.set.status === 'pending') return entry;
+  return listPendingEntries(state).find(({ step }) => step.kind !== 'rest') ?? null;
+}
+
 /** Counts the sets of exercises; rest steps are left out. */
 export function countSets(state: PlayerState, status: PlayerSet['status']): number {
   return listExerciseEntries(state).filter(({ set }) => set.status === status).length;

@@ -47,6 +47,25 @@ test('fills the later sets that have no weight', () => {
   expect(listWeights(completeFirstSet([null, null], 60))).toEqual([60, 60]);
 });
 
+test('corrects a mistyped weight in the later sets that took it over', () => {
+  const state = applyActions(completeFirstSet([80, 80, 70], 825), [
+    10,
+    { type: 'editSet', setId: 1, changes: { weightKg: 82.5 } },
+  ]);
+
+  expect(listWeights(state)).toEqual([82.5, 82.5, 70]);
+});
+
+test('does not correct a later set that is done', () => {
+  const state = applyActions(
+    completeFirstSet([80, 80], 80),
+    [90, { type: 'completeSet', setId: 2 }],
+    [100, { type: 'editSet', setId: 1, changes: { weightKg: 75 } }],
+  );
+
+  expect(listWeights(state)).toEqual([75, 80]);
+});
+
 test('ignores a second completion of the same set', () => {
   const state = applyActions(buildPlayerState(), [0, { type: 'completeSet', setId: 1 }]);
 

@@ -58,6 +58,7 @@ export function completeSet(state: PlayerState, setId: number | null, nowMs: num
     ...updateSets(prefillLaterSets(state, entry), [entry.set.id], { status: 'done', measured }),
     currentSetId: entry.set.id,
     isAutoAdvancing: measured !== null,
+    lastSetId: entry.set.id,
     lastSetElapsedSec: getElapsedSec(state, nowMs),
   };
   return moveToNextSet(completedState, entry.step.restSec, nowMs);

@@ -11,7 +11,13 @@ import {
 } from '../plans';
 import type { SetValues } from '../workouts';
 import { isSetInProgress, type PlayerSet, type PlayerState, type PlayerStep } from './playerState';
-import { findSetEntry, getCurrentEntry, listPendingEntries, listSetEntries } from './setOrder';
+import {
+  findSetEntry,
+  getCurrentEntry,
+  listPendingEntries,
+  listSetEntries,
+  type SetEntry,
+} from './setOrder';
 import { selectSet } from './setProgress';
 import { updateSets, updateStep } from './updateSteps';
 
@@ -129,15 +135,32 @@ export function swapStep(state: PlayerState, stepId: number, replacement: Step):
   return selectSet({ ...state, steps }, newStep.sets[0]?.id ?? null);
 }
 
+/** Passes the corrected weight of a done set on to the pending sets that had taken it over. */
+function correctLaterWeights(
+  state: PlayerState,
+  { step, set, setIndex }: SetEntry,
+  { weightKg }: SetChanges,
+): PlayerState {
+  if (set.status !== 'done' || weightKg === undefined) return state;
+  const setIds = step.sets
+    .slice(setIndex + 1)
+    .filter((laterSet) => laterSet.status === 'pending' && !laterSet.isEdited)
+    .filter((laterSet) => laterSet.kind === set.kind && laterSet.weightKg === set.weightKg)
+    .map(({ id }) => id);
+  return updateSets(state, setIds, { weightKg, prefilledWeightKg: weightKg });
+}
+
 /** A typed time or distance also corrects the measured one. */
 export function editSet(state: PlayerState, setId: number, changes: SetChanges): PlayerState {
-  const set = findSetEntry(state, setId)?.set;
-  if (!set) return state;
+  const entry = findSetEntry(state, setId);
+  if (!entry) return state;
+  const { set } = entry;
   const measured = set.measured && {
     ...set.measured,
     ...pick(changes, ['durationSec', 'distanceM']),
   };
-  return updateSets(state, [setId], { ...changes, measured, isEdited: true });
+  const correctedState = correctLaterWeights(state, entry, changes);
+  return updateSets(correctedState, [setId], { ...changes, measured, isEdited: true });
 }
 
 /** Appends a copy of the step's last set. */

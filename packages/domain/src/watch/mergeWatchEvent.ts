@@ -35,7 +35,8 @@ export function mergeWatchSet(state: PlayerState, watchSet: WatchSet): PlayerSta
   const mergedState = updateSets(state, [phoneSet.id], getSetChanges(watchSet));
   if (watchSet.status === 'pending') return mergedState;
   const restSetIds = listFollowingRests(entries, index).map(({ set }) => set.id);
-  return updateSets(mergedState, restSetIds, { status: 'done' });
+  const lastSetId = watchSet.status === 'done' ? phoneSet.id : state.lastSetId;
+  return { ...updateSets(mergedState, restSetIds, { status: 'done' }), lastSetId };
 }
 
 function isCurrentSetPending(state: PlayerState): boolean {

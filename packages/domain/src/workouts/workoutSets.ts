@@ -18,6 +18,10 @@ export function groupSetsByExercise(sets: readonly SetLog[]): ExerciseSets[] {
   return [...groups.values()];
 }
 
+export function isWarmUp({ kind }: Pick<SetLog, 'kind'>): boolean {
+  return kind === 'warmUp';
+}
+
 /** A skipped set and a failed attempt (0 reps) were not performed. */
 export function isPerformedSet(set: SetLog): boolean {
   return set.done && set.reps !== 0;
@@ -25,7 +29,7 @@ export function isPerformedSet(set: SetLog): boolean {
 
 /** Only working sets count toward records, volume and set totals. */
 export function isWorkingSet(set: SetLog): boolean {
-  return isPerformedSet(set) && set.kind !== 'warmUp';
+  return isPerformedSet(set) && !isWarmUp(set);
 }
 
 /** Sums weight × reps over the working sets. Assistance is not lifted weight, so it adds nothing. */

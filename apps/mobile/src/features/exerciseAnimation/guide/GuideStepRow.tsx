@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CompactText } from '../../../components/largeText';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { radius, size, spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 
 interface GuideStepRowProps {
@@ -26,19 +26,17 @@ export function GuideStepRow({ stepNumber, text, isCurrent }: GuideStepRowProps)
       style={styles.row}
     >
       <Column align="center" justify="center" style={[styles.number, { backgroundColor }]}>
-        <Text
-          variant="footnoteStrong"
-          color={isCurrent ? 'onActionTraining' : 'textSecondary'}
-          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        >
-          {stepNumber}
-        </Text>
+        <CompactText>
+          <Text variant="footnoteStrong" color={isCurrent ? 'onActionTraining' : 'textSecondary'}>
+            {stepNumber}
+          </Text>
+        </CompactText>
       </Column>
       <Column flex={1}>
         {/* The larger text always sets the height, so the layout is still while the steps change. */}
         <Text
           variant="metricSmall"
-          maxFontSizeMultiplier={maxFontSizeMultiplier.text}
+
           style={!isCurrent && styles.hidden}
         >
           {text}

@@ -1,4 +1,4 @@
-import { getCurrentEntry, isEnduranceType } from '@workout-meal-log/domain/player';
+import { getUpcomingEntry, isEnduranceType } from '@workout-meal-log/domain/player';
 import { isEqual, mapValues } from 'es-toolkit';
 
 import type { RestCountdown } from '../../../services/PlayerServices';
@@ -17,7 +17,7 @@ function createCountdown({
   const state = store.getState();
   if (state?.timer?.phase !== 'rest' || isEnduranceType(state.type)) return null;
   const { startedAtMs, endsAtMs } = state.timer;
-  const entry = getCurrentEntry(state);
+  const entry = getUpcomingEntry(state);
   if (!entry || endsAtMs === null) return null;
 
   const exercise = readExercise(entry.step);

@@ -13,6 +13,7 @@ import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 import type { FinishOptions } from '../store/endWorkout';
 import { DiscardSheet } from './DiscardSheet';
 import { FinishSheet } from './FinishSheet';
+import { useChangedRoutine } from './useChangedRoutine';
 import { useFinishWorkout } from './useFinishWorkout';
 
 const BUTTON_PROPS = {
@@ -48,7 +49,8 @@ function useTemporaryPause(state: PlayerState): {
 /** Finishes at once when there is nothing to ask. */
 export function FinishButton({ state, placement }: FinishButtonProps): ReactNode {
   const closeScreen = useCloseScreen();
-  const { changedRoutine, finishAndOpenSummary } = useFinishWorkout(state);
+  const finishAndOpenSummary = useFinishWorkout(state.workoutId);
+  const changedRoutine = useChangedRoutine(state);
   const { pauseClock, resumeClock } = useTemporaryPause(state);
   const [openSheet, setOpenSheet] = useState<'finish' | 'discard' | null>(null);
 

@@ -1,4 +1,3 @@
-import type { Routine } from '@workout-meal-log/domain/plans';
 import { getIdleSec, isEnduranceType, type PlayerState } from '@workout-meal-log/domain/player';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -10,16 +9,11 @@ import { useNowMs } from '../../../services/useNowMs';
 
 interface FinishMessageProps {
   state: PlayerState;
-  changedRoutine: Routine | null;
   skippedCount: number;
 }
 
-/** Says how the logged workout will differ from the clock, the plan and the routine, if it does. */
-export function FinishMessage({
-  state,
-  changedRoutine,
-  skippedCount,
-}: FinishMessageProps): ReactNode {
+/** Says how the logged workout will differ from the clock and the plan, if it does. */
+export function FinishMessage({ state, skippedCount }: FinishMessageProps): ReactNode {
   const { formatCount, formatDuration } = useFormatter();
   const idleSec = getIdleSec(state, useNowMs());
   const setNoun = isEnduranceType(state.type) ? 'step' : 'set';
@@ -27,7 +21,6 @@ export function FinishMessage({
     skippedCount > 0 &&
       `${formatCount(skippedCount, `remaining ${setNoun}`)} will be marked as skipped.`,
     idleSec > 0 && `The ${formatDuration(idleSec)} since your last set won’t be counted.`,
-    changedRoutine && `This workout differs from your routine “${changedRoutine.title}”.`,
   ]);
   return (
     sentences.length > 0 && (

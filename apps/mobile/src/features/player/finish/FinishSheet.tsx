@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Routine } from '@workout-meal-log/domain/plans';
 import {
   countRemainingSets,
   getTotalDistance,
   isEnduranceType,
   listEditedSetIds,
   type PlayerState,
+  type RoutineUpdate,
 } from '@workout-meal-log/domain/player';
 import { createOptionalNumberInputSchema, formatNumberInput } from '@workout-meal-log/domain/units';
 import { DISTANCE_RANGE_M } from '@workout-meal-log/domain/workouts';
@@ -23,10 +23,12 @@ import { spacing } from '../../../theme/tokens';
 import { WorkoutNotesField } from '../screen/WorkoutNotesField';
 import type { FinishOptions } from '../store/endWorkout';
 import { FinishMessage } from './FinishMessage';
+import { RoutineUpdateField } from './RoutineUpdateField';
+import { type ChangedRoutine } from './useChangedRoutine';
 
 interface FinishSheetProps {
   state: PlayerState;
-  changedRoutine: Routine | null;
+  changedRoutine: ChangedRoutine | null;
   onFinish: (options: FinishOptions) => void;
   onClose: () => void;
 }
@@ -50,33 +52,23 @@ export function FinishSheet({
     defaultValues: { distance: formatNumberInput(initialValue, unit) },
   });
   const [completesEditedSets, setCompletesEditedSets] = useState(false);
+  const [routineUpdate, setRoutineUpdate] = useState<RoutineUpdate>(
+    changedRoutine?.updates.includes('weights') ? 'weights' : 'none',
+  );
   const editedCount = listEditedSetIds(state).length;
   const skippedCount = countRemainingSets(state) - (completesEditedSets ? editedCount : 0);
 
-  function createSubmitHandler(updatesRoutine: boolean): () => Promise<void> {
-    return handleSubmit(({ distance }) =>
-      onFinish({ updatesRoutine, completesEditedSets, manualDistanceM: distance }),
-    );
-  }
+  const submitForm = handleSubmit(({ distance }) =>
+    onFinish({ routineUpdate, completesEditedSets, manualDistanceM: distance }),
+  );
 
   return (
     <ModalSheet
       title="Finish this workout?"
       onClose={onClose}
-      footer={
-        <>
-          {changedRoutine && (
-            <Button
-              variant="secondary"
-              label="Finish and update routine"
-              onPress={createSubmitHandler(true)}
-            />
-          )}
-          <Button variant="training" label="Finish and save" onPress={createSubmitHandler(false)} />
-        </>
-      }
+      footer={<Button variant="training" label="Finish and save" onPress={submitForm} />}
     >
-      <FinishMessage state={state} changedRoutine={changedRoutine} skippedCount={skippedCount} />
+      <FinishMessage state={state} skippedCount={skippedCount} />
       {editedCount > 0 && (
         <View style={styles.toggle}>
           <ToggleRow
@@ -88,6 +80,13 @@ export function FinishSheet({
       )}
       {isEnduranceType(state.type) && (
         <FormNumberField control={control} name="distance" label="Distance" unit={unit} />
+      )}
+      {changedRoutine && (
+        <RoutineUpdateField
+          routine={changedRoutine}
+          value={routineUpdate}
+          onChange={setRoutineUpdate}
+        />
       )}
       <WorkoutNotesField value={state.notes} />
     </ModalSheet>

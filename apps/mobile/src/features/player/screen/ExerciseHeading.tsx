@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { joinDetails } from '../../../formatting/joinDetails';
 import { spacing } from '../../../theme/tokens';
@@ -42,19 +42,21 @@ export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps
   return (
     <Column gap="xs" style={styles.heading}>
       <Row gap="sm">
-        <Column flex={1}>
-          <Text
-            role="heading"
-            variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
-            numberOfLines={2}
-          >
-            {exercise.name}
-          </Text>
-          <Text variant="footnote" color="textSecondary">
-            {describePosition(state, entry)}
-          </Text>
-        </Column>
-        {trailing}
+        <AdaptiveRow flex={1} gap="sm" stackedAlign="flex-start">
+          <Column flex={1}>
+            <Text
+              role="heading"
+              variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+              numberOfLines={2}
+            >
+              {exercise.name}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {describePosition(state, entry)}
+            </Text>
+          </Column>
+          {trailing}
+        </AdaptiveRow>
         <OverviewButton />
       </Row>
       {entry.step.notes !== '' && (

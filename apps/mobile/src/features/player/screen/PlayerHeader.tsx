@@ -1,4 +1,4 @@
-import { getElapsedSec, type PlayerState } from '@workout-meal-log/domain/player';
+import { getElapsedSec, getIdleSec, type PlayerState } from '@workout-meal-log/domain/player';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,8 @@ import { StepProgress } from './StepProgress';
 
 function ElapsedTime({ state }: { state: PlayerState }): ReactNode {
   const { formatStopwatch } = useFormatter();
-  const elapsedSec = Math.floor(getElapsedSec(state, useNowMs()));
+  const nowMs = useNowMs();
+  const elapsedSec = Math.floor(getElapsedSec(state, nowMs) - getIdleSec(state, nowMs));
   return (
     <Text variant="footnote" color="textSecondary" style={styles.time}>
       {formatStopwatch(elapsedSec)}

@@ -1,8 +1,14 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildRoutine } from '@workout-meal-log/test/builders/plans';
-import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { buildLiftStep } from '@workout-meal-log/test/builders/player';
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -95,19 +101,36 @@ test('says at Finish that the night after the last set is not counted', async ()
   expect(screen.getByText(/The 10 h since your last set won’t be counted/)).toBeOnTheScreen();
 });
 
-test('updates the routine at Finish', async () => {
-  const routine = buildRoutine();
-  const { log } = await renderPlayer(
-    { routineId: routine.id, steps: routine.steps },
-    { drafts: [draftCreate('routine', routine)] },
-  );
-  await fillField('Set 1 weight', '85');
-  await pressButton('Complete set');
+describe('Finish after a heavier set with fewer reps than the routine has', () => {
+  async function openFinishSheet() {
+    const routine = buildRoutine({ steps: [buildLiftStep(1)] });
+    const { log } = await renderPlayer(
+      { routineId: routine.id, steps: routine.steps },
+      { drafts: [draftCreate('routine', routine)] },
+    );
+    await fillField('Set 1 weight', '85');
+    await fillField('Set 1 reps', '3');
+    await pressButton('Complete set');
+    await pressButton('Finish');
+    return { readRoutineSets: () => readAllRows(log, 'routine')[0]?.steps[0]?.sets };
+  }
 
-  await pressButton('Finish');
-  await pressButton('Finish and update routine');
+  test('saves only the weight to the routine by default', async () => {
+    const { readRoutineSets } = await openFinishSheet();
 
-  expect(readAllRows(log, 'routine')[0]?.steps[0]?.sets).toMatchObject([{ weightKg: 85 }]);
+    await pressButton('Finish and save');
+
+    expect(readRoutineSets()).toMatchObject([{ weightKg: 85, reps: 5 }]);
+  });
+
+  test('also saves the reps when Everything is chosen', async () => {
+    const { readRoutineSets } = await openFinishSheet();
+
+    await selectOption('Everything');
+    await pressButton('Finish and save');
+
+    expect(readRoutineSets()).toMatchObject([{ weightKg: 85, reps: 3 }]);
+  });
 });
 
 test('does not celebrate the first value of an exercise', async () => {
@@ -118,4 +141,19 @@ test('does not celebrate the first value of an exercise', async () => {
   await pressButton('Finish and save');
 
   expect(screen.getByRole('heading', { name: 'Workout saved' })).toBeOnTheScreen();
+});
+
+test('does not lead the summary with the longest strength workout', async () => {
+  const shortWorkout = buildWorkout({ date: '2026-06-08', durationSec: 600 });
+  const { advanceClock } = await renderPlayer(
+    { steps: [buildLiftStep(1)] },
+    { drafts: [draftCreate('workout', shortWorkout)] },
+  );
+  await advanceClock(900);
+  await pressButton('Complete set');
+
+  await pressButton('Finish');
+
+  expect(screen.getByRole('heading', { name: 'Workout saved' })).toBeOnTheScreen();
+  expect(screen.getByText('Longest strength workout')).toBeOnTheScreen();
 });

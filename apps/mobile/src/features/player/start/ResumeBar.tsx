@@ -1,5 +1,6 @@
 import {
   getElapsedSec,
+  getIdleSec,
   isAwaitingStart,
   type PlayerState,
   readTimer,
@@ -22,7 +23,12 @@ import { DiscardSheet } from '../finish/DiscardSheet';
 import { usePlayerState } from '../hooks/usePlayerState';
 import { useOpenPlayer } from './useStartWorkout';
 
-function describeStatus(state: PlayerState, nowMs: number, { formatStopwatch }: Formatter): string {
+function describeStatus(
+  state: PlayerState,
+  nowMs: number,
+  { formatStopwatch, formatRelativeDate }: Formatter,
+): string {
+  if (getIdleSec(state, nowMs) > 0) return `Not finished · ${formatRelativeDate(state.date)}`;
   if (isAwaitingStart(state)) return 'Ready to start';
   const elapsedTime = formatStopwatch(Math.floor(getElapsedSec(state, nowMs)));
   if (state.pausedAtMs !== null) return `Paused · ${elapsedTime}`;

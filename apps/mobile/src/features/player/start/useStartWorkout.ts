@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PlayerState, StartRequest } from '@workout-meal-log/domain/player';
+import { isForgotten, type PlayerState, type StartRequest } from '@workout-meal-log/domain/player';
 
 import { useAccount } from '../../../account/AccountContext';
 import { usePlayerWrite } from '../hooks/usePlayerDispatch';
-import { getPlayerStore } from '../store/playerStore';
+import { getNowMs, getPlayerStore } from '../store/playerStore';
 import { startWorkout } from '../store/startWorkout';
 
-function isSameWorkout(state: PlayerState, request: StartRequest): boolean {
+/** A routine that is started again after it was forgotten is a new workout. */
+function isSameWorkout(state: PlayerState, request: StartRequest, nowMs: number): boolean {
   const { plannedId = null, routineId = null, title } = request;
   if (plannedId !== null || state.plannedId !== null) return plannedId === state.plannedId;
-  return routineId === state.routineId && title === state.title;
+  return routineId === state.routineId && title === state.title && !isForgotten(state, nowMs);
 }
 
 /** Opens the player directly over the tabs, where its resume bar is, and so closes any sheet. */
@@ -27,13 +28,13 @@ export function useOpenPlayer(): () => void {
  */
 export function useStartWorkout(): (request: StartRequest) => void {
   const navigation = useNavigation();
-  const store = getPlayerStore(useAccount().log.database);
+  const { database, clock } = useAccount().log;
   const runWrite = usePlayerWrite();
   const openPlayer = useOpenPlayer();
 
   return function startOrResumeWorkout(request) {
-    const state = store.getState();
-    if (state && !isSameWorkout(state, request)) {
+    const state = getPlayerStore(database).getState();
+    if (state && !isSameWorkout(state, request, getNowMs(clock))) {
       navigation.navigate('WorkoutInProgress', { request });
     } else if (runWrite((log) => startWorkout(log, request))) {
       openPlayer();

@@ -1,5 +1,5 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
-import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
+import { type PlannedWorkout, STARTER_ROUTINES } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout, buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildFix, buildStartRequest } from '@workout-meal-log/test/builders/player';
 import { createTestLog, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -113,20 +113,32 @@ describe('finishWorkout', () => {
   });
 
   test.each([
-    { updatesRoutine: true, expectedKg: 85 },
-    { updatesRoutine: false, expectedKg: 80 },
-  ])(
-    'leaves $expectedKg kg in the routine when updatesRoutine is $updatesRoutine',
-    ({ updatesRoutine, expectedKg }) => {
+    { routineUpdate: 'weights', expectedKg: 85 },
+    { routineUpdate: 'none', expectedKg: 80 },
+  ] as const)(
+    'leaves $expectedKg kg in the routine when routineUpdate is $routineUpdate',
+    ({ routineUpdate, expectedKg }) => {
       const log = startRoutine();
 
-      finishWorkout(log, { updatesRoutine });
+      finishWorkout(log, { routineUpdate });
 
       expect(readAllRows(log, 'routine')[0]?.steps[0]?.sets).toMatchObject([
         { weightKg: expectedKg },
       ]);
     },
   );
+
+  test('saves a changed starter routine as a routine of the user', () => {
+    const log = createTestLog();
+    const routineId = STARTER_ROUTINES[0]?.id;
+    startWorkout(log, buildStartRequest({ routineId }));
+
+    finishWorkout(log, { routineUpdate: 'all' });
+
+    expect(readAllRows(log, 'routine')).toMatchObject([
+      { id: routineId, steps: [{ exerciseId: 'bench-press' }] },
+    ]);
+  });
 
   test('keeps the workout in progress when the commit is refused', () => {
     const log = recordRun();

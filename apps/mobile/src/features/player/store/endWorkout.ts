@@ -1,13 +1,16 @@
 import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
+import { findStarterRoutine } from '@workout-meal-log/domain/plans';
 import {
   completeEditedSets,
   createFinishedWorkout,
-  createRoutineSteps,
   type PlayerState,
+  type RoutineUpdate,
   stopWorkout,
+  updateRoutineSteps,
 } from '@workout-meal-log/domain/player';
 import { downsampleSeries } from '@workout-meal-log/domain/routes';
 import type { Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
+import { isEqual } from 'es-toolkit';
 
 import { commitChanges } from '../../../database/commitChanges';
 import type { Log } from '../../../database/Log';
@@ -20,8 +23,7 @@ import { getNowMs, getPlayerStore } from './playerStore';
 const MIN_ROUTE_POINT_COUNT = 2;
 
 export interface FinishOptions {
-  /** Replaces the steps of the routine that the workout started from. */
-  updatesRoutine?: boolean;
+  routineUpdate?: RoutineUpdate;
   /** Logs the sets that were typed in but not completed as done. */
   completesEditedSets?: boolean;
   /** Replaces the recorded distance. */
@@ -40,12 +42,19 @@ function readRecordedSamples(database: SqliteDatabase, workoutId: string): Worko
   return { id: workoutId, route, heartRates: [], source: 'app', sourceName: null };
 }
 
-function draftRoutineUpdate(database: SqliteDatabase, state: PlayerState): ChangeDraft[] {
-  const routine = state.routineId && readRow(database, 'routine', state.routineId);
+/** The first update of a starter routine saves it as one of the user's routines. */
+function draftRoutineUpdate(
+  database: SqliteDatabase,
+  state: PlayerState,
+  update: RoutineUpdate = 'none',
+): ChangeDraft[] {
+  if (state.routineId === null) return [];
+  const savedRoutine = readRow(database, 'routine', state.routineId);
+  const routine = savedRoutine ?? findStarterRoutine(state.routineId);
   if (!routine) return [];
-  return [
-    draftSave('routine', routine, { ...routine, steps: createRoutineSteps(state, routine.steps) }),
-  ];
+  const steps = updateRoutineSteps(state, routine.steps, update);
+  if (isEqual(steps, routine.steps)) return [];
+  return [draftSave('routine', savedRoutine, { ...routine, steps })];
 }
 
 /** Commits `workout` and `otherDrafts`, and ends the workout in progress if it has the same id. */
@@ -72,7 +81,7 @@ export function finishWorkout(log: Log, options: FinishOptions = {}): void {
   );
   const workout = createFinishedWorkout(stoppedState, nowMs);
   const distanceM = options.manualDistanceM ?? workout.distanceM;
-  const routineDrafts = options.updatesRoutine ? draftRoutineUpdate(database, state) : [];
+  const routineDrafts = draftRoutineUpdate(database, state, options.routineUpdate);
   logWorkout(log, { ...workout, distanceM }, routineDrafts);
 }
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 import {
   getSetMarker,
@@ -66,7 +65,7 @@ export function SetRow({ entry, columns, isCurrent, ...props }: SetRowProps): Re
         variant={props.isRpeVisible ? 'footnote' : 'body'}
         color="textSecondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
+
         style={styles.previous}
       >
         {set.status === 'skipped' ? 'Skipped' : props.previousText}

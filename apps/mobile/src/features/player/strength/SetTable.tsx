@@ -1,5 +1,5 @@
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import { findPreviousSet, type SetEntry } from '@workout-meal-log/domain/player';
+import { findMatchingSet, type SetEntry } from '@workout-meal-log/domain/player';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,7 @@ export function SetTable({ entry, exercise, history, isRpeVisible }: SetTablePro
   }));
 
   function describePreviousSet(setIndex: number): string {
-    const previousSet = findPreviousSet(step.sets, setIndex, history.previousSets);
+    const previousSet = findMatchingSet(step.sets, setIndex, history.previousSets);
     return previousSet ? describeSet(previousSet, exercise, formatter) : '–';
   }
 
@@ -50,7 +50,7 @@ export function SetTable({ entry, exercise, history, isRpeVisible }: SetTablePro
           entry={{ step, set, setIndex }}
           columns={columns}
           previousText={describePreviousSet(setIndex)}
-          isCurrent={set === entry.set && set.status === 'pending'}
+          isCurrent={set === entry.set}
           isRecord={history.recordSetIndexes.includes(setIndex)}
           isRpeVisible={isRpeVisible}
         />

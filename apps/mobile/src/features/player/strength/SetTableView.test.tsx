@@ -57,6 +57,24 @@ test('shows the previous values beside a set', async () => {
   expect(screen.getByText('77.5 × 5')).toBeOnTheScreen();
 });
 
+test('opens the history of the exercise from its record', async () => {
+  await renderPlayer({}, HISTORY);
+
+  await pressButton(/show history/);
+
+  expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+});
+
+test('does not count a warm-up in the position of a working set', async () => {
+  await renderPlayer();
+
+  await pressButton('Set 1: Working set');
+  await selectOption(/^Warm-up/);
+  await pressButton('Complete set');
+
+  expect(screen.getByText(/Set 1 of 2/)).toBeOnTheScreen();
+});
+
 test('gives a set that beats the best its trophy at once', async () => {
   await renderPlayer({}, HISTORY);
 

@@ -1,4 +1,4 @@
-import type { PlayerState, SetEntry } from '@workout-meal-log/domain/player';
+import { getUpcomingEntry, type PlayerState, type SetEntry } from '@workout-meal-log/domain/player';
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components/screen/Screen';
 import { useScrollIntoView } from '../../../components/screen/useScrollIntoView';
 import { Column } from '../../../components/Stack';
-import { size } from '../../../theme/tokens';
+import { size, spacing } from '../../../theme/tokens';
 import { ExerciseAnimation } from '../../exerciseAnimation';
 import { useExercises } from '../../exercises';
 import { getStepExercise } from '../describeEntry';
@@ -17,6 +17,7 @@ import { PlayerHeader } from '../screen/PlayerHeader';
 import { ExerciseTools } from './ExerciseTools';
 import { NotificationBanner } from './NotificationBanner';
 import { RecordBadge } from './RecordBadge';
+import { findShortcutEntry, SetShortcut } from './SetShortcut';
 import { SetTable } from './SetTable';
 import { useExerciseHistory } from './useExerciseHistory';
 import { useRpePreference } from './useRpePreference';
@@ -26,11 +27,11 @@ const MAX_ANIMATION_HEIGHT = 268;
 // The system bars, header, heading, tools and footer, at the default text size.
 const FIXED_CONTENT_HEIGHT = 432;
 const REST_PANEL_EXTRA_HEIGHT = 84;
+const SHORTCUT_HEIGHT = size.minTouchTarget + spacing.md;
 
 /** The animation takes the height that the sets leave free. */
-function useAnimationHeight(setCount: number, isResting: boolean): number {
-  const usedHeight =
-    FIXED_CONTENT_HEIGHT + setCount * size.setRow + (isResting ? REST_PANEL_EXTRA_HEIGHT : 0);
+function useAnimationHeight(setCount: number, extraHeight: number): number {
+  const usedHeight = FIXED_CONTENT_HEIGHT + setCount * size.setRow + extraHeight;
   const freeHeight = useWindowDimensions().height - usedHeight;
   return clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT);
 }
@@ -48,7 +49,10 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
   const [tableBottomY, setTableBottomY] = useState(0);
 
   const isResting = state.timer?.phase === 'rest' && state.pausedAtMs === null;
-  const animationHeight = useAnimationHeight(step.sets.length, isResting);
+  const shortcutEntry = findShortcutEntry(state, entry);
+  const extraHeight =
+    (isResting ? REST_PANEL_EXTRA_HEIGHT : 0) + (shortcutEntry ? SHORTCUT_HEIGHT : 0);
+  const animationHeight = useAnimationHeight(step.sets.length, extraHeight);
   const rowY = tableBottomY - (step.sets.length - setIndex) * size.setRow;
   const currentRow = useMemo(() => ({ y: rowY, height: size.setRow }), [rowY]);
   const scrollProps = useScrollIntoView(currentRow);
@@ -60,14 +64,23 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
       header={<PlayerHeader state={state} />}
       footerVariant={isResting ? 'panel' : 'plain'}
       footer={
-        isResting ? <RestPanel state={state} entry={entry} /> : <PlayerControls state={state} />
+        isResting ? (
+          <RestPanel state={state} entry={getUpcomingEntry(state) ?? entry} />
+        ) : (
+          <PlayerControls state={state} />
+        )
       }
     >
       <Column gap="md" onLayout={(event) => setTableBottomY(event.nativeEvent.layout.height)}>
         {isResting && <NotificationBanner />}
+        {shortcutEntry && <SetShortcut entry={shortcutEntry} />}
         <ExerciseAnimation exercise={exercise} height={animationHeight} />
         <Column gap="sm">
-          <ExerciseHeading state={state} entry={entry} trailing={<RecordBadge {...history} />} />
+          <ExerciseHeading
+            state={state}
+            entry={entry}
+            trailing={<RecordBadge exerciseId={exercise.id} history={history} />}
+          />
           <SetTable
             entry={entry}
             exercise={exercise}

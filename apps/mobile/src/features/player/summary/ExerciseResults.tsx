@@ -2,13 +2,14 @@ import type { NewRecord } from '@workout-meal-log/domain/records';
 import { groupSetsByExercise, isWorkingSet, type SetLog } from '@workout-meal-log/domain/workouts';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/list/ListCard';
 import { ListRow } from '../../../components/list/ListRow';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useExercises } from '../../exercises';
 import { describeSets } from '../../workouts';
 
@@ -29,15 +30,21 @@ export function ExerciseResults({ sets, records }: ExerciseResultsProps): ReactN
         const exercise = getExercise(group.exerciseId);
         const hasRecord = records.some(({ exerciseId }) => exerciseId === exercise.id);
         const result = (
-          <>
-            {hasRecord && <Icon glyph={Trophy} size="small" color="record" />}
-            <Text color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}>
+          <Row gap="sm" style={styles.result}>
+            {hasRecord && (
+              <Row accessible role="img" aria-label="New record">
+                <Icon glyph={Trophy} size="small" color="record" />
+              </Row>
+            )}
+            <Text color="textSecondary" style={styles.result}>
               {describeSets(group.sets, exercise, formatter)}
             </Text>
-          </>
+          </Row>
         );
         return <ListRow key={exercise.id} title={exercise.name} trailing={result} />;
       })}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ result: { flexShrink: 1 } });

@@ -1,19 +1,14 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useLogQuery, useRow } from '../../../account/useLogQuery';
+import { useRow } from '../../../account/useLogQuery';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Column, Row } from '../../../components/Stack';
 import { WorkoutAdjustment } from '../../proposals';
-import { readNewRecords, RECORD_DEPENDENCIES } from '../../records';
-import { ExerciseResults } from './ExerciseResults';
-import { FurtherRecords } from './FurtherRecords';
-import { RouteCard } from './RouteCard';
-import { RecordHero, SavedHero } from './SummaryHero';
-import { TotalsCard } from './TotalsCard';
+import { WorkoutResults } from './WorkoutResults';
 
 export function WorkoutSummaryScreen({
   route,
@@ -22,12 +17,7 @@ export function WorkoutSummaryScreen({
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const workout = useRow('workout', workoutId);
-  const records = useLogQuery({
-    key: ['summaryRecords', workoutId],
-    dependsOn: RECORD_DEPENDENCIES,
-    read: (database) => readNewRecords(database, workoutId),
-  });
-  const [mainRecord, ...furtherRecords] = records;
+
   const doneButton = <Button label="Done" onPress={closeScreen} />;
 
   if (!workout) {
@@ -56,11 +46,7 @@ export function WorkoutSummaryScreen({
         </Row>
       }
     >
-      {mainRecord ? <RecordHero record={mainRecord} /> : <SavedHero workout={workout} />}
-      <TotalsCard workout={workout} />
-      {furtherRecords.length > 0 && <FurtherRecords records={furtherRecords} />}
-      <RouteCard workoutId={workoutId} />
-      {workout.distanceM === null && <ExerciseResults sets={workout.sets} records={records} />}
+      <WorkoutResults workout={workout} />
       <WorkoutAdjustment workout={workout} />
     </Screen>
   );

@@ -6,7 +6,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { ColorName } from '../../../theme/colors';
 import { radius, size } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 
 interface MenuCellProps {
@@ -35,11 +34,7 @@ export function MenuCell({ text, color, isFilled, ...props }: MenuCellProps): Re
         onPress={openMenu}
         style={[styles.cell, isFilled && { backgroundColor: colors.control }]}
       >
-        <Text
-          variant="bodyStrong"
-          color={color}
-          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        >
+        <Text variant="bodyStrong" color={color}>
           {text}
         </Text>
       </Touchable>

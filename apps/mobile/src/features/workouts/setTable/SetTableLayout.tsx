@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
+import { CompactText } from '../../../components/largeText';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { size, spacing } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import type { SetColumn } from './setColumns';
 
 /** Its children are a `SetKindButton`, a `flex: 1` cell, the inputs and one 44 pt control. */
@@ -14,7 +14,7 @@ export function SetTableRow({
 }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactNode {
   return (
     <Row gap="xs" style={[styles.row, style]}>
-      {children}
+      <CompactText>{children}</CompactText>
     </Row>
   );
 }
@@ -24,15 +24,17 @@ function ColumnTitle({
   children,
 }: PropsWithChildren<{ style: StyleProp<TextStyle> }>): ReactNode {
   return (
-    <Text
-      variant="footnote"
-      color="textTertiary"
-      numberOfLines={1}
-      maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-      style={style}
-    >
-      {children}
-    </Text>
+    <CompactText>
+      <Text
+        variant="footnote"
+        color="textTertiary"
+        numberOfLines={1}
+
+        style={style}
+      >
+        {children}
+      </Text>
+    </CompactText>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { SetKind, SetValues } from '@workout-meal-log/domain/workouts';
+import { isWarmUp, type SetKind, type SetValues } from '@workout-meal-log/domain/workouts';
 
 export const SET_KIND_LABELS: Record<SetKind, string> = {
   normal: 'Working set',
@@ -13,5 +13,5 @@ const SET_KIND_MARKERS = { warmUp: 'W', drop: 'D', failure: 'F' };
 export function getSetMarker(sets: readonly Pick<SetValues, 'kind'>[], index: number): string {
   const kind = sets[index]?.kind ?? 'normal';
   if (kind !== 'normal') return SET_KIND_MARKERS[kind];
-  return String(sets.slice(0, index + 1).filter((set) => set.kind !== 'warmUp').length);
+  return String(sets.slice(0, index + 1).filter((set) => !isWarmUp(set)).length);
 }
