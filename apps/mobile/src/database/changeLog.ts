@@ -33,6 +33,11 @@ const getStatements = cachePerDatabase((database) => ({
     .where(matchesRowReference)
     .limit(1)
     .prepare(),
+  countOfRow: database
+    .select({ changeCount: count() })
+    .from(changes)
+    .where(matchesRowReference)
+    .prepare(),
   selectUndo: database
     .select({ id: changes.id })
     .from(changes)
@@ -90,6 +95,13 @@ export function hasRowHistory(
   { entity, entityId }: RowReference,
 ): boolean {
   return getStatements(database).selectAnyOfRow.get({ entity, entityId }) !== undefined;
+}
+
+export function countRowChanges(
+  database: SqliteDatabase,
+  { entity, entityId }: RowReference,
+): number {
+  return getStatements(database).countOfRow.get({ entity, entityId })?.changeCount ?? 0;
 }
 
 /** Derived, not stored, so that a rejected undo leaves its original in effect. */

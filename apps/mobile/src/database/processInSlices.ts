@@ -1,6 +1,6 @@
 import { chunk, delay } from 'es-toolkit';
 
-export const SLICE_LENGTH = 500;
+const SLICE_LENGTH = 500;
 
 export interface SliceOptions {
   /** Called between slices with a fraction from 0 to 1, so never for a job of one slice. */

@@ -7,12 +7,12 @@ import {
 import { and, desc, eq } from 'drizzle-orm';
 import { isEqual, uniqBy } from 'es-toolkit';
 
+import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
 import { matchesRowReference } from './changeLog';
 import type { RowWrite } from './Log';
 import { readRow, writeRow } from './rows';
 import { changes } from './tables/changes';
-import type { SqliteDatabase } from '../services/SqliteDatabase';
 
 const getStatements = cachePerDatabase((database) => ({
   selectLastConfirmed: database

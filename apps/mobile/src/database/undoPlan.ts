@@ -9,7 +9,7 @@ import {
 import { difference } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
-import { isChangeUndone, type StoredChange } from './changeLog';
+import { countRowChanges, isChangeUndone, type StoredChange } from './changeLog';
 import { findUsedExerciseCreations } from './exerciseUsage';
 import { readRow } from './rows';
 
@@ -49,7 +49,13 @@ export function createUndoPlanner(database: SqliteDatabase): UndoPlanner {
   const restoredRows = new Map<string, Row | null>();
 
   function checkChange(change: StoredChange): void {
-    if (change.status === 'rejected' || isChangeUndone(database, change.id)) return;
+    if (change.status === 'rejected') return;
+    // A row that has no other change is as this one left it, which saves reading most of an import.
+    if (countRowChanges(database, change) === 1) {
+      undoableChanges.push(change);
+      return;
+    }
+    if (isChangeUndone(database, change.id)) return;
 
     let row = restoredRows.get(getRowKey(change));
     if (row === undefined) row = readRow(database, change.entity, change.entityId);
