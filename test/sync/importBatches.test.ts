@@ -1,3 +1,7 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { commitChanges } from '@workout-meal-log/mobile/src/database/commitChanges';
 import { readBatchSummary } from '@workout-meal-log/mobile/src/features/activity/activityQueries';
@@ -5,9 +9,6 @@ import { readRecords } from '@workout-meal-log/mobile/src/features/records';
 import { openAccount } from '@workout-meal-log/mobile/src/runtime/openAccount';
 import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
 import { asyncNoop } from 'es-toolkit';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 
 import { buildBodyMetric } from '../builders/body';

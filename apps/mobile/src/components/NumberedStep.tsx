@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 import { radius } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 const MARKER_SIZE = 22;
 

@@ -5,9 +5,9 @@ import { isEqual } from 'es-toolkit';
 
 import { appendChange, deleteChange, readChange, type StoredChange } from '../database/changeLog';
 import { type Log, runWriteTransaction } from '../database/Log';
+import { rebuildRows } from '../database/rebuildRows';
 import { changes } from '../database/tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
-import { rebuildRows } from '../database/rebuildRows';
 import { readSyncCursor, writeSyncCursor } from './syncCursor';
 
 function updateChange(database: SqliteDatabase, id: string, fields: Partial<StoredChange>): void {

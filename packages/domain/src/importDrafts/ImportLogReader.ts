@@ -12,5 +12,5 @@ export interface ImportLogReader {
   readWorkouts: (range: DateRange) => Promise<Workout[]>;
   readPlannedWorkouts: (range: DateRange) => Promise<PlannedWorkout[]>;
   readBodyMetrics: (range: DateRange) => Promise<BodyMetric[]>;
-  readSleepNights?: (range: DateRange) => Promise<SleepNight[]>;
+  readSleepNights: (range: DateRange) => Promise<SleepNight[]>;
 }

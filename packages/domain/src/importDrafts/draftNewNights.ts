@@ -20,7 +20,7 @@ export async function draftNewNights(
 ): Promise<ChangeDraft[]> {
   if (nights.length === 0) return [];
 
-  const storedNights = (await reader.readSleepNights?.(getNearbyDateRange(nights))) ?? [];
+  const storedNights = await reader.readSleepNights(getNearbyDateRange(nights));
   const storedById = keyBy(storedNights, ({ id }) => id);
   return nights.flatMap((night) => {
     const storedNight = storedById[night.id] ?? null;

@@ -33,7 +33,7 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
           onSettingsChange={setSettings}
           onExerciseMatchesChange={setExerciseMatches}
           onChooseFile={onChooseFile}
-          onImport={(plan) => startImport(plan, exerciseMatches)}
+          onImport={(plan) => void startImport(plan, exerciseMatches)}
         />
       );
     case 'running':

@@ -112,7 +112,8 @@ test('stores weights in the chosen unit', async () => {
 test('imports columns that are mapped by hand', async () => {
   const { log } = await chooseFile('Date,Scale reading\n2026-02-10,81.5 kg');
 
-  await selectOption('Body');
+  await pressButton(/^Kind of data/);
+  await selectOption(/^Body/);
   await pressButton(/^Scale reading/);
   await selectOption('Weight');
   await completeImport();

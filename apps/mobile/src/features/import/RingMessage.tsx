@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { CompactText } from '../../components/largeText';
 import { ProgressRing } from '../../components/progress/ProgressRing';
 import { Column } from '../../components/Stack';
 
@@ -18,7 +19,7 @@ export function RingMessage({ progress, title, message, children }: RingMessageP
   return (
     <Column gap="md" align="center" justify="center" style={styles.container}>
       <ProgressRing {...RING} progress={progress} color="actionPrimary">
-        {children}
+        <CompactText>{children}</CompactText>
       </ProgressRing>
       <View>
         <EmptyState title={title} message={message} />

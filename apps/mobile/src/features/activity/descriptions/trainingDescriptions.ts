@@ -1,6 +1,5 @@
-import { getGarminAttribution } from '@workout-meal-log/domain/garmin';
-import { joinDetails } from '../../../formatting/joinDetails';
 import type { CustomExercise } from '@workout-meal-log/domain/exercises';
+import { getGarminAttribution } from '@workout-meal-log/domain/garmin';
 import type { PlannedWorkout, Routine } from '@workout-meal-log/domain/plans';
 import type { Workout, WorkoutSamples } from '@workout-meal-log/domain/workouts';
 import { capitalize, upperFirst } from 'es-toolkit';
@@ -10,6 +9,7 @@ import Route from 'lucide-react-native/icons/route';
 
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../../../components/exerciseLabels';
 import { WORKOUT_TYPE_ICONS, WORKOUT_TYPE_LABELS } from '../../../components/workoutTypes';
+import { joinDetails } from '../../../formatting/joinDetails';
 import { listSetDetails, listSetFields, listStepDetails } from './exerciseFields';
 import {
   type DescriptionContext,
