@@ -109,6 +109,8 @@ export const CEREALS: CommonFood[] = [
     usdaId: '08113',
     portionsG: { '1 cup': 240 },
   },
+  { name: 'Cream of rice', usdaId: '08101', portionsG: { '1 cup': 244 } },
+  { name: 'Dry cream of rice', usdaId: '08100', portionsG: { '1 serving': 45, '1 cup': 180 } },
   {
     name: 'Congee',
     aliases: ['rice porridge', 'jook'],

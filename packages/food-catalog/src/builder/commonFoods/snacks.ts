@@ -220,7 +220,8 @@ export const SNACKS: CommonFood[] = [
   {
     name: 'Whey isolate',
     aliases: ['whey protein isolate'],
-    usdaId: '14058',
+    // The isolate in SR28 is a blend with 58% protein, less than its plain whey powder.
+    usdaId: '14066',
     portionsG: { '1 scoop': 30 },
     hasFlavors: true,
   },

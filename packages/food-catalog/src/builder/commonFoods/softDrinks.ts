@@ -102,6 +102,7 @@ export const SOFT_DRINKS: CommonFood[] = [
     name: 'Protein shake',
     aliases: [
       'whey shake',
+      'casein shake',
       'protein drink',
       'whey protein shake',
       'core power',
