@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { useLogQuery } from '../../account/useLogQuery';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/list/ListCard';
 import { ListRow } from '../../components/list/ListRow';
@@ -9,7 +8,8 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { describeAdjustment } from './describeAdjustment';
-import { type AdjustedTarget, readAdjustedTargets } from './targetQueries';
+import type { AdjustedTarget } from './targetQueries';
+import { useAdjustedTargets } from './useAdjustedTargets';
 
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 12;
@@ -42,12 +42,8 @@ function AdjustmentRow({ target, onPress }: AdjustmentRowProps): ReactNode {
 export function AdjustmentHistory(): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [openTarget, setOpenTarget] = useState<AdjustedTarget | null>(null);
-  const targets = useLogQuery({
-    key: ['adjustedTargets', rowCount],
-    dependsOn: ['dailyTarget'],
-    // The extra row tells whether there are earlier ones.
-    read: (database) => readAdjustedTargets(database, rowCount + 1),
-  });
+  // The extra row tells whether there are earlier ones.
+  const targets = useAdjustedTargets(rowCount + 1);
   if (targets.length === 0) return null;
 
   return (

@@ -4,6 +4,13 @@ import { draftWeighIns } from '@workout-meal-log/test/builders/body';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
+const steadyWeighIns = draftWeighIns({
+  '2026-05-28': 80,
+  '2026-06-01': 80,
+  '2026-06-04': 80,
+  '2026-06-07': 80,
+});
+
 test('projects the weight week by week at the target', async () => {
   await renderApp();
 
@@ -22,14 +29,20 @@ test('asks for more weigh-ins when the target follows the weight', async () => {
   expect(screen.getByRole('heading', { name: 'Need more weigh-ins' })).toBeOnTheScreen();
 });
 
-test('explains an adjustment that the weekly limit reduced', async () => {
-  const drafts = draftWeighIns({
-    '2026-05-28': 80,
-    '2026-06-01': 80,
-    '2026-06-04': 80,
-    '2026-06-07': 80,
+test('asks for no more weigh-ins on the Monday after two weeks with enough', async () => {
+  await renderApp({
+    now: '2026-06-08T05:00:00.000Z',
+    profile: { targetMode: 'followWeight' },
+    drafts: steadyWeighIns,
   });
-  await renderApp({ profile: { targetMode: 'followWeight' }, drafts });
+
+  await openRoute('Calories');
+
+  expect(screen.queryByText('Need more weigh-ins')).toBeNull();
+});
+
+test('explains an adjustment that the weekly limit reduced', async () => {
+  await renderApp({ profile: { targetMode: 'followWeight' }, drafts: steadyWeighIns });
   await openRoute('Calories');
 
   await pressButton(/Weight held steady/);

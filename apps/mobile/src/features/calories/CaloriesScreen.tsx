@@ -46,6 +46,12 @@ export function CaloriesScreen(): ReactNode {
       <SafetyNotice inputs={inputs} targetKcal={target.kcal} projection={projection} />
       <ProjectedWeightCard weights={projection.weights} />
       <WeeklyAdjustments targetKcal={target.kcal} />
+      <Button
+        variant="secondary"
+        size="medium"
+        label="Change goal or pace"
+        onPress={() => navigation.navigate('Goal')}
+      />
     </Screen>
   );
 }

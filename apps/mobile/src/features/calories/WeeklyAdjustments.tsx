@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { measureCoverage } from '@workout-meal-log/domain/body';
+import { addDays } from '@workout-meal-log/domain/dates';
 import {
   CALORIE_FLOOR_KCAL,
   findDeficitRestriction,
@@ -39,7 +40,11 @@ export function WeeklyAdjustments({ targetKcal }: { targetKcal: number }): React
   const { targetMode, sex } = useProfile();
   const { today, formatDate, formatKcal } = useFormatter();
   const nextMonday = getNextMonday(today);
-  const coverage = measureCoverage(selectObservedPoints(useLatestTrend(), nextMonday));
+  const trend = useLatestTrend();
+  const coverage = measureCoverage(selectObservedPoints(trend, nextMonday));
+  // Early in the week, half of the next adjustment's window is still ahead. The last two weeks
+  // tell whether the user weighs in often enough to fill it.
+  const recentCoverage = measureCoverage(selectObservedPoints(trend, addDays(today, 1)));
   const restriction = findDeficitRestriction(useTargetInputs());
   const interimText = restriction
     ? 'Until then, each Monday only raises it if it is below maintenance.'
@@ -60,7 +65,7 @@ export function WeeklyAdjustments({ targetKcal }: { targetKcal: number }): React
         title="Weekly adjustments"
         detail={`Next on ${formatDate(nextMonday, 'short')}`}
       />
-      {!coverage.isSufficient && (
+      {!recentCoverage.isSufficient && (
         <NeedMoreWeighInsCard
           coverage={coverage}
           message={`With four in two weeks, spread over a week or more, your target can follow your weight. ${interimText}`}

@@ -1,3 +1,4 @@
+export { AdjustmentBanner } from './AdjustmentBanner';
 export { LIMIT_EXPLANATIONS } from './describeAdjustment';
 export { draftTargetReplacement, draftTodayTarget } from './draftTodayTarget';
 export { MacroTargetsCard } from './MacroTargetsCard';

@@ -4,7 +4,7 @@ import { type Nutrients, pickNutrients } from '@workout-meal-log/domain/nutritio
 import { computeFormulaTarget, computeMacroSplit } from '@workout-meal-log/domain/targets';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from '../../account/AccountContext';
 import { useCommit } from '../../account/useCommit';
@@ -26,12 +26,11 @@ import { useTargetInputs } from './useTargetInputs';
 export type TargetControl = Control<TargetInput, unknown, TargetValues>;
 
 interface TargetForm {
-  control: TargetControl;
+  methods: UseFormReturn<TargetInput, unknown, TargetValues>;
   suggestedKcal: number;
   applySuggestion: () => void;
   /** Also fits the macros to the calories, until the user has typed a macro. */
   changeKcal: (text: string) => void;
-  changeMacro: (field: keyof Nutrients, text: string) => void;
   actions: FormActionsProps;
 }
 
@@ -46,45 +45,39 @@ export function useTargetForm(onDone: () => void): TargetForm {
   // Saving compares with these, so untouched fields do not revert a change that arrived meanwhile.
   const [initialProfile] = useState(profile);
   const [initialNutrients] = useState(() => pickNutrients(currentTarget));
-  const [hasTypedMacro, setHasTypedMacro] = useState(false);
-  const {
-    control,
-    handleSubmit,
-    setValue,
-    formState: { isSubmitted },
-  } = useForm({
+  const [fittedInput, setFittedInput] = useState(() => createNutrientInput(initialNutrients));
+  const methods = useForm({
     resolver: zodResolver(createTargetSchema(profile.sex)),
     defaultValues: {
       ...createNutrientInput(initialNutrients),
       targetMode: initialProfile.targetMode,
     },
   });
+  const { isSubmitted } = methods.formState;
 
   function setField(field: keyof Nutrients, text: string): void {
-    setValue(field, text, { shouldValidate: isSubmitted });
+    methods.setValue(field, text, { shouldValidate: isSubmitted });
   }
 
   function setMacros(target: Nutrients): void {
     const input = createNutrientInput(target);
     for (const { field } of MACROS) setField(field, input[field]);
+    setFittedInput(input);
   }
 
   function changeKcal(text: string): void {
     setField('kcal', text);
     const { data: kcal } = createKcalSchema(profile.sex).safeParse(text);
+    const hasTypedMacro = MACROS.some(
+      ({ field }) => methods.getValues(field) !== fittedInput[field],
+    );
     if (kcal === undefined || hasTypedMacro) return;
     setMacros(computeMacroSplit(kcal, inputs.weightKg, readBaseTarget(log.database, inputs.date)));
-  }
-
-  function changeMacro(field: keyof Nutrients, text: string): void {
-    setField(field, text);
-    setHasTypedMacro(true);
   }
 
   function applySuggestion(): void {
     setField('kcal', createNutrientInput(suggestedTarget).kcal);
     setMacros(suggestedTarget);
-    setHasTypedMacro(false);
   }
 
   function saveTarget({ targetMode, ...nutrients }: TargetValues): void {
@@ -97,11 +90,10 @@ export function useTargetForm(onDone: () => void): TargetForm {
   }
 
   return {
-    control,
+    methods,
     suggestedKcal: suggestedTarget.kcal,
     applySuggestion,
     changeKcal,
-    changeMacro,
-    actions: { onSave: handleSubmit(saveTarget), errorMessage: commitError },
+    actions: { onSave: methods.handleSubmit(saveTarget), errorMessage: commitError },
   };
 }
