@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FoodEntry, SavedFood } from '@workout-meal-log/domain/nutrition';
+import { type FoodEntry, type SavedFood, sumNutrients } from '@workout-meal-log/domain/nutrition';
 
 export function buildFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
   const { date = '2026-06-10' } = overrides;
@@ -23,6 +23,20 @@ export function buildFoodEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
     barcode: null,
     ...overrides,
   };
+}
+
+export function buildSentenceEntry(overrides: Partial<FoodEntry> = {}): FoodEntry {
+  const items = [
+    { name: 'Chicken', weightG: 200, kcal: 330, proteinG: 62, carbsG: 0, fatG: 7 },
+    { name: 'Rice', weightG: 100, kcal: 130, proteinG: 3, carbsG: 28, fatG: 0 },
+  ].map((item) => ({ ...item, portionLabel: null }));
+  return buildFoodEntry({
+    ...sumNutrients(items),
+    description: '200 g chicken and 100 g rice',
+    source: 'text',
+    items,
+    ...overrides,
+  });
 }
 
 export function buildSavedFood(overrides: Partial<SavedFood> = {}): SavedFood {

@@ -23,6 +23,8 @@ import { restartWithTier } from '../support/browser/coach';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const SENTENCE = 'a third of a margherita pizza, side salad and half a glass of milk';
+const UNMATCHED_SENTENCE = 'two eggs, toast and zwetschgendatschi';
+const LONG_NAME = 'Grandma’s walnut and apple strudel with vanilla sauce';
 
 function draftMeals(date: string, meals: readonly Meal[], menuIndex = 0) {
   return meals.flatMap((meal) =>
@@ -41,12 +43,21 @@ const drafts = [
   ...draftMeals('2026-10-14', MEALS),
   ...draftMeals('2026-10-15', ['breakfast', 'lunch', 'snack']),
   draftCreate('savedFood', buildSavedFood()),
-  draftCreate(
-    'savedFood',
-    buildSavedFood({ name: 'Grandma’s walnut and apple strudel with vanilla sauce', kcal: 410 }),
-  ),
+  draftCreate('savedFood', buildSavedFood({ name: LONG_NAME, kcal: 410 })),
   draftCreate('savedFood', createSavedFood(savedMeal, buildSavedFood({ kind: 'meal' }))),
 ];
+const longNamedEntry = buildFoodEntry({
+  date: '2026-10-15',
+  meal: 'breakfast',
+  description: LONG_NAME,
+  portionLabel: '1 large piece, with sauce',
+  portionWeightG: 210,
+  portionFactor: 4.5,
+  kcal: 2845,
+  proteinG: 41.5,
+  carbsG: 388.4,
+  fatG: 124.6,
+});
 const loggedAccount = { account: 'empty', drafts } as const;
 
 async function openFoodTab(page: Page, ...buttonNames: (string | RegExp)[]) {
@@ -97,6 +108,18 @@ export const scenarios: ScreenshotScenario[] = [
       await openFoodTab(page, 'Previous day');
       await setDeviceState(page, { isOnline: false });
     },
+  },
+  {
+    name: 'food.long-names',
+    account: 'empty',
+    drafts: [draftCreate('foodEntry', longNamedEntry)],
+    prepare: (page) => openFoodTab(page),
+  },
+  {
+    name: 'food-entry.long-names',
+    account: 'empty',
+    drafts: [draftCreate('foodEntry', longNamedEntry)],
+    prepare: (page) => openFoodTab(page, /^Grandma/),
   },
   {
     name: 'food.meal-actions',
@@ -168,15 +191,29 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'add-food.unmatched',
     ...loggedAccount,
-    prepare: (page) => typeFoodText(page, 'two eggs, toast and zwetschgendatschi'),
+    async prepare(page) {
+      await pressButton(page, 'Add meal');
+      // Online, the AI parser would replace this state.
+      await setDeviceState(page, { isOnline: false });
+      await fillField(page, 'Search or describe', UNMATCHED_SENTENCE);
+      await findVisibleText(page, 'Not recognised').waitFor();
+    },
   },
   {
     name: 'add-food.asking-ai',
     ...loggedAccount,
     async prepare(page) {
       await page.route('**/api/coach/meal-text', noop);
-      await typeFoodText(page, 'two eggs, toast and zwetschgendatschi');
+      await typeFoodText(page, UNMATCHED_SENTENCE);
       await findVisibleText(page, 'Asking AI').waitFor();
+    },
+  },
+  {
+    name: 'add-food.ai-estimate',
+    account: 'empty',
+    async prepare(page) {
+      await typeFoodText(page, UNMATCHED_SENTENCE);
+      await findVisibleText(page, /3\sfoods found/).waitFor();
     },
   },
   {
@@ -189,7 +226,11 @@ export const scenarios: ScreenshotScenario[] = [
     account: 'empty',
     prepare: (page) => typeFoodText(page, 'two eggs and toast', /^Egg/, 'Swap'),
   },
-  { name: 'add-food.quick-add', ...loggedAccount, prepare: (page) => typeFoodText(page, '450') },
+  {
+    name: 'add-food.quick-add',
+    ...loggedAccount,
+    prepare: (page) => typeFoodText(page, 'ramen 650 kcal 35g protein'),
+  },
   {
     name: 'add-food.manual',
     account: 'empty',

@@ -16,6 +16,13 @@ const MEAL_START_TIMES: { meal: Meal; startTime: LocalTime }[] = [
   { meal: 'snack', startTime: '22:00' },
 ];
 
+/** For a past day: returns the meal after the last of breakfast, lunch and dinner that it has. */
+export function suggestNextMeal(loggedMeals: Meal[]): Meal {
+  if (loggedMeals.includes('dinner')) return 'snack';
+  if (loggedMeals.includes('lunch')) return 'dinner';
+  return loggedMeals.includes('breakfast') ? 'lunch' : 'breakfast';
+}
+
 export function suggestMeal(time: LocalTime): Meal {
   return MEAL_START_TIMES.findLast(({ startTime }) => startTime <= time)?.meal ?? 'snack';
 }

@@ -40,6 +40,11 @@ export function truncateToName(description: string): string {
   return description.slice(0, MAX_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
 }
 
+/** `Egg + Toast` */
+export function joinFoodNames(foods: PortionedFood[]): string {
+  return truncateToName(foods.map(({ description }) => description).join(' + '));
+}
+
 function convertFoodToItem(food: PortionedFood): FoodItem {
   const portionLabel = createTotalLabel(food);
   return {

@@ -1,5 +1,5 @@
 import { scaleNutrients } from './nutrients';
-import { getTotalWeightG, type PortionedFood } from './portionedFood';
+import { convertItemToFood, getTotalWeightG, type PortionedFood } from './portionedFood';
 import { isMetricUnit, measureFood } from './portionLabel';
 
 export const COMMON_PORTION_FACTORS = [0.25, 0.5, 0.75, 1, 1.5, 2];
@@ -18,6 +18,11 @@ export interface Portion {
 /** Replaces the factor. The previous factor is divided out, so it never applies twice. */
 export function setPortionFactor(food: PortionedFood, portionFactor: number): PortionedFood {
   return { ...food, ...scaleNutrients(food, portionFactor / food.portionFactor), portionFactor };
+}
+
+/** Returns the items of `food`, at its factor. */
+export function listItemFoods({ items, portionFactor }: PortionedFood): PortionedFood[] {
+  return items.map((item) => setPortionFactor(convertItemToFood(item), portionFactor));
 }
 
 /** Returns one `portion` of `food`, or `food` itself when its weight is unknown. */

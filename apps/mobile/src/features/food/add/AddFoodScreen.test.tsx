@@ -151,6 +151,35 @@ test('backdates food to another day and meal', async () => {
   ]);
 });
 
+test('logs a dish with the calories and protein from its menu', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('burrito bowl 900 kcal 55g protein');
+
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Burrito bowl', kcal: 900, proteinG: 55 },
+  ]);
+});
+
+test('does not take calories after several foods as their total', async () => {
+  await renderApp();
+
+  await typeFoodText('two eggs and a cookie 120 kcal');
+
+  expect(await screen.findByText('“120 kcal”')).toBeOnTheScreen();
+});
+
+test('clears the search once the amount of a food is chosen', async () => {
+  await renderApp();
+  await typeFoodText('banana');
+
+  await pressButton('Banana');
+  await pressButton('Add to plate');
+
+  expect(screen.getByLabelText('Search or describe')).toHaveDisplayValue('');
+});
+
 test('refuses more calories than an entry can hold', async () => {
   await renderApp();
 

@@ -79,7 +79,7 @@ export function AddFoodScreen({ route }: StaticScreenProps<AddFoodParams | undef
         header={header}
         footer={footer}
         footerVariant="panel"
-        meal={slot.meal}
+        slot={slot}
         foodText={foodText}
         plate={plate}
         onEnterManually={openManualEntry}

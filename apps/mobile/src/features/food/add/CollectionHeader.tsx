@@ -7,7 +7,9 @@ import { SegmentedControl } from '../../../components/form/SegmentedControl';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
+import type { MealSlot } from '../meals';
 import { FoodRow, type ListedFood } from './FoodRow';
+import { PreviousMealCard } from './PreviousMealCard';
 import { type Collection, COLLECTIONS } from './useCollection';
 import type { Plate } from './usePlate';
 
@@ -21,6 +23,7 @@ const COLLECTION_LABELS: Record<Collection, string> = {
 interface CollectionHeaderProps {
   collection: Collection;
   onChange: (collection: Collection) => void;
+  slot: MealSlot;
   rows: ListedFood[];
   plate: Plate;
   onAdjust: (food: PortionedFood) => void;
@@ -30,6 +33,7 @@ interface CollectionHeaderProps {
 export function CollectionHeader({
   collection,
   onChange,
+  slot,
   rows,
   plate,
   onAdjust,
@@ -61,6 +65,7 @@ export function CollectionHeader({
         value={collection}
         onChange={onChange}
       />
+      {collection === 'recent' && <PreviousMealCard slot={slot} plate={plate} />}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { Meal, PortionedFood } from '@workout-meal-log/domain/nutrition';
+import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { ScreenSlots } from '../../../components/screen/ScreenFrame';
 import { Column } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
 import { PortionSheet } from '../editor/PortionSheet';
+import type { MealSlot } from '../meals';
 import type { Interpretation } from '../search/interpretFoodText';
 import { EstimateView } from '../sentence/EstimateView';
 import { UnmatchedWordsCard } from '../sentence/UnmatchedWordsCard';
@@ -21,7 +22,7 @@ import type { FoodText } from './useFoodText';
 import type { Plate } from './usePlate';
 
 interface FoodListScreenProps extends ScreenSlots {
-  meal: Meal;
+  slot: MealSlot;
   foodText: FoodText;
   plate: Plate;
   onEnterManually: () => void;
@@ -34,16 +35,16 @@ function selectRows(interpretation: Interpretation, collectionRows: ListedFood[]
 
 /** Lists what the typed text stands for: a collection, search results, an estimate or calories. */
 export function FoodListScreen({
-  meal,
+  slot,
   foodText,
   plate,
   onEnterManually,
-  ...slots
+  ...screenProps
 }: FoodListScreenProps): ReactNode {
   const { interpretation, estimate, aiParser } = foodText;
   const [collection, setCollection] = useState<Collection>('recent');
   const [adjustedFood, setAdjustedFood] = useState<PortionedFood | null>(null);
-  const rows = selectRows(interpretation, useCollection(collection, meal));
+  const rows = selectRows(interpretation, useCollection(collection, slot.meal));
   const adjustedPlateFood = adjustedFood && plate.findFood(adjustedFood);
 
   function adjustFood(food: PortionedFood): void {
@@ -54,12 +55,14 @@ export function FoodListScreen({
   function submitPortion(food: PortionedFood): void {
     if (adjustedPlateFood) plate.replaceFood(adjustedPlateFood, food);
     else plate.addFood(food);
+    // The search has found its food, so the field is ready for the next one.
+    foodText.setText('');
   }
 
   return (
     <>
       <ListScreen
-        {...slots}
+        {...screenProps}
         data={rows}
         onScrollBeginDrag={Keyboard.dismiss}
         renderItem={({ item, index }) => (
@@ -72,12 +75,13 @@ export function FoodListScreen({
               <CollectionHeader
                 collection={collection}
                 onChange={setCollection}
+                slot={slot}
                 rows={rows}
                 plate={plate}
                 onAdjust={adjustFood}
               />
             )}
-            {interpretation.kind === 'quickAdd' && <QuickAddCard kcal={interpretation.food.kcal} />}
+            {interpretation.kind === 'quickAdd' && <QuickAddCard food={interpretation.food} />}
             {estimate && (
               <Column gap="cardGap">
                 {/* First, so that the keyboard never hides what the total leaves out. */}

@@ -1,21 +1,15 @@
 import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Selectable } from '../../../components/form/Selectable';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/list/ListRow';
-import { Metric } from '../../../components/Metric';
 import { Column, Row } from '../../../components/Stack';
-import { useFormatter } from '../../../formatting/FormatterContext';
-import { radius, size, spacing } from '../../../theme/tokens';
+import { size, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { describePortion } from '../nutrients/describePortion';
-import { MacroLine } from '../nutrients/MacroLine';
+import { FoodSummaryRow } from '../nutrients/FoodSummaryRow';
+import { PlateCheckMark } from './PlateCheckMark';
 import type { Plate } from './usePlate';
 
 export interface ListedFood {
@@ -39,7 +33,6 @@ export function FoodRow({
   ...props
 }: FoodRowProps): ReactNode {
   const colors = useColors();
-  const formatter = useFormatter();
   const plateFood = plate.findFood(props.food);
   const isOnPlate = plateFood !== undefined;
   const food = plateFood ?? props.food;
@@ -50,14 +43,7 @@ export function FoodRow({
       style={[styles.row, hasSeparator && { borderTopWidth: 1, borderColor: colors.separator }]}
     >
       <Column flex={1}>
-        <ListRow
-          title={food.description}
-          trailing={<Metric variant="bodyStrong">{formatter.formatKcal(food.kcal)}</Metric>}
-          hasChevron={false}
-          onPress={() => onAdjust(food)}
-        >
-          <MacroLine nutrients={food} portionText={describePortion(food, formatter)} />
-        </ListRow>
+        <FoodSummaryRow food={food} onPress={() => onAdjust(food)} />
       </Column>
       <Row>
         {onEdit && (
@@ -76,18 +62,7 @@ export function FoodRow({
           onPress={() => (isOnPlate ? plate.removeFood(food) : plate.addFood(food))}
           style={styles.checkbox}
         >
-          <View
-            style={[
-              styles.circle,
-              { backgroundColor: isOnPlate ? colors.actionPrimary : colors.control },
-            ]}
-          >
-            <Icon
-              glyph={isOnPlate ? Check : Plus}
-              size="small"
-              color={isOnPlate ? 'onActionPrimary' : 'textPrimary'}
-            />
-          </View>
+          <PlateCheckMark isOnPlate={isOnPlate} />
         </Selectable>
       </Row>
     </Row>
@@ -100,13 +75,6 @@ const styles = StyleSheet.create({
     width: size.minTouchTarget,
     height: size.listRowTwoLine,
     alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-  circle: {
-    width: 30,
-    height: 30,
-    borderRadius: radius.full,
-    alignItems: 'center',
     justifyContent: 'center',
   },
 });

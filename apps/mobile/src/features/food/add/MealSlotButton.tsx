@@ -14,7 +14,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { size } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { MEAL_LABELS, type MealSlot } from '../meals';
 
 interface MealSlotButtonProps {
@@ -35,9 +34,7 @@ export function MealSlotButton({ slot, onChange }: MealSlotButtonProps): ReactNo
         style={styles.button}
       >
         <Row gap="xs">
-          <Text variant="headline" maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}>
-            {MEAL_LABELS[slot.meal]}
-          </Text>
+          <Text variant="headline">{MEAL_LABELS[slot.meal]}</Text>
           <Icon glyph={ChevronDown} size="small" color="textSecondary" />
         </Row>
         {date !== today && (

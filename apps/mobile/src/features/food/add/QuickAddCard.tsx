@@ -1,3 +1,4 @@
+import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,16 +8,17 @@ import { Metric } from '../../../components/Metric';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
-import { QUICK_ADD_DESCRIPTION } from '../search/quickAdd';
+import { MacroLine } from '../nutrients/MacroLine';
 
-export function QuickAddCard({ kcal }: { kcal: number }): ReactNode {
+export function QuickAddCard({ food }: { food: PortionedFood }): ReactNode {
   const { formatKcal } = useFormatter();
   return (
     <Card style={styles.card}>
-      <CardHeader icon={Zap} tone="calories" title={QUICK_ADD_DESCRIPTION} />
-      <Metric variant="metricLarge">{formatKcal(kcal)}</Metric>
+      <CardHeader icon={Zap} tone="calories" title={food.description} />
+      <Metric variant="metricLarge">{formatKcal(food.kcal)}</Metric>
+      <MacroLine nutrients={food} />
       <Text variant="footnote" color="textSecondary">
-        For an amount, keep typing: “150 g rice”.
+        Keep typing for macros, like “450 kcal 30g protein”, or for an amount, like “150g rice”.
       </Text>
     </Card>
   );

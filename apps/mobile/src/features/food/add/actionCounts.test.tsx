@@ -8,6 +8,14 @@ import { fillField, pressButton } from '@workout-meal-log/test/support/screens/i
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
+import { readFoodEntries } from '../foodQueries';
+
+function draftYesterdayLunch(descriptions: string[]) {
+  return descriptions.map((description) =>
+    draftCreate('foodEntry', buildFoodEntry({ description, date: '2026-06-09' })),
+  );
+}
+
 // Every test starts at Today. Each awaited line of its middle block is one action.
 
 test('logs a whole meal by sentence in three actions', async () => {
@@ -21,19 +29,24 @@ test('logs a whole meal by sentence in three actions', async () => {
 });
 
 test('logs two recent foods in four actions', async () => {
-  const entries = ['Salmon', 'Rice'].map((description) =>
-    buildFoodEntry({ description, date: '2026-06-09' }),
-  );
-  const { log } = await renderApp({
-    drafts: entries.map((entry) => draftCreate('foodEntry', entry)),
-  });
+  const { log } = await renderApp({ drafts: draftYesterdayLunch(['Salmon', 'Rice']) });
 
   await pressButton('Add meal');
   await toggleCheckbox('Salmon');
   await toggleCheckbox('Rice');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry').filter(({ date }) => date === '2026-06-10')).toHaveLength(2);
+  expect(readFoodEntries(log.database, '2026-06-10')).toHaveLength(2);
+});
+
+test('repeats yesterday’s meal in three actions', async () => {
+  const { log } = await renderApp({ drafts: draftYesterdayLunch(['Salmon', 'Rice', 'Peas']) });
+
+  await pressButton('Add meal');
+  await toggleCheckbox('Same as yesterday');
+  await pressButton('Add to lunch');
+
+  expect(readFoodEntries(log.database, '2026-06-10')).toHaveLength(3);
 });
 
 test('logs a barcode in four actions', async () => {

@@ -12,7 +12,7 @@ export interface Plate {
   addFood: (food: PortionedFood) => void;
   replaceFood: (plateFood: PortionedFood, newFood: PortionedFood) => void;
   removeFood: (plateFood: PortionedFood) => void;
-  clearFoods: () => void;
+  setFoods: (foods: PortionedFood[]) => void;
 }
 
 /** Each new value of `scannedFood`, which the scanner passes as a route parameter, is added once. */
@@ -44,6 +44,6 @@ export function usePlate(scannedFood: PortionedFood | undefined): Plate {
     addFood,
     replaceFood,
     removeFood: (plateFood) => setFoods(foods.filter((food) => food !== plateFood)),
-    clearFoods: () => setFoods([]),
+    setFoods,
   };
 }

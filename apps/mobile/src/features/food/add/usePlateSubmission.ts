@@ -32,7 +32,7 @@ export function usePlateSubmission(
     if (chosenFoods.length > 0 && !logFoods(chosenFoods)) return false;
     if (!estimate?.food) return true;
     // If the second write fails, a retry must not repeat the first.
-    plate.clearFoods();
+    plate.setFoods([]);
     return logFoods([estimate.food], 'coach');
   }
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { MS_PER_DAY } from '@workout-meal-log/domain/dates';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import {
   fillField,
@@ -19,10 +20,10 @@ const yesterdayDrafts = [
 ].map((entry) => draftCreate('foodEntry', entry));
 
 async function openYesterday() {
-  const { log } = await renderApp({ drafts: yesterdayDrafts });
+  const app = await renderApp({ drafts: yesterdayDrafts });
   await openTab('Food');
   await pressButton('Previous day');
-  return log;
+  return app;
 }
 
 test('shows what is left of the target on the selected day', async () => {
@@ -51,11 +52,34 @@ test('adds food to the day that was picked', async () => {
   await pressButton('Choose a day');
   await pressButton('2026-06-03');
 
-  await pressButton('Add food');
+  await pressButton('Add breakfast');
   await fillField('Search or describe', '450');
-  await pressButton('Add to lunch');
+  await pressButton('Add to breakfast');
 
   expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-03' }]);
+});
+
+test('offers dinner on a past day that ends with lunch', async () => {
+  await openYesterday();
+
+  expect(screen.getByRole('button', { name: 'Add dinner' })).toBeOnTheScreen();
+});
+
+test('returns to today when its tab is pressed', async () => {
+  await openYesterday();
+
+  await openTab('Food');
+
+  expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('returns to today when the app resumes on the next day', async () => {
+  const { device } = await openYesterday();
+
+  await act(async () => device.setState({ isInForeground: false }));
+  await act(async () => device.setState({ isInForeground: true, clockOffsetMs: MS_PER_DAY }));
+
+  expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
 });
 
 test('copies yesterday into an empty day', async () => {
@@ -68,7 +92,7 @@ test('copies yesterday into an empty day', async () => {
 });
 
 test('keeps the meals of a copied day', async () => {
-  const log = await openYesterday();
+  const { log } = await openYesterday();
 
   await pressButton('Copy this day');
   await pressButton(/^Copy 2\sfoods$/);
@@ -80,7 +104,7 @@ test('keeps the meals of a copied day', async () => {
 });
 
 test('copies one meal to another meal', async () => {
-  const log = await openYesterday();
+  const { log } = await openYesterday();
 
   await pressButton('Lunch');
   await selectOption('Dinner');
@@ -92,7 +116,7 @@ test('copies one meal to another meal', async () => {
 });
 
 test('saves a logged meal under a name', async () => {
-  const log = await openYesterday();
+  const { log } = await openYesterday();
 
   await pressButton('Lunch');
   await pressButton('Save as a meal');

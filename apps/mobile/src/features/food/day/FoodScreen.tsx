@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocalDate } from '@workout-meal-log/domain/dates';
 import { MEALS, sumNutrients } from '@workout-meal-log/domain/nutrition';
 import Copy from 'lucide-react-native/icons/copy';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { LargeTitleHeader } from '../../../components/screen/LargeTitleHeader';
@@ -15,18 +14,15 @@ import { AddFoodButtons } from './AddFoodButtons';
 import { DayNavigation } from './DayNavigation';
 import { EmptyDayCard } from './EmptyDayCard';
 import { MealCard } from './MealCard';
+import { usePastDate } from './usePastDate';
 
 export function FoodScreen(): ReactNode {
   const navigation = useNavigation();
   const { today, formatDate } = useFormatter();
-  // Without a past date, the screen follows today across midnight.
-  const [pastDate, setPastDate] = useState<LocalDate>();
+  const { pastDate, selectDate } = usePastDate();
   const date = pastDate ?? today;
   const entries = useFoodEntries(date);
-
-  function selectDate(selectedDate: LocalDate): void {
-    setPastDate(selectedDate === today ? undefined : selectedDate);
-  }
+  const loggedMeals = MEALS.filter((meal) => entries.some((entry) => entry.meal === meal));
 
   return (
     <Screen
@@ -37,15 +33,18 @@ export function FoodScreen(): ReactNode {
           trailing={<DayNavigation date={date} onChange={selectDate} />}
         />
       }
-      footer={<AddFoodButtons pastDate={pastDate} />}
+      footer={<AddFoodButtons pastDate={pastDate} loggedMeals={loggedMeals} />}
     >
       <SyncBanner />
       <DayTotalsCard date={date} eaten={sumNutrients(entries)} />
-      {MEALS.map((meal) => {
-        const mealEntries = entries.filter((entry) => entry.meal === meal);
-        if (mealEntries.length === 0) return null;
-        return <MealCard key={meal} date={date} meal={meal} entries={mealEntries} />;
-      })}
+      {loggedMeals.map((meal) => (
+        <MealCard
+          key={meal}
+          date={date}
+          meal={meal}
+          entries={entries.filter((entry) => entry.meal === meal)}
+        />
+      ))}
       {entries.length === 0 ? (
         <EmptyDayCard date={date} />
       ) : (

@@ -1,17 +1,14 @@
 import { UNITS } from '@workout-meal-log/domain/units';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
-import { FormNumberField } from '../../../components/form/FormFields';
 import { InlineNumberInput } from '../../../components/form/InlineNumberInput';
-import { MACROS } from '../../../components/macros';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { NutrientInput } from '../../../formatting/nutrientInput';
 import { spacing } from '../../../theme/tokens';
-import { TONES } from '../../../theme/tones';
 
 /** Needs a `FormProvider`. `children` appear at the end of the row. */
 export function CaloriesField({ children }: PropsWithChildren): ReactNode {
@@ -36,27 +33,6 @@ export function CaloriesField({ children }: PropsWithChildren): ReactNode {
       </Row>
       <ErrorMessage message={fieldState.error?.message} />
     </Column>
-  );
-}
-
-/** Needs a `FormProvider`. */
-export function MacroFields(): ReactNode {
-  const { control } = useFormContext<NutrientInput>();
-  return (
-    <Row gap="sm" align="flex-start">
-      {MACROS.map(({ field, label, tone }) => (
-        <Column key={field} flex={1}>
-          <FormNumberField
-            control={control}
-            name={field}
-            label={label}
-            labelColor={TONES[tone].text}
-            placeholder="0"
-            unit={UNITS.gram}
-          />
-        </Column>
-      ))}
-    </Row>
   );
 }
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { FormNumberField, FormTextField } from '../../../components/form/FormFields';
-import { Column, Row } from '../../../components/Stack';
-import { MacroFields } from './NutrientFields';
+import { MacroFields } from '../../../components/form/MacroFields';
+import { AdaptiveRow, Column } from '../../../components/Stack';
 import type { DefinitionForm } from './useDefinitionForm';
 
 export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode {
@@ -20,7 +20,7 @@ export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode 
         unit={UNITS.kilocalorie}
       />
       <MacroFields />
-      <Row gap="sm" align="flex-start">
+      <AdaptiveRow gap="sm" align="flex-start">
         <Column flex={1}>
           <FormTextField
             control={control}
@@ -38,7 +38,7 @@ export function DefinitionFields({ form }: { form: DefinitionForm }): ReactNode 
             unit={UNITS.gram}
           />
         </Column>
-      </Row>
+      </AdaptiveRow>
     </FormProvider>
   );
 }

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { Chip } from '../../../components/form/Chip';
-import { SectionFootnote } from '../../../components/SectionHeader';
+import { MacroFields } from '../../../components/form/MacroFields';
 import { Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
-import { describeItems, formatPortionCount } from '../nutrients/describePortion';
+import { formatPortionCount } from '../nutrients/describePortion';
 import { AmountField } from './AmountField';
-import { CaloriesField, MacroFields } from './NutrientFields';
+import { CaloriesField } from './CaloriesField';
 import type { PortionForm } from './usePortionForm';
 
 /** The amount of a food and the nutrients that follow from it. */
@@ -35,9 +35,6 @@ export function PortionFields({ form }: { form: PortionForm }): ReactNode {
         ))}
       </Row>
       <MacroFields />
-      {form.food.items.length > 0 && (
-        <SectionFootnote>{describeItems(form.food, formatter)}</SectionFootnote>
-      )}
     </FormProvider>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useCommit } from '../../../account/useCommit';
 import { FormActions } from '../../../components/form/FormActions';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
+import { ItemList } from '../items/ItemList';
 import { FavoriteButton } from '../saved/FavoriteButton';
 import { PortionFields } from './PortionFields';
 import { usePortionForm } from './usePortionForm';
@@ -33,7 +34,7 @@ export function PortionSheet({
 
   return (
     <ModalSheet
-      title={food.description}
+      title={form.food.description}
       onClose={onClose}
       trailing={<FavoriteButton form={form} onToggle={commit} />}
       footer={
@@ -45,6 +46,7 @@ export function PortionSheet({
       }
     >
       <PortionFields form={form} />
+      <ItemList form={form} />
     </ModalSheet>
   );
 }

@@ -15,6 +15,7 @@ import { Row } from '../../../components/Stack';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { PortionFields } from '../editor/PortionFields';
 import { usePortionForm } from '../editor/usePortionForm';
+import { ItemList } from '../items/ItemList';
 import { MealPicker } from '../MealPicker';
 import { FavoriteButton } from '../saved/FavoriteButton';
 
@@ -43,7 +44,7 @@ export function FoodEntryEditor({ entry, onClose }: FoodEntryEditorProps): React
 
   return (
     <Sheet
-      title={entry.description}
+      title={form.food.description}
       onClose={onClose}
       trailing={<FavoriteButton form={form} onToggle={commit} />}
       footer={
@@ -59,6 +60,7 @@ export function FoodEntryEditor({ entry, onClose }: FoodEntryEditorProps): React
       )}
       <MealPicker value={meal} onChange={setMeal} />
       <PortionFields form={form} />
+      <ItemList form={form} />
       <Row gap="sm" style={styles.options}>
         <DateButton value={date} onChange={setDate} />
         {!isRenaming && (

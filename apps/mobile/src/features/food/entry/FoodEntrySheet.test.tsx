@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
-import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { buildFoodEntry, buildSentenceEntry } from '@workout-meal-log/test/builders/food';
 import {
   fillField,
   pressButton,
@@ -14,6 +14,12 @@ async function openEntry(entry = buildFoodEntry()) {
   const { log } = await renderApp({ drafts: [draftCreate('foodEntry', entry)] });
   await openRoute('FoodEntry', { entryId: entry.id });
   return { log, entry };
+}
+
+async function changeRiceWeight(text: string) {
+  await pressButton('Rice');
+  await fireEventAsync.changeText(screen.getByDisplayValue('100'), text);
+  await pressButton('Done');
 }
 
 test('applies a new portion to the serving, not to the saved total', async () => {
@@ -137,4 +143,36 @@ test('moves an entry by one day after travel', async () => {
   expect(readAllRows(log, 'foodEntry')).toMatchObject([
     { date: '2026-06-09', eatenAt: '2026-06-09T06:00:00.000Z' },
   ]);
+});
+
+test('recomputes an entry when the weight of one item changes', async () => {
+  const { log } = await openEntry(buildSentenceEntry());
+
+  await changeRiceWeight('200');
+  await pressButton('Save');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { kcal: 590, items: [{ weightG: 200 }, { weightG: 200 }] },
+  ]);
+});
+
+test.each([
+  ['200 g chicken and 100 g rice', 'Chicken + Rice'],
+  ['Desk lunch', 'Desk lunch'],
+])('renames "%s" to "%s" when an item changes', async (description, expectedDescription) => {
+  await openEntry(buildSentenceEntry({ description }));
+
+  await changeRiceWeight('200');
+
+  expect(screen.getByRole('heading', { name: expectedDescription })).toBeOnTheScreen();
+});
+
+test('does not offer to remove the only item', async () => {
+  await openEntry(buildSentenceEntry());
+  await pressButton('Rice');
+  await pressButton('Remove');
+
+  await pressButton('Chicken');
+
+  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
 });

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Stepper } from '../../../components/form/Stepper';
+import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { NO_BREAK_SPACE } from '../../../formatting/quantityFormatter';
 import { size } from '../../../theme/tokens';
-import { maxFontSizeMultiplier } from '../../../theme/typography';
 import { describeAmount } from '../nutrients/describePortion';
 
 interface AmountStepperProps {
@@ -32,14 +32,11 @@ export function AmountStepper({ food, onChange, onPressAmount }: AmountStepperPr
         onPress={() => onPressAmount()}
         style={styles.amount}
       >
-        <Text
-          variant="bodyStrong"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={maxFontSizeMultiplier.numeric}
-        >
-          {amountText}
-        </Text>
+        <CompactText>
+          <Text variant="bodyStrong" align="center" numberOfLines={2}>
+            {amountText}
+          </Text>
+        </CompactText>
       </Touchable>
     </Stepper>
   );

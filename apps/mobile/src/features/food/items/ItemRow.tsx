@@ -1,9 +1,8 @@
-import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Metric } from '../../../components/Metric';
-import { Row } from '../../../components/Stack';
+import { AdaptiveRow } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -11,14 +10,8 @@ import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { MacroLine } from '../nutrients/MacroLine';
 import { AmountStepper } from './AmountStepper';
+import type { EditableItem } from './editableItems';
 import { ItemSheet } from './ItemSheet';
-
-/** One food of a sentence or a saved meal. */
-export interface EditableItem {
-  food: PortionedFood;
-  /** `null` removes the item. */
-  onChange: (food: PortionedFood | null) => void;
-}
 
 export function ItemRow({ food, onChange }: EditableItem): ReactNode {
   const colors = useColors();
@@ -32,7 +25,7 @@ export function ItemRow({ food, onChange }: EditableItem): ReactNode {
 
   return (
     <>
-      <Row gap="sm" style={[styles.row, { borderColor: colors.separator }]}>
+      <AdaptiveRow gap="sm" style={[styles.row, { borderColor: colors.separator }]}>
         <Touchable onPress={openSheet} style={styles.summary}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {food.description}
@@ -41,7 +34,7 @@ export function ItemRow({ food, onChange }: EditableItem): ReactNode {
           <MacroLine nutrients={food} />
         </Touchable>
         <AmountStepper food={food} onChange={onChange} onPressAmount={openSheet} />
-      </Row>
+      </AdaptiveRow>
       {isSheetOpen && (
         <ItemSheet food={food} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
@@ -50,6 +43,6 @@ export function ItemRow({ food, onChange }: EditableItem): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { borderBottomWidth: 1 },
-  summary: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  row: { borderBottomWidth: 1, paddingVertical: spacing.md },
+  summary: { flex: 1, gap: spacing.xxs },
 });

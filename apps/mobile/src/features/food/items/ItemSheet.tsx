@@ -9,15 +9,20 @@ import { Row } from '../../../components/Stack';
 import { PortionFields } from '../editor/PortionFields';
 import { usePortionForm } from '../editor/usePortionForm';
 import { FoodPickerSheet } from '../search/FoodPickerSheet';
+import type { EditableItem } from './editableItems';
 
-interface ItemSheetProps {
-  food: PortionedFood;
-  onChange: (food: PortionedFood | null) => void;
+interface ItemSheetProps extends EditableItem {
+  canRemove?: boolean;
   onClose: () => void;
 }
 
 /** Corrects, swaps or removes one item. */
-export function ItemSheet({ food, onChange, onClose }: ItemSheetProps): ReactNode {
+export function ItemSheet({
+  food,
+  onChange,
+  canRemove = true,
+  onClose,
+}: ItemSheetProps): ReactNode {
   const form = usePortionForm(food);
   const [isSwapping, setIsSwapping] = useState(false);
   const [genericName] = form.food.description.split(',');
@@ -42,7 +47,9 @@ export function ItemSheet({ food, onChange, onClose }: ItemSheetProps): ReactNod
       }
       footer={
         <Row gap="sm">
-          <Button variant="destructive" label="Remove" onPress={() => submitItem(null)} />
+          {canRemove && (
+            <Button variant="destructive" label="Remove" onPress={() => submitItem(null)} />
+          )}
           <Button
             label="Done"
             onPress={form.methods.handleSubmit(submitItem)}

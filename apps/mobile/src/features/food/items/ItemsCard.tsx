@@ -9,7 +9,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { size, spacing } from '../../../theme/tokens';
 import { FoodPickerSheet } from '../search/FoodPickerSheet';
-import { type EditableItem, ItemRow } from './ItemRow';
+import type { EditableItem } from './editableItems';
+import { ItemRow } from './ItemRow';
 
 interface ItemsCardProps {
   items: EditableItem[];

@@ -1,9 +1,8 @@
 import {
-  convertItemToFood,
+  getTotalWeightG,
   isMetricUnit,
   measureFood,
   type PortionedFood,
-  setPortionFactor,
 } from '@workout-meal-log/domain/nutrition';
 import { type Unit, UNITS } from '@workout-meal-log/domain/units';
 import { round } from 'es-toolkit';
@@ -11,6 +10,8 @@ import { round } from 'es-toolkit';
 import { NO_BREAK_SPACE, type QuantityFormatter } from '../../../formatting/quantityFormatter';
 
 export const COUNT_UNIT: Unit = { symbol: '', storedValuePerUnit: 1, maxFractionDigits: 2 };
+
+const SERVING_LABEL = '1 serving';
 
 const FRACTION_GLYPHS = new Map([
   [0.25, '¼'],
@@ -37,18 +38,12 @@ export function describeAmount(food: PortionedFood, formatter: QuantityFormatter
   return `${amountText}${NO_BREAK_SPACE}${unit}`;
 }
 
-/** Like `describeAmount`, but `null` in place of the uninformative `1 portion`. */
+/** Like `describeAmount`, but `1 portion` is `null`, and a serving states its weight. */
 export function describePortion(food: PortionedFood, formatter: QuantityFormatter): string | null {
-  const isUnmeasured = food.portionLabel === null && food.portionWeightG === null;
-  return isUnmeasured && food.portionFactor === 1 ? null : describeAmount(food, formatter);
-}
+  const weightG = getTotalWeightG(food);
+  if (weightG === null && food.portionLabel === null && food.portionFactor === 1) return null;
 
-/** `Egg (2 large) · Toast (1 slice)`, at the factor of `food`. */
-export function describeItems(food: PortionedFood, formatter: QuantityFormatter): string {
-  const itemTexts = food.items.map((item) => {
-    const scaledItem = setPortionFactor(convertItemToFood(item), food.portionFactor);
-    const portionText = describePortion(scaledItem, formatter);
-    return portionText === null ? item.name : `${item.name} (${portionText})`;
-  });
-  return itemTexts.join(' · ');
+  const amountText = describeAmount(food, formatter);
+  if (weightG === null || food.portionLabel !== SERVING_LABEL) return amountText;
+  return `${amountText} (${formatter.formatQuantity(weightG, UNITS.gram, { fractionDigits: 0 })})`;
 }

@@ -5,7 +5,6 @@ import {
   type PortionedFood,
   sumNutrients,
 } from '@workout-meal-log/domain/nutrition';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -17,6 +16,7 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { NavigationBar } from '../../../components/screen/NavigationBar';
 import { Screen } from '../../../components/screen/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { listEditableItems } from '../items/editableItems';
 import { ItemsCard } from '../items/ItemsCard';
 import { NutrientTotal } from '../nutrients/NutrientTotal';
 import { savedMealSchema } from './savedMealForm';
@@ -44,10 +44,6 @@ export function SavedMealScreen({ route }: SavedMealScreenProps): ReactNode {
     onDone: closeForm,
   });
 
-  function replaceFood(replacedIndex: number, replacement: PortionedFood | null): void {
-    setFoods(compact(foods.map((food, index) => (index === replacedIndex ? replacement : food))));
-  }
-
   return (
     <Screen
       header={<NavigationBar title={initialRow ? 'Edit meal' : 'New meal'} />}
@@ -62,10 +58,7 @@ export function SavedMealScreen({ route }: SavedMealScreenProps): ReactNode {
       <FormTextField control={control} name="name" label="Name" placeholder="Weekday breakfast" />
       <SectionHeader title="Foods" />
       <ItemsCard
-        items={foods.map((food, index) => ({
-          food,
-          onChange: (replacement) => replaceFood(index, replacement),
-        }))}
+        items={listEditableItems(foods, setFoods)}
         onAdd={(food) => setFoods([...foods, food])}
       />
       <ErrorMessage message={fieldState.error?.message} />

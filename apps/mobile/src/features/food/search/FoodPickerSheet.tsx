@@ -5,13 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { SearchField } from '../../../components/form/SearchField';
 import { List } from '../../../components/list/ListCard';
-import { ListRow } from '../../../components/list/ListRow';
-import { Metric } from '../../../components/Metric';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
 import { useSheetAutoFocus } from '../../../components/sheet/useSheetAutoFocus';
-import { useFormatter } from '../../../formatting/FormatterContext';
-import { describePortion } from '../nutrients/describePortion';
-import { MacroLine } from '../nutrients/MacroLine';
+import { FoodSummaryRow } from '../nutrients/FoodSummaryRow';
 import { searchAllFoods } from './interpretFoodText';
 import { SearchStatus } from './SearchStatus';
 import { useFoodSources } from './useFoodSources';
@@ -33,7 +29,6 @@ export function FoodPickerSheet({
   onPick,
   onClose,
 }: FoodPickerSheetProps): ReactNode {
-  const formatter = useFormatter();
   const minHeight = useWindowDimensions().height * RESULTS_HEIGHT_RATIO;
   const inputRef = useSheetAutoFocus();
   const sources = useFoodSources();
@@ -58,15 +53,7 @@ export function FoodPickerSheet({
       <View style={{ minHeight }}>
         <List>
           {foods.map((food) => (
-            <ListRow
-              key={getFoodKey(food)}
-              title={food.description}
-              trailing={<Metric variant="bodyStrong">{formatter.formatKcal(food.kcal)}</Metric>}
-              hasChevron={false}
-              onPress={() => pickFood(food)}
-            >
-              <MacroLine nutrients={food} portionText={describePortion(food, formatter)} />
-            </ListRow>
+            <FoodSummaryRow key={getFoodKey(food)} food={food} onPress={() => pickFood(food)} />
           ))}
         </List>
         <View>{query.trim() !== '' && <SearchStatus resultCount={foods.length} />}</View>

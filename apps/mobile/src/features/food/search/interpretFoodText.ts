@@ -44,6 +44,12 @@ export function searchAllFoods({ ownFoods, catalog }: FoodSources, query: string
   );
 }
 
+function readQuickAdd({ catalog }: FoodSources, text: string): PortionedFood | null {
+  const food = parseQuickAdd(text);
+  // In "two eggs and a cookie 120 kcal", the calories may be those of the last food only.
+  return food && catalog && isMealSentence(catalog, food.description) ? null : food;
+}
+
 function readSentence({ catalog, ownFoods }: FoodSources, text: string): Sentence | null {
   // The user's own numbers for "Rice and beans" win over an estimate. An earlier estimate does not.
   const namesOwnFood = searchOwnFoods(ownFoods, text).some(
@@ -65,7 +71,7 @@ function readSentence({ catalog, ownFoods }: FoodSources, text: string): Sentenc
 export function interpretFoodText(sources: FoodSources, text: string): Interpretation {
   if (text.trim() === '') return { kind: 'empty' };
 
-  const food = parseQuickAdd(text);
+  const food = readQuickAdd(sources, text);
   if (food) return { kind: 'quickAdd', food };
 
   const sentence = readSentence(sources, text.trim());

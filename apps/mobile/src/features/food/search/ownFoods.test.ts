@@ -1,4 +1,8 @@
-import { buildFoodEntry, buildSavedFood } from '@workout-meal-log/test/builders/food';
+import {
+  buildFoodEntry,
+  buildSavedFood,
+  buildSentenceEntry,
+} from '@workout-meal-log/test/builders/food';
 import { expect, test } from 'vitest';
 
 import { indexOwnFoods, rankRecentFoods, searchOwnFoods } from './ownFoods';
@@ -20,6 +24,15 @@ test('offers a recent food in its latest amount', () => {
   const entries = [buildFoodEntry({ portionFactor: 2 }), buildFoodEntry({ portionFactor: 1 })];
 
   expect(rankRecentFoods(entries)).toMatchObject([{ portionFactor: 2 }]);
+});
+
+test('offers only the latest of the sentences that list the same foods', () => {
+  const entries = [
+    buildSentenceEntry({ description: '230 g chicken with rice' }),
+    buildSentenceEntry({ description: '200 g chicken and rice' }),
+  ];
+
+  expect(rankRecentFoods(entries)).toMatchObject([{ description: '230 g chicken with rice' }]);
 });
 
 test('leaves quick adds out of the recent foods', () => {

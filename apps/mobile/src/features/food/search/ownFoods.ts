@@ -13,6 +13,14 @@ import { QUICK_ADD_DESCRIPTION } from './quickAdd';
 
 const WORD_SEPARATORS = /[\s,.()/-]+/g;
 
+/** Sentences that list the same foods count as one, whatever their amounts and wording. */
+function getUsageKey(entry: FoodEntry): string {
+  const isSentence = entry.source === 'text' && entry.items.length > 0;
+  if (!isSentence) return getFoodKey(entry);
+  const itemNames = entry.items.map(({ name }) => name);
+  return itemNames.sort().join('/');
+}
+
 /**
  * Returns each food once, at its latest amount. Foods that were eaten most often at `meal` come
  * first, then the most recent. `entries` must be newest first.
@@ -21,7 +29,7 @@ export function rankRecentFoods(entries: FoodEntry[], meal?: Meal): PortionedFoo
   const usageByKey = new Map<string, { latestEntry: FoodEntry; mealCount: number }>();
   for (const entry of entries) {
     if (entry.description === QUICK_ADD_DESCRIPTION) continue;
-    const key = getFoodKey(entry);
+    const key = getUsageKey(entry);
     const usage = usageByKey.get(key) ?? { latestEntry: entry, mealCount: 0 };
     if (entry.meal === meal) usage.mealCount += 1;
     usageByKey.set(key, usage);

@@ -59,6 +59,16 @@ test('names the entry by its foods after one is swapped', async () => {
   ]);
 });
 
+test('names the entry by its foods after an amount is changed', async () => {
+  const { log } = await renderApp();
+  await typeFoodText('two eggs and toast');
+
+  await pressButton('Increase Egg');
+  await pressButton('Add to lunch');
+
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Egg + Toast' }]);
+});
+
 test('leaves a removed item out of the entry', async () => {
   const { log } = await renderApp();
   await typeFoodText('100 g banana and 50 g apple');

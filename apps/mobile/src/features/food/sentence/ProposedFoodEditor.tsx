@@ -1,10 +1,9 @@
 import type { CoachCardOf } from '@workout-meal-log/domain/coach';
 import {
-  convertItemToFood,
   createPortionedFood,
   type FoodEntry,
+  listItemFoods,
   type PortionedFood,
-  setPortionFactor,
 } from '@workout-meal-log/domain/nutrition';
 import { invariant } from 'es-toolkit';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
@@ -24,8 +23,7 @@ import { EstimateView } from './EstimateView';
 import { useEstimate } from './useEstimate';
 
 function listEntryFoods(entry: FoodEntry): PortionedFood[] {
-  if (entry.items.length === 0) return [createPortionedFood(entry)];
-  return entry.items.map((item) => setPortionFactor(convertItemToFood(item), entry.portionFactor));
+  return entry.items.length === 0 ? [createPortionedFood(entry)] : listItemFoods(entry);
 }
 
 interface ProposedFoodEditorProps extends PropsWithChildren {

@@ -29,7 +29,7 @@ export function UnmatchedWordsCard({
   const [openSheet, setOpenSheet] = useState<'search' | 'manual' | null>(null);
   const text = words.join(' ');
 
-  function resolveByHand(sheet: 'search' | 'manual'): void {
+  function resolveManually(sheet: 'search' | 'manual'): void {
     aiParser.cancelParsing();
     setOpenSheet(sheet);
   }
@@ -45,7 +45,7 @@ export function UnmatchedWordsCard({
           size="medium"
           icon={Search}
           label="Search"
-          onPress={() => resolveByHand('search')}
+          onPress={() => resolveManually('search')}
           style={styles.button}
         />
         <Button
@@ -53,7 +53,7 @@ export function UnmatchedWordsCard({
           size="medium"
           icon={Pencil}
           label="Enter manually"
-          onPress={() => resolveByHand('manual')}
+          onPress={() => resolveManually('manual')}
           style={styles.button}
         />
       </Row>

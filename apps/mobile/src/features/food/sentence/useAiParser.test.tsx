@@ -34,6 +34,15 @@ test('logs the server’s estimate of a sentence with an unknown word', async ()
   expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 400 }]);
 });
 
+test('keeps the portion of a food that the phone had matched', async () => {
+  await renderWithParser({ body: { foods: [{ ...eggs, portionWeightG: 100 }, cake] } });
+
+  await typeFoodText(SENTENCE);
+  await screen.findByText('Plum cake');
+
+  expect(screen.getByRole('button', { name: 'Amount: 2 large' })).toBeOnTheScreen();
+});
+
 test('sends one request for several keystrokes', async () => {
   const { countRequests } = await renderWithParser({ body: { foods: [eggs, cake] } });
   await typeFoodText('two eggs and zwetsch');

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { mealTextResponseSchema } from '@workout-meal-log/domain/coach';
-import type { PortionedFood } from '@workout-meal-log/domain/nutrition';
+import { getTotalWeightG, type PortionedFood } from '@workout-meal-log/domain/nutrition';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '../../../account/AccountContext';
@@ -9,13 +9,14 @@ import { useIsOnline } from '../../../services/useIsOnline';
 import type { Sentence } from '../search/interpretFoodText';
 
 const TYPING_PAUSE_MS = 1500;
+const WEIGHT_TOLERANCE_G = 1;
 
 export interface AiParser {
   status: 'idle' | 'offline' | 'loading' | 'answered' | 'limitReached' | 'failed';
   /** Set when the server read more of the text than the phone did. */
   sentence: Sentence | null;
   requestParsing: () => void;
-  /** Ignores the answer for the current text, which the user is resolving by hand. */
+  /** Ignores the answer for the current text, which the user is resolving manually. */
   cancelParsing: () => void;
 }
 
@@ -27,6 +28,20 @@ function coversUnmatchedWords(foods: PortionedFood[], localSentence: Sentence | 
     foods.length > localSentence.foods.length ||
     localSentence.unmatchedWords.every((word) => names.includes(word.toLowerCase()))
   );
+}
+
+function isSameAmountOfFood(first: PortionedFood, second: PortionedFood): boolean {
+  const differenceG = (getTotalWeightG(first) ?? 0) - (getTotalWeightG(second) ?? 0);
+  return first.description === second.description && Math.abs(differenceG) < WEIGHT_TOLERANCE_G;
+}
+
+/** Where both agree, the phone's food is kept, with its portions and the user's correction. */
+function mergeAnswer(answeredFoods: PortionedFood[], localSentence: Sentence | null): Sentence {
+  const localFoods = localSentence?.foods ?? [];
+  const foods = answeredFoods.map(
+    (food) => localFoods.find((localFood) => isSameAmountOfFood(localFood, food)) ?? food,
+  );
+  return { foods, unmatchedWords: [] };
 }
 
 /** Sends `text` to the server's parser on request, or once typing pauses with words unmatched. */
@@ -62,7 +77,7 @@ export function useAiParser(text: string, localSentence: Sentence | null): AiPar
   const isAnswerUsable = isRequested && data && coversUnmatchedWords(data.foods, localSentence);
   return {
     status: getStatus(),
-    sentence: isAnswerUsable ? { foods: data.foods, unmatchedWords: [] } : null,
+    sentence: isAnswerUsable ? mergeAnswer(data.foods, localSentence) : null,
     requestParsing() {
       setCancelledText(null);
       setRequestedText(text);

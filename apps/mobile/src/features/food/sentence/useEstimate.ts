@@ -2,13 +2,13 @@ import {
   combineFoods,
   getFoodKey,
   getTotalWeightG,
+  joinFoodNames,
   type PortionedFood,
-  truncateToName,
 } from '@workout-meal-log/domain/nutrition';
 import { difference, isEqual, uniq, upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { EditableItem } from '../items/ItemRow';
+import type { EditableItem } from '../items/editableItems';
 import type { Sentence } from '../search/interpretFoodText';
 
 interface Corrections {
@@ -30,6 +30,11 @@ export interface Estimate {
   addFood: (food: PortionedFood, resolvedWords?: string[]) => void;
 }
 
+/** Equal for the same amount of the same food. */
+function getAmountKey(food: PortionedFood): string {
+  return `${getFoodKey(food)}/${getTotalWeightG(food) ?? food.portionFactor}`;
+}
+
 /** A parsed item keeps its key, and so its correction, while more text is typed after it. */
 function listOriginals(
   sentence: Sentence,
@@ -37,20 +42,20 @@ function listOriginals(
 ): { key: string; food: PortionedFood }[] {
   return [
     ...sentence.foods.map((food, index) => ({
-      key: [index, getFoodKey(food), getTotalWeightG(food)].join('/'),
+      key: `${index}/${getAmountKey(food)}`,
       food,
     })),
     ...addedFoods.map((food, index) => ({ key: `added/${index}`, food })),
   ];
 }
 
-/** The entry is named by the typed text, unless the text no longer lists its foods. */
+/** The entry is named by the typed text, unless one of its foods or amounts was changed. */
 function combineEstimate(text: string, sentence: Sentence, items: EditableItem[]): PortionedFood {
   const foods = items.map(({ food }) => food);
-  const matchesText = isEqual(foods.map(getFoodKey), sentence.foods.map(getFoodKey));
+  const matchesText = isEqual(foods.map(getAmountKey), sentence.foods.map(getAmountKey));
   const description = matchesText
     ? upperFirst(text.trim().replace(/\s+/g, ' '))
-    : truncateToName(foods.map((food) => food.description).join(' + '));
+    : joinFoodNames(foods);
   return combineFoods(foods, { description, source: 'text' });
 }
 
