@@ -19,8 +19,16 @@ function ExternalLink({ label, url }: { label: string; url: string }): ReactNode
   );
 }
 
+interface LegalNoticeProps {
+  text: string;
+  privacyLabel?: string;
+}
+
 /** Shows `text`, followed by links to the terms and the privacy policy. */
-export function LegalNotice({ text }: { text: string }): ReactNode {
+export function LegalNotice({
+  text,
+  privacyLabel = 'Privacy Policy',
+}: LegalNoticeProps): ReactNode {
   const { config } = useServices();
   return (
     <Row justify="center" style={styles.notice}>
@@ -32,7 +40,7 @@ export function LegalNotice({ text }: { text: string }): ReactNode {
         <Text variant="footnote" color="textTertiary">
           and
         </Text>
-        <ExternalLink label="Privacy Policy" url={config.privacyPolicyUrl} />
+        <ExternalLink label={privacyLabel} url={config.privacyPolicyUrl} />
       </Row>
     </Row>
   );

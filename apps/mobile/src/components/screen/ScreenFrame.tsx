@@ -39,6 +39,8 @@ export function ScreenFrame({
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const hasFooter = Boolean(footer);
   const isPanel = hasFooter && footerVariant === 'panel';
+  // The footer is opaque, because the keyboard lifts it over the content.
+  const footerColor = isPanel ? colors.surfaceElevated : colors.background;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
@@ -53,8 +55,8 @@ export function ScreenFrame({
         <View
           onLayout={(event) => onFooterHeightChange?.(event.nativeEvent.layout.height)}
           style={[
-            { paddingBottom: bottomInset },
-            isPanel && [styles.panel, { backgroundColor: colors.surfaceElevated }],
+            { paddingBottom: bottomInset, backgroundColor: footerColor },
+            isPanel && styles.panel,
           ]}
         >
           <SurfaceContext value={isPanel}>

@@ -87,4 +87,4 @@ export function PreferencesCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ control: { width: 156 } });
+const styles = StyleSheet.create({ control: { width: 148 } });

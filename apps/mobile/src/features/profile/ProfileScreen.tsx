@@ -33,10 +33,10 @@ function AccountSummary(): ReactNode {
         {/* An email address has no spaces to wrap at. */}
         <CompactText>
           <Text variant="headline">{email ?? 'Your account'}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {SIGN_IN_METHOD_LABELS[signInMethod]}
+          </Text>
         </CompactText>
-        <Text variant="footnote" color="textSecondary">
-          {SIGN_IN_METHOD_LABELS[signInMethod]}
-        </Text>
       </Column>
     </Row>
   );

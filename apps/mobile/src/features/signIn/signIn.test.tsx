@@ -43,6 +43,21 @@ test('does not start onboarding before the first pull has completed', async () =
   expect(await screen.findByText(/Your log downloads once/)).toBeOnTheScreen();
 });
 
+test('asks to sign in again when the first pull is unauthorized', async () => {
+  await renderSignedOutApp({
+    fetch: createStubFetch({
+      ...CODE_SENT,
+      'POST /api/sign-in/email': { body: TEST_SESSION },
+      'GET /api/changes?cursor=0': { status: 401, body: { code: 'unauthorized', message: '' } },
+    }),
+  });
+  await submitEmail();
+
+  await fillField('Sign-in code', '123456');
+
+  expect(await screen.findByText('Sign in again to continue')).toBeOnTheScreen();
+});
+
 test('offers no Apple button on a platform without Sign in with Apple', async () => {
   await renderSignedOutApp({ services: { appleSignIn: null } });
 

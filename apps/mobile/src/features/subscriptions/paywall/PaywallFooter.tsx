@@ -36,7 +36,7 @@ export function PaywallFooter(props: PaywallState): ReactNode {
         />
       )}
       <PaywallButton {...props} />
-      <LegalNotice text={describeBilling(selection)} />
+      <LegalNotice text={describeBilling(selection)} privacyLabel="Privacy" />
     </>
   );
 }
