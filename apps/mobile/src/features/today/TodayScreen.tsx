@@ -11,6 +11,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { spacing } from '../../theme/tokens';
 import { WeightTrendCard } from '../body';
+import { AdjustmentBanner } from '../calories';
 import { CaloriesCard } from '../food';
 import { TodayTrainingCard } from '../plan';
 import { ProfileButton } from '../profile';
@@ -58,6 +59,7 @@ export function TodayScreen(): ReactNode {
       footer={<QuickAddButtons />}
     >
       <SyncBanner />
+      <AdjustmentBanner />
       <CaloriesCard />
       <CardPair>
         <LastNightCard />
