@@ -49,13 +49,15 @@ export function applyPullResponse(log: Log, response: PullResponse): void {
   const previous = readSyncCursor(database);
   if (response.changes.length === 0 && previous.hasCompletedFirstPull) return;
 
-  const cursor = response.changes.at(-1)?.sequence ?? previous.cursor;
+  const lastPulled = response.changes.at(-1);
+  const cursor = lastPulled?.sequence ?? previous.cursor;
+  const cursorChangeId = lastPulled?.change.id ?? previous.cursorChangeId;
   const hasCompletedFirstPull = previous.hasCompletedFirstPull || cursor >= response.lastSequence;
   const pulledChanges = response.changes.map(({ change }) => change);
 
   runWriteTransaction(log, () => {
     for (const sequencedChange of response.changes) storePulledChange(database, sequencedChange);
-    writeSyncCursor(database, { cursor, hasCompletedFirstPull });
+    writeSyncCursor(database, { cursor, cursorChangeId, hasCompletedFirstPull });
     return rebuildRows(database, pulledChanges);
   });
 }

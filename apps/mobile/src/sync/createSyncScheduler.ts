@@ -5,8 +5,7 @@ import { type ApiClient, ApiError } from '../api/createApiClient';
 import { rollBackInterruptedBatches } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import type { CoreServices } from '../services/CoreServices';
-import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
+import { exchangeChanges } from './exchangeChanges';
 
 // Leaves time for the request, so that a write on the server shows within 10 s.
 const POLL_INTERVAL_MS = 5000;
@@ -46,12 +45,11 @@ export function createSyncScheduler(
   let failureCount = 0;
   let isStopped = false;
 
-  async function pushAndPull(): Promise<void> {
+  async function syncAndReport(): Promise<void> {
     try {
       // A rollback that failed on a full disk blocks the push until it is repeated.
       await rollBackInterruptedBatches(log);
-      await pushChanges(log, api);
-      await pullChanges(log, api, (pullProgress) => status.setState({ pullProgress }));
+      await exchangeChanges(log, api, (pullProgress) => status.setState({ pullProgress }));
       failureCount = 0;
       status.setState({ problem: null, pullProgress: null, lastSyncedAt: log.clock.getNow() });
     } catch (error) {
@@ -77,7 +75,7 @@ export function createSyncScheduler(
       return;
     }
     if (status.getState().problem === 'offline') status.setState({ problem: null });
-    await pushAndPull();
+    await syncAndReport();
     scheduleNextPoll();
   }
 

@@ -16,6 +16,7 @@ import type { Log } from '../database/Log';
 import { changes } from '../database/tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { applyRejections } from './applyServerResponse';
+import { readSyncCursor } from './syncCursor';
 
 const LOCAL_COLUMNS = ['localIndex', 'status', 'sequence', 'rejectionReason'] as const;
 
@@ -41,13 +42,15 @@ function readPendingPage(database: SqliteDatabase, afterLocalIndex: number): Pen
   return takePage(candidates, ({ change }) => measureChangeSizeBytes(change));
 }
 
-async function pushPage(api: ApiClient, page: Change[]): Promise<PushResponse> {
+async function pushPage({ database }: Log, api: ApiClient, page: Change[]): Promise<PushResponse> {
   // An oversized change is alone in its page. The server would refuse the request on every retry.
   const [firstChange] = page;
   if (firstChange && measureChangeSizeBytes(firstChange) > MAX_CHANGE_SIZE_BYTES) {
     return { rejections: [{ changeId: firstChange.id, reason: 'invalid' }] };
   }
-  return api.request('POST /api/changes', pushResponseSchema, { changes: page });
+  const { cursor, cursorChangeId } = readSyncCursor(database);
+  const request = { changes: page, cursor, cursorChangeId: cursorChangeId ?? undefined };
+  return api.request('POST /api/changes', pushResponseSchema, request);
 }
 
 /** Sends every pending change in order. An accepted change stays pending until it is pulled. */
@@ -55,7 +58,7 @@ export async function pushChanges(log: Log, api: ApiClient): Promise<void> {
   let page = readPendingPage(log.database, 0);
   while (page.length > 0) {
     const pageChanges = page.map(({ change }) => change);
-    const { rejections } = await pushPage(api, pageChanges);
+    const { rejections } = await pushPage(log, api, pageChanges);
     applyRejections(log, rejections);
     page = readPendingPage(log.database, Math.max(...page.map(({ localIndex }) => localIndex)));
   }

@@ -3,13 +3,19 @@ import type { SqliteDatabase } from '../services/SqliteDatabase';
 
 const SYNC_STATE_ID = 1;
 
-type SyncCursor = Omit<typeof syncState.$inferSelect, 'id'>;
+type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
-export function readSyncCursor(database: SqliteDatabase): SyncCursor {
-  return database.select().from(syncState).get() ?? { cursor: 0, hasCompletedFirstPull: false };
+export function readSyncCursor(database: SqliteDatabase): SyncState {
+  return (
+    database.select().from(syncState).get() ?? {
+      cursor: 0,
+      cursorChangeId: null,
+      hasCompletedFirstPull: false,
+    }
+  );
 }
 
-export function writeSyncCursor(database: SqliteDatabase, syncCursor: SyncCursor): void {
+export function writeSyncCursor(database: SqliteDatabase, syncCursor: SyncState): void {
   database
     .insert(syncState)
     .values({ id: SYNC_STATE_ID, ...syncCursor })

@@ -8,6 +8,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   signInFailed: 401,
   unauthorized: 401,
   notFound: 404,
+  staleCursor: 409,
   payloadTooLarge: 413,
   rateLimited: 429,
   internalError: 500,

@@ -6,6 +6,7 @@ export const errorResponseSchema = z.object({
     'signInFailed',
     'unauthorized',
     'notFound',
+    'staleCursor',
     'payloadTooLarge',
     'rateLimited',
     'internalError',

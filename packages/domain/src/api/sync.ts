@@ -10,8 +10,14 @@ export const MAX_PAGE_SIZE_BYTES = 8_000_000;
 const PAGE_ENVELOPE_SIZE_BYTES = 20_000;
 export const MAX_CHANGE_SIZE_BYTES = MAX_PAGE_SIZE_BYTES - PAGE_ENVELOPE_SIZE_BYTES;
 
+/** The sequence and the id of the last change that a phone has pulled. */
+export const syncCursorSchema = z.object({
+  cursor: z.coerce.number().int().nonnegative(),
+  cursorChangeId: idSchema.optional(),
+});
+
 /** Checks only the ids: the server validates each change alone, so that one cannot block the rest. */
-export const pushRequestSchema = z.object({
+export const pushRequestSchema = syncCursorSchema.partial().extend({
   changes: z.array(z.looseObject({ id: idSchema })).max(MAX_PAGE_CHANGE_COUNT),
 });
 
@@ -22,8 +28,6 @@ const rejectionSchema = z.object({
 
 export const pushResponseSchema = z.object({ rejections: z.array(rejectionSchema) });
 
-export const pullRequestSchema = z.object({ cursor: z.coerce.number().int().nonnegative() });
-
 /** `before` and `after` are the rows that the server observed. */
 const sequencedChangeSchema = z.object({ sequence: z.int().positive(), change: changeSchema });
 
@@ -33,6 +37,7 @@ export const pullResponseSchema = z.object({
   lastSequence: z.int().nonnegative(),
 });
 
+export type SyncCursor = z.infer<typeof syncCursorSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;

@@ -42,6 +42,7 @@ CREATE TABLE `open_batches` (
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` integer NOT NULL,
+	`cursor_change_id` text,
 	`has_completed_first_pull` integer NOT NULL
 );
 --> statement-breakpoint

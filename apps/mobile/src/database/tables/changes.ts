@@ -46,6 +46,7 @@ export const syncState = sqliteTable('sync_state', {
   id: integer().primaryKey(),
   /** The sequence of the last pulled change. */
   cursor: integer().notNull(),
+  cursorChangeId: text(),
   hasCompletedFirstPull: integer({ mode: 'boolean' }).notNull(),
 });
 

@@ -38,7 +38,7 @@ test('syncs the log before it sends a message', async () => {
 
   await screen.findByText('Here you go.');
   expect(server.requests.slice(0, 2)).toMatchObject([
-    { endpoint: 'GET /api/changes?cursor=2' },
+    { endpoint: expect.stringContaining('GET /api/changes') },
     { endpoint: 'POST /api/coach/messages' },
   ]);
 });

@@ -1,11 +1,12 @@
 import { zValidator } from '@hono/zod-validator';
-import { pullRequestSchema, pushRequestSchema } from '@workout-meal-log/domain/api';
+import { pushRequestSchema, syncCursorSchema } from '@workout-meal-log/domain/api';
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 
 import { rejectInvalidRequest } from '../../http/validation';
 import type { ServerServices } from '../../services/ServerServices';
 import type { SessionEnvironment } from '../auth';
+import { assertCursorIsCurrent } from './assertCursorIsCurrent';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 
@@ -14,16 +15,18 @@ export function createSyncRoutes(services: ServerServices): Hono<SessionEnvironm
 
   routes.post('/', zValidator('json', pushRequestSchema, rejectInvalidRequest), async (context) => {
     const request = context.req.valid('json');
+    await assertCursorIsCurrent(services.database, context.var.userId, request);
     return context.json(await pushChanges(services, context.var.userId, request));
   });
 
   routes.get(
     '/',
     compress(),
-    zValidator('query', pullRequestSchema, rejectInvalidRequest),
+    zValidator('query', syncCursorSchema, rejectInvalidRequest),
     async (context) => {
-      const { cursor } = context.req.valid('query');
-      return context.json(await pullChanges(services.database, context.var.userId, cursor));
+      const request = context.req.valid('query');
+      await assertCursorIsCurrent(services.database, context.var.userId, request);
+      return context.json(await pullChanges(services.database, context.var.userId, request.cursor));
     },
   );
 
