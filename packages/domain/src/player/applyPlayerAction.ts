@@ -100,6 +100,8 @@ export function applyPlayerAction(
   action: PlayerAction,
   nowMs: number,
 ): PlayerState {
-  const advancedState = advanceTimers(state, getTimerNowMs(state, nowMs));
-  return endObsoletePause(applyAction(advancedState, action, nowMs), nowMs);
+  // The system may deliver fixes late and in batches, so each is applied at its own time.
+  const actionMs = action.type === 'recordFix' ? Math.min(action.fix.timeMs, nowMs) : nowMs;
+  const advancedState = advanceTimers(state, getTimerNowMs(state, actionMs));
+  return endObsoletePause(applyAction(advancedState, action, actionMs), nowMs);
 }

@@ -7,8 +7,9 @@ import {
 } from '@workout-meal-log/test/builders/player';
 import { expect, test } from 'vitest';
 
+import { createSets } from '../plans';
 import type { PlayerAction } from './applyPlayerAction';
-import { getTotalDistance } from './tracking';
+import { getSetDistance, getTotalDistance } from './tracking';
 
 function startRun(steps = [buildRunStep(2)]) {
   return applyActions(buildPlayerState({ type: 'run', steps }), [0, { type: 'play' }]);
@@ -34,6 +35,28 @@ test('measures the next distance set from where the last one ended', () => {
   const state = applyActions(startRun(), moveTo(1, 0), moveTo(100, 401), moveTo(150, 700));
 
   expect(state.steps[0]?.sets[1]?.status).toBe('pending');
+});
+
+test('ends a distance set at the time of a fix that is delivered late', () => {
+  const state = applyActions(startRun(), moveTo(1, 0), [
+    160,
+    { type: 'recordFix', fix: buildFix(100, 401) },
+  ]);
+
+  expect(state.steps[0]?.sets[0]?.measured?.durationSec).toBe(100);
+});
+
+test('adds a late fix to the time set in which it was taken', () => {
+  const state = applyActions(
+    startRun([buildRunStep(2, { kind: 'time', sets: createSets(2, { durationSec: 60 }) })]),
+    moveTo(1, 0),
+    moveTo(30, 100),
+    [70, { type: 'tick' }],
+    [70, { type: 'recordFix', fix: buildFix(59, 200) }],
+  );
+
+  expect(state.steps[0]?.sets[0]?.measured?.distanceM).toBeCloseTo(200, 0);
+  expect(getSetDistance(state)).toBeCloseTo(0);
 });
 
 test('leaves out the distance that is covered during a pause', () => {

@@ -3,8 +3,9 @@ import { sumBy } from 'es-toolkit';
 import { MS_PER_SECOND } from '../dates';
 import { createRoutePoint, getRouteDistance, type RouteFix } from '../routes';
 import { isEnduranceType, type PlayerState } from './playerState';
-import { getCurrentEntry, listSetEntries } from './setOrder';
+import { findSetEntry, getCurrentEntry, listSetEntries } from './setOrder';
 import { completeSet } from './setProgress';
+import { updateSets } from './updateSteps';
 
 // Covers the window of the current pace at one fix a second.
 const RECENT_POINT_COUNT = 32;
@@ -38,6 +39,15 @@ function completeCoveredSet(state: PlayerState, nowMs: number): PlayerState {
   return isCovered ? completeSet(state, entry.set.id, nowMs) : state;
 }
 
+/** Moves `distanceM` from the running set to the timed set before it, in which it was covered. */
+function moveDistanceToLastSet(state: PlayerState, distanceM: number): PlayerState {
+  const nextState = { ...state, setStartDistanceM: state.setStartDistanceM + distanceM };
+  const set = findSetEntry(state, state.lastSetId)?.set;
+  if (!set?.measured) return nextState;
+  const measured = { ...set.measured, distanceM: (set.measured.distanceM ?? 0) + distanceM };
+  return updateSets(nextState, [set.id], { measured });
+}
+
 /** Adds at most one route point, and completes a distance set that it covers. */
 export function recordFix(state: PlayerState, fix: LocationFix, nowMs: number): PlayerState {
   if (state.pausedAtMs !== null || !isLocationNeeded(state)) return state;
@@ -51,5 +61,7 @@ export function recordFix(state: PlayerState, fix: LocationFix, nowMs: number): 
   if (!point) return state;
 
   const recentRoute = [...state.recentRoute, point].slice(-RECENT_POINT_COUNT);
-  return completeCoveredSet({ ...state, recentRoute, isRouteInterrupted: false }, nowMs);
+  const nextState = { ...state, recentRoute, isRouteInterrupted: false };
+  if (offsetSec > state.lastSetElapsedSec) return completeCoveredSet(nextState, nowMs);
+  return moveDistanceToLastSet(nextState, point.distanceM - getRouteDistance(state.recentRoute));
 }
