@@ -14,6 +14,11 @@ import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const customExercise = buildCustomExercise({ animationId: null });
+const longNameExercise = buildCustomExercise({
+  name: 'Half-kneeling single-arm landmine press',
+  animationId: 'overhead-press',
+  primaryMuscles: ['shoulders', 'triceps', 'obliques', 'chest'],
+});
 
 async function enterCustomExercise(page: Page, name: string) {
   await openExercisePicker(page);
@@ -73,6 +78,12 @@ export const scenarios: ScreenshotScenario[] = [
     },
   },
   {
+    name: 'exercise-guide.long-names',
+    account: 'empty',
+    drafts: [draftCreate('customExercise', longNameExercise)],
+    prepare: (page) => openGuide(page, longNameExercise.name),
+  },
+  {
     name: 'exercise-guide.no-animation',
     account: 'empty',
     drafts: [
@@ -115,6 +126,15 @@ export const scenarios: ScreenshotScenario[] = [
       await pressButton(page, /Back squat/);
       await page.getByRole('checkbox', { name: 'Glutes', exact: true }).click();
       await waitForThumbnails(page);
+    },
+  },
+  {
+    name: 'custom-exercise.edit',
+    account: 'empty',
+    drafts: [draftCreate('customExercise', longNameExercise)],
+    async prepare(page) {
+      await openExercise(page, longNameExercise.name);
+      await pressButton(page, 'Edit exercise');
     },
   },
   {

@@ -19,19 +19,20 @@ export function describeWorkoutTotal(
   return setCount > 0 ? formatter.formatCount(setCount, 'set') : undefined;
 }
 
-/** `52 min · 15 sets`, `25:40 · 5:08 /km` for a run, or `1 h 10 min · 32 km`. */
+/** `52 min · 15 sets`, `5 km · 5:08 /km` for a run, or `1 h 10 min · 32 km`. */
 export function describeWorkout(
   { type, durationSec, distanceM, sets }: Workout,
   formatter: QuantityFormatter,
 ): string {
   const paceSecPerKm = computePace(durationSec, distanceM);
-  if (type === 'run' && paceSecPerKm !== null) {
-    return `${formatter.formatStopwatch(durationSec)} · ${formatter.formatPace(paceSecPerKm)}`;
+  if (type === 'run' && distanceM && paceSecPerKm !== null) {
+    return `${formatter.formatDistance(distanceM)} · ${formatter.formatPace(paceSecPerKm)}`;
   }
 
   const duration = formatter.formatDuration(durationSec);
   if (distanceM) return `${duration} · ${formatter.formatDistance(distanceM)}`;
 
   const setCount = sets.filter(isWorkingSet).length;
-  return setCount > 0 ? `${duration} · ${formatter.formatCount(setCount, 'set')}` : duration;
+  const setNoun = type === 'yoga' || type === 'hold' ? 'hold' : 'set';
+  return setCount > 0 ? `${duration} · ${formatter.formatCount(setCount, setNoun)}` : duration;
 }

@@ -12,7 +12,7 @@ import { ListScreen } from '../../../components/screen/ListScreen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
 import { spacing } from '../../../theme/tokens';
-import { type Suggestions } from '../useSuggestions';
+import type { Suggestions } from '../useSuggestions';
 import { ExerciseFilterBar } from './ExerciseFilterBar';
 import { type ExerciseItem, listExerciseItems } from './exerciseItems';
 

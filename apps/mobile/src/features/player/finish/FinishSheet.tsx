@@ -24,7 +24,7 @@ import { WorkoutNotesField } from '../screen/WorkoutNotesField';
 import type { FinishOptions } from '../store/endWorkout';
 import { FinishMessage } from './FinishMessage';
 import { RoutineUpdateField } from './RoutineUpdateField';
-import { type ChangedRoutine } from './useChangedRoutine';
+import type { ChangedRoutine } from './useChangedRoutine';
 
 interface FinishSheetProps {
   state: PlayerState;

@@ -14,7 +14,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
+import { FinishButton } from '../finish/FinishButton';
 import { useCompleteSet } from '../hooks/useCompleteSet';
 import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 import { NextStepRow } from './NextStepRow';
@@ -52,6 +53,18 @@ export function PlayerControls({ state }: { state: PlayerState }): ReactNode {
   const completeSet = useCompleteSet();
   const mainAction = useMainAction(state, entry);
   const skipType = state.timer?.phase === 'rest' ? 'skipRest' : 'skipSet';
+
+  // A run or a ride keeps recording after its last step.
+  if (!entry && state.steps.length > 0) {
+    return (
+      <Row gap="sm">
+        <Button variant="secondary" label={mainAction.label} onPress={mainAction.onPress} />
+        <Column flex={1}>
+          <FinishButton state={state} placement="footer" />
+        </Column>
+      </Row>
+    );
+  }
 
   return (
     <>

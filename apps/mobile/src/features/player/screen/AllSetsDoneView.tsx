@@ -12,6 +12,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { WorkoutNotesField } from './WorkoutNotesField';
 
 export function AllSetsDoneView({ state }: { state: PlayerState }): ReactNode {
+  const setNoun = state.type === 'yoga' ? 'poses' : 'sets';
   return (
     <Screen
       header={<PlayerHeader state={state} />}
@@ -25,7 +26,7 @@ export function AllSetsDoneView({ state }: { state: PlayerState }): ReactNode {
       <EmptyState
         icon={Check}
         tone="training"
-        title={countSets(state, 'skipped') === 0 ? 'All sets done' : 'No sets left'}
+        title={countSets(state, 'skipped') === 0 ? `All ${setNoun} done` : `No ${setNoun} left`}
         message="Finish to save this workout, or add another exercise."
       />
       <StepList state={state} />

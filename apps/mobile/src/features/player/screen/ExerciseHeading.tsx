@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { joinDetails } from '../../../formatting/joinDetails';
+import { NO_BREAK_SPACE } from '../../../formatting/quantityFormatter';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { describeSetPosition, getStepExercise } from '../describeEntry';
@@ -33,7 +34,7 @@ function describePosition(state: PlayerState, entry: SetEntry): string {
   );
   return joinDetails([
     isInSuperset ? 'Superset' : `${stepNoun} ${steps.indexOf(entry.step) + 1} of ${steps.length}`,
-    entry.step.sets.length > 1 && describeSetPosition(entry),
+    entry.step.sets.length > 1 && describeSetPosition(entry).replaceAll(' ', NO_BREAK_SPACE),
   ]);
 }
 
@@ -41,24 +42,24 @@ export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps
   const exercise = getStepExercise(entry.step, useExercises());
   return (
     <Column gap="xs" style={styles.heading}>
-      <Row gap="sm">
-        <AdaptiveRow flex={1} gap="sm" stackedAlign="flex-start">
-          <Column flex={1}>
-            <Text
-              role="heading"
-              variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
-              numberOfLines={2}
-            >
-              {exercise.name}
-            </Text>
-            <Text variant="footnote" color="textSecondary">
-              {describePosition(state, entry)}
-            </Text>
-          </Column>
+      <AdaptiveRow gap="sm">
+        <Column flex={1}>
+          <Text
+            role="heading"
+            variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+            numberOfLines={2}
+          >
+            {exercise.name}
+          </Text>
+          <Text variant="footnote" color="textSecondary">
+            {describePosition(state, entry)}
+          </Text>
+        </Column>
+        <Row gap="sm" justify="space-between">
           {trailing}
-        </AdaptiveRow>
-        <OverviewButton />
-      </Row>
+          <OverviewButton />
+        </Row>
+      </AdaptiveRow>
       {entry.step.notes !== '' && (
         <Text variant="footnote" numberOfLines={2}>
           {entry.step.notes}

@@ -158,12 +158,19 @@ describe('discardWorkout', () => {
     expect(readAllRows(log, 'plannedWorkout')).toMatchObject([{ status: 'discarded' }]);
   });
 
-  test('keeps neither a workout nor its route', () => {
+  test('logs no workout', () => {
     const log = recordRun();
 
     discardWorkout(log);
 
     expect(readAllRows(log, 'workout')).toEqual([]);
+  });
+
+  test('deletes the recorded route', () => {
+    const log = recordRun();
+
+    discardWorkout(log);
+
     expect(readActiveRoute(log.database)).toEqual([]);
   });
 });

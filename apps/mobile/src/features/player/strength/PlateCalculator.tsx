@@ -12,6 +12,7 @@ import { useProfile } from '../../../account/useProfile';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/form/Chip';
 import { IconButton } from '../../../components/IconButton';
+import { CompactText } from '../../../components/largeText';
 import { Metric } from '../../../components/Metric';
 import { ModalSheet } from '../../../components/sheet/ModalSheet';
 import { Column, Row } from '../../../components/Stack';
@@ -58,15 +59,17 @@ function PlateCalculator({ set, onClose }: { set: PlayerSet; onClose: () => void
           Bar
         </Text>
         <Row role="radiogroup" aria-label="Bar" gap="sm">
-          {barWeights.map((weight) => (
-            <Chip
-              key={weight}
-              label={weight === 0 ? 'None' : formatWeight(toStoredValue(weight, units.weight))}
-              isSelected={weight === barWeight}
-              onPress={() => setBarWeight(weight)}
-              style={styles.chip}
-            />
-          ))}
+          <CompactText>
+            {barWeights.map((weight) => (
+              <Chip
+                key={weight}
+                label={weight === 0 ? 'None' : formatWeight(toStoredValue(weight, units.weight))}
+                isSelected={weight === barWeight}
+                onPress={() => setBarWeight(weight)}
+                style={styles.chip}
+              />
+            ))}
+          </CompactText>
         </Row>
       </Column>
     </ModalSheet>

@@ -65,6 +65,7 @@ export function SetRow({ entry, columns, isCurrent, ...props }: SetRowProps): Re
         variant={props.isRpeVisible ? 'footnote' : 'body'}
         color="textSecondary"
         numberOfLines={1}
+        adjustsFontSizeToFit
 
         style={styles.previous}
       >

@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../../components/largeText';
 import { Screen } from '../../../components/screen/Screen';
 import { useScrollIntoView } from '../../../components/screen/useScrollIntoView';
 import { Column } from '../../../components/Stack';
@@ -26,12 +27,15 @@ const MIN_ANIMATION_HEIGHT = 136;
 const MAX_ANIMATION_HEIGHT = 268;
 // The system bars, header, heading, tools and footer, at the default text size.
 const FIXED_CONTENT_HEIGHT = 432;
+// The part of that height that grows with the text.
+const FIXED_TEXT_HEIGHT = 150;
 const REST_PANEL_EXTRA_HEIGHT = 84;
 const SHORTCUT_HEIGHT = size.minTouchTarget + spacing.md;
 
 /** The animation takes the height that the sets leave free. */
 function useAnimationHeight(setCount: number, extraHeight: number): number {
-  const usedHeight = FIXED_CONTENT_HEIGHT + setCount * size.setRow + extraHeight;
+  const textGrowthHeight = FIXED_TEXT_HEIGHT * (useFontScale() - 1);
+  const usedHeight = FIXED_CONTENT_HEIGHT + textGrowthHeight + setCount * size.setRow + extraHeight;
   const freeHeight = useWindowDimensions().height - usedHeight;
   return clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT);
 }

@@ -2,8 +2,7 @@ import type { NewRecord } from '@workout-meal-log/domain/records';
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import type { ReactNode } from 'react';
 
-import { useLogQuery } from '../../../account/useLogQuery';
-import { readNewRecords, RECORD_DEPENDENCIES } from '../../records';
+import { useNewRecords } from '../../progress';
 import { ExerciseResults } from './ExerciseResults';
 import { FurtherRecords } from './FurtherRecords';
 import { RouteCard } from './RouteCard';
@@ -16,11 +15,7 @@ function canLeadSummary({ metric, workoutType }: NewRecord): boolean {
 }
 
 export function WorkoutResults({ workout }: { workout: Workout }): ReactNode {
-  const records = useLogQuery({
-    key: ['summaryRecords', workout.id],
-    dependsOn: RECORD_DEPENDENCIES,
-    read: (database) => readNewRecords(database, workout.id),
-  });
+  const records = useNewRecords(workout.id);
   const mainRecord = records.find(canLeadSummary);
   const listsExercises = workout.distanceM === null;
   // The row of an exercise has its own trophy.

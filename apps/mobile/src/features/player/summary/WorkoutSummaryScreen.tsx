@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useRow } from '../../../account/useLogQuery';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { DeletedScreen } from '../../../components/screen/DeletedScreen';
 import { Screen } from '../../../components/screen/Screen';
 import { useCloseScreen } from '../../../components/screen/useCloseScreen';
 import { Column, Row } from '../../../components/Stack';
@@ -18,18 +18,7 @@ export function WorkoutSummaryScreen({
   const closeScreen = useCloseScreen();
   const workout = useRow('workout', workoutId);
 
-  const doneButton = <Button label="Done" onPress={closeScreen} />;
-
-  if (!workout) {
-    return (
-      <Screen footer={doneButton}>
-        <EmptyState
-          title="This workout was deleted"
-          message="You can restore it from the activity log."
-        />
-      </Screen>
-    );
-  }
+  if (!workout) return <DeletedScreen title="This workout was deleted" />;
 
   return (
     <Screen
@@ -42,7 +31,9 @@ export function WorkoutSummaryScreen({
               navigation.dispatch(StackActions.replace('WorkoutDetail', { workoutId }))
             }
           />
-          <Column flex={1}>{doneButton}</Column>
+          <Column flex={1}>
+            <Button label="Done" onPress={closeScreen} />
+          </Column>
         </Row>
       }
     >
