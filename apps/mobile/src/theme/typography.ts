@@ -7,8 +7,6 @@ import type { TextStyle } from 'react-native';
 /** Each weight is its own family, so styles select a weight with fontFamily, never fontWeight. */
 export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
-export const maxFontSizeMultiplier = { numeric: 1.2, text: 2 };
-
 export const typography = {
   timer: {
     fontFamily: 'Inter_600SemiBold',
