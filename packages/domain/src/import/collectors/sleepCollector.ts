@@ -60,7 +60,7 @@ function sumMinutes(sleeps: Sleep[], key: keyof SleepDurations): number {
   return Math.round(boundedSec / SECONDS_PER_MINUTE);
 }
 
-function createNight(date: LocalDate, sleeps: Sleep[], sourceName: string): SleepNight {
+function createNight(date: LocalDate, sleeps: Sleep[], sourceName: string | null): SleepNight {
   return {
     id: deriveSleepNightId(date, 'import'),
     date,
@@ -78,7 +78,7 @@ function createNight(date: LocalDate, sleeps: Sleep[], sourceName: string): Slee
 
 /** Collects a file that has one row per sleep into one night per wake date. */
 export function createSleepCollector(context: CollectorContext): Collector {
-  const sourceName = context.preset?.name ?? 'Imported file';
+  const sourceName = context.preset?.name ?? null;
   const sleepsByDate = new Map<LocalDate, Sleep[]>();
 
   function addRow(row: RowReader): RowOutcome {
