@@ -5,6 +5,7 @@ import { type ApiClient, ApiError } from '../api/createApiClient';
 import { rollBackInterruptedBatches } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import type { CoreServices } from '../services/CoreServices';
+import { serializeRuns } from '../services/serializeRuns';
 import { exchangeChanges } from './exchangeChanges';
 
 // Leaves time for the request, so that a write on the server shows within 10 s.
@@ -39,8 +40,7 @@ export function createSyncScheduler(
     pullProgress: null,
     lastSyncedAt: null,
   }));
-  let runningAttempt = Promise.resolve();
-  let queuedAttempt: Promise<void> | null = null;
+  const requestSync = serializeRuns(runAttempt);
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
@@ -67,7 +67,6 @@ export function createSyncScheduler(
   }
 
   async function runAttempt(): Promise<void> {
-    queuedAttempt = null;
     clearTimeout(pollTimer);
     if (isStopped) return;
     if (!networkStatus.isOnline()) {
@@ -79,13 +78,6 @@ export function createSyncScheduler(
     scheduleNextPoll();
   }
 
-  // Attempts never overlap, and all requests that arrive during one share the next.
-  function requestSync(): Promise<void> {
-    queuedAttempt ??= runningAttempt.then(runAttempt);
-    runningAttempt = queuedAttempt;
-    return queuedAttempt;
-  }
-
   const unsubscribeFromNetwork = networkStatus.subscribe(() => void requestSync());
   const unsubscribeFromLifecycle = appLifecycle.subscribe(() => void requestSync());
 
@@ -94,7 +86,8 @@ export function createSyncScheduler(
     clearTimeout(pollTimer);
     unsubscribeFromNetwork();
     unsubscribeFromLifecycle();
-    await runningAttempt;
+    // This attempt does nothing, and resolves after the running one.
+    await requestSync();
   }
 
   return { status, requestSync, stop: stopScheduler };

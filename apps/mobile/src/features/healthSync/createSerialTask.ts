@@ -1,3 +1,4 @@
+import { serializeRuns } from '../../services/serializeRuns';
 import { SyncInterruptedError } from './syncRun';
 
 // Long enough for part of Health Connect's read quota to return.
@@ -21,12 +22,10 @@ export function createSerialTask({
   onFailureChange,
   reportError,
 }: SerialTaskOptions): SerialTask {
-  let lastRun = Promise.resolve();
-  let isQueued = false;
+  const requestRun = serializeRuns(startRun);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function startRun(): Promise<void> {
-    isQueued = false;
     clearTimeout(retryTimer);
     onFailureChange(false);
     try {
@@ -37,12 +36,6 @@ export function createSerialTask({
       onFailureChange(true);
       retryTimer = setTimeout(() => void requestRun(), RETRY_DELAY_MS);
     }
-  }
-
-  function requestRun(): Promise<void> {
-    if (!isQueued) lastRun = lastRun.then(startRun);
-    isQueued = true;
-    return lastRun;
   }
 
   return { request: requestRun, cancelRetry: () => clearTimeout(retryTimer) };
