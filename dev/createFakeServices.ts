@@ -24,7 +24,7 @@ export function createFakeServices(
     ...createFakeUiServices(core, locale),
     ...createFakeFoodServices(core, openFoodCatalog),
     ...createFakePlayerServices(core),
-    ...createFakeMapServices(core),
+    ...createFakeMapServices(),
     ...createFakePurchaseServices(core),
     ...createFakePhotoServices(core),
     ...createFakeHealthServices(core),

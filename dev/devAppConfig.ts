@@ -1,5 +1,7 @@
 import type { AppConfig } from '@workout-meal-log/mobile/src/services/CoreServices';
 
+export const DEV_BUNDLE_ID = 'com.example.workoutmeallog';
+
 export function createDevAppConfig(apiUrl: string): AppConfig {
   return {
     apiUrl,

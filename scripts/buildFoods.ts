@@ -8,10 +8,12 @@ import {
   findReleaseError,
 } from '@workout-meal-log/food-catalog/builder';
 
+import { runCommand } from './runCommand';
+
 const RELEASE_INSTRUCTIONS = `Unzip the full CSV download from https://fdc.nal.usda.gov/download-datasets, then run:
   FOOD_DATA_DIRECTORY=<directory> npm run build:foods`;
 
-async function runCommand(): Promise<void> {
+async function main(): Promise<void> {
   const { values: flags } = parseArgs({
     options: { 'if-missing': { type: 'boolean' }, 'check-release': { type: 'boolean' } },
   });
@@ -27,9 +29,4 @@ async function runCommand(): Promise<void> {
   });
 }
 
-try {
-  await runCommand();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+await runCommand(main);

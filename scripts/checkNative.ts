@@ -4,6 +4,7 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSy
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { DEV_BUNDLE_ID } from '@workout-meal-log/dev/devAppConfig';
 import { runExpo } from '@workout-meal-log/dev/expo';
 import { z } from 'zod';
 
@@ -22,7 +23,7 @@ const PLATFORM_ONLY_SOURCES = [
 ];
 
 const BUILD_ENVIRONMENT = {
-  APP_BUNDLE_ID: 'com.example.workoutmeallog',
+  APP_BUNDLE_ID: DEV_BUNDLE_ID,
   APP_API_URL: 'https://api.example.com',
   APP_TERMS_URL: 'https://example.com/terms',
   APP_PRIVACY_POLICY_URL: 'https://example.com/privacy',

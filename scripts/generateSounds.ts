@@ -1,4 +1,4 @@
-// Usage: npx tsx scripts/generateSounds.ts
+// Usage: npm run generate:sounds
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 

@@ -22,6 +22,8 @@ import {
 import { compact, kebabCase, partition, round, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { runCommand } from './runCommand';
+
 const USAGE = 'Usage: preview:import -- FILE [--weight-unit kg|lb] [--distance-unit km|mi]';
 const UNKNOWN_FORMAT_MESSAGE = 'This is not a known export, so map its columns in the app.';
 const QUESTION_IDS = importAnswersSchema.keyof().options;
@@ -133,9 +135,4 @@ function main(): void {
   printTotals(file.formatName, preview);
 }
 
-try {
-  main();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+await runCommand(main);

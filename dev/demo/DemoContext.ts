@@ -2,6 +2,7 @@ import type { Actor, ChangeDraft } from '@workout-meal-log/domain/changes';
 import {
   addDays,
   type Instant,
+  instantSchema,
   listDates,
   type LocalDate,
   type LocalTime,
@@ -11,14 +12,15 @@ import {
 } from '@workout-meal-log/domain/dates';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
+import { z } from 'zod';
 
-const HISTORY_DAY_COUNT = 182;
+// 26 weeks and today.
+const DEMO_DAY_COUNT = 183;
 const RANDOM_SEED = 7;
 
-export interface DemoClock {
-  now: Instant;
-  timeZone: string;
-}
+export const demoClockSchema = z.object({ now: instantSchema, timeZone: z.string() });
+
+export type DemoClock = z.infer<typeof demoClockSchema>;
 
 /** One commit of the demo history. It is left out when `createdAt` is after `now`. */
 export interface DemoBatch {
@@ -38,9 +40,12 @@ export interface DemoContext extends DemoClock {
   getInstantNear: (date: LocalDate, time: LocalTime, jitterMin: number) => Instant;
 }
 
-export function createDemoContext({ now, timeZone }: DemoClock): DemoContext {
+export function createDemoContext(
+  { now, timeZone }: DemoClock,
+  dayCount = DEMO_DAY_COUNT,
+): DemoContext {
   const today = toLocalDateTime(now, timeZone).date;
-  const firstDate = addDays(today, -HISTORY_DAY_COUNT);
+  const firstDate = addDays(today, 1 - dayCount);
   const generator = mersenne(RANDOM_SEED);
   return {
     now,

@@ -8,7 +8,7 @@ import { useColors } from '@workout-meal-log/mobile/src/theme/useColors';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SAMPLE_BARCODES } from '../fakeFoodLookup';
+import { SAMPLE_BARCODES } from './fakeFoodLookup';
 
 // The alternating bars and spaces of the yogurt's UPC-A symbol, in modules.
 const BAR_WIDTHS = Array.from(

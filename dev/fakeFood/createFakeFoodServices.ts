@@ -3,8 +3,8 @@ import type { FoodServices } from '@workout-meal-log/mobile/src/services/FoodSer
 
 import type { FakeCoreServices } from '../createFakeCoreServices';
 import { requestPermission } from '../fakeDevice';
-import { createFakeFoodLookup } from '../fakeFoodLookup';
 import { FakeBarcodeView } from './FakeBarcodeView';
+import { createFakeFoodLookup } from './fakeFoodLookup';
 
 /** The catalog is the real file, which each host opens with its own SQLite driver. */
 export function createFakeFoodServices(

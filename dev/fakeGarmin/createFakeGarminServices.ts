@@ -1,6 +1,7 @@
-import { sessionSchema } from '@workout-meal-log/domain/api';
 import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
+import { readStoredSession } from '@workout-meal-log/mobile/src/runtime/storedSession';
 import type { GarminServices } from '@workout-meal-log/mobile/src/services/GarminServices';
+import { invariant } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { FakeCoreServices } from '../createFakeCoreServices';
@@ -9,9 +10,10 @@ import type { FakeCoreServices } from '../createFakeCoreServices';
 export function createFakeGarminServices(core: FakeCoreServices): GarminServices {
   return {
     async openAuthSession(url, returnUrl) {
-      const { userId } = sessionSchema.parse(JSON.parse(String(await core.tokenStore.read())));
+      const session = await readStoredSession(core.tokenStore);
+      invariant(session, 'openAuthSession requires a stored session');
       const callbackUrl = await createApiClient(core).request(
-        `POST /dev/garmin-accounts/${userId}/approvals`,
+        `POST /dev/garmin-accounts/${session.userId}/approvals`,
         z.url(),
         url,
       );

@@ -1,5 +1,4 @@
 import { TIERS } from '@workout-meal-log/domain/api';
-import { instantSchema } from '@workout-meal-log/domain/dates';
 import { createServer } from '@workout-meal-log/server/src/createServer';
 import {
   createAuth,
@@ -10,6 +9,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { z } from 'zod';
 
+import { demoClockSchema } from '../demo/DemoContext';
 import { seedDemoHistory } from '../demo/seedDemoHistory';
 import { createGarminDevRoutes } from '../fakeGarmin/server/createGarminDevRoutes';
 import type { DevServices } from './createDevServices';
@@ -19,7 +19,7 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const sessionRequestSchema = z.object({
   email: z.email(),
   /** Seeds an empty account with history up to this time. */
-  demo: z.object({ now: instantSchema, timeZone: z.string() }).optional(),
+  demo: demoClockSchema.optional(),
 });
 
 export type DevSessionRequest = z.infer<typeof sessionRequestSchema>;

@@ -5,18 +5,19 @@ import type {
   ServerServices,
 } from '@workout-meal-log/server/src/services/ServerServices';
 
-import { createFakeEntitlements, type FakeEntitlements } from '../fakeEntitlements';
+import { DEV_BUNDLE_ID } from '../devAppConfig';
 import { type FakeGarmin, startFakeGarmin } from '../fakeGarmin/server/startFakeGarmin';
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeCoachServices } from './createFakeCoachServices';
 import { createFakeStoreServices } from './createFakeStoreServices';
 import { createFakeAppleIssuer, type FakeAppleIssuer } from './fakeAppleIssuer';
+import { createFakeEntitlements, type FakeEntitlements } from './fakeEntitlements';
 import { createFakeMailer, type SentCode } from './fakeMailer';
 
 export const DEV_SERVER_CONFIG: ServerConfig = {
   publicUrl: 'http://localhost',
   authSecret: 'development-secret-5f1c9b7e3a0d48c6b2e7',
-  appleBundleId: 'com.example.workoutmeallog',
+  appleBundleId: DEV_BUNDLE_ID,
   trustedProxyCount: 0,
 };
 

@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import { APPLE_ISSUER } from '@workout-meal-log/server/src/features/auth/appleIdentity';
 import { generateKeyPair, type JWTPayload, type JWTVerifyGetKey, SignJWT } from 'jose';
 
@@ -15,7 +16,7 @@ export async function createFakeAppleIssuer(bundleId: string): Promise<FakeApple
   return {
     keys: () => publicKey,
     signIdentityToken(claims) {
-      const exp = Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SEC;
+      const exp = Math.floor(Date.now() / MS_PER_SECOND) + TOKEN_LIFETIME_SEC;
       return new SignJWT({ iss: APPLE_ISSUER, aud: bundleId, exp, ...claims })
         .setProtectedHeader({ alg: 'RS256' })
         .sign(privateKey);

@@ -1,12 +1,12 @@
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { draftTodaysPlan, readDeviceState } from '../support/browser/player';
 import { buildWatchDevice } from '../support/browser/watch';
+import { pushDrafts } from '../support/testUser';
 
 const planDraft = draftTodaysPlan({ steps: [buildLiftStep(3)] });
 
@@ -17,7 +17,7 @@ async function discardWorkout(page: Page) {
 }
 
 test('discarding a workout in progress saves no workout', async ({ user, openApp }) => {
-  await user.pushChanges([buildChange(planDraft)]);
+  await pushDrafts(user, [planDraft]);
   const page = await openApp({ session: user.session });
   await pressButton(page, 'Start');
   await pressButton(page, 'Complete set');
@@ -34,7 +34,7 @@ test('discarding a workout in progress ends the watch session without saving it'
   user,
   openApp,
 }) => {
-  await user.pushChanges([buildChange(planDraft)]);
+  await pushDrafts(user, [planDraft]);
   const page = await openApp({ session: user.session, device: buildWatchDevice('inRange') });
   await pressButton(page, 'Start');
   await expectVisible(page.getByLabel(/^Heart rate/));

@@ -1,20 +1,20 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { buildSet, buildWorkout } from '../builders/workouts';
 import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { draftTodaysPlan } from '../support/browser/player';
+import { pushDrafts } from '../support/testUser';
 
 test('finishing with 82.5 kg after a best of 80 kg celebrates a record', async ({
   user,
   openApp,
 }) => {
-  await user.pushChanges([
-    buildChange(draftCreate('workout', buildWorkout({ sets: [buildSet({ weightKg: 80 })] }))),
-    buildChange(draftTodaysPlan({ steps: [buildLiftStep(1)] })),
+  await pushDrafts(user, [
+    draftCreate('workout', buildWorkout({ sets: [buildSet({ weightKg: 80 })] })),
+    draftTodaysPlan({ steps: [buildLiftStep(1)] }),
   ]);
   const page = await openApp({
     session: user.session,

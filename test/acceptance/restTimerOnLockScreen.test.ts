@@ -1,17 +1,15 @@
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { draftTodaysPlan } from '../support/browser/player';
+import { pushDrafts } from '../support/testUser';
 
 const WORKBENCH_VIEWPORT = { width: 1100, height: 900 };
 
 test('completing a set runs the rest timer', async ({ user, openApp }) => {
-  await user.pushChanges([
-    buildChange(draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })),
-  ]);
+  await pushDrafts(user, [draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })]);
   const page = await openApp({ session: user.session });
 
   await pressButton(page, 'Start');
@@ -21,9 +19,7 @@ test('completing a set runs the rest timer', async ({ user, openApp }) => {
 });
 
 test('the lock screen counts the rest down', async ({ user, openApp }) => {
-  await user.pushChanges([
-    buildChange(draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })),
-  ]);
+  await pushDrafts(user, [draftTodaysPlan({ steps: [buildLiftStep(3, { restSec: 120 })] })]);
   const workbench = await openApp({
     session: user.session,
     context: { viewport: WORKBENCH_VIEWPORT },

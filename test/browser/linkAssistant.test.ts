@@ -1,4 +1,4 @@
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import { Hono } from 'hono';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
@@ -25,10 +25,10 @@ function createAssistantSite(): Hono {
 
 const test = browserTest.extend<{ client: RegisteredClient; consentPage: Page }>({
   client: async ({ apiUrl }, provide) => {
-    const site = await startHttpServer(createAssistantSite(), { host: '127.0.0.1', port: 0 });
-    const redirectUri = `http://127.0.0.1:${site.port}/callback`;
+    const site = await startLoopbackServer(createAssistantSite());
+    const redirectUri = `${site.url}/callback`;
     await provide(await registerClient(apiUrl, { name: 'Desk assistant', redirectUri }));
-    await site.close();
+    await site.stop();
   },
   consentPage: async ({ browser, client, user }, provide) => {
     await grantTier(user, 'connect');

@@ -1,13 +1,13 @@
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { draftTodaysPlan } from '../support/browser/player';
+import { pushDrafts } from '../support/testUser';
 
 test('a workout resumes at its edited set after the process ends', async ({ user, openApp }) => {
-  await user.pushChanges([buildChange(draftTodaysPlan({ steps: [buildLiftStep(5)] }))]);
+  await pushDrafts(user, [draftTodaysPlan({ steps: [buildLiftStep(5)] })]);
   const page = await openApp({ session: user.session });
   await pressButton(page, 'Start');
   for (const setNumber of [1, 2, 3]) await page.getByLabel(`Set ${setNumber} done`).click();

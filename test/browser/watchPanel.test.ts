@@ -1,13 +1,13 @@
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildLiftStep } from '../builders/player';
 import { test } from '../support/browser/browserTest';
 import { draftTodaysPlan } from '../support/browser/player';
 import { pressWatchButtons, WORKBENCH_VIEWPORT } from '../support/browser/watch';
+import { pushDrafts } from '../support/testUser';
 
 test('a workout done on the panel’s watch reaches the server', async ({ user, openApp }) => {
-  await user.pushChanges([buildChange(draftTodaysPlan({ steps: [buildLiftStep(1)] }))]);
+  await pushDrafts(user, [draftTodaysPlan({ steps: [buildLiftStep(1)] })]);
   const page = await openApp({ session: user.session, context: { viewport: WORKBENCH_VIEWPORT } });
 
   await pressWatchButtons(page, 'Pair and install', 'Start');

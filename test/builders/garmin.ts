@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import type { garminLinks } from '@workout-meal-log/server/src/database/tables/garmin';
 import type {
   GarminActivity,
@@ -7,7 +8,7 @@ import type {
 } from '@workout-meal-log/server/src/features/garmin/activities/garminActivity';
 import { range } from 'es-toolkit';
 
-const START_SEC = Date.parse('2026-06-10T06:00:00.000Z') / 1000;
+const START_SEC = Date.parse('2026-06-10T06:00:00.000Z') / MS_PER_SECOND;
 
 type GarminLinkRow = typeof garminLinks.$inferInsert;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import { createSets, type Step } from '@workout-meal-log/domain/plans';
 import {
   applyPlayerAction,
@@ -53,7 +54,7 @@ export function buildPlayerState(overrides: Partial<StartRequest> = {}): PlayerS
 }
 
 export function toTimeMs(offsetSec: number): number {
-  return START_MS + offsetSec * 1000;
+  return START_MS + offsetSec * MS_PER_SECOND;
 }
 
 /** A fix at `northM` metres north of the equator. */

@@ -4,11 +4,11 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { buildFoodEntry } from '../builders/food';
-import { pushDrafts } from '../support/coachTest';
 import { test } from '../support/serverTest';
 import { readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { readServerRows } from '../support/testServer';
+import { pushDrafts } from '../support/testUser';
 
 /** SQLite raises the limit to the file's present size, and answers SQLITE_FULL beyond it. */
 function fillDisk({ database }: Log): void {

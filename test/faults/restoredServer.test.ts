@@ -11,7 +11,7 @@ import { test } from '../support/serverTest';
 import { readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone, type TestPhone } from '../support/testPhone';
 import { readServerRows, type TestServer } from '../support/testServer';
-import type { TestUser } from '../support/testUser';
+import { pushDrafts, type TestUser } from '../support/testUser';
 
 const entry = buildFoodEntry();
 
@@ -46,7 +46,7 @@ test('uploads an edit again that the backup lacks', async ({ server, user }) => 
 test('pulls a meal that took the sequence of a lost change', async ({ server, user }) => {
   const phone = await startPhoneWithSyncedMeal(user);
   await restoreBackup(server, user, 0);
-  await user.pushChanges([buildChange(draftCreate('foodEntry', buildFoodEntry()))]);
+  await pushDrafts(user, [draftCreate('foodEntry', buildFoodEntry())]);
 
   await phone.synchronize();
 

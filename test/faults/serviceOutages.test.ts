@@ -12,9 +12,9 @@ import {
   sendCoachMessage,
   uploadPhoto,
 } from '../support/coachClient';
-import { pushDrafts, test } from '../support/coachTest';
+import { test } from '../support/coachTest';
 import { createSignInClient } from '../support/signInClient';
-import { createTestEmail } from '../support/testUser';
+import { createTestEmail, pushDrafts } from '../support/testUser';
 
 const CONNECTION_ERROR = new Error('ECONNREFUSED');
 const MODEL_ERROR = new CoachModelError('coachUnavailable', 'The model server is unreachable');

@@ -13,7 +13,7 @@ import { buildPlannedWorkout } from '../builders/plans';
 import { sendCoachMessage } from '../support/coachClient';
 import { createGarminUser, runGarminJobs } from '../support/garminUser';
 import type { TestServer } from '../support/testServer';
-import type { TestUser } from '../support/testUser';
+import { pushDrafts, type TestUser } from '../support/testUser';
 import { test } from '../support/twoInstancesTest';
 
 function buildMealChange() {
@@ -90,9 +90,7 @@ test('runs a job that the other instance queued', async ({ server, user }) => {
   await garmin.link();
   const date = addDays(toLocalDateTime(new Date().toISOString(), 'UTC').date, 1);
 
-  await user.pushChanges([
-    buildChange(draftCreate('plannedWorkout', buildPlannedWorkout({ date }))),
-  ]);
+  await pushDrafts(user, [draftCreate('plannedWorkout', buildPlannedWorkout({ date }))]);
 
   await expect.poll(garmin.listCalendar, { timeout: 60_000 }).toHaveLength(1);
 });

@@ -4,11 +4,10 @@ import { unzipSync } from 'fflate';
 import { z } from 'zod';
 
 import type { TestServer } from './testServer';
-import type { TestUser } from './testUser';
+import { fetchAsUser, type TestUser } from './testUser';
 
-export function requestExport({ apiUrl, session }: TestUser): Promise<Response> {
-  const headers = { Authorization: `Bearer ${session.token}` };
-  return fetch(`${apiUrl}/api/account/export`, { headers });
+export function requestExport(user: TestUser): Promise<Response> {
+  return fetchAsUser(user, '/api/account/export');
 }
 
 /** Returns the files of the user's export by name. */

@@ -8,7 +8,7 @@ import {
   sendMessageResponseSchema,
 } from '@workout-meal-log/domain/coach';
 
-import type { TestUser } from './testUser';
+import { fetchAsUser, type TestUser } from './testUser';
 
 export function sendCoachMessage(
   { api }: TestUser,
@@ -32,15 +32,13 @@ export function requestAdjustment({ api }: TestUser, workoutId: string) {
   return api.request('POST /api/coach/adjustments', adjustmentResponseSchema, { workoutId });
 }
 
-function requestPhoto({ apiUrl, session }: TestUser, photoId: string, options: RequestInit) {
-  const headers = { Authorization: `Bearer ${session.token}` };
-  return fetch(`${apiUrl}/api/photos/${photoId}`, { ...options, headers });
-}
-
 export function uploadPhoto(user: TestUser, photoId: string, image: Buffer) {
-  return requestPhoto(user, photoId, { method: 'PUT', body: new Uint8Array(image) });
+  return fetchAsUser(user, `/api/photos/${photoId}`, {
+    method: 'PUT',
+    body: new Uint8Array(image),
+  });
 }
 
 export function downloadPhoto(user: TestUser, photoId: string) {
-  return requestPhoto(user, photoId, { method: 'GET' });
+  return fetchAsUser(user, `/api/photos/${photoId}`);
 }

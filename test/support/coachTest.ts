@@ -1,16 +1,17 @@
 import { createFakeCoachServices } from '@workout-meal-log/dev/server/createFakeCoachServices';
-import type { ChangeDraft } from '@workout-meal-log/domain/changes';
 import type { CoachCard, CoachCardOf } from '@workout-meal-log/domain/coach';
 import { garminLinks } from '@workout-meal-log/server/src/database/tables/garmin';
 import type { CoachModel } from '@workout-meal-log/server/src/services/CoachModel';
-import { type Mock, test as baseTest, vi } from 'vitest';
+import { type Mock, vi } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { buildGarminLinkRow } from '../builders/garmin';
 import { draftOnboarding } from '../builders/profile';
 import { sendCoachMessage } from './coachClient';
-import { startTestServer, type TestServer } from './testServer';
-import { createTestUser, type TestUser } from './testUser';
+import { createServerTest } from './serverTest';
+import type { TestServer } from './testServer';
+import { createTestUser, pushDrafts, type TestUser } from './testUser';
+
+export { pushDrafts };
 
 /** Thursday 11 June at 05:30 in Berlin, and Wednesday 10 June at 20:30 in Los Angeles. */
 const NOW = '2026-06-11T03:30:00.000Z';
@@ -18,17 +19,12 @@ const NOW = '2026-06-11T03:30:00.000Z';
 const generateReply = vi.fn(createFakeCoachServices().coachModel.generateReply);
 
 interface CoachFixtures {
-  server: TestServer;
   /** The fake model. A test scripts other replies with `mockResolvedValueOnce`. */
   model: Mock<CoachModel['generateReply']>;
   /** Onboarded in Berlin, on the free tier. */
   user: TestUser;
   /** Another onboarded user, on the coach tier. */
   subscriber: TestUser;
-}
-
-export async function pushDrafts(user: TestUser, drafts: ChangeDraft[]): Promise<void> {
-  await user.pushChanges(drafts.map((draft) => buildChange(draft)));
 }
 
 export async function setGarminAiConsent(
@@ -60,15 +56,9 @@ export async function requestCard<Kind extends CoachCard['kind']>(
   return card;
 }
 
-export const test = baseTest.extend<CoachFixtures>({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({ coachModel: { generateReply }, getNow: () => NOW });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'file' },
-  ],
+const serverTest = createServerTest({ coachModel: { generateReply }, getNow: () => NOW });
+
+export const test = serverTest.extend<CoachFixtures>({
   model: [
     async ({}, provide) => {
       await provide(generateReply);

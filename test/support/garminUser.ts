@@ -15,29 +15,16 @@ import {
   type GarminLinkRequest,
   garminStatusSchema,
 } from '@workout-meal-log/domain/garmin';
-import { createGarminJobHandlers } from '@workout-meal-log/server/src/features/garmin';
-import { runDueJobs } from '@workout-meal-log/server/src/jobs/jobWorkers';
-import type { ServerServices } from '@workout-meal-log/server/src/services/ServerServices';
 
-import { buildChange } from '../builders/changes';
+import { runJobs } from './jobs';
 import type { TestServer } from './testServer';
-import type { TestUser } from './testUser';
+import { pushDrafts, type TestUser } from './testUser';
+
+export { retryJobs as retryGarminJobs, runJobs as runGarminJobs } from './jobs';
 
 const DEFAULT_CONSENTS: GarminConsents = { allowsSendingWorkouts: true, allowsAiAccess: false };
 
 export type GarminUser = ReturnType<typeof createGarminUser>;
-
-export function runGarminJobs(services: ServerServices): Promise<void> {
-  return runDueJobs(services, createGarminJobHandlers(services));
-}
-
-/** Runs the failed jobs without waiting for their backoff. */
-export async function retryGarminJobs(services: ServerServices): Promise<void> {
-  await services.database.execute(
-    "update pgboss.job set start_after = now() where state = 'retry'",
-  );
-  await runGarminJobs(services);
-}
 
 /** Pairs `user` with an account at the Garmin stand-in. The two are not linked yet. */
 export function createGarminUser(
@@ -74,24 +61,24 @@ export function createGarminUser(
     /** Links, runs the first sync and clears the account's request log. */
     async link() {
       await completeLink(await approveLink());
-      await runGarminJobs(services);
+      await runJobs(services);
       account.requests = [];
     },
     unlink: () => user.api.request('DELETE /api/garmin/link', garminStatusSchema),
     fetchLink: async () => (await user.api.request('GET /api/garmin', garminStatusSchema)).link,
     async setConsents(consents: Partial<GarminConsents>) {
       await user.api.request('PUT /api/garmin/consents', garminStatusSchema, consents);
-      await runGarminJobs(services);
+      await runJobs(services);
     },
     /** Pushes `drafts` as the user, and runs the jobs that they cause. */
     async pushDrafts(...drafts: ChangeDraft[]) {
-      await user.pushChanges(drafts.map((draft) => buildChange(draft)));
-      await runGarminJobs(services);
+      await pushDrafts(user, drafts);
+      await runJobs(services);
     },
     /** Sends one record for the account under `key`, and runs the jobs that it causes. */
     async deliverWebhook(key: string, record: object = {}) {
       await sendWebhook(server.url, { [key]: [{ ...record, userId: accountId }] });
-      await runGarminJobs(services);
+      await runJobs(services);
     },
     listCalendar: () => listCalendarEntries(account).map(({ date, name }) => `${date} ${name}`),
   };

@@ -1,4 +1,4 @@
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import type { ModelReply } from '@workout-meal-log/server/src/services/CoachModel';
 import { Hono } from 'hono';
 
@@ -50,6 +50,6 @@ export async function startModelServer(
     requests.push({ authorization: request.header('Authorization'), body });
     return createResponse(body, request.raw.signal);
   });
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  return { baseUrl: `http://127.0.0.1:${port}/v1`, requests, close };
+  const { url, stop } = await startLoopbackServer(app);
+  return { baseUrl: `${url}/v1`, requests, close: stop };
 }

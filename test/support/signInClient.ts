@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { postJson } from '@workout-meal-log/dev/server/postJson';
 import { appleNonceResponseSchema } from '@workout-meal-log/domain/api';
 import { invariant } from 'es-toolkit';
 
@@ -14,10 +15,8 @@ export function createClientAddress(): string {
 /** Calls the sign-in routes as a client whose own address is counted by the rate limits. */
 export function createSignInClient(server: TestServer, forwardedFor = createClientAddress()) {
   function postRequest(route: string, body?: unknown): Promise<Response> {
-    return fetch(`${server.url}/api/sign-in/${route}`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': forwardedFor },
-      body: JSON.stringify(body),
+    return postJson(`${server.url}/api/sign-in/${route}`, body, {
+      'X-Forwarded-For': forwardedFor,
     });
   }
 

@@ -1,13 +1,14 @@
 import { generateKeyPairSync, type KeyObject } from 'node:crypto';
 
+import { DEV_BUNDLE_ID } from '@workout-meal-log/dev/devAppConfig';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import type { AppleTokenConfig } from '@workout-meal-log/server/src/adapters/account/appleTokenClient';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { attemptAsync } from 'es-toolkit';
 import { Hono } from 'hono';
 import { jwtVerify } from 'jose';
 
 const CLIENT = {
-  bundleId: 'com.example.workoutmeallog',
+  bundleId: DEV_BUNDLE_ID,
   teamId: 'TEAM123456',
   keyId: 'KEY1234567',
 };
@@ -65,7 +66,6 @@ export async function startTestApple(): Promise<TestApple> {
     return context.body(null);
   });
 
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  const apiUrl = `http://127.0.0.1:${port}`;
-  return { state, config: { ...CLIENT, apiUrl, privateKey, timeoutMs: 30_000 }, stop: close };
+  const { url, stop } = await startLoopbackServer(app);
+  return { state, config: { ...CLIENT, apiUrl: url, privateKey, timeoutMs: 30_000 }, stop };
 }

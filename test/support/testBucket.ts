@@ -1,5 +1,5 @@
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import type { S3Config } from '@workout-meal-log/server/src/adapters/coach/s3PhotoStore';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { partition } from 'es-toolkit';
 import { Hono } from 'hono';
 
@@ -52,12 +52,12 @@ export async function startTestBucket() {
   });
   app.route('/photos', createBucketRoutes(lockedKeys));
 
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  const { url, stop } = await startLoopbackServer(app);
   const config: S3Config = {
-    endpoint: `http://127.0.0.1:${port}`,
+    endpoint: url,
     region: 'test',
     bucket: 'photos',
     credentials: CREDENTIALS,
   };
-  return { config, lockedKeys, stop: close };
+  return { config, lockedKeys, stop };
 }

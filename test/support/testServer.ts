@@ -5,11 +5,11 @@ import {
   type DevServices,
 } from '@workout-meal-log/dev/server/createDevServices';
 import { createTemporaryDatabase, dropDatabase } from '@workout-meal-log/dev/server/databases';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import { type EntityName, ROW_SCHEMAS, type RowByEntity } from '@workout-meal-log/domain/changes';
 import { connectDatabase } from '@workout-meal-log/server/src/database/connection';
 import { ENTITY_TABLES } from '@workout-meal-log/server/src/database/entityTables';
 import { migrateDatabase } from '@workout-meal-log/server/src/database/migrateDatabase';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { createLogger } from '@workout-meal-log/server/src/logger';
 import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';
@@ -33,8 +33,7 @@ export async function startTestServer(overrides: Partial<DevServices> = {}): Pro
 
   // The routes are added after listening, because publicUrl contains the port.
   const app = new Hono();
-  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  const url = `http://127.0.0.1:${server.port}`;
+  const { url, stop: stopListening } = await startLoopbackServer(app);
 
   // With one trusted proxy, a test selects its client address through X-Forwarded-For.
   const config = { ...DEV_SERVER_CONFIG, publicUrl: url, trustedProxyCount: 1 };
@@ -46,7 +45,7 @@ export async function startTestServer(overrides: Partial<DevServices> = {}): Pro
     services,
     logLines,
     async stop() {
-      await server.close();
+      await stopListening();
       await services.fakeGarmin.stop();
       await database.$client.end();
       await dropDatabase(databaseUrl);

@@ -7,8 +7,10 @@ import {
   type Session,
   sessionSchema,
 } from '@workout-meal-log/domain/api';
-import type { Change, EntityName } from '@workout-meal-log/domain/changes';
+import type { Change, ChangeDraft, EntityName } from '@workout-meal-log/domain/changes';
 import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
+
+import { buildChange } from '../builders/changes';
 
 export type TestUser = ReturnType<typeof connectTestUser>;
 
@@ -42,4 +44,18 @@ export async function createTestUser(apiUrl: string, request: Partial<DevSession
   const api = createApiClient({ config: { apiUrl }, fetch });
   const body = { email: createTestEmail(), ...request };
   return connectTestUser(apiUrl, await api.request('POST /dev/sessions', sessionSchema, body));
+}
+
+export async function pushDrafts(user: TestUser, drafts: ChangeDraft[]): Promise<void> {
+  await user.pushChanges(drafts.map((draft) => buildChange(draft)));
+}
+
+/** Unlike `user.api`, resolves to the response whatever its status. */
+export function fetchAsUser(
+  { apiUrl, session }: TestUser,
+  path: string,
+  options?: Pick<RequestInit, 'method' | 'body'>,
+): Promise<Response> {
+  const headers = { Authorization: `Bearer ${session.token}` };
+  return fetch(`${apiUrl}${path}`, { ...options, headers });
 }

@@ -10,6 +10,7 @@ import { test } from '../support/serverTest';
 import { readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { readServerRows } from '../support/testServer';
+import { pushDrafts } from '../support/testUser';
 
 const run = buildWorkout({ type: 'run' });
 const samples = buildWorkoutSamples({
@@ -44,7 +45,7 @@ test('keeps the samples when the server rejects the undo of their workout', asyn
   const phone = await startTestPhone(user);
   phone.commit(...RUN_DRAFTS);
   await phone.synchronize();
-  await user.pushChanges([buildChange(noteEdit)]);
+  await pushDrafts(user, [noteEdit]);
 
   undoChanges(phone.log, readAllChanges(phone.log));
   await phone.synchronize();
@@ -53,9 +54,7 @@ test('keeps the samples when the server rejects the undo of their workout', asyn
 });
 
 test('ignores a weekly adjustment when the target has become fixed', async ({ server, user }) => {
-  await user.pushChanges(
-    draftOnboarding({ targetMode: 'fixed' }).map((draft) => buildChange(draft)),
-  );
+  await pushDrafts(user, draftOnboarding({ targetMode: 'fixed' }));
 
   await user.pushChanges([buildAdjustment(2200)]);
 
@@ -66,9 +65,7 @@ test('applies only the weekly adjustment that starts from the current target', a
   server,
   user,
 }) => {
-  await user.pushChanges(
-    draftOnboarding({ targetMode: 'followWeight' }).map((draft) => buildChange(draft)),
-  );
+  await pushDrafts(user, draftOnboarding({ targetMode: 'followWeight' }));
 
   await user.pushChanges([buildAdjustment(1900)]);
   await user.pushChanges([buildAdjustment(2200)]);

@@ -2,14 +2,13 @@ import { EXPORT_TABLES } from '@workout-meal-log/domain/export';
 import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
 import { expect } from 'vitest';
 
-import { buildChange } from '../builders/changes';
 import { draftCompleteLog } from '../builders/completeLog';
 import { downloadExport } from '../support/accountClient';
 import { importCsv } from '../support/importLog';
 import { test } from '../support/serverTest';
 import { createTestLog } from '../support/testLog';
 import { readServerRows, type TestServer } from '../support/testServer';
-import { createTestUser, type TestUser } from '../support/testUser';
+import { createTestUser, pushDrafts, type TestUser } from '../support/testUser';
 
 async function downloadCsvFiles(user: TestUser): Promise<string[]> {
   const files = Object.entries(await downloadExport(user));
@@ -32,7 +31,7 @@ function readEntries(server: TestServer, user: TestUser) {
 test.for(['forward', 'reverse'])(
   'imports the CSV files in %s order with equal entries',
   async (order, { server, user }) => {
-    await user.pushChanges(draftCompleteLog().map((draft) => buildChange(draft)));
+    await pushDrafts(user, draftCompleteLog());
     const csvFiles = await downloadCsvFiles(user);
     if (order === 'reverse') csvFiles.reverse();
 

@@ -1,15 +1,13 @@
-import { instantSchema } from '@workout-meal-log/domain/dates';
 import { createGarminJobHandlers } from '@workout-meal-log/server/src/features/garmin';
 import { runDueJobs } from '@workout-meal-log/server/src/jobs/jobWorkers';
 import type { ServerServices } from '@workout-meal-log/server/src/services/ServerServices';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
+import { demoClockSchema } from '../../demo/DemoContext';
 import { approveAuthorization, buildFakeRun, sendWebhook } from './fakeGarminActions';
 import { getAccount, listCalendarEntries } from './fakeGarminState';
 import type { FakeGarmin } from './startFakeGarmin';
-
-const clockSchema = z.object({ now: instantSchema, timeZone: z.string() });
 
 /** What a user does at Garmin, for the preview panel and browser tests. */
 export function createGarminDevRoutes(services: ServerServices, fakeGarmin: FakeGarmin): Hono {
@@ -40,7 +38,7 @@ export function createGarminDevRoutes(services: ServerServices, fakeGarmin: Fake
 
   routes.post('/:userId/runs', async (context) => {
     const userId = context.req.param('userId');
-    const run = buildFakeRun(clockSchema.parse(await context.req.json()));
+    const run = buildFakeRun(demoClockSchema.parse(await context.req.json()));
     await deliverWebhook(context.req.url, { activityDetails: [{ userId, ...run }] });
     await deliverWebhook(context.req.url, { activities: [{ userId, ...run.summary }] });
     return context.json({});

@@ -1,13 +1,9 @@
-import {
-  type Instant,
-  MS_PER_SECOND,
-  toInstant,
-  toLocalDateTime,
-} from '@workout-meal-log/domain/dates';
+import { getUtcOffsetMs, MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import type { GarminActivity } from '@workout-meal-log/server/src/features/garmin/activities/garminActivity';
 
 import { createDemoContext, type DemoClock } from '../../demo/DemoContext';
 import { buildHeartRates, buildRoute } from '../../demo/workouts/cardioSamples';
+import { postJson } from '../../server/postJson';
 import { FAKE_GARMIN_CREDENTIALS } from './fakeGarminState';
 import type { FakeGarmin } from './startFakeGarmin';
 
@@ -28,23 +24,13 @@ export async function approveAuthorization(
 }
 
 export function sendWebhook(serverUrl: string, body: unknown): Promise<Response> {
-  return fetch(`${serverUrl}/garmin/webhooks/${FAKE_GARMIN_CREDENTIALS.webhookSecret}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-}
-
-function getUtcOffsetSec(instant: Instant, timeZone: string): number {
-  const dateTime = toLocalDateTime(instant, timeZone);
-  const offsetMs =
-    Date.parse(toInstant(dateTime, 'UTC')) - Date.parse(toInstant(dateTime, timeZone));
-  return offsetMs / MS_PER_SECOND;
+  return postJson(`${serverUrl}/garmin/webhooks/${FAKE_GARMIN_CREDENTIALS.webhookSecret}`, body);
 }
 
 /** Returns the details of an outdoor run that ended at `clock.now`. */
 export function buildFakeRun(clock: DemoClock): GarminActivity {
-  const startSec = Math.floor(Date.parse(clock.now) / MS_PER_SECOND) - RUN.durationSec;
+  const nowMs = Date.parse(clock.now);
+  const startSec = Math.floor(nowMs / MS_PER_SECOND) - RUN.durationSec;
   const heartRates = buildHeartRates(createDemoContext(clock), RUN.durationSec, RUN.steadyBpm);
   return {
     summary: {
@@ -52,7 +38,7 @@ export function buildFakeRun(clock: DemoClock): GarminActivity {
       activityType: 'RUNNING',
       activityName: 'Berlin Running',
       startTimeInSeconds: startSec,
-      startTimeOffsetInSeconds: getUtcOffsetSec(clock.now, clock.timeZone),
+      startTimeOffsetInSeconds: getUtcOffsetMs(nowMs, clock.timeZone) / MS_PER_SECOND,
       durationInSeconds: RUN.durationSec,
       distanceInMeters: RUN.distanceM,
       activeKilocalories: RUN.kcal,

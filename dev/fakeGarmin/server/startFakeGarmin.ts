@@ -1,8 +1,8 @@
 import { createGarminClient } from '@workout-meal-log/server/src/adapters/garmin/garminClient';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import type { GarminClient } from '@workout-meal-log/server/src/services/GarminServices';
 import { Hono } from 'hono';
 
+import { startLoopbackServer } from '../../server/startLoopbackServer';
 import { FAKE_GARMIN_CREDENTIALS, type FakeGarminState, recordRequest } from './fakeGarminState';
 import { createFakeOAuthRoutes } from './fakeOAuthRoutes';
 import { type AccountEnvironment, createFakeTrainingRoutes } from './fakeTrainingRoutes';
@@ -54,14 +54,13 @@ export async function startFakeGarmin(publicUrl: string): Promise<FakeGarmin> {
   app.route('/oauth', createFakeOAuthRoutes(state));
   app.route('/', createFakeApiRoutes(state));
 
-  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  const apiUrl = `http://127.0.0.1:${server.port}`;
+  const { url, stop } = await startLoopbackServer(app);
   const client = createGarminClient({
     ...FAKE_GARMIN_CREDENTIALS,
     publicUrl,
-    apiUrl,
-    authorizationUrl: `${apiUrl}/oauth/authorize`,
-    tokenUrl: `${apiUrl}/oauth/token`,
+    apiUrl: url,
+    authorizationUrl: `${url}/oauth/authorize`,
+    tokenUrl: `${url}/oauth/token`,
   });
-  return { url: apiUrl, state, client, stop: server.close };
+  return { url, state, client, stop };
 }

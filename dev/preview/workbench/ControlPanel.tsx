@@ -10,7 +10,7 @@ import { Text } from '@workout-meal-log/mobile/src/components/Text';
 import { spacing } from '@workout-meal-log/mobile/src/theme/tokens';
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, Switch } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { previewDevice } from '../previewDevice';
@@ -19,9 +19,9 @@ import { GarminCard } from './GarminCard';
 import { HealthStoreCard } from './HealthStoreCard';
 import { LockScreenCard } from './LockScreenCard';
 import { SelectRow } from './SelectRow';
+import { SwitchRow } from './SwitchRow';
 import { WatchCard } from './WatchCard';
 
-const POLLING = { refetchInterval: 1500 };
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
 
 function restartApp(): void {
@@ -30,12 +30,8 @@ function restartApp(): void {
 
 export function ControlPanel(): ReactNode {
   const { isOnline, permissions } = useStore(previewDevice);
-  const { data: latestCode } = useQuery({
-    queryKey: ['code'],
-    queryFn: fetchLatestCode,
-    ...POLLING,
-  });
-  const { data: tier } = useQuery({ queryKey: ['tier'], queryFn: fetchTier, ...POLLING });
+  const { data: latestCode } = useQuery({ queryKey: ['code'], queryFn: fetchLatestCode });
+  const { data: tier } = useQuery({ queryKey: ['tier'], queryFn: fetchTier });
   const demoSignIn = useMutation({ mutationFn: signInToDemoAccount, onSuccess: restartApp });
   const tierChange = useMutation({ mutationFn: grantTier, onSuccess: restartApp });
 
@@ -58,17 +54,12 @@ export function ControlPanel(): ReactNode {
             </Text>
           }
         />
-        <ListRow
-          title="Offline"
-          trailing={
-            <Switch
-              aria-label="Offline"
-              value={!isOnline}
-              onValueChange={(isOffline) => {
-                previewDevice.setState({ isOnline: !isOffline });
-              }}
-            />
-          }
+        <SwitchRow
+          label="Offline"
+          value={!isOnline}
+          onChange={(isOffline) => {
+            previewDevice.setState({ isOnline: !isOffline });
+          }}
         />
         {tier && (
           <SelectRow label="Tier" options={TIERS} value={tier} onChange={tierChange.mutate} />

@@ -5,7 +5,6 @@ import { ListCard } from '@workout-meal-log/mobile/src/components/list/ListCard'
 import { ListRow } from '@workout-meal-log/mobile/src/components/list/ListRow';
 import { capitalize, lowerCase, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 
 import {
   deregisterGarmin,
@@ -13,14 +12,12 @@ import {
   sendGarminRun,
   setGarminPermissions,
 } from './garminDevApi';
-
-const POLL_INTERVAL_MS = 1500;
+import { SwitchRow } from './SwitchRow';
 
 export function GarminCard(): ReactNode {
   const { data: account, refetch } = useQuery({
     queryKey: ['garminAccount'],
     queryFn: fetchGarminAccount,
-    refetchInterval: POLL_INTERVAL_MS,
   });
   const { mutate: runAction, error } = useMutation({
     mutationFn: (action: () => Promise<unknown>) => action(),
@@ -49,18 +46,11 @@ export function GarminCard(): ReactNode {
       <ListCard>
         <ListRow title="Send an 8 km run" onPress={() => runAction(() => sendGarminRun(id))} />
         {GARMIN_PERMISSIONS.map((name) => (
-          <ListRow
+          <SwitchRow
             key={name}
-            title={capitalize(lowerCase(name))}
-            trailing={
-              <Switch
-                aria-label={lowerCase(name)}
-                value={permissions.includes(name)}
-                onValueChange={() =>
-                  runAction(() => setGarminPermissions(id, xor(permissions, [name])))
-                }
-              />
-            }
+            label={capitalize(lowerCase(name))}
+            value={permissions.includes(name)}
+            onChange={() => runAction(() => setGarminPermissions(id, xor(permissions, [name])))}
           />
         ))}
         <ListRow

@@ -15,32 +15,32 @@ import { ListCard } from '@workout-meal-log/mobile/src/components/list/ListCard'
 import { ListRow } from '@workout-meal-log/mobile/src/components/list/ListRow';
 import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 import { useStore } from 'zustand';
 
+import { previewCoreServices } from '../previewCoreServices';
 import { previewDevice } from '../previewDevice';
 import { SelectRow } from './SelectRow';
+import { SwitchRow } from './SwitchRow';
 
 const AVAILABILITIES = ['available', 'updateRequired', 'unavailable'] as const;
 const ANSWERS = ['granted', 'partlyGranted', 'writeOnly', 'denied'] as const;
 const BEDTIME = '23:05';
 const RUN_AGE_MS = 45 * MS_PER_MINUTE;
 
-function getDeviceNowMs(): number {
-  return Date.now() + previewDevice.getState().clockOffsetMs;
-}
+const { clock } = previewCoreServices;
 
 // Each further night or run is one day earlier than the last.
 
 function addNight(nightCount: number): void {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const today = toLocalDateTime(new Date(getDeviceNowMs()).toISOString(), timeZone).date;
+  const timeZone = clock.getTimeZone();
+  const today = toLocalDateTime(clock.getNow(), timeZone).date;
   const start = toInstant({ date: addDays(today, -1 - nightCount), time: BEDTIME }, timeZone);
   appendHealthChange(previewDevice, 'sleep', { record: createSampleNight(start) });
 }
 
 function addRun(runCount: number): void {
-  const start = new Date(getDeviceNowMs() - RUN_AGE_MS - runCount * MS_PER_DAY).toISOString();
+  const startMs = Date.parse(clock.getNow()) - RUN_AGE_MS - runCount * MS_PER_DAY;
+  const start = new Date(startMs).toISOString();
   appendHealthChange(previewDevice, 'workouts', { record: createSampleRun(start) });
 }
 
@@ -91,15 +91,10 @@ export function HealthStoreCard(): ReactNode {
         value={health.answer}
         onChange={(answer) => setHealthState(previewDevice, { answer })}
       />
-      <ListRow
-        title="Failing"
-        trailing={
-          <Switch
-            aria-label="Failing"
-            value={health.isFailing}
-            onValueChange={(isFailing) => setHealthState(previewDevice, { isFailing })}
-          />
-        }
+      <SwitchRow
+        label="Failing"
+        value={health.isFailing}
+        onChange={(isFailing) => setHealthState(previewDevice, { isFailing })}
       />
       <ListRow title="Written back" subtitle={writtenLines.join('\n') || 'Nothing yet'} />
     </ListCard>

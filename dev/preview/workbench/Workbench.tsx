@@ -10,8 +10,12 @@ import { ControlPanel } from './ControlPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const FRAME_MARGIN = 40;
+const POLL_INTERVAL_MS = 1500;
 
-const queryClient = new QueryClient();
+// The panel polls, because the app changes the server without notifying it.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { refetchInterval: POLL_INTERVAL_MS } },
+});
 
 /** The app in a frame of a phone's size, beside the panel that controls the fakes. */
 export default function Workbench(): ReactNode {

@@ -7,6 +7,10 @@ import {
   type Tier,
 } from '@workout-meal-log/domain/api';
 import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
+import {
+  readStoredSession,
+  writeStoredSession,
+} from '@workout-meal-log/mobile/src/runtime/storedSession';
 import { z } from 'zod';
 
 import { previewCoreServices } from '../previewCoreServices';
@@ -21,9 +25,8 @@ export const api = createApiClient(connection);
 
 const sentCodesSchema = z.array(z.object({ email: z.string(), code: z.string() }));
 
-export async function readSession(): Promise<Session | null> {
-  const storedSession = await tokenStore.read();
-  return storedSession === null ? null : sessionSchema.parse(JSON.parse(storedSession));
+export function readSession(): Promise<Session | null> {
+  return readStoredSession(tokenStore);
 }
 
 export async function fetchLatestCode(): Promise<SentCode | null> {
@@ -50,5 +53,5 @@ export async function signInToDemoAccount(): Promise<void> {
     demo: { now: clock.getNow(), timeZone: clock.getTimeZone() },
   };
   const session = await api.request('POST /dev/sessions', sessionSchema, request);
-  await tokenStore.write(JSON.stringify(session));
+  await writeStoredSession(tokenStore, session);
 }

@@ -1,6 +1,7 @@
 // The single HTTP requests of the OAuth flow, for tests that vary one of them.
 import { hash } from 'node:crypto';
 
+import { postJson } from '@workout-meal-log/dev/server/postJson';
 import { z } from 'zod';
 
 import { createClientAddress } from '../signInClient';
@@ -43,15 +44,8 @@ export function requestRegistration(
   metadata: object = {},
   clientAddress = createClientAddress(),
 ): Promise<Response> {
-  return fetch(`${apiUrl}/oauth2/register`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress },
-    body: JSON.stringify({
-      redirect_uris: [REDIRECT_URI],
-      token_endpoint_auth_method: 'none',
-      ...metadata,
-    }),
-  });
+  const body = { redirect_uris: [REDIRECT_URI], token_endpoint_auth_method: 'none', ...metadata };
+  return postJson(`${apiUrl}/oauth2/register`, body, { 'X-Forwarded-For': clientAddress });
 }
 
 export async function registerClient(

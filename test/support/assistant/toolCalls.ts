@@ -2,12 +2,11 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import { addDays } from '@workout-meal-log/domain/dates';
 import { range } from 'es-toolkit';
 
-import { buildChange } from '../../builders/changes';
 import { buildFoodEntry } from '../../builders/food';
 import { buildPlannedWorkout } from '../../builders/plans';
 import { buildRoute } from '../../builders/routes';
 import { buildWorkout, buildWorkoutSamples } from '../../builders/workouts';
-import type { TestUser } from '../testUser';
+import { pushDrafts, type TestUser } from '../testUser';
 
 const RUN_DURATION_SEC = 3600;
 
@@ -42,7 +41,7 @@ export async function prepareToolCalls(
     draftCreate('foodEntry', entry),
     draftCreate('plannedWorkout', plan),
   ];
-  await user.pushChanges(drafts.map((draft) => buildChange(draft)));
+  await pushDrafts(user, drafts);
 
   return {
     get_overview: {},

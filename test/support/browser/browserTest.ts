@@ -1,9 +1,8 @@
 import type { Browser, Locator, Page } from 'playwright-core';
 import { expect, inject, test as baseTest } from 'vitest';
 
-import { buildChange } from '../../builders/changes';
 import { draftOnboarding } from '../../builders/profile';
-import { createTestUser, type TestUser } from '../testUser';
+import { createTestUser, pushDrafts, type TestUser } from '../testUser';
 import { type AppPageOptions, openAppPage } from './appPage';
 import { launchBrowser } from './testPreview';
 
@@ -28,7 +27,7 @@ export const test = baseTest.extend<BrowserFixtures>({
   apiUrl: inject('previewAddresses').apiUrl,
   user: async ({ apiUrl }, provide) => {
     const user = await createTestUser(apiUrl);
-    await user.pushChanges(draftOnboarding().map((draft) => buildChange(draft)));
+    await pushDrafts(user, draftOnboarding());
     await provide(user);
   },
   openApp: async ({ browser }, provide) => {

@@ -5,7 +5,7 @@ import getPort from 'get-port';
 import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 
-import { startTestServer } from '../testServer';
+import { startTestServer, type TestServer } from '../testServer';
 import { BROWSER_CLOCK } from './appPage';
 
 const STARTUP_RETRY_OPTIONS = { retries: 600, delay: 500 };
@@ -14,6 +14,12 @@ const COLD_BUNDLE_TIMEOUT_MS = 900_000;
 export interface PreviewAddresses {
   apiUrl: string;
   previewUrl: string;
+}
+
+export interface TestPreview {
+  addresses: PreviewAddresses;
+  server: TestServer;
+  stop: () => Promise<void>;
 }
 
 export async function launchBrowser(): Promise<Browser> {
@@ -47,10 +53,7 @@ async function warmUpBundler(previewUrl: string): Promise<void> {
 }
 
 /** Starts a test server and the browser preview on free loopback ports. */
-export async function startTestPreview(expoFlags: string[] = []): Promise<{
-  addresses: PreviewAddresses;
-  stop: () => Promise<void>;
-}> {
+export async function startTestPreview(expoFlags: string[] = []): Promise<TestPreview> {
   const server = await startTestServer({ getNow: () => BROWSER_CLOCK.now });
   const port = String(await getPort({ host: 'localhost' }));
   const previewUrl = `http://localhost:${port}`;
@@ -73,5 +76,5 @@ export async function startTestPreview(expoFlags: string[] = []): Promise<{
     await stopPreview();
     throw error;
   }
-  return { addresses: { apiUrl: server.url, previewUrl }, stop: stopPreview };
+  return { addresses: { apiUrl: server.url, previewUrl }, server, stop: stopPreview };
 }

@@ -9,6 +9,7 @@ import type { CoreServices } from '@workout-meal-log/mobile/src/services/CoreSer
 
 import { buildChatMessage } from '../../builders/chat';
 import { createEntitlementsCache } from './cachedEntitlements';
+import { createJsonResponse } from './createStubFetch';
 import { fillField, openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
@@ -42,10 +43,6 @@ function readHistoryPage({ messages }: StubCoachServer, before: number) {
     messages: olderMessages.slice(-MESSAGE_PAGE_SIZE),
     hasMore: olderMessages.length > MESSAGE_PAGE_SIZE,
   };
-}
-
-function createJsonResponse(body: unknown, status = 200) {
-  return new Response(JSON.stringify(body), { status });
 }
 
 function createCoachFetch(server: StubCoachServer): CoreServices['fetch'] {

@@ -5,14 +5,13 @@ import type { Log } from '@workout-meal-log/mobile/src/database/Log';
 import { applyPullResponse } from '@workout-meal-log/mobile/src/sync/applyServerResponse';
 import { readSyncCursor } from '@workout-meal-log/mobile/src/sync/syncCursor';
 
-import { buildChange } from '../../builders/changes';
+import { buildPullResponse } from '../../builders/changes';
 import { buildProfile } from '../../builders/profile';
 
 /** Applies `draft` to a rendered app as if it had been pulled from the server. */
 export async function pullDraft(log: Log, draft: ChangeDraft): Promise<void> {
-  const sequence = readSyncCursor(log.database).cursor + 1;
-  const changes = [{ sequence, change: buildChange(draft) }];
-  await act(async () => applyPullResponse(log, { changes, lastSequence: sequence }));
+  const response = buildPullResponse([draft], readSyncCursor(log.database).cursor);
+  await act(async () => applyPullResponse(log, response));
 }
 
 /** Pulls an edit of the default test profile. */

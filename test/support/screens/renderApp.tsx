@@ -12,11 +12,12 @@ import {
   type AppRuntime,
   createAppRuntime,
 } from '@workout-meal-log/mobile/src/runtime/createAppRuntime';
+import { writeStoredSession } from '@workout-meal-log/mobile/src/runtime/storedSession';
 import type { AppServices } from '@workout-meal-log/mobile/src/services/AppServices';
 import { applyPullResponse } from '@workout-meal-log/mobile/src/sync/applyServerResponse';
 import { invariant } from 'es-toolkit';
 
-import { buildChange } from '../../builders/changes';
+import { buildPullResponse } from '../../builders/changes';
 import { draftOnboarding } from '../../builders/profile';
 import { createTestLog } from '../testLog';
 import { createTestServices, type TestServiceOptions, type TestServices } from '../testServices';
@@ -75,12 +76,8 @@ export async function renderApp({ profile, drafts = [], ...options }: SignedInRe
   const services = createTestServices(options);
   const { database } = await services.openLogDatabase(TEST_SESSION.userId);
   const allDrafts = profile === null ? drafts : [...draftOnboarding(profile), ...drafts];
-  const changes = allDrafts.map((draft, index) => ({
-    sequence: index + 1,
-    change: buildChange(draft),
-  }));
-  applyPullResponse(createTestLog({ database }), { changes, lastSequence: changes.length });
-  await services.tokenStore.write(JSON.stringify(TEST_SESSION));
+  applyPullResponse(createTestLog({ database }), buildPullResponse(allDrafts));
+  await writeStoredSession(services.tokenStore, TEST_SESSION);
 
   const { accountManager } = await startApp(services, options);
   const state = accountManager.state.getState();

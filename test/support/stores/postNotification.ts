@@ -1,3 +1,4 @@
+import { postJson } from '@workout-meal-log/dev/server/postJson';
 import type { StoreName } from '@workout-meal-log/domain/api';
 
 /** Returns the HTTP status, which tells a store whether to repeat the notification. */
@@ -6,13 +7,7 @@ export async function postNotification(
   store: StoreName,
   { body, token }: { body: object; token?: string },
 ): Promise<number> {
-  const response = await fetch(`${apiUrl}/api/store-notifications/${store}`, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
-  });
+  const headers = token ? { Authorization: `Bearer ${token}` } : undefined;
+  const response = await postJson(`${apiUrl}/api/store-notifications/${store}`, body, headers);
   return response.status;
 }

@@ -7,15 +7,15 @@ import {
   type JWSTransactionDecodedPayload,
   Status,
 } from '@apple/app-store-server-library';
+import { DEV_BUNDLE_ID } from '@workout-meal-log/dev/devAppConfig';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import type { AppStoreConfig } from '@workout-meal-log/server/src/adapters/store/appStoreVerifier';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { Hono } from 'hono';
 import { jwtVerify } from 'jose';
 
 import { type CertificateChain, generateCertificateChain } from './certificateChain';
 import { FUTURE_EXPIRY } from './storeDates';
 
-const BUNDLE_ID = 'com.example.workoutmeallog';
 const APP_ID = 1234;
 
 export interface AppleSubscription {
@@ -42,7 +42,7 @@ export function signTransaction(
 ): Promise<string> {
   return chain.signPayload({
     originalTransactionId: id,
-    bundleId: BUNDLE_ID,
+    bundleId: DEV_BUNDLE_ID,
     environment,
     productId: 'coach_monthly',
     expiresDate: Date.parse(FUTURE_EXPIRY),
@@ -77,7 +77,7 @@ export async function signNotification(
   const appAppleId = environment === Environment.PRODUCTION ? APP_ID : undefined;
   return chain.signPayload({
     notificationType,
-    data: { bundleId: BUNDLE_ID, appAppleId, environment, ...status },
+    data: { bundleId: DEV_BUNDLE_ID, appAppleId, environment, ...status },
   });
 }
 
@@ -98,13 +98,12 @@ export async function startTestAppStore(): Promise<TestAppStore> {
     const item = { originalTransactionId: id, ...(await signStatus(chain, subscription)) };
     return context.json({ data: [{ lastTransactions: [item] }] });
   });
-  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  const url = `http://127.0.0.1:${server.port}`;
+  const { url, stop } = await startLoopbackServer(app);
 
   return {
     chain,
     config: {
-      bundleId: BUNDLE_ID,
+      bundleId: DEV_BUNDLE_ID,
       appId: APP_ID,
       issuerId: 'test-issuer',
       keyId: 'test-key',
@@ -117,6 +116,6 @@ export async function startTestAppStore(): Promise<TestAppStore> {
       const { environment = Environment.PRODUCTION, id } = subscription;
       subscriptions.set(`${environment}/${id}`, subscription);
     },
-    stop: server.close,
+    stop,
   };
 }

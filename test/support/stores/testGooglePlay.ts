@@ -1,12 +1,12 @@
 import { generateKeyPairSync, type KeyObject } from 'node:crypto';
 
+import { DEV_BUNDLE_ID } from '@workout-meal-log/dev/devAppConfig';
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import type { GooglePlayConfig } from '@workout-meal-log/server/src/adapters/store/googlePlayVerifier';
-import { startHttpServer } from '@workout-meal-log/server/src/http/startHttpServer';
 import { Hono } from 'hono';
 import { bearerAuth } from 'hono/bearer-auth';
 import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
 
-const PACKAGE_NAME = 'com.example.workoutmeallog';
 const ACCESS_TOKEN = 'test-access-token';
 const PUSH_CLAIMS = {
   iss: 'https://accounts.google.com',
@@ -64,16 +64,15 @@ export async function startTestGooglePlay(): Promise<TestGooglePlay> {
   const app = new Hono();
   app.route('/', createOAuthRoutes(serviceAccountKeys.publicKey, pushKeys.publicKey));
   app.route(
-    `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`,
+    `/androidpublisher/v3/applications/${DEV_BUNDLE_ID}/purchases`,
     createPurchaseRoutes(state),
   );
-  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  const url = `http://127.0.0.1:${server.port}`;
+  const { url, stop } = await startLoopbackServer(app);
 
   return {
     ...state,
     config: {
-      packageName: PACKAGE_NAME,
+      packageName: DEV_BUNDLE_ID,
       serviceAccountEmail: 'server@example.com',
       privateKey: serviceAccountKeys.privateKey,
       pushAccountEmail: PUSH_CLAIMS.email,
@@ -84,6 +83,6 @@ export async function startTestGooglePlay(): Promise<TestGooglePlay> {
     },
     signPushToken: (claims, key = pushKeys.privateKey) =>
       new SignJWT({ ...PUSH_CLAIMS, ...claims }).setProtectedHeader({ alg: 'RS256' }).sign(key),
-    stop: server.close,
+    stop,
   };
 }

@@ -7,15 +7,10 @@ import type { CoreServices } from '../services/CoreServices';
 
 /** Resolves to `false` for an expired session, and also when the server cannot be asked. */
 async function isDeletionConfirmed({ api, session }: Account): Promise<boolean> {
+  const body = { userId: session.userId };
   try {
-    const { isDeleted } = await api.request(
-      'POST /api/account/status',
-      accountStatusResponseSchema,
-      {
-        userId: session.userId,
-      },
-    );
-    return isDeleted;
+    const status = await api.request('POST /api/account/status', accountStatusResponseSchema, body);
+    return status.isDeleted;
   } catch (error) {
     if (error instanceof ApiError) return false;
     throw error;

@@ -1,4 +1,4 @@
-import { type Session, sessionSchema } from '@workout-meal-log/domain/api';
+import type { Session } from '@workout-meal-log/domain/api';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -8,6 +8,7 @@ import type { CoreServices } from '../services/CoreServices';
 import type { ExportServices } from '../services/ExportServices';
 import { deleteLocalData, deleteServerAccount, watchForDeletion } from './accountDeletion';
 import { openAccount } from './openAccount';
+import { readStoredSession, writeStoredSession } from './storedSession';
 
 async function revokeSession({ api }: Account): Promise<void> {
   try {
@@ -54,9 +55,9 @@ export function createAccountManager(services: CoreServices & ExportServices): A
     async restoreSession() {
       state.setState({ status: 'loading' }, true);
       try {
-        const storedSession = await tokenStore.read();
-        if (storedSession === null) state.setState({ status: 'signedOut' }, true);
-        else await activateSession(sessionSchema.parse(JSON.parse(storedSession)));
+        const session = await readStoredSession(tokenStore);
+        if (session) await activateSession(session);
+        else state.setState({ status: 'signedOut' }, true);
       } catch (error) {
         reportError(error);
         state.setState({ status: 'failed' }, true);
@@ -66,7 +67,7 @@ export function createAccountManager(services: CoreServices & ExportServices): A
     async signIn(session) {
       // The same user may sign in again, and their database must not be open twice.
       await previousAccountClosed;
-      await tokenStore.write(JSON.stringify(session));
+      await writeStoredSession(tokenStore, session);
       await activateSession(session);
     },
 

@@ -1,15 +1,15 @@
 import { draftCreate, draftSave } from '@workout-meal-log/domain/changes';
-import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildProfile } from '@workout-meal-log/test/builders/profile';
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 import { startTestPhone } from '@workout-meal-log/test/support/testPhone';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
 
 const tokyoProfile = buildProfile({ timeZone: 'Asia/Tokyo' });
 
 test('sets the time zone of the profile to that of the phone', async ({ user }) => {
-  await user.pushChanges([buildChange(draftCreate('profile', tokyoProfile))]);
+  await pushDrafts(user, [draftCreate('profile', tokyoProfile)]);
   const phone = await startTestPhone(user);
 
   await phone.synchronize();
@@ -21,7 +21,7 @@ test('keeps a time zone that another phone sets afterwards', async ({ user }) =>
   const phone = await startTestPhone(user);
   phone.commit(draftCreate('profile', buildProfile()));
   await phone.synchronize();
-  await user.pushChanges([buildChange(draftSave('profile', buildProfile(), tokyoProfile))]);
+  await pushDrafts(user, [draftSave('profile', buildProfile(), tokyoProfile)]);
 
   await phone.synchronize();
 

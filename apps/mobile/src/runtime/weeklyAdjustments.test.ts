@@ -4,7 +4,7 @@ import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes'
 import { MS_PER_DAY, MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import type { Profile } from '@workout-meal-log/domain/profile';
 import { draftWeighIns } from '@workout-meal-log/test/builders/body';
-import { buildChange } from '@workout-meal-log/test/builders/changes';
+import { buildPullResponse } from '@workout-meal-log/test/builders/changes';
 import { draftOnboarding } from '@workout-meal-log/test/builders/profile';
 import { buildDailyTarget } from '@workout-meal-log/test/builders/targets';
 import { createTestLog, readAllChanges } from '@workout-meal-log/test/support/testLog';
@@ -52,12 +52,8 @@ async function openTestAccount({
   const services = createTestServices(options);
   const { database } = await services.openLogDatabase(SESSION.userId);
   const allDrafts = [...draftOnboarding({ targetMode }), ...draftWeighIns(WEIGHTS_KG), ...drafts];
-  const changes = allDrafts.map((draft, index) => ({
-    sequence: index + 1,
-    change: buildChange(draft),
-  }));
-  const lastSequence = changes.length + unpulledChangeCount;
-  applyPullResponse(createTestLog({ database }), { changes, lastSequence });
+  const lastSequence = allDrafts.length + unpulledChangeCount;
+  applyPullResponse(createTestLog({ database }), { ...buildPullResponse(allDrafts), lastSequence });
 
   const { log, close } = await openAccount(SESSION, services);
   onTestFinished(close);

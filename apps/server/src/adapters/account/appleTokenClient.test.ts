@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 
+import { startLoopbackServer } from '@workout-meal-log/dev/server/startLoopbackServer';
 import { startTestApple } from '@workout-meal-log/test/support/testApple';
 import { Hono } from 'hono';
 import { UnsecuredJWT } from 'jose';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
-import { startHttpServer } from '../../http/startHttpServer';
 import { createAppleTokenClient } from './appleTokenClient';
 
 const apple = await startTestApple();
@@ -37,9 +37,9 @@ test('rejects when Apple does not answer within the timeout', async () => {
     await once(request.raw.signal, 'abort');
     return new Response();
   });
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  onTestFinished(() => close());
-  const config = { ...apple.config, apiUrl: `http://127.0.0.1:${port}`, timeoutMs: 50 };
+  const { url, stop } = await startLoopbackServer(app);
+  onTestFinished(() => stop());
+  const config = { ...apple.config, apiUrl: url, timeoutMs: 50 };
 
   await expect(createAppleTokenClient(config).revokeToken('token-3')).rejects.toThrow('timeout');
 });

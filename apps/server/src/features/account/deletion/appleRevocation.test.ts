@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeAppleIssuer } from '@workout-meal-log/dev/server/fakeAppleIssuer';
+import { postJson } from '@workout-meal-log/dev/server/postJson';
 import { sessionSchema } from '@workout-meal-log/domain/api';
 import { listTablesContaining } from '@workout-meal-log/test/support/accountClient';
+import { retryJobs, runJobs } from '@workout-meal-log/test/support/jobs';
 import { buildAppleRequest, createSignInClient } from '@workout-meal-log/test/support/signInClient';
 import { startTestApple } from '@workout-meal-log/test/support/testApple';
 import { startTestServer } from '@workout-meal-log/test/support/testServer';
@@ -10,8 +12,7 @@ import { createTestEmail } from '@workout-meal-log/test/support/testUser';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { createAppleTokenClient } from '../../../adapters/account/appleTokenClient';
-import { runDueJobs } from '../../../jobs/jobWorkers';
-import { createAccountJobHandlers, deleteAccount, isAccountDeleted } from './deleteAccount';
+import { deleteAccount, isAccountDeleted } from './deleteAccount';
 
 const apple = await startTestApple();
 const server = await startTestServer({ appleTokenClient: createAppleTokenClient(apple.config) });
@@ -27,19 +28,10 @@ async function signIn({ sub = randomUUID(), email = createTestEmail() } = {}) {
   return { sub, userId, token, refreshToken: `refresh-${request.authorizationCode}` };
 }
 
-async function runJobs(): Promise<void> {
-  await services.database.execute('update pgboss.job set start_after = now()');
-  await runDueJobs(services, createAccountJobHandlers(services));
-}
-
 async function postNotification(event: object, claims = {}, issuer = services.appleIssuer) {
   const iat = Math.floor(Date.now() / 1000);
   const payload = await issuer.signIdentityToken({ iat, events: JSON.stringify(event), ...claims });
-  return fetch(`${server.url}/api/account/apple-notifications`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ payload }),
-  });
+  return postJson(`${server.url}/api/account/apple-notifications`, { payload });
 }
 
 async function isSessionValid(token: string): Promise<boolean> {
@@ -57,7 +49,7 @@ test('revokes the refresh token of a deleted account', async () => {
   const { userId, refreshToken } = await signIn();
 
   await deleteAccount(services, userId);
-  await runJobs();
+  await runJobs(services);
 
   expect(apple.state.revokedTokens).toEqual([refreshToken]);
 });
@@ -69,7 +61,7 @@ test('keeps the stored token when Apple is down at a later sign-in', async () =>
   apple.state.isDown = false;
 
   await deleteAccount(services, userId);
-  await runJobs();
+  await runJobs(services);
 
   expect(apple.state.revokedTokens).toEqual([refreshToken]);
 });
@@ -78,10 +70,10 @@ test('retries the revocation after an outage at Apple', async () => {
   const { userId, refreshToken } = await signIn();
   apple.state.isDown = true;
   await deleteAccount(services, userId);
-  await runJobs();
+  await runJobs(services);
   apple.state.isDown = false;
 
-  await runJobs();
+  await retryJobs(services);
 
   expect(apple.state.revokedTokens).toEqual([refreshToken]);
 });

@@ -17,11 +17,11 @@ import {
 } from '@workout-meal-log/test/support/assistant/linkAssistant';
 import { requestAuthorization } from '@workout-meal-log/test/support/assistant/oauthRequests';
 import { sendCoachMessage, uploadPhoto } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, test } from '@workout-meal-log/test/support/coachTest';
+import { test } from '@workout-meal-log/test/support/coachTest';
 import { createGarminUser } from '@workout-meal-log/test/support/garminUser';
 import { buildAppleRequest, createSignInClient } from '@workout-meal-log/test/support/signInClient';
 import type { TestServer } from '@workout-meal-log/test/support/testServer';
-import type { TestUser } from '@workout-meal-log/test/support/testUser';
+import { pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { afterEach, expect, vi } from 'vitest';
 
 import { commitChanges } from '../../../database/commitChanges';

@@ -9,7 +9,7 @@ import { getTrialUsageKey } from '@workout-meal-log/server/src/features/subscrip
 import type { Entitlements } from '@workout-meal-log/server/src/services/Entitlements';
 import { eq } from 'drizzle-orm';
 
-import { buildFakeSubscription } from './server/createFakeStoreServices';
+import { buildFakeSubscription } from './createFakeStoreServices';
 
 export interface FakeEntitlements extends Entitlements {
   /** Replaces every subscription of the user. */
