@@ -8,6 +8,11 @@ function openBody(page: Page): Promise<void> {
   return pressButton(page, /Weight trend/);
 }
 
+async function openBodyFromProgress(page: Page): Promise<void> {
+  await openTab(page, 'Progress');
+  await pressButton(page, 'Body');
+}
+
 export const scenarios: ScreenshotScenario[] = [
   {
     name: 'weigh-in.filled',
@@ -43,6 +48,14 @@ export const scenarios: ScreenshotScenario[] = [
       await pressButton(page, 'All weigh-ins');
     },
   },
+  {
+    name: 'weigh-in-history.empty',
+    account: 'empty',
+    async prepare(page) {
+      await openBodyFromProgress(page);
+      await pressButton(page, 'All weigh-ins');
+    },
+  },
   { name: 'body.filled', account: 'demo', prepare: openBody },
   {
     name: 'body.scrubbing',
@@ -61,14 +74,7 @@ export const scenarios: ScreenshotScenario[] = [
     drafts: draftWeighIns({ '2026-10-15': 80 }),
     prepare: openBody,
   },
-  {
-    name: 'body.empty',
-    account: 'empty',
-    async prepare(page) {
-      await openTab(page, 'Progress');
-      await pressButton(page, 'Body');
-    },
-  },
+  { name: 'body.empty', account: 'empty', prepare: openBodyFromProgress },
   {
     name: 'body.waist',
     account: 'demo',

@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { draftWeighIns } from '../builders/body';
 import { buildProfile } from '../builders/profile';
-import { fillField, pressButton } from '../support/browser/appPage';
+import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 function draftProfileChange(change: Partial<Profile>): ChangeDraft {
@@ -29,6 +29,12 @@ export const scenarios: ScreenshotScenario[] = [
       await openCalories(page);
       await pressButton(page, /^Mon 12 Oct/);
     },
+  },
+  {
+    name: 'calories.monday-banner',
+    account: 'demo',
+    now: '2026-10-12T06:30:00.000Z',
+    prepare: (page) => findVisibleText(page, 'See why').waitFor(),
   },
   {
     name: 'calories.insufficient-data',

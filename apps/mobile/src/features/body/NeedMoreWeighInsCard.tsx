@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/progress/ProgressBar';
-import { Column, Row } from '../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
 interface NeedMoreWeighInsCardProps {
@@ -27,7 +27,7 @@ export function NeedMoreWeighInsCard({ coverage, message }: NeedMoreWeighInsCard
     <Card>
       <Column gap="md">
         <Column gap="xs">
-          <Row gap="sm">
+          <AdaptiveRow gap="sm">
             <Column flex={1}>
               <Text role="heading" variant="headline">
                 Need more weigh-ins
@@ -36,7 +36,7 @@ export function NeedMoreWeighInsCard({ coverage, message }: NeedMoreWeighInsCard
             <Text variant="footnote" color="textSecondary">
               {`${count} of ${requiredCount}${suffix}`}
             </Text>
-          </Row>
+          </AdaptiveRow>
           <Text color="textSecondary">{message}</Text>
         </Column>
         <Row gap="xs">

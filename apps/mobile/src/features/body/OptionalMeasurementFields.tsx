@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { FormNumberField } from '../../components/form/FormFields';
-import { Column, Row } from '../../components/Stack';
+import { AdaptiveRow, Column } from '../../components/Stack';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { getMeasurementType, type MeasurementName } from './measurements';
 import type { WeighInControl } from './useWeighInForm';
@@ -51,9 +51,9 @@ function OptionalField({ control, name, focusedField }: OptionalFieldProps): Rea
 
 export function OptionalMeasurementFields(props: OptionalMeasurementFieldsProps): ReactNode {
   return (
-    <Row gap="sm" align="flex-end" justify="center">
+    <AdaptiveRow gap="sm" align="flex-end" justify="center">
       <OptionalField {...props} name="waist" />
       <OptionalField {...props} name="bodyFat" />
-    </Row>
+    </AdaptiveRow>
   );
 }

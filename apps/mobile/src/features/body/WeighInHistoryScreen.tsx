@@ -64,7 +64,7 @@ export function WeighInHistoryScreen(): ReactNode {
           icon={Weight}
           tone="body"
           title="No weigh-ins yet"
-          message="Weigh yourself a few mornings a week. The trend evens out the daily ups and downs."
+          message="Weigh yourself a few mornings a week. The trend evens out daily swings."
         />
       }
     />

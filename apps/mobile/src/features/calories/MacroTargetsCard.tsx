@@ -3,6 +3,7 @@ import { UNITS } from '@workout-meal-log/domain/units';
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
+import { CompactText } from '../../components/largeText';
 import { MACROS } from '../../components/macros';
 import { ProgressBar } from '../../components/progress/ProgressBar';
 import { Column, Row } from '../../components/Stack';
@@ -16,23 +17,25 @@ export function MacroTargetsCard({ target }: { target: Nutrients }): ReactNode {
   const { formatQuantity } = useFormatter();
   return (
     <Card>
-      <Row gap="xxs" align="flex-start">
-        {MACROS.map(({ field, label, tone }) => (
-          <Column
-            key={field}
-            gap="md"
-            flex={target[field] * KCAL_PER_GRAM[tone]}
-            style={{ minWidth: MIN_COLUMN_WIDTH }}
-          >
-            <ProgressBar progress={target[field] > 0 ? 1 : 0} color={tone} height={8} />
-            <Statistic
-              variant="metricSmall"
-              label={label}
-              value={formatQuantity(target[field], UNITS.gram)}
-            />
-          </Column>
-        ))}
-      </Row>
+      <CompactText>
+        <Row gap="xxs" align="flex-start">
+          {MACROS.map(({ field, label, tone }) => (
+            <Column
+              key={field}
+              gap="md"
+              flex={target[field] * KCAL_PER_GRAM[tone]}
+              style={{ minWidth: MIN_COLUMN_WIDTH }}
+            >
+              <ProgressBar progress={target[field] > 0 ? 1 : 0} color={tone} height={8} />
+              <Statistic
+                variant="metricSmall"
+                label={label}
+                value={formatQuantity(target[field], UNITS.gram)}
+              />
+            </Column>
+          ))}
+        </Row>
+      </CompactText>
     </Card>
   );
 }
