@@ -35,8 +35,14 @@ export const foods = sqliteTable('foods', {
   traits: text({ mode: 'json' }).$type<FoodTraits>(),
 });
 
-/** A contentless FTS4 index whose `docid` is `foods.rank`. */
+/** A contentless FTS4 index of the common and generic foods. Its `docid` is `foods.rank`. */
 export const foodIndex = sqliteTable('food_index', {
+  docid: integer().notNull(),
+  terms: text().notNull(),
+});
+
+/** The same for the branded foods, which are most of the rows and which few searches reach. */
+export const brandedIndex = sqliteTable('branded_index', {
   docid: integer().notNull(),
   terms: text().notNull(),
 });
@@ -56,3 +62,4 @@ export const vocabulary = sqliteTable('vocabulary', {
 });
 
 export type FoodRow = typeof foods.$inferSelect;
+export type SearchIndex = typeof foodIndex | typeof brandedIndex;

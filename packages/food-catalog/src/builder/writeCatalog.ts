@@ -4,18 +4,21 @@ import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { isEqual, uniq } from 'es-toolkit';
 
 import {
+  brandedIndex,
   type CatalogDatabase,
   foodIndex,
   foodPhrases,
   type FoodRow,
   foods,
+  type SearchIndex,
   vocabulary,
 } from '../schema';
 import { extractSearchTerms, toPhrase } from '../terms';
 import type { SourceFood } from './sourceFood';
 
-// Drizzle cannot declare virtual or WITHOUT ROWID tables. Without the prefix indexes, a
-// one-letter query would merge the document lists of thousands of terms.
+// Without the prefix indexes, a one-letter query would merge the lists of thousands of terms.
+const INDEX_DEFINITION = 'fts4(terms, content="", matchinfo=fts3, prefix="1,2")';
+// Drizzle cannot declare virtual or WITHOUT ROWID tables.
 const CREATE_TABLES = `
   CREATE TABLE foods (
     rank INTEGER PRIMARY KEY, id TEXT, barcode INTEGER, name TEXT NOT NULL, brand TEXT,
@@ -24,7 +27,8 @@ const CREATE_TABLES = `
   );
   CREATE UNIQUE INDEX foods_id ON foods (id) WHERE id IS NOT NULL;
   CREATE UNIQUE INDEX foods_barcode ON foods (barcode) WHERE barcode IS NOT NULL;
-  CREATE VIRTUAL TABLE food_index USING fts4(terms, content="", matchinfo=fts3, prefix="1,2");
+  CREATE VIRTUAL TABLE food_index USING ${INDEX_DEFINITION};
+  CREATE VIRTUAL TABLE branded_index USING ${INDEX_DEFINITION};
   CREATE TABLE food_phrases (
     phrase TEXT PRIMARY KEY, food_rank INTEGER NOT NULL, is_alias INTEGER NOT NULL
   ) WITHOUT ROWID;
@@ -82,12 +86,22 @@ function isSameProduct(food: SourceFood, otherFood: SourceFood | undefined): boo
   return food.name === otherFood?.name && isEqual(food, { ...otherFood, barcode: food.barcode });
 }
 
-/** Fills the FTS index and the vocabulary. */
-function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
-  const insertDocument = database
-    .insert(foodIndex)
+function prepareDocumentInsert(
+  database: CatalogDatabase,
+  index: SearchIndex,
+): (rank: number, terms: string[]) => void {
+  const statement = database
+    .insert(index)
     .values({ docid: sql.placeholder('rank'), terms: sql.placeholder('terms') })
     .prepare();
+  // better-sqlite3 binds a number as a real, which a contentless table refuses as a docid.
+  return (rank, terms) => statement.run({ rank: BigInt(rank), terms: terms.join(' ') });
+}
+
+/** Fills the FTS indexes and the vocabulary. */
+function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void {
+  const insertDocument = prepareDocumentInsert(database, foodIndex);
+  const insertBrandedDocument = prepareDocumentInsert(database, brandedIndex);
   const foodCountByTerm = new Map<string, number>();
   const bestRankByTerm = new Map<string, number>();
   for (const [rank, food] of sourceFoods.entries()) {
@@ -95,8 +109,8 @@ function insertTerms(database: CatalogDatabase, sourceFoods: SourceFood[]): void
     const { name, brand = '', barcode } = food;
     const aliases = food.common?.aliases ?? [];
     const terms = uniq(extractSearchTerms([name, brand, ...aliases].join(' ')));
-    // better-sqlite3 binds a number as a real, which a contentless table refuses as a docid.
-    insertDocument.run({ rank: BigInt(rank), terms: terms.join(' ') });
+    if (barcode === undefined) insertDocument(rank, terms);
+    else insertBrandedDocument(rank, terms);
     for (const term of terms) {
       const foodCount = (foodCountByTerm.get(term) ?? 0) + 1;
       foodCountByTerm.set(term, foodCount);
