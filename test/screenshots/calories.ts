@@ -27,7 +27,7 @@ export const scenarios: ScreenshotScenario[] = [
     account: 'demo',
     async prepare(page) {
       await openCalories(page);
-      await pressButton(page, /^Mon 12 Oct/);
+      await pressButton(page, /^Mon.* 12\b/);
     },
   },
   {

@@ -156,8 +156,8 @@ export const scenarios: ScreenshotScenario[] = [
     ...loggedAccount,
     async prepare(page) {
       await pressButton(page, 'Add meal');
-      await page.getByRole('checkbox', { name: 'Salmon fillet' }).click();
-      await page.getByRole('checkbox', { name: 'Roast potatoes' }).click();
+      await page.getByRole('checkbox', { name: 'Salmon fillet', exact: true }).click();
+      await page.getByRole('checkbox', { name: 'Roast potatoes', exact: true }).click();
     },
   },
   { name: 'add-food.search', ...loggedAccount, prepare: (page) => typeFoodText(page, 'banana') },

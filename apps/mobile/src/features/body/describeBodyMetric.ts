@@ -3,6 +3,7 @@ import { formatNumberInput, UNITS } from '@workout-meal-log/domain/units';
 import { compact } from 'es-toolkit';
 
 import type { Formatter } from '../../formatting/FormatterContext';
+import { NO_BREAK_SPACE } from '../../formatting/quantityFormatter';
 
 /** Formats a logged weight with the decimals that it has, and at least one: `80.0 kg`, `72.05 kg`. */
 export function formatBodyWeight(weightKg: number, { formatWeight, units }: Formatter): string {
@@ -16,7 +17,7 @@ export function describeOptionalMeasurements(
   { formatQuantity, units }: Formatter,
 ): string[] {
   return compact([
-    waistCm !== null && `Waist ${formatQuantity(waistCm, units.length)}`,
-    bodyFatPct !== null && `Fat ${formatQuantity(bodyFatPct, UNITS.percent)}`,
+    waistCm !== null && `Waist ${formatQuantity(waistCm, units.length, { fractionDigits: 1 })}`,
+    bodyFatPct !== null && `Fat${NO_BREAK_SPACE}${formatQuantity(bodyFatPct, UNITS.percent)}`,
   ]);
 }

@@ -31,6 +31,7 @@ export function CalorieTargetSheet(): ReactNode {
         control={control}
         name="kcal"
         label="Calories"
+        labelColor="caloriesText"
         unit={UNITS.kilocalorie}
         onChangeText={form.changeKcal}
       />

@@ -4,7 +4,7 @@ import type { Formatter } from '../../../formatting/FormatterContext';
 
 const MAX_COUNTED_DAYS = 100;
 
-/** Returns `in 30 days`, or `since Apr 2026` for a long period. */
+/** Returns `over 30 days`, or `since Apr 2026` for a long period. */
 export function describePeriod(
   firstDate: LocalDate,
   lastDate: LocalDate,
@@ -13,5 +13,5 @@ export function describePeriod(
   const dayCount = countDaysBetween(firstDate, lastDate);
   return dayCount > MAX_COUNTED_DAYS
     ? `since ${formatDate(firstDate, 'monthShort')}`
-    : `in ${formatCount(dayCount, 'day')}`;
+    : `over ${formatCount(dayCount, 'day')}`;
 }

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Metric } from '../../../components/Metric';
-import { Row } from '../../../components/Stack';
+import { AdaptiveRow, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -27,7 +27,7 @@ function EntryRow({ entry }: { entry: FoodEntry }): ReactNode {
       style={[styles.row, styles.separator, { borderColor: colors.separator }]}
     >
       <Row flex={1} align="baseline" style={styles.titles}>
-        <Text numberOfLines={2} style={styles.shrinking}>
+        <Text numberOfLines={3} style={styles.shrinking}>
           {entry.description}
         </Text>
         <Text variant="footnote" color="textTertiary" numberOfLines={1} style={styles.shrinking}>
@@ -56,12 +56,16 @@ export function MealCard({ date, meal, entries }: MealCardProps): ReactNode {
         onPress={() => navigation.navigate('MealActions', { date, meal })}
         style={styles.row}
       >
-        <Row flex={1} style={styles.titles}>
-          <Text variant="headline">{MEAL_LABELS[meal]}</Text>
-          <MacroLine nutrients={total} />
-          <Icon glyph={Ellipsis} size="small" color="textTertiary" />
-        </Row>
-        <Metric variant="bodyStrong">{formatKcal(total.kcal)}</Metric>
+        <AdaptiveRow flex={1} gap="xs">
+          <Row flex={1} style={styles.titles}>
+            <Text variant="headline">{MEAL_LABELS[meal]}</Text>
+            <Row gap="sm" style={styles.shrinking}>
+              <MacroLine nutrients={total} />
+              <Icon glyph={Ellipsis} size="small" color="textTertiary" />
+            </Row>
+          </Row>
+          <Metric variant="bodyStrong">{formatKcal(total.kcal)}</Metric>
+        </AdaptiveRow>
       </Touchable>
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />

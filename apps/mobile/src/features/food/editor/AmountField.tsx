@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 
 import { Input } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
+import { useFontScale } from '../../../components/largeText';
 import { type MenuItem, MenuSheet } from '../../../components/sheet/MenuSheet';
 import { Row } from '../../../components/Stack';
 import { useControlColor } from '../../../components/SurfaceContext';
@@ -24,10 +25,11 @@ import type { PortionForm } from './usePortionForm';
 import { usePortionOptions } from './usePortionOptions';
 
 const MAX_AMOUNT_LENGTH = 7;
+const INPUT_WIDTH = 60;
 
 function UnitText({ food }: { food: PortionedFood }): ReactNode {
   return (
-    <Text color="textSecondary" numberOfLines={1} style={styles.shrinking}>
+    <Text color="textSecondary" numberOfLines={2} style={styles.shrinking}>
       {measureFood(food).unit}
     </Text>
   );
@@ -72,6 +74,7 @@ function UnitButton({ form, weightG }: { form: PortionForm; weightG: number }): 
 export function AmountField({ form }: { form: PortionForm }): ReactNode {
   const backgroundColor = useControlColor();
   const { field } = useController({ control: form.methods.control, name: 'amount' });
+  const width = INPUT_WIDTH * useFontScale('metricSmall');
   const weightG = getTotalWeightG(form.food);
   return (
     <Row gap="xs" style={[styles.field, { backgroundColor }]}>
@@ -83,7 +86,7 @@ export function AmountField({ form }: { form: PortionForm }): ReactNode {
         selectTextOnFocus
         value={field.value}
         onChangeText={form.typeAmount}
-        style={styles.input}
+        style={[styles.input, { width }]}
       />
       {weightG === null ? (
         <UnitText food={form.food} />
@@ -101,9 +104,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  input: { width: 60, minHeight: size.listRow, textAlign: 'center' },
+  input: { flexShrink: 0, minHeight: size.listRow, textAlign: 'center' },
   unitButton: {
     flexDirection: 'row',
+    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { InlineNumberInput } from '../../../components/form/InlineNumberInput';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { NutrientInput } from '../../../formatting/nutrientInput';
 import { spacing } from '../../../theme/tokens';
@@ -18,7 +18,7 @@ export function CaloriesField({ children }: PropsWithChildren): ReactNode {
       <Text variant="footnoteStrong" color="caloriesText" style={styles.label}>
         Calories
       </Text>
-      <Row gap="md" justify="space-between">
+      <AdaptiveRow gap="md" justify="space-between">
         <Row align="baseline">
           <InlineNumberInput
             aria-label="Calories"
@@ -30,7 +30,7 @@ export function CaloriesField({ children }: PropsWithChildren): ReactNode {
           <Text color="textSecondary">{UNITS.kilocalorie.symbol}</Text>
         </Row>
         {children}
-      </Row>
+      </AdaptiveRow>
       <ErrorMessage message={fieldState.error?.message} />
     </Column>
   );

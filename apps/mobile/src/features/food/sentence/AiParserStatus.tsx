@@ -19,7 +19,7 @@ export function AiParserStatus({ status }: Pick<AiParser, 'status'>): ReactNode 
   if (status === 'idle' || status === 'offline') return null;
   return (
     <Row gap="sm" aria-live="polite">
-      {status === 'loading' && <ActivityIndicator color={colors.textSecondary} />}
+      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
       <Text variant="footnote" color="textSecondary" style={styles.text}>
         {STATUS_TEXTS[status]}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { SectionFootnote, SectionHeader } from '../../../components/SectionHeader';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column } from '../../../components/Stack';
 import { TextButton } from '../../../components/TextButton';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
@@ -26,12 +26,12 @@ export function EstimateView({ estimate, onSearchInstead }: EstimateViewProps): 
         trailing={<Badge icon={Sparkles} label="Estimate" />}
       />
       <ItemsCard items={items} onAdd={addFood} />
-      <Row gap="sm" style={styles.hint}>
+      <AdaptiveRow gap="sm" style={styles.hint}>
         <Column flex={1}>
           <SectionFootnote>Tap a food to correct or swap it.</SectionFootnote>
         </Column>
         {onSearchInstead && <TextButton label="Search instead" onPress={onSearchInstead} />}
-      </Row>
+      </AdaptiveRow>
     </Column>
   );
 }

@@ -20,10 +20,10 @@ import { computeEnergyBalance, computeProgress } from '../nutrients/energyBalanc
 function MacroBars({ eaten, target }: { eaten: Nutrients; target: Nutrients }): ReactNode {
   const { formatNumber, formatQuantity } = useFormatter();
   return (
-    <Row gap="md" align="flex-end">
+    <Row gap="md" style={styles.wrapping}>
       {MACROS.map(({ field, label, initial, tone }) => (
-        <Column key={field} gap="xs" flex={1}>
-          <Row gap="xs" align="baseline" style={styles.wrapping}>
+        <Column key={field} gap="xs" style={styles.macro}>
+          <Row gap="xs" align="baseline">
             <Text aria-label={label} variant="footnoteStrong" color={TONES[tone].text}>
               {initial}
             </Text>
@@ -70,4 +70,9 @@ export function DayTotalsCard({ date, eaten }: { date: LocalDate; eaten: Nutrien
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md }, wrapping: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  wrapping: { flexWrap: 'wrap', columnGap: spacing.md },
+  // Three share a row until the text is too large.
+  macro: { flexGrow: 1, minWidth: '30%' },
+});
