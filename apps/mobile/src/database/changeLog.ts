@@ -1,5 +1,6 @@
 import type { Change, RowReference } from '@workout-meal-log/domain/changes';
-import { and, count, eq, ne, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
@@ -8,7 +9,10 @@ import { changes } from './tables/changes';
 
 export type StoredChange = typeof changes.$inferSelect;
 
-type ChangeReference = Pick<Change, 'id' | 'entity' | 'entityId'>;
+const REFERENCE_FIELDS = ['id', 'batchId', 'status', 'entity', 'entityId'] as const;
+
+/** A change without its rows, which for a whole batch may not fit in memory. */
+export type ChangeReference = Pick<StoredChange, (typeof REFERENCE_FIELDS)[number]>;
 
 /** Takes the placeholder values `entity` and `entityId`. */
 export const matchesRowReference = and(
@@ -72,7 +76,7 @@ export function readBatchChanges(database: SqliteDatabase, batchId: string): Sto
 /** Lists the changes of a batch in order, without the cost of parsing their rows. */
 export function readBatchReferences(database: SqliteDatabase, batchId: string): ChangeReference[] {
   return database
-    .select({ id: changes.id, entity: changes.entity, entityId: changes.entityId })
+    .select(pick(getTableColumns(changes), REFERENCE_FIELDS))
     .from(changes)
     .where(eq(changes.batchId, batchId))
     .orderBy(changes.localIndex)

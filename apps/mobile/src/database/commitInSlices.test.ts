@@ -1,5 +1,6 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
+import { buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import {
   createTestLog,
   disableWrites,
@@ -35,6 +36,15 @@ test('reports the progress between slices', async () => {
   await commitInSlices(createTestLog(), FOUR_SLICES, 'import', { onProgress });
 
   expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75]]);
+});
+
+test('ends a slice after the samples of five workouts', async () => {
+  const drafts = range(10).map(() => draftCreate('workoutSamples', buildWorkoutSamples()));
+  const onProgress = vi.fn();
+
+  await commitInSlices(createTestLog(), drafts, 'import', { onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[0.5]]);
 });
 
 test('notifies the readers once', async () => {

@@ -64,21 +64,20 @@ export async function rollBackInterruptedBatches(log: Log): Promise<void> {
 }
 
 /**
- * Like `commitChanges`, for more drafts than one transaction can write without freezing the app.
- * A failure or an abort rolls back every slice. Resolves to the id of the batch.
+ * Makes one batch of the slices that `writeSlices` commits, and rolls all of them back if it
+ * rejects. Resolves to the id of the batch.
  */
-export async function commitInSlices(
+export async function commitLargeBatch(
   log: Log,
-  drafts: ChangeDraft[],
   actor: Actor,
-  options?: SliceOptions,
+  writeSlices: (commitSlice: (drafts: ChangeDraft[]) => void) => Promise<void>,
 ): Promise<string> {
   const batch = createBatch(log, actor);
   const { batchId } = batch;
   await runBatchJob(log, batchId, async (jobLog) => {
     log.database.insert(openBatches).values({ batchId }).run();
     try {
-      await processInSlices(drafts, (slice) => commitToBatch(jobLog, slice, batch), options);
+      await writeSlices((drafts) => commitToBatch(jobLog, drafts, batch));
       closeBatch(log.database, batchId);
     } catch (error) {
       await rollBackBatch(jobLog, batchId);
@@ -87,4 +86,16 @@ export async function commitInSlices(
   });
   log.onCommit();
   return batchId;
+}
+
+/** Like `commitChanges`, for more drafts than one transaction can write without freezing the app. */
+export function commitInSlices(
+  log: Log,
+  drafts: ChangeDraft[],
+  actor: Actor,
+  options?: SliceOptions,
+): Promise<string> {
+  return commitLargeBatch(log, actor, (commitSlice) =>
+    processInSlices(drafts, commitSlice, options),
+  );
 }

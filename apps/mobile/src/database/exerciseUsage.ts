@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
-import type { StoredChange } from './changeLog';
+import { type ChangeReference, readChanges, type StoredChange } from './changeLog';
 import { plannedWorkouts, routines } from './tables/plans';
 import { exerciseResults } from './tables/records';
 
@@ -20,10 +20,11 @@ export function readWorkoutIdsOfExercise(database: SqliteDatabase, exerciseId: s
  */
 export function findUsedExerciseCreations(
   database: SqliteDatabase,
-  changes: StoredChange[],
+  changes: ChangeReference[],
 ): StoredChange[] {
-  const creations = changes.filter(
-    ({ entity, operation }) => entity === 'customExercise' && operation === 'create',
+  const exerciseChanges = changes.filter(({ entity }) => entity === 'customExercise');
+  const creations = readChanges(database, exerciseChanges).filter(
+    ({ operation }) => operation === 'create',
   );
   if (creations.length === 0) return [];
 

@@ -1,6 +1,9 @@
-import { chunk, delay } from 'es-toolkit';
+import type { RowReference } from '@workout-meal-log/domain/changes';
+import { delay } from 'es-toolkit';
 
-const SLICE_LENGTH = 500;
+// Costs count ordinary rows. The samples of one workout take about as long to write as a hundred.
+const MAX_SLICE_COST = 500;
+const WORKOUT_SAMPLES_COST = 100;
 
 export interface SliceOptions {
   /** Called between slices with a fraction from 0 to 1, so never for a job of one slice. */
@@ -17,12 +20,24 @@ export async function yieldBetweenSlices(
   await delay(0, { signal });
 }
 
-export async function processInSlices<Item>(
+function splitIntoSlices<Item extends RowReference>(items: Item[]): Item[][] {
+  const slices: Item[][] = [];
+  let totalCost = 0;
+  for (const item of items) {
+    const sliceIndex = Math.floor(totalCost / MAX_SLICE_COST);
+    slices[sliceIndex] ??= [];
+    slices[sliceIndex].push(item);
+    totalCost += item.entity === 'workoutSamples' ? WORKOUT_SAMPLES_COST : 1;
+  }
+  return slices;
+}
+
+export async function processInSlices<Item extends RowReference>(
   items: Item[],
   processSlice: (slice: Item[]) => void,
   options: SliceOptions = {},
 ): Promise<void> {
-  const slices = chunk(items, SLICE_LENGTH);
+  const slices = splitIntoSlices(items);
   for (const [index, slice] of slices.entries()) {
     if (index > 0) await yieldBetweenSlices(index / slices.length, options);
     processSlice(slice);

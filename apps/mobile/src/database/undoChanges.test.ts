@@ -92,3 +92,14 @@ test('refuses a redo that would overwrite a later edit', async () => {
 
   expect(await redoInSlices(log, batch)).toBe(false);
 });
+
+test('records a redone import as an import', async () => {
+  const log = createTestLog();
+  commitChanges(log, [creation], 'import');
+  const batch = readAllChanges(log);
+  undoChanges(log, batch);
+
+  await redoInSlices(log, batch);
+
+  expect(readAllChanges(log).at(-1)).toMatchObject({ operation: 'create', actor: 'import' });
+});

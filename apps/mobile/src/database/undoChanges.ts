@@ -4,14 +4,16 @@ import { deleteChange, type StoredChange } from './changeLog';
 import { commitChanges } from './commitChanges';
 import type { Log } from './Log';
 import { readRow } from './rows';
-import { createUndoPlanner, draftUndoPlan, type UndoPlan } from './undoPlan';
+import { createUndoPlanner, draftUndos, type UndoPlan } from './undoPlan';
 
 /** Undoes `changes` in reverse order as a new batch. Writes nothing when any of them is blocked. */
 export function undoChanges(log: Log, changes: StoredChange[]): UndoPlan {
   const planner = createUndoPlanner(log.database);
   planner.checkChanges([...changes].reverse());
   const plan = planner.getPlan();
-  if (plan.blockedChanges.length === 0) commitChanges(log, draftUndoPlan(plan));
+  if (plan.blockedChanges.length === 0) {
+    commitChanges(log, draftUndos(log.database, plan.undoableChanges).reverse());
+  }
   return plan;
 }
 

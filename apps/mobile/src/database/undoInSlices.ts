@@ -1,61 +1,78 @@
 import { getRowKey } from '@workout-meal-log/domain/changes';
 import { isEqual, uniqBy } from 'es-toolkit';
 
-import { readChange, type StoredChange } from './changeLog';
-import { commitInSlices } from './commitInSlices';
+import { type ChangeReference, isChangeUndone, readChanges } from './changeLog';
+import { commitLargeBatch } from './commitInSlices';
 import type { Log } from './Log';
 import { processInSlices, scaleProgress, type SliceOptions } from './processInSlices';
 import { readRow } from './rows';
-import { createUndoPlanner, draftUndoPlan, type UndoPlan } from './undoPlan';
+import { createUndoPlanner, draftUndos, type UndoPlan } from './undoPlan';
 
-const READ_PROGRESS = { start: 0, end: 0.3 };
-const WRITE_PROGRESS = { start: READ_PROGRESS.end, end: 1 };
+const CHECK_PROGRESS = { start: 0, end: 0.2 };
+const WRITE_PROGRESS = { start: CHECK_PROGRESS.end, end: 1 };
 
-type ChangeKey = Pick<StoredChange, 'id'>;
-
-function readChanges({ database }: Log, keys: ChangeKey[]): StoredChange[] {
-  return keys.flatMap(({ id }) => readChange(database, id) ?? []);
-}
-
-/** Like `undoChanges`, for any number of changes. `keys` is oldest first. */
+/** Like `undoChanges`, but holds the rows of only one slice at a time. `references` is oldest first. */
 export async function undoInSlices(
   log: Log,
-  keys: ChangeKey[],
+  references: ChangeReference[],
   options: SliceOptions = {},
 ): Promise<UndoPlan> {
-  const planner = createUndoPlanner(log.database);
+  const { checkChanges, getPlan } = createUndoPlanner(log.database);
   await processInSlices(
-    [...keys].reverse(),
-    (slice) => planner.checkChanges(readChanges(log, slice)),
-    scaleProgress(options, READ_PROGRESS),
+    [...references].reverse(),
+    checkChanges,
+    scaleProgress(options, CHECK_PROGRESS),
   );
+  const plan = getPlan();
+  if (plan.blockedChanges.length > 0) return plan;
 
-  const plan = planner.getPlan();
-  if (plan.blockedChanges.length === 0) {
-    await commitInSlices(log, draftUndoPlan(plan), 'user', scaleProgress(options, WRITE_PROGRESS));
-  }
+  await commitLargeBatch(log, 'user', (commitSlice) =>
+    processInSlices(
+      [...plan.undoableChanges].reverse(),
+      (slice) => commitSlice(draftUndos(log.database, slice)),
+      scaleProgress(options, WRITE_PROGRESS),
+    ),
+  );
   return plan;
+}
+
+/** Whether every row is as it was before the first of its changes. */
+async function canRedoChanges(
+  { database }: Log,
+  references: ChangeReference[],
+  options: SliceOptions,
+): Promise<boolean> {
+  let canRedo = true;
+  function checkSlice(slice: ChangeReference[]): void {
+    canRedo &&= readChanges(database, slice).every(({ entity, entityId, before }) =>
+      isEqual(readRow(database, entity, entityId), before),
+    );
+  }
+  await processInSlices(uniqBy(references, getRowKey), checkSlice, options);
+  return canRedo;
 }
 
 /** Commits undone changes again. Writes nothing and returns `false` when a row has changed since. */
 export async function redoInSlices(
   log: Log,
-  keys: ChangeKey[],
+  references: ChangeReference[],
   options: SliceOptions = {},
 ): Promise<boolean> {
-  const changes: StoredChange[] = [];
-  await processInSlices(
-    keys,
-    (slice) => changes.push(...readChanges(log, slice)),
-    scaleProgress(options, READ_PROGRESS),
-  );
-
-  const appliedChanges = changes.filter(({ status }) => status !== 'rejected');
-  const areRowsUnchanged = uniqBy(appliedChanges, getRowKey).every(({ entity, entityId, before }) =>
-    isEqual(readRow(log.database, entity, entityId), before),
-  );
-  if (areRowsUnchanged) {
-    await commitInSlices(log, appliedChanges, 'user', scaleProgress(options, WRITE_PROGRESS));
+  const { database } = log;
+  const undoneChanges = references.filter(({ id }) => isChangeUndone(database, id));
+  if (!(await canRedoChanges(log, undoneChanges, scaleProgress(options, CHECK_PROGRESS)))) {
+    return false;
   }
-  return areRowsUnchanged;
+
+  // A redone import keeps its actor, so that Recent imports lists it as imported again.
+  const [firstChange] = readChanges(database, undoneChanges.slice(0, 1));
+  const actor = firstChange?.actor === 'import' ? 'import' : 'user';
+  await commitLargeBatch(log, actor, (commitSlice) =>
+    processInSlices(
+      undoneChanges,
+      (slice) => commitSlice(readChanges(database, slice)),
+      scaleProgress(options, WRITE_PROGRESS),
+    ),
+  );
+  return true;
 }

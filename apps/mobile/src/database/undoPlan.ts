@@ -2,74 +2,86 @@ import {
   canUndoChange,
   type ChangeDraft,
   draftUndo,
-  findParentChanges,
+  getBatchRowKey,
   getRowKey,
+  listDependentRowKeys,
   type Row,
 } from '@workout-meal-log/domain/changes';
-import { difference } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
-import { countRowChanges, isChangeUndone, type StoredChange } from './changeLog';
+import {
+  type ChangeReference,
+  countRowChanges,
+  isChangeUndone,
+  readChange,
+  readChanges,
+  type StoredChange,
+} from './changeLog';
 import { findUsedExerciseCreations } from './exerciseUsage';
 import { readRow } from './rows';
 
 export interface UndoPlan {
   /** Oldest first. */
-  undoableChanges: StoredChange[];
+  undoableChanges: ChangeReference[];
   /** The changes whose row was changed again later, then those whose row is still in use. */
   blockedChanges: StoredChange[];
 }
 
 interface UndoPlanner {
   /** Takes the changes newest first, in one call or in several. */
-  checkChanges: (changes: StoredChange[]) => void;
+  checkChanges: (references: ChangeReference[]) => void;
   getPlan: () => UndoPlan;
 }
 
 /** Keeps what the blocked changes and the rest of the log depend on. */
 function keepDependencies(database: SqliteDatabase, plan: UndoPlan): UndoPlan {
-  const parentsById = findParentChanges([...plan.undoableChanges, ...plan.blockedChanges]);
-  const blockedIds = new Set<string | undefined>(plan.blockedChanges.map(({ id }) => id));
+  const keptRowKeys = new Set(plan.blockedChanges.flatMap(listDependentRowKeys));
   const independentChanges = plan.undoableChanges.filter(
-    ({ id }) => !blockedIds.has(parentsById.get(id)?.id),
+    (change) => !keptRowKeys.has(getBatchRowKey(change.batchId, change)),
   );
 
   const usedExerciseCreations = findUsedExerciseCreations(database, independentChanges);
   const blockedChanges = [...plan.blockedChanges, ...usedExerciseCreations];
-  const undoableChanges = difference(independentChanges, usedExerciseCreations).filter(
+  const unblockedChanges = differenceBy(independentChanges, usedExerciseCreations, ({ id }) => id);
+  const undoableChanges = unblockedChanges.filter(
     ({ entity }) => entity !== 'importBatch' || blockedChanges.length === 0,
   );
   return { undoableChanges, blockedChanges };
 }
 
 export function createUndoPlanner(database: SqliteDatabase): UndoPlanner {
-  const undoableChanges: StoredChange[] = [];
+  const undoableChanges: ChangeReference[] = [];
   const blockedChanges: StoredChange[] = [];
-  // A batch can change one row twice, so each check sees the row as the preceding undo leaves it.
-  const restoredRows = new Map<string, Row | null>();
+  const undoneIdsByRowKey = new Map<string, string>();
 
-  function checkChange(change: StoredChange): void {
-    if (change.status === 'rejected') return;
+  // A batch can change one row twice, so each check sees the row as the preceding undo leaves it.
+  function readPlannedRow(change: StoredChange): Row | null {
+    const undoneId = undoneIdsByRowKey.get(getRowKey(change));
+    if (undoneId === undefined) return readRow(database, change.entity, change.entityId);
+    return readChange(database, undoneId)?.before ?? null;
+  }
+
+  function checkChange(reference: ChangeReference): void {
+    if (reference.status === 'rejected') return;
     // A row that has no other change is as this one left it, which saves reading most of an import.
-    if (countRowChanges(database, change) === 1) {
-      undoableChanges.push(change);
+    if (countRowChanges(database, reference) === 1) {
+      undoableChanges.push(reference);
       return;
     }
-    if (isChangeUndone(database, change.id)) return;
+    const change = readChange(database, reference.id);
+    if (!change || isChangeUndone(database, change.id)) return;
 
-    let row = restoredRows.get(getRowKey(change));
-    if (row === undefined) row = readRow(database, change.entity, change.entityId);
-
-    if (canUndoChange(change, row)) {
-      undoableChanges.push(change);
-      restoredRows.set(getRowKey(change), change.before);
+    if (canUndoChange(change, readPlannedRow(change))) {
+      undoableChanges.push(reference);
+      undoneIdsByRowKey.set(getRowKey(change), change.id);
     } else {
       blockedChanges.push(change);
     }
   }
 
   return {
-    checkChanges: (changes) => changes.forEach(checkChange),
+    checkChanges: (references) => references.forEach(checkChange),
     getPlan: () =>
       keepDependencies(database, {
         undoableChanges: [...undoableChanges].reverse(),
@@ -78,6 +90,6 @@ export function createUndoPlanner(database: SqliteDatabase): UndoPlanner {
   };
 }
 
-export function draftUndoPlan({ undoableChanges }: UndoPlan): ChangeDraft[] {
-  return undoableChanges.map(draftUndo).reverse();
+export function draftUndos(database: SqliteDatabase, references: ChangeReference[]): ChangeDraft[] {
+  return readChanges(database, references).map(draftUndo);
 }

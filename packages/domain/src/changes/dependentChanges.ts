@@ -2,24 +2,26 @@ import { compact } from 'es-toolkit';
 
 import { type Change, getRowKey, isChangeOf, type RowReference } from './change';
 
-function getBatchRowKey(batchId: string, reference: RowReference): string {
+export function getBatchRowKey(batchId: string, reference: RowReference): string {
   return `${batchId}/${getRowKey(reference)}`;
 }
 
-/**
- * A workout's samples and planned workout change with it, and must not be undone without it. Maps
- * the id of each such change to the change of the workout in the same batch.
- */
+/** A workout's samples and planned workout change with it, and must not be undone without it. */
+export function listDependentRowKeys(change: Change): string[] {
+  if (!isChangeOf(change, 'workout')) return [];
+  const plannedIds = compact([change.before?.plannedId, change.after?.plannedId]);
+  const dependentRows: RowReference[] = [
+    { entity: 'workoutSamples', entityId: change.entityId },
+    ...plannedIds.map((entityId) => ({ entity: 'plannedWorkout' as const, entityId })),
+  ];
+  return dependentRows.map((row) => getBatchRowKey(change.batchId, row));
+}
+
+/** Maps the id of each dependent change to the change of its workout in the same batch. */
 export function findParentChanges(changes: Change[]): Map<string, Change> {
   const parentsByRowKey = new Map<string, Change>();
-  for (const change of changes.filter((candidate) => isChangeOf(candidate, 'workout'))) {
-    const plannedIds = compact([change.before?.plannedId, change.after?.plannedId]);
-    const dependentRows: RowReference[] = [
-      { entity: 'workoutSamples', entityId: change.entityId },
-      ...plannedIds.map((entityId) => ({ entity: 'plannedWorkout' as const, entityId })),
-    ];
-    for (const row of dependentRows)
-      parentsByRowKey.set(getBatchRowKey(change.batchId, row), change);
+  for (const change of changes) {
+    for (const rowKey of listDependentRowKeys(change)) parentsByRowKey.set(rowKey, change);
   }
 
   const parentsById = new Map<string, Change>();
