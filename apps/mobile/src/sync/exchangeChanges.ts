@@ -1,6 +1,8 @@
+import { MAX_PAGE_CHANGE_COUNT } from '@workout-meal-log/domain/api';
 import { eq } from 'drizzle-orm';
 
 import { type ApiClient, getErrorCode } from '../api/createApiClient';
+import { countChanges } from '../database/changeLog';
 import type { Log } from '../database/Log';
 import { changes, syncState } from '../database/tables/changes';
 import { pullChanges } from './pullChanges';
@@ -25,6 +27,10 @@ export async function exchangeChanges(
   onPullProgress: (progress: number) => void,
 ): Promise<void> {
   async function pushAndPull(): Promise<void> {
+    // A pull confirms the pages that an interrupted push delivered, so they are not sent again.
+    if (countChanges(log.database, 'pending') > MAX_PAGE_CHANGE_COUNT) {
+      await pullChanges(log, api, onPullProgress);
+    }
     await pushChanges(log, api);
     await pullChanges(log, api, onPullProgress);
   }

@@ -4,13 +4,15 @@ import {
   measureChangeSizeBytes,
   type PushResponse,
   pushResponseSchema,
+  type SizedChange,
   takePage,
 } from '@workout-meal-log/domain/api';
 import type { Change } from '@workout-meal-log/domain/changes';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { and, eq, gt } from 'drizzle-orm';
+import { invariant, omit } from 'es-toolkit';
 
 import type { ApiClient } from '../api/createApiClient';
+import { readChange } from '../database/changeLog';
 import { readOpenBatchIds } from '../database/commitInSlices';
 import type { Log } from '../database/Log';
 import { changes } from '../database/tables/changes';
@@ -20,26 +22,36 @@ import { readSyncCursor } from './syncCursor';
 
 const LOCAL_COLUMNS = ['localIndex', 'status', 'sequence', 'rejectionReason'] as const;
 
-interface PendingChange {
+interface PendingChange extends SizedChange {
   localIndex: number;
   change: Change;
 }
 
-function readPendingPage(database: SqliteDatabase, afterLocalIndex: number): PendingChange[] {
-  // An open batch may still be rolled back, and later changes may depend on its rows.
-  if (readOpenBatchIds(database).length > 0) return [];
-
+/** Reads each change on demand, so that those which do not fit the page are not loaded. */
+function* readPendingChanges(
+  database: SqliteDatabase,
+  afterLocalIndex: number,
+): Generator<PendingChange> {
   const candidates = database
-    .select({
-      localIndex: changes.localIndex,
-      change: omit(getTableColumns(changes), LOCAL_COLUMNS),
-    })
+    .select({ id: changes.id })
     .from(changes)
     .where(and(eq(changes.status, 'pending'), gt(changes.localIndex, afterLocalIndex)))
     .orderBy(changes.localIndex)
     .limit(MAX_PAGE_CHANGE_COUNT)
     .all();
-  return takePage(candidates, ({ change }) => measureChangeSizeBytes(change));
+  for (const { id } of candidates) {
+    const storedChange = readChange(database, id);
+    invariant(storedChange, `Pending change ${id} does not exist`);
+    const { entity, localIndex } = storedChange;
+    const change = omit(storedChange, LOCAL_COLUMNS);
+    yield { entity, localIndex, change, sizeBytes: measureChangeSizeBytes(change) };
+  }
+}
+
+function readPendingPage(database: SqliteDatabase, afterLocalIndex: number): PendingChange[] {
+  // An open batch may still be rolled back, and later changes may depend on its rows.
+  if (readOpenBatchIds(database).length > 0) return [];
+  return takePage(readPendingChanges(database, afterLocalIndex));
 }
 
 async function pushPage({ database }: Log, api: ApiClient, page: Change[]): Promise<PushResponse> {

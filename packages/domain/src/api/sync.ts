@@ -10,6 +10,9 @@ export const MAX_PAGE_SIZE_BYTES = 8_000_000;
 const PAGE_ENVELOPE_SIZE_BYTES = 20_000;
 export const MAX_CHANGE_SIZE_BYTES = MAX_PAGE_SIZE_BYTES - PAGE_ENVELOPE_SIZE_BYTES;
 
+// A phone handles a page in one block, so a full page of workout samples would freeze it.
+const MAX_SAMPLES_PAGE_SIZE_BYTES = 500_000;
+
 /** The sequence and the id of the last change that a phone has pulled. */
 export const syncCursorSchema = z.object({
   cursor: z.coerce.number().int().nonnegative(),
@@ -48,13 +51,22 @@ export function measureChangeSizeBytes(change: Change): number {
   return new TextEncoder().encode(JSON.stringify(change)).length;
 }
 
-/** Returns the longest prefix of `items` that fits the size limit, and at least one item. */
-export function takePage<Item>(items: Item[], getSizeBytes: (item: Item) => number): Item[] {
+export interface SizedChange extends Pick<Change, 'entity'> {
+  sizeBytes: number;
+}
+
+/**
+ * Returns the longest prefix of `items` that fits the size limits, and at least one item. The lower
+ * limit ends a page only before samples, so their undo stays in a page with that of their workout.
+ */
+export function takePage<Item extends SizedChange>(items: Iterable<Item>): Item[] {
   const page: Item[] = [];
   let pageSizeBytes = 0;
   for (const item of items) {
-    pageSizeBytes += getSizeBytes(item);
-    if (pageSizeBytes > MAX_CHANGE_SIZE_BYTES && page.length > 0) break;
+    const maxSizeBytes =
+      item.entity === 'workoutSamples' ? MAX_SAMPLES_PAGE_SIZE_BYTES : MAX_CHANGE_SIZE_BYTES;
+    pageSizeBytes += item.sizeBytes;
+    if (pageSizeBytes > maxSizeBytes && page.length > 0) break;
     page.push(item);
   }
   return page;

@@ -23,11 +23,11 @@ export async function pullChanges(
 
   // Reading the sizes first avoids loading large changes that would not fit the page.
   const sizes = await database
-    .select({ sizeBytes: changes.sizeBytes })
+    .select({ entity: changes.entity, sizeBytes: changes.sizeBytes })
     .from(changes)
     .where(matchPage(userId, cursor, Math.min(lastSequence - cursor, MAX_PAGE_CHANGE_COUNT)))
     .orderBy(changes.sequence);
-  const changeCount = takePage(sizes, ({ sizeBytes }) => sizeBytes).length;
+  const changeCount = takePage(sizes).length;
 
   const page = await database
     .select({ sequence: changes.sequence, change: changeColumns })
