@@ -17,6 +17,8 @@ export const LOG_DATABASE_PRAGMAS = [
   // With these two, a commit survives the end of the process without waiting for the disk.
   'pragma journal_mode = wal',
   'pragma synchronous = normal',
+  // A checkpoint blocks the commit that triggers it. At this page size, 250 pages are 4 MB.
+  'pragma wal_autocheckpoint = 250',
   // 16 MB of cache holds one slice of an import.
   'pragma cache_size = -16000',
 ].join(';');

@@ -2,7 +2,11 @@ import type { BodyMetric } from '../body';
 import { type Instant, toLocalDateTime } from '../dates';
 import type { ExternalWorkout } from '../externalWorkouts';
 import { deriveId } from '../fields';
+import { downsampleSeries } from '../routes';
 import type { SleepInterval } from '../sleep';
+
+// Bounds the time for which one route blocks the phone. A 4-hour run keeps a location every 4 s.
+const MAX_LOCATION_COUNT = 3600;
 
 /** What every record of a health store has. */
 export interface HealthRecord {
@@ -58,5 +62,6 @@ export function toBodyMetric(weighIn: HealthWeighIn, deviceTimeZone: string): Bo
 
 export function toExternalWorkout(workout: HealthWorkout, deviceTimeZone: string): ExternalWorkout {
   const { date } = toLocalDateTime(workout.startedAt, workout.timeZone ?? deviceTimeZone);
-  return { ...workout, date, source: 'health' };
+  const locations = downsampleSeries(workout.locations, MAX_LOCATION_COUNT);
+  return { ...workout, date, locations, source: 'health' };
 }

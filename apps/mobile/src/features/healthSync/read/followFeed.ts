@@ -10,7 +10,7 @@ import { readCursor, writeCursor } from '../connectionQueries';
 import type { ReadRun } from './ReadRun';
 
 /** How many changes are handled before the UI runs again. */
-const CHUNK_SIZES: Record<HealthFeed, number> = { workouts: 5, weighIns: 20, sleep: 50 };
+const CHUNK_SIZES: Record<HealthFeed, number> = { workouts: 5, weighIns: 10, sleep: 50 };
 
 /** Both functions must be idempotent: a page is read again when the app ends before it is done. */
 interface FeedConsumer<Item> {

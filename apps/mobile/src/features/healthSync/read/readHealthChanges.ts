@@ -11,7 +11,7 @@ import { deleteWeighIns, saveWeighIns } from './weighIns';
 import { queueWorkouts, queueWorkoutsNear, readOutdatedWorkouts } from './workoutQueue';
 import { deleteWorkouts, updateWorkout } from './workouts';
 
-const NIGHTS_PER_COMMIT = 10;
+const NIGHTS_PER_COMMIT = 3;
 
 interface ReadOptions extends Omit<ReadRun, 'commitDrafts'> {
   /** Receives a value from 0 to 1, once the amount of work is known. */
