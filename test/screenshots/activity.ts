@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { draftCreate, draftSave } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
@@ -5,7 +7,14 @@ import { buildChange } from '../builders/changes';
 import { buildFoodEntry } from '../builders/food';
 import { buildPlannedWorkout, buildStep } from '../builders/plans';
 import { buildSleepNight } from '../builders/sleep';
-import { pressButton, selectOption, setDeviceState } from '../support/browser/appPage';
+import { buildWorkout } from '../builders/workouts';
+import {
+  BROWSER_CLOCK,
+  findVisibleText,
+  pressButton,
+  selectOption,
+  setDeviceState,
+} from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const entry = buildFoodEntry({ portionWeightG: 350 });
@@ -27,6 +36,18 @@ const PLAN_DRAFTS = [
   draftSave('plannedWorkout', editedPlan, movedPlan),
   draftSave('plannedWorkout', movedPlan, { ...movedPlan, status: 'skipped' }),
 ];
+
+const HEALTH_DRAFTS = [
+  draftCreate('sleepNight', buildSleepNight({ date: '2026-10-14', source: 'health' })),
+  draftCreate('sleepNight', buildSleepNight({ date: '2026-10-15', source: 'health' })),
+  draftCreate('workout', buildWorkout({ source: 'health' })),
+];
+const garminRun = buildWorkout({
+  type: 'run',
+  title: 'Berlin Running along the Landwehr Canal',
+  source: 'garmin',
+  sourceName: 'Garmin Forerunner 265',
+});
 
 async function openActivityLog(page: Page): Promise<void> {
   await pressButton(page, 'Profile');
@@ -75,6 +96,20 @@ export const scenarios: ScreenshotScenario[] = [
       await user.pushChanges([buildChange(draftCreate('sleepNight', otherNight))]);
       await setDeviceState(page, { isOnline: true });
       await pressButton(page, 'Review');
+    },
+  },
+  {
+    name: 'activity-log.devices',
+    account: 'empty',
+    async prepare(page, user) {
+      const author = { actor: 'health', createdAt: BROWSER_CLOCK.now } as const;
+      const batchId = randomUUID();
+      await user.pushChanges([
+        ...HEALTH_DRAFTS.map((draft) => buildChange(draft, { ...author, batchId })),
+        buildChange(draftCreate('workout', garminRun), author),
+      ]);
+      await openActivityLog(page);
+      await findVisibleText(page, 'Added 3 entries').waitFor();
     },
   },
   { name: 'activity-log.plans', account: 'empty', drafts: PLAN_DRAFTS, prepare: openActivityLog },

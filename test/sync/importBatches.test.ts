@@ -4,12 +4,13 @@ import path from 'node:path';
 
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { commitChanges } from '@workout-meal-log/mobile/src/database/commitChanges';
-import { readBatchSummary } from '@workout-meal-log/mobile/src/features/activity/activityQueries';
+import { readBatchSummary } from '@workout-meal-log/mobile/src/features/activity/batchQueries';
 import { readRecords } from '@workout-meal-log/mobile/src/features/records';
 import { openAccount } from '@workout-meal-log/mobile/src/runtime/openAccount';
+import { exchangeChanges } from '@workout-meal-log/mobile/src/sync/exchangeChanges';
 import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
-import { asyncNoop } from 'es-toolkit';
-import { expect, onTestFinished } from 'vitest';
+import { asyncNoop, noop } from 'es-toolkit';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { buildBodyMetric } from '../builders/body';
 import { buildHevyCsv, buildHevyHistory } from '../builders/importFiles';
@@ -97,4 +98,15 @@ test('shows an import as undone on another phone', async ({ user }) => {
 
   expect(readBatchSummary(phoneB.log.database, batchId)?.importBatch?.status).toBe('undone');
   expect(readAllRows(phoneB.log, 'workout')).toEqual([]);
+});
+
+test('does not push again what an interrupted sync has delivered', async ({ user }) => {
+  const log = createTestLog();
+  await importCsv(log, TWO_SLICE_CSV);
+  await pushChanges(log, user.api);
+  const request = vi.spyOn(user.api, 'request');
+
+  await exchangeChanges(log, user.api, noop);
+
+  expect(request.mock.calls.map(([endpoint]) => endpoint)).not.toContain('POST /api/changes');
 });

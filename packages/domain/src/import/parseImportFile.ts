@@ -60,7 +60,9 @@ export function* parseImportFile(text: string): ImportTask<ImportFile> {
     throw new ImportFileError('This is not a CSV file: it has no columns.');
   }
   if (rows.length === 0) {
-    throw new ImportFileError('This file has column names but no rows. Export it again.');
+    throw new ImportFileError(
+      'This file has column names but no rows, so there is nothing to import.',
+    );
   }
 
   const columns = describeColumns(headerCells, rows);

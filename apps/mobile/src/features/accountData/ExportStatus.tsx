@@ -13,7 +13,7 @@ type ActiveState = Exclude<ExportState, { status: 'idle' | 'failed' }>;
 
 function StatusRow({ state }: { state: ActiveState }): ReactNode {
   const { formatFileSize } = useFormatter();
-  const spinner = <ActivityIndicator color={useColors().textPrimary} />;
+  const spinner = <ActivityIndicator aria-hidden color={useColors().textPrimary} />;
 
   switch (state.status) {
     case 'syncing':

@@ -8,9 +8,9 @@ import {
   draftSave,
 } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
-import { buildRoutine } from '@workout-meal-log/test/builders/plans';
+import { buildPlannedWorkout, buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
-import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -148,4 +148,76 @@ test('explains an update that is too small to display', async () => {
   await pressButton('Changed Soup');
 
   expect(screen.getByText('Saved again, with no visible difference.')).toBeOnTheScreen();
+});
+
+test('names Garmin as the author of its workout', async () => {
+  const run = buildWorkout({ source: 'garmin', sourceName: 'Garmin Forerunner 265' });
+
+  await renderActivityLog([[draftCreate('workout', run)]], 'health');
+
+  expect(screen.getByText('Garmin')).toBeOnTheScreen();
+});
+
+test('says what a health sync of several kinds has added', async () => {
+  const drafts = [
+    draftCreate('sleepNight', buildSleepNight()),
+    draftCreate('workout', buildWorkout()),
+  ];
+
+  await renderActivityLog([drafts], 'health');
+
+  expect(screen.getByRole('button', { name: 'Added 2 entries' })).toHaveTextContent(
+    /1 night, 1 workout/,
+  );
+});
+
+test('counts only the remaining entries of a partly undone batch', async () => {
+  const teaCreation = draftCreate('foodEntry', buildFoodEntry({ description: 'Tea' }));
+  await renderActivityLog([[soupCreation, breadCreation, teaCreation]]);
+  await pressButton('Show changes');
+
+  await pressButton('Undo: Added Bread');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Undo all 2' })).toBeOnTheScreen();
+});
+
+test('lists a workout that replaces its recording as one action', async () => {
+  const recording = buildWorkout({ source: 'health' });
+  const run = buildWorkout({ title: 'Long run' });
+
+  await renderActivityLog([
+    [draftCreate('workout', recording)],
+    [draftCreate('workout', run), draftDelete('workout', recording)],
+  ]);
+
+  expect(screen.getByText('Added Long run')).toBeOnTheScreen();
+});
+
+test('lists a recording whose samples moved to another workout as merged', async () => {
+  const recording = buildWorkout({ title: 'Berlin Running', source: 'garmin' });
+  const mergeDrafts = [
+    draftDelete('workout', recording),
+    draftCreate('workoutSamples', buildWorkoutSamples()),
+  ];
+
+  await renderActivityLog([[draftCreate('workout', recording)], mergeDrafts], 'health');
+
+  expect(screen.getByText('Merged Berlin Running')).toBeOnTheScreen();
+});
+
+test('undoes a workout together with the completion of its plan', async () => {
+  const plan = buildPlannedWorkout({ title: 'Legs' });
+  const { log } = await renderActivityLog([
+    [draftCreate('plannedWorkout', plan)],
+    [
+      draftCreate('workout', buildWorkout({ plannedId: plan.id })),
+      draftSave('plannedWorkout', plan, { ...plan, status: 'done' }),
+    ],
+  ]);
+  await pressButton('Added Upper body');
+
+  await pressButton('Undo: Completed Legs');
+
+  expect(readAllRows(log, 'workout')).toEqual([]);
 });

@@ -14,10 +14,10 @@ import { Column } from '../../components/Stack';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { spacing } from '../../theme/tokens';
 import { SyncStatusBanner } from '../syncStatus';
-import { type BatchSummary, readBatchPage } from './activityQueries';
 import { ActorFilterButton } from './ActorFilterButton';
-import { ACTOR_BADGES } from './actors';
+import { ACTOR_FILTERS } from './actors';
 import { BatchListItem } from './BatchListItem';
+import { type BatchSummary, readBatchPage } from './batchQueries';
 import { RejectedChanges } from './RejectedChanges';
 import { useUndo } from './useUndo';
 
@@ -63,7 +63,7 @@ export function ActivityLogScreen(): ReactNode {
         header={
           <NavigationBar
             title="Activity log"
-            subtitle={actor ? ACTOR_BADGES[actor].label : undefined}
+            subtitle={actor ? ACTOR_FILTERS[actor].label : undefined}
             trailing={<ActorFilterButton value={actor} onChange={setActor} />}
           />
         }

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/sheet/MenuSheet';
-import { ACTOR_BADGES } from './actors';
+import { ACTOR_FILTERS } from './actors';
 
 const EVERYONE = { label: 'Everyone', icon: ListFilter };
 
@@ -17,7 +17,7 @@ interface ActorFilterButtonProps {
 export function ActorFilterButton({ value, onChange }: ActorFilterButtonProps): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const items = [null, ...ACTORS].map((actor) => ({
-    ...(actor ? ACTOR_BADGES[actor] : EVERYONE),
+    ...(actor ? ACTOR_FILTERS[actor] : EVERYONE),
     isSelected: actor === value,
     onPress: () => onChange(actor),
   }));

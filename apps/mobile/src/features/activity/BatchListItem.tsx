@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
 import Layers from 'lucide-react-native/icons/layers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -7,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { spacing } from '../../theme/tokens';
-import type { BatchSummary } from './activityQueries';
+import type { BatchSummary } from './batchQueries';
 import { ChangeRow } from './ChangeRow';
-import { describeBatch } from './descriptions/describeChange';
+import { describeBatch } from './descriptions/describeBatch';
 import { useDescriptionContext } from './useDescriptionContext';
 import { isUndoOffered } from './useUndo';
 
@@ -21,7 +22,8 @@ interface BatchListItemProps {
 export function BatchListItem({ batch, onUndo }: BatchListItemProps): ReactNode {
   const navigation = useNavigation();
   const context = useDescriptionContext();
-  const { mainChange, entryCount, isUndone } = batch;
+  const { mainChange, groups, entryCount, isUndone } = batch;
+  const remainingCount = sumBy(groups, (group) => group.remainingCount);
   const description = describeBatch(batch, context);
 
   function showChanges(): void {
@@ -41,7 +43,7 @@ export function BatchListItem({ batch, onUndo }: BatchListItemProps): ReactNode 
   return (
     <>
       <ChangeRow {...rowProps} description={{ ...description, icon: Layers }} />
-      {!isUndone && (
+      {remainingCount > 0 && (
         <Row gap="sm" style={styles.actions}>
           <Button
             variant="secondary"
@@ -54,7 +56,7 @@ export function BatchListItem({ batch, onUndo }: BatchListItemProps): ReactNode 
             variant="secondary"
             size="medium"
             icon={Undo2}
-            label={`Undo all ${context.formatNumber(entryCount)}`}
+            label={`Undo all ${context.formatNumber(remainingCount)}`}
             onPress={onUndo}
             style={styles.button}
           />

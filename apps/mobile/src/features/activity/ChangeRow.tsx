@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { IconBadge } from '../../components/IconBadge';
+import { useIsLargeText } from '../../components/largeText';
 import { SeparatorContext } from '../../components/list/ListRow';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -12,7 +13,7 @@ import { useFormatter } from '../../formatting/FormatterContext';
 import { joinDetails } from '../../formatting/joinDetails';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { ACTOR_BADGES } from './actors';
+import { getActorBadge } from './actors';
 import type { ChangeDescription } from './descriptions/describeChange';
 
 interface ChangeRowProps {
@@ -50,6 +51,7 @@ export function ChangeRow(props: ChangeRowProps): ReactNode {
   const { change, description, isUndone, onPress } = props;
   const { formatTime } = useFormatter();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const separator = use(SeparatorContext) && { borderTopWidth: 1, borderColor: colors.separator };
 
   const text = (
@@ -63,7 +65,7 @@ export function ChangeRow(props: ChangeRowProps): ReactNode {
         {description.title}
       </Text>
       <Row style={styles.details}>
-        <Badge {...ACTOR_BADGES[change.actor]} />
+        <Badge {...getActorBadge(change)} />
         <Text variant="footnote" color="textSecondary">
           {joinDetails([formatTime(change.createdAt), description.summary])}
         </Text>
@@ -73,7 +75,9 @@ export function ChangeRow(props: ChangeRowProps): ReactNode {
 
   return (
     <Row gap="md">
-      <IconBadge icon={description.icon} tone={isUndone ? 'neutral' : description.tone} />
+      {!isLargeText && (
+        <IconBadge icon={description.icon} tone={isUndone ? 'neutral' : description.tone} />
+      )}
       <Row gap="sm" flex={1} style={separator}>
         {onPress ? (
           <Touchable onPress={onPress} style={styles.text}>

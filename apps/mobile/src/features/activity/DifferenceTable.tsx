@@ -2,6 +2,7 @@ import type { Operation } from '@workout-meal-log/domain/changes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../components/largeText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
@@ -26,6 +27,7 @@ interface DifferenceTableProps {
 
 export function DifferenceTable({ operation, differences }: DifferenceTableProps): ReactNode {
   const borderColor = useColors().separator;
+  const isLargeText = useIsLargeText();
   const sides = SIDES_BY_OPERATION[operation];
   if (differences.length === 0) {
     return (
@@ -41,7 +43,7 @@ export function DifferenceTable({ operation, differences }: DifferenceTableProps
     <Column gap="sm" style={[styles.table, { borderColor }]}>
       {operation === 'update' && (
         <Row gap="sm">
-          <Column flex={1} />
+          {!isLargeText && <Column flex={1} />}
           {sides.map((side) => (
             <Text
               key={side}
@@ -56,8 +58,14 @@ export function DifferenceTable({ operation, differences }: DifferenceTableProps
         </Row>
       )}
       {differences.map((difference) => (
-        <Row key={difference.label} accessible gap="sm" align="flex-start">
-          <Text color="textSecondary" style={styles.cell}>
+        <Row
+          key={difference.label}
+          accessible
+          gap="sm"
+          align="flex-start"
+          style={isLargeText && styles.wrappedRow}
+        >
+          <Text color="textSecondary" style={isLargeText ? styles.labelLine : styles.cell}>
             {difference.label}
           </Text>
           {sides.map((side) => (
@@ -74,4 +82,6 @@ export function DifferenceTable({ operation, differences }: DifferenceTableProps
 const styles = StyleSheet.create({
   table: { borderTopWidth: 1, paddingTop: spacing.md, paddingBottom: spacing.lg },
   cell: { flex: 1 },
+  wrappedRow: { flexWrap: 'wrap', rowGap: 0 },
+  labelLine: { width: '100%' },
 });

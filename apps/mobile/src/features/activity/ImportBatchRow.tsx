@@ -6,7 +6,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/list/ListRow';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { joinDetails } from '../../formatting/joinDetails';
-import type { ImportBatchSummary } from './activityQueries';
+import type { ImportBatchSummary } from './batchQueries';
 
 const STATUS_LABELS: Record<ImportBatchSummary['status'], string> = {
   pending: 'Pending',

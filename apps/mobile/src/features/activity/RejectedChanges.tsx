@@ -12,7 +12,7 @@ import { Row } from '../../components/Stack';
 import type { StoredChange } from '../../database/changeLog';
 import { dismissRejectedChange, retryRejectedChange } from '../../database/undoChanges';
 import { spacing } from '../../theme/tokens';
-import { readRejectedChanges } from './activityQueries';
+import { readRejectedChanges } from './changeQueries';
 import { ChangeRow } from './ChangeRow';
 import { describeChange } from './descriptions/describeChange';
 import { DifferenceTable } from './DifferenceTable';

@@ -1,4 +1,5 @@
 export { describeRow } from './descriptions/describeChange';
+export { formatRowCount } from './descriptions/formatRowCount';
 export { ImportBatchRow } from './ImportBatchRow';
 export { activityRoutes } from './routes';
 export { useBatchSummary, useRecentBatches } from './useBatches';

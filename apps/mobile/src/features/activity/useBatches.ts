@@ -1,7 +1,7 @@
 import type { Actor } from '@workout-meal-log/domain/changes';
 
 import { useLogQuery } from '../../account/useLogQuery';
-import { type BatchSummary, readBatchPage, readBatchSummary } from './activityQueries';
+import { type BatchSummary, readBatchPage, readBatchSummary } from './batchQueries';
 
 export function useBatchSummary(batchId: string): BatchSummary | null {
   return useLogQuery({

@@ -4,10 +4,14 @@ import { useAccount } from '../../account/AccountContext';
 import { useCancellableJob } from '../../account/useCancellableJob';
 import { useWriteErrorToast } from '../../account/useCommit';
 import { useShowToast } from '../../components/toast/ToastContext';
-import { readBatchReferences, type StoredChange } from '../../database/changeLog';
+import {
+  type ChangeReference,
+  readBatchReferences,
+  type StoredChange,
+} from '../../database/changeLog';
 import { redoInSlices, undoInSlices } from '../../database/undoInSlices';
 import type { UndoPlan } from '../../database/undoPlan';
-import { readLinkedChanges } from './activityQueries';
+import { readLinkedChanges } from './changeQueries';
 import { UndoSheet } from './UndoSheet';
 
 interface UndoActions {
@@ -24,7 +28,7 @@ export function useUndo(): UndoActions {
   const { jobState, runJob, cancelJob } = useCancellableJob(useWriteErrorToast());
   const [blockedPlan, setBlockedPlan] = useState<UndoPlan | null>(null);
 
-  function attemptUndo(changes: Pick<StoredChange, 'id'>[]): Promise<void> {
+  function attemptUndo(changes: ChangeReference[]): Promise<void> {
     return runJob(async (options) => {
       const plan = await undoInSlices(log, changes, options);
       const isBlocked = plan.blockedChanges.length > 0;

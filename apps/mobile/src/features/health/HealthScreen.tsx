@@ -40,7 +40,7 @@ function ConnectionActions(): ReactNode {
       />
       <ListRow
         title="Read history again"
-        subtitle="Adds only what is missing from your log."
+        subtitle="Adds what is missing, unless you deleted or undid it."
         hasChevron={false}
         onPress={importHistoryAgain}
       />

@@ -220,3 +220,13 @@ test('lists an import with its file in the activity log', async () => {
     /workouts\.csv/,
   );
 });
+
+test('says that a night replaces one from an earlier import', async () => {
+  const { pickFile } = await chooseFile('Date,Hours slept\n2026-02-10,6');
+  await completeImport();
+  pickFile.mockResolvedValue(buildPickedFile('Date,Hours slept\n2026-02-10,8'));
+
+  await pressButton('Import another file');
+
+  expect(await screen.findByText(/^This replaces 1 shorter/)).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: bool
       <EmptyState
         icon={Undo2}
         title="Import undone"
-        message={`Removed ${countText} from your log.`}
+        message="Your log is as it was before the import."
       />
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, listDates, type LocalDate } from '@workout-meal-log/domain/dates';
 import type { FoodEntry } from '@workout-meal-log/domain/nutrition';
 import type { SleepNight } from '@workout-meal-log/domain/sleep';
+import { uniq } from 'es-toolkit';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 
@@ -37,9 +38,12 @@ interface DaySectionProps {
 
 function DaySection({ title, date, entries }: DaySectionProps): ReactNode {
   const { formatRelativeDate } = useFormatter();
+  // After a bedtime past midnight, entries of the wake date are before bed too.
+  const dates = entries.length === 0 ? [date] : uniq(entries.map((entry) => entry.date));
+  const detail = dates.map((entryDate) => formatRelativeDate(entryDate)).join(' – ');
   return (
     <>
-      <SectionHeader title={title} detail={formatRelativeDate(date)} />
+      <SectionHeader title={title} detail={detail} />
       <ListCard>
         {entries.length === 0 && (
           <ListRow title="No workouts or meals logged" titleColor="textSecondary" />

@@ -1,6 +1,6 @@
 import type { SleepNight } from '@workout-meal-log/domain/sleep';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LegendItem } from '../../components/charts/ChartLegend';
 import { Metric } from '../../components/Metric';
@@ -10,9 +10,13 @@ import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatMinutes, listSleepStages } from './describeNight';
 
+// Above this scale four stages do not fit one line, so they form two columns.
+const MAX_ONE_LINE_FONT_SCALE = 1.1;
+
 export function SleepStages({ night }: { night: SleepNight }): ReactNode {
   const colors = useColors();
   const formatter = useFormatter();
+  const hasTwoColumns = useWindowDimensions().fontScale > MAX_ONE_LINE_FONT_SCALE;
   return (
     <Row
       gap="sm"
@@ -20,7 +24,7 @@ export function SleepStages({ night }: { night: SleepNight }): ReactNode {
       style={[styles.stages, { borderColor: colors.separator }]}
     >
       {listSleepStages(night).map(({ label, color, durationMin }) => (
-        <Column key={label} accessible gap="xxs">
+        <Column key={label} accessible gap="xxs" style={hasTwoColumns && styles.column}>
           <LegendItem kind="points" variant="footnote" label={label} color={color} />
           <Metric variant="bodyStrong">{formatMinutes(durationMin, formatter)}</Metric>
         </Column>
@@ -31,4 +35,5 @@ export function SleepStages({ night }: { night: SleepNight }): ReactNode {
 
 const styles = StyleSheet.create({
   stages: { flexWrap: 'wrap', borderTopWidth: 1, marginTop: spacing.md, paddingTop: spacing.md },
+  column: { minWidth: '46%' },
 });

@@ -64,3 +64,9 @@ test('repeats a row for its number of sets', () => {
 
   expect(sets).toMatchObject([{ reps: 8 }, { reps: 8 }, { reps: 8 }]);
 });
+
+test('suggests a column of sports as the type, whatever its header', () => {
+  const { mapping } = parseLines(['Day,What,km', '2026-02-10,Run,5']);
+
+  expect(mapping?.fields).toEqual(['date', 'activityType', 'distance']);
+});

@@ -1,7 +1,10 @@
 import { compact, maxBy, once } from 'es-toolkit';
 
+import { findWorkoutType } from '../cells/keywords';
+import { normalizeLabel } from '../cells/text';
 import { PRESETS } from '../presets/presets';
 import {
+  assignField,
   type ColumnMapping,
   countMappedColumns,
   findMappingError,
@@ -34,14 +37,26 @@ export function isKnownHeader(header: string): boolean {
   return listHeaderKeys(header).some((key) => getKnownHeaderKeys().has(key));
 }
 
+/** Without a type, a run sets no running record. Its column is known by a value such as `Run`. */
+function addActivityType(mapping: ColumnMapping, columns: ImportColumn[]): ColumnMapping {
+  const { kind, fields } = mapping;
+  if (kind !== 'workouts' || fields.includes('activityType') || fields.includes('title'))
+    return mapping;
+  const columnIndex = columns.findIndex(
+    ({ sampleValue }, index) =>
+      fields[index] === null && findWorkoutType(normalizeLabel(sampleValue)) !== undefined,
+  );
+  return columnIndex === -1 ? mapping : assignField(mapping, columnIndex, 'activityType');
+}
+
 export function suggestMapping(columns: ImportColumn[], kind: ImportKind): ColumnMapping {
-  return matchHeaders(columns, kind, collectHeaders(kind));
+  return addActivityType(matchHeaders(columns, kind, collectHeaders(kind)), columns);
 }
 
 /** Returns the complete mapping that uses the most columns, or else the best incomplete one. */
 export function suggestBestMapping(columns: ImportColumn[]): ColumnMapping {
-  const mappings = SUGGESTED_KINDS.map((kind) => suggestMapping(columns, kind));
+  const mappings = SUGGESTED_KINDS.map((kind) => matchHeaders(columns, kind, collectHeaders(kind)));
   const completeMappings = mappings.filter((mapping) => findMappingError(mapping) === null);
   const candidates = completeMappings.length > 0 ? completeMappings : mappings;
-  return maxBy(candidates, countMappedColumns) ?? suggestMapping(columns, 'workouts');
+  return suggestMapping(columns, maxBy(candidates, countMappedColumns)?.kind ?? 'workouts');
 }

@@ -14,8 +14,6 @@ export interface RowDescription {
   tone: Tone;
   /** Follows a verb, as in "Added weigh-in". */
   name: string;
-  /** Follows a number, as in "3 weigh-ins". */
-  pluralName: string;
   /** The most telling value. */
   summary: string;
   /** Text by label, in display order. An empty or `null` value is not shown. */

@@ -30,7 +30,6 @@ export function describeBodyMetric(metric: BodyMetric, formatter: Formatter): Ro
     icon: Weight,
     tone: 'body',
     name: 'weigh-in',
-    pluralName: 'weigh-ins',
     summary: weight ?? waist ?? bodyFat ?? '',
     fields: {
       Date: formatter.formatRelativeDate(metric.date),
@@ -51,7 +50,6 @@ export function describeSleepNight(night: SleepNight, formatter: Formatter): Row
     icon: Moon,
     tone: 'sleep',
     name: night.date === formatter.today ? 'last night’s sleep' : 'sleep',
-    pluralName: 'nights',
     summary: formatMinutes(computeAsleepMin(night)),
     fields: {
       'Wake date': formatter.formatRelativeDate(night.date),
@@ -72,7 +70,6 @@ export function describeProfile(profile: Profile, formatter: Formatter): RowDesc
     icon: User,
     tone: 'neutral',
     name: 'profile',
-    pluralName: 'profile settings',
     summary: describeGoal(profile, formatter),
     fields: {
       Goal: describeGoal(profile, formatter),

@@ -1,7 +1,6 @@
 import { type Change, isChangeOf } from '@workout-meal-log/domain/changes';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 
-import type { BatchSummary } from '../activityQueries';
 import type { RowDescription } from './RowDescription';
 
 const OPERATION_VERBS = { create: 'Added', update: 'Changed', delete: 'Deleted' };
@@ -13,7 +12,7 @@ const PLAN_STATUS_VERBS: Record<PlannedWorkout['status'], string> = {
   discarded: 'Discarded',
 };
 
-function getVerb({ operation, actor }: Change): string {
+export function getVerb({ operation, actor }: Change): string {
   return operation === 'create' && actor === 'import' ? 'Imported' : OPERATION_VERBS[operation];
 }
 
@@ -35,16 +34,4 @@ export function getChangeTitle(change: Change, { name }: RowDescription): string
   if (isChangeOf(change, 'plannedWorkout')) return findPlanTitle(change) ?? defaultTitle;
   if (isChangeOf(change, 'sleepNight')) return findNightTitle(change) ?? defaultTitle;
   return defaultTitle;
-}
-
-/** For a batch of several entries. */
-export function getBatchTitle(
-  { mainChange, isUniform }: BatchSummary,
-  countText: string,
-  pluralName: string,
-): string {
-  const { actor, entity, operation } = mainChange;
-  if (!isUniform) return `${actor === 'import' ? 'Imported' : 'Changed'} ${countText} entries`;
-  if (entity === 'plannedWorkout' && operation === 'create') return `Planned ${countText} workouts`;
-  return `${getVerb(mainChange)} ${countText} ${pluralName}`;
 }

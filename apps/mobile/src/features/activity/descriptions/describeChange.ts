@@ -1,9 +1,8 @@
 import type { Change, EntityName, RowByEntity } from '@workout-meal-log/domain/changes';
 import { invariant } from 'es-toolkit';
 
-import type { BatchSummary } from '../activityQueries';
 import { describeBodyMetric, describeProfile, describeSleepNight } from './bodyDescriptions';
-import { getBatchTitle, getChangeTitle } from './changeTitles';
+import { getChangeTitle } from './changeTitles';
 import { describeImportBatch } from './importDescriptions';
 import { describeDailyTarget, describeFoodEntry, describeSavedFood } from './nutritionDescriptions';
 import type { DescriptionContext, RowDescription } from './RowDescription';
@@ -93,16 +92,4 @@ export function describeChange<Entity extends EntityName>(
   const updateSummary = fieldDifferences.map(summarizeDifference)[0] ?? detailDifferences[0]?.label;
   const summary = change.operation === 'update' && updateSummary ? updateSummary : row.summary;
   return { ...row, title: getChangeTitle(change, row), summary, differences };
-}
-
-export function describeBatch(batch: BatchSummary, context: DescriptionContext): ChangeDescription {
-  const description = describeChange(batch.mainChange, context);
-  if (batch.entryCount === 1) return description;
-
-  const title = getBatchTitle(
-    batch,
-    context.formatNumber(batch.entryCount),
-    description.pluralName,
-  );
-  return { ...description, title, summary: batch.importBatch?.fileName ?? '' };
 }

@@ -11,7 +11,6 @@ export function describeImportBatch(
     icon: FileDown,
     tone: 'neutral',
     name: 'file',
-    pluralName: 'files',
     summary: fileName,
     fields: { Name: fileName, Rows: formatNumber(rowCount) },
   };

@@ -32,7 +32,6 @@ export function describeFoodEntry(entry: FoodEntry, formatter: Formatter): RowDe
     icon: Utensils,
     tone: 'calories',
     name: entry.description,
-    pluralName: 'foods',
     summary: formatter.formatKcal(entry.kcal),
     fields: {
       Food: entry.description,
@@ -57,7 +56,6 @@ export function describeSavedFood(food: SavedFood, formatter: Formatter): RowDes
     icon: Star,
     tone: 'calories',
     name: `${SAVED_FOOD_KIND_NAMES[food.kind]} ${food.name}`,
-    pluralName: 'saved foods',
     summary: formatter.formatKcal(food.kcal),
     fields: { Name: food.name, Portion: food.portionLabel, ...listNutrientFields(food, formatter) },
     details: {
@@ -74,7 +72,6 @@ export function describeDailyTarget(target: DailyTarget, formatter: Formatter): 
     icon: Flame,
     tone: 'calories',
     name: target.reason === 'weeklyAdjust' ? 'weekly calorie adjustment' : 'calorie target',
-    pluralName: 'calorie targets',
     summary: formatter.formatKcal(target.kcal),
     fields: {
       From: formatter.formatRelativeDate(target.date),

@@ -23,7 +23,6 @@ export function describeWorkout(workout: Workout, context: DescriptionContext): 
     icon: WORKOUT_TYPE_ICONS[workout.type],
     tone: 'training',
     name: workout.title,
-    pluralName: 'workouts',
     summary: joinDetails([
       context.formatDuration(workout.durationSec),
       getGarminAttribution(workout),
@@ -55,7 +54,6 @@ export function describeWorkoutSamples(
     icon: Route,
     tone: 'training',
     name: 'workout recording',
-    pluralName: 'workout recordings',
     summary: joinDetails([
       route.length > 0 ? 'Route' : 'Heart rate',
       getGarminAttribution(samples),
@@ -75,7 +73,6 @@ export function describeRoutine(routine: Routine, context: DescriptionContext): 
     icon: ListChecks,
     tone: 'training',
     name: `routine ${routine.title}`,
-    pluralName: 'routines',
     summary: context.formatCount(routine.steps.length, 'step'),
     fields: {
       Name: routine.title,
@@ -97,7 +94,6 @@ export function describePlannedWorkout(
     icon: CalendarDays,
     tone: 'training',
     name: `planned ${plannedWorkout.title}`,
-    pluralName: 'planned workouts',
     summary: date,
     fields: {
       Date: date,
@@ -116,7 +112,6 @@ export function describeCustomExercise(
     icon: WORKOUT_TYPE_ICONS[exercise.category],
     tone: 'training',
     name: `exercise ${exercise.name}`,
-    pluralName: 'exercises',
     summary: EQUIPMENT_LABELS[exercise.equipment],
     fields: {
       Name: exercise.name,

@@ -1,7 +1,9 @@
+import { compact } from 'es-toolkit';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Info from 'lucide-react-native/icons/info';
+import Replace from 'lucide-react-native/icons/replace';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +24,19 @@ function describeProblems(plan: ImportPlan, { formatCount }: Formatter): string 
   const incompleteText = `${formatCount(plan.incompleteRowCount, 'row')} will be imported with a value missing.`;
   if (plan.incompleteRowCount === 0) return skippedText;
   return plan.unreadableRowCount === 0 ? incompleteText : `${skippedText} ${incompleteText}`;
+}
+
+/** Says which of the counted entries change one that the log already has. */
+function listUpdateTexts({ drafts }: ImportPlan, { formatCount }: Formatter): string[] {
+  const updates = drafts.filter(({ operation }) => operation === 'update');
+  const nightCount = updates.filter(({ entity }) => entity === 'sleepNight').length;
+  const workoutCount = updates.filter(({ entity }) => entity === 'workout').length;
+  return compact([
+    nightCount > 0 &&
+      `This replaces ${formatCount(nightCount, 'shorter or less detailed night')} from an earlier import.`,
+    workoutCount > 0 &&
+      `This adds the sets to ${formatCount(workoutCount, 'workout')} already in your log.`,
+  ]);
 }
 
 function Headline({ plan }: { plan: ImportPlan }): ReactNode {
@@ -71,6 +86,9 @@ export function PlanSummaryCard({ plan }: { plan: ImportPlan }): ReactNode {
           text={`${formatCount(loggedCount, 'entry is', 'entries are')} already in your log.`}
         />
       )}
+      {listUpdateTexts(plan, formatter).map((text) => (
+        <PlanNote key={text} icon={Replace} text={text} />
+      ))}
       {problems.length > 0 && (
         <PlanNote
           icon={CircleAlert}

@@ -2,19 +2,20 @@ import {
   type Actor,
   type EntityName,
   isChangeOf,
-  listLinkedChanges,
+  type Operation,
 } from '@workout-meal-log/domain/changes';
 import type { ImportBatch } from '@workout-meal-log/domain/importBatches';
-import { and, count, desc, eq, isNull, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { sumBy } from 'es-toolkit';
 
 import type { Page } from '../../account/usePagedLogQuery';
 import { cachePerDatabase } from '../../database/cachePerDatabase';
-import { isChangeUndone, type StoredChange } from '../../database/changeLog';
+import { readBatchChanges, type StoredChange } from '../../database/changeLog';
 import { readOpenBatchIds } from '../../database/commitInSlices';
 import { changes } from '../../database/tables/changes';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
+import { isApplied, isAppliedEntry } from './changeQueries';
 
 // A change of the key follows from a change of the value in the same batch, so it is not counted.
 const PARENT_ENTITIES: Partial<Record<EntityName, EntityName>> = {
@@ -28,32 +29,32 @@ const PARENT_ENTITIES: Partial<Record<EntityName, EntityName>> = {
 
 const MOVE_CHANGE_COUNT = 2;
 
-const isApplied = ne(changes.status, 'rejected');
-
-// The change that names the file of an import describes its batch, and is not one of its entries.
-const isAppliedEntry = and(isApplied, ne(changes.entity, 'importBatch'));
-
 export interface ImportBatchSummary extends ImportBatch {
   /** `pending` while this phone writes the batch or rolls it back. */
   status: 'pending' | 'applied' | 'undone';
+}
+
+interface ChangeGroup {
+  entity: EntityName;
+  operation: Operation;
+  changeCount: number;
+  /** The number of its changes that are not undone. */
+  remainingCount: number;
 }
 
 /** The changes of one commit. */
 export interface BatchSummary {
   /** The first counted change. It has the batch's id, actor and time. */
   mainChange: StoredChange;
+  /** The counted changes. */
+  groups: ChangeGroup[];
   entryCount: number;
-  /** Whether all counted changes have the same entity and operation. */
-  isUniform: boolean;
+  /** Whether `mainChange` deletes a workout whose samples move to another copy of that session. */
+  isMerge: boolean;
   /** Whether `mainChange` combines the two changes that move a night to another date. */
   isMove: boolean;
   isUndone: boolean;
   importBatch: ImportBatchSummary | null;
-}
-
-export interface ChangeItem {
-  change: StoredChange;
-  isUndone: boolean;
 }
 
 // A page runs each of these once for every batch.
@@ -67,7 +68,12 @@ const getBatchStatements = cachePerDatabase((database) => {
     .where(and(eq(undos.undoesChangeId, changes.id), ne(undos.status, 'rejected')));
   return {
     selectGroups: database
-      .select({ entity: changes.entity, changeCount: count() })
+      .select({
+        entity: changes.entity,
+        operation: changes.operation,
+        changeCount: count(),
+        remainingCount: sql<number>`sum(${notExists(undoQuery)})`,
+      })
       .from(changes)
       .where(isInBatch)
       .groupBy(changes.entity, changes.operation)
@@ -86,12 +92,6 @@ const getBatchStatements = cachePerDatabase((database) => {
       .orderBy(changes.localIndex)
       .limit(1)
       .prepare(),
-    selectChangeInEffect: database
-      .select({ id: changes.id })
-      .from(changes)
-      .where(and(isInBatch, notExists(undoQuery)))
-      .limit(1)
-      .prepare(),
   };
 });
 
@@ -100,8 +100,7 @@ const getBatchStatements = cachePerDatabase((database) => {
  * the two as one update, or `null` when the batch is not a move.
  */
 function readNightMove(database: SqliteDatabase, batchId: string): StoredChange | null {
-  const items = readChangePage(database, batchId, { limit: MOVE_CHANGE_COUNT, offset: 0 });
-  const [save, deletion] = items.map(({ change }) => change);
+  const [save, deletion] = readBatchChanges(database, batchId);
   const isMove =
     save?.actor === 'user' &&
     save.after !== null &&
@@ -122,26 +121,43 @@ function readImportBatch(
   return { ...change.after, status: isUndone ? 'undone' : 'applied' };
 }
 
-/** Returns `null` when no change of the batch was applied. */
-export function readBatchSummary(database: SqliteDatabase, batchId: string): BatchSummary | null {
-  const { selectGroups, selectFirstOfEntity, selectChangeInEffect } = getBatchStatements(database);
-  const groups = selectGroups.all({ batchId });
-  const countedGroups = groups.filter(
+function omitDependentGroups(groups: ChangeGroup[]): ChangeGroup[] {
+  return groups.filter(
     (group) => !groups.some(({ entity }) => entity === PARENT_ENTITIES[group.entity]),
   );
-  const [mainGroup] = countedGroups;
+}
+
+/** The user saves one workout at a time. A deletion beside it removes a recording of that session. */
+function omitReplacedRecording(groups: ChangeGroup[], mainChange: StoredChange): ChangeGroup[] {
+  const { actor, entity, operation } = mainChange;
+  const isNewWorkout = actor === 'user' && entity === 'workout' && operation === 'create';
+  return isNewWorkout ? groups.filter((group) => group.operation !== 'delete') : groups;
+}
+
+function isSamplesSave({ entity, operation }: ChangeGroup): boolean {
+  return entity === 'workoutSamples' && operation !== 'delete';
+}
+
+/** Returns `null` when no change of the batch was applied. */
+export function readBatchSummary(database: SqliteDatabase, batchId: string): BatchSummary | null {
+  const { selectGroups, selectFirstOfEntity } = getBatchStatements(database);
+  const allGroups = selectGroups.all({ batchId });
+  const independentGroups = omitDependentGroups(allGroups);
+  const [mainGroup] = independentGroups;
   const mainChange = mainGroup && selectFirstOfEntity.get({ batchId, entity: mainGroup.entity });
   if (!mainChange) return null;
 
-  const entryCount = sumBy(countedGroups, ({ changeCount }) => changeCount);
+  const groups = omitReplacedRecording(independentGroups, mainChange);
+  const entryCount = sumBy(groups, ({ changeCount }) => changeCount);
   const mayBeMove = mainChange.entity === 'sleepNight' && entryCount === MOVE_CHANGE_COUNT;
   const move = mayBeMove ? readNightMove(database, batchId) : null;
-  const isUndone = selectChangeInEffect.get({ batchId }) === undefined;
+  const isUndone = allGroups.every(({ remainingCount }) => remainingCount === 0);
   return {
     mainChange: move ?? mainChange,
+    groups,
     entryCount: move ? 1 : entryCount,
+    isMerge: mainChange.operation === 'delete' && allGroups.some(isSamplesSave),
     isMove: move !== null,
-    isUniform: countedGroups.length === 1,
     isUndone,
     importBatch: readImportBatch(database, batchId, isUndone),
   };
@@ -165,46 +181,4 @@ export function readBatchPage(
     .offset(page.offset)
     .all()
     .flatMap(({ batchId }) => readBatchSummary(database, batchId) ?? []);
-}
-
-export function readChangePage(
-  database: SqliteDatabase,
-  batchId: string,
-  page: Page,
-): ChangeItem[] {
-  return database
-    .select()
-    .from(changes)
-    .where(and(eq(changes.batchId, batchId), isAppliedEntry))
-    .orderBy(changes.localIndex)
-    .limit(page.limit)
-    .offset(page.offset)
-    .all()
-    .map((change) => ({ change, isUndone: isChangeUndone(database, change.id) }));
-}
-
-/** Returns the changes that can only be undone together with `change`, including it. */
-export function readLinkedChanges(database: SqliteDatabase, change: StoredChange): StoredChange[] {
-  // A workout shares its id with its samples. Only its plan, or a plan's workout, has another id.
-  const mayBeLinked =
-    change.entity === 'plannedWorkout'
-      ? undefined
-      : or(eq(changes.entityId, change.entityId), eq(changes.entity, 'plannedWorkout'));
-  const candidates = database
-    .select()
-    .from(changes)
-    .where(and(eq(changes.batchId, change.batchId), mayBeLinked))
-    .orderBy(changes.localIndex)
-    .all();
-  return listLinkedChanges(change, candidates);
-}
-
-export function readRejectedChanges(database: SqliteDatabase, limit: number): StoredChange[] {
-  return database
-    .select()
-    .from(changes)
-    .where(eq(changes.status, 'rejected'))
-    .orderBy(changes.localIndex)
-    .limit(limit)
-    .all();
 }
