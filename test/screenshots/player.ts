@@ -123,7 +123,7 @@ export const scenarios: ScreenshotScenario[] = [
     await pressButton(page, 'Finish');
   }),
   createScenario('player.record-on-last-set', async (page) => {
-    await fillField(page, 'Set 4 weight', '90');
+    await fillField(page, 'Set 4 weight', '185');
     await completeSets(page, 4);
   }),
   createScenario('player.discard', async (page) => {

@@ -52,7 +52,11 @@ export function GuideStepRow({ stepNumber, text, isCurrent }: GuideStepRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.listRowTwoLine, padding: spacing.xs },
+  row: {
+    minHeight: size.listRowTwoLine,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   number: { width: 28, height: 28, borderRadius: radius.full },
   hidden: { opacity: 0 },
 });

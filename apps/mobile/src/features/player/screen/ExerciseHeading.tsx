@@ -55,7 +55,7 @@ export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps
             {describePosition(state, entry)}
           </Text>
         </Column>
-        <Row gap="sm" justify="space-between">
+        <Row gap="sm" justify="flex-end">
           {trailing}
           <OverviewButton />
         </Row>

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/form/Chip';
+import { CompactText } from '../../../components/largeText';
 import { spacing } from '../../../theme/tokens';
 import { usePlayerDispatch } from '../hooks/usePlayerDispatch';
 import { ExerciseNotesButton } from './ExerciseNotesButton';
@@ -31,24 +32,26 @@ export function ExerciseTools({ entry, exercise, ...props }: ExerciseToolsProps)
       style={styles.scrollView}
       contentContainerStyle={styles.tools}
     >
-      <Button
-        variant="secondary"
-        size="medium"
-        icon={Plus}
-        label="Add set"
-        isDisabled={step.sets.length >= MAX_SET_COUNT}
-        onPress={() => dispatch({ type: 'addSet', stepId: step.id })}
-        style={styles.addButton}
-      />
-      <RestDurationButton step={step} />
-      <Chip
-        role="checkbox"
-        label="RPE"
-        isSelected={props.isRpeVisible}
-        onPress={props.onToggleRpe}
-      />
-      {exercise.equipment === 'barbell' && <PlateCalculatorButton set={set} />}
-      <ExerciseNotesButton step={step} exerciseName={exercise.name} />
+      <CompactText>
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={Plus}
+          label="Add set"
+          isDisabled={step.sets.length >= MAX_SET_COUNT}
+          onPress={() => dispatch({ type: 'addSet', stepId: step.id })}
+          style={styles.addButton}
+        />
+        <RestDurationButton step={step} />
+        <Chip
+          role="checkbox"
+          label="RPE"
+          isSelected={props.isRpeVisible}
+          onPress={props.onToggleRpe}
+        />
+        {exercise.equipment === 'barbell' && <PlateCalculatorButton set={set} />}
+        <ExerciseNotesButton step={step} exerciseName={exercise.name} />
+      </CompactText>
     </ScrollView>
   );
 }

@@ -10,7 +10,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -46,17 +45,15 @@ export function SetShortcut({ entry: { step, set } }: { entry: SetEntry }): Reac
       style={[styles.button, { backgroundColor: colors.surface }]}
     >
       {isDone && <Icon glyph={ChevronLeft} size="small" color="textSecondary" />}
-      <CompactText>
-        <Text variant="footnote" color="textSecondary">
-          {caption}
-        </Text>
-        <Text variant="footnoteStrong" numberOfLines={2} style={styles.name}>
-          {exercise.name}
-        </Text>
-        <Text variant="footnote" color="textSecondary">
-          {values}
-        </Text>
-      </CompactText>
+      <Text variant="footnote" color="textSecondary">
+        {caption}
+      </Text>
+      <Text variant="footnoteStrong" numberOfLines={2} style={styles.name}>
+        {exercise.name}
+      </Text>
+      <Text variant="footnote" color="textSecondary">
+        {values}
+      </Text>
       {!isDone && <Icon glyph={ChevronRight} size="small" color="textSecondary" />}
     </Touchable>
   );

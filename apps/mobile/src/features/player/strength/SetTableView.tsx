@@ -65,7 +65,12 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
     <Screen
       {...scrollProps}
       keyboardDismissMode="on-drag"
-      header={<PlayerHeader state={state} />}
+      header={
+        <>
+          <PlayerHeader state={state} />
+          {shortcutEntry && <SetShortcut entry={shortcutEntry} />}
+        </>
+      }
       footerVariant={isResting ? 'panel' : 'plain'}
       footer={
         isResting ? (
@@ -77,7 +82,6 @@ export function SetTableView({ state, entry }: SetTableViewProps): ReactNode {
     >
       <Column gap="md" onLayout={(event) => setTableBottomY(event.nativeEvent.layout.height)}>
         {isResting && <NotificationBanner />}
-        {shortcutEntry && <SetShortcut entry={shortcutEntry} />}
         <ExerciseAnimation exercise={exercise} height={animationHeight} />
         <Column gap="sm">
           <ExerciseHeading

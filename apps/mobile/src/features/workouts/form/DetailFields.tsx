@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native';
 import { DateButton } from '../../../components/form/DateButton';
 import { Input } from '../../../components/form/TextField';
 import { TimeButton } from '../../../components/form/TimeButton';
+import { CompactText } from '../../../components/largeText';
 import { ListCard } from '../../../components/list/ListCard';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { size } from '../../../theme/tokens';
@@ -47,8 +49,12 @@ function StartField({ control }: { control: WorkoutControl }): ReactNode {
   const time = useController({ control, name: 'time' }).field;
   return (
     <FieldRow label="Start">
-      <DateButton value={date.value} onChange={date.onChange} />
-      <TimeButton label="Start time" value={time.value} onChange={time.onChange} />
+      <Row gap="sm" justify="flex-end" style={styles.buttons}>
+        <CompactText>
+          <DateButton value={date.value} onChange={date.onChange} />
+          <TimeButton label="Start time" value={time.value} onChange={time.onChange} />
+        </CompactText>
+      </Row>
     </FieldRow>
   );
 }
@@ -99,5 +105,8 @@ export function DetailFields({ control, initialWorkout }: DetailFieldsProps): Re
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 2, minHeight: size.minTouchTarget, textAlign: 'right' },
+  // The buttons wrap before the label does.
+  buttons: { flexWrap: 'wrap', maxWidth: '82%' },
+  // With large text, this basis moves the input below its label.
+  input: { flexGrow: 1, flexBasis: '30%', minHeight: size.minTouchTarget, textAlign: 'right' },
 });

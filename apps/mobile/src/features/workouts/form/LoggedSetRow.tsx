@@ -10,14 +10,8 @@ import { size, spacing } from '../../../theme/tokens';
 import { RpeButton } from '../setTable/RpeButton';
 import type { SetColumn } from '../setTable/setColumns';
 import { SetKindButton } from '../setTable/SetKindButton';
-import { SET_KIND_LABELS } from '../setTable/setKinds';
 import { SetTableRow } from '../setTable/SetTableLayout';
 import { SetValueInput } from '../setTable/SetValueInput';
-
-function describeStatus({ done, kind }: SetLog): string {
-  if (!done) return 'Skipped';
-  return kind === 'normal' ? '' : SET_KIND_LABELS[kind];
-}
 
 interface LoggedSetRowProps {
   set: SetLog;
@@ -55,7 +49,7 @@ export function LoggedSetRow({
           onRemove={onRemove}
         />
         <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.status}>
-          {describeStatus(set)}
+          {!set.done && 'Skipped'}
         </Text>
         {columns.map((column) => (
           <SetValueInput
