@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
-import { buildSavedFood } from '@workout-meal-log/test/builders/food';
+import { buildFoodEntry, buildSavedFood } from '@workout-meal-log/test/builders/food';
 import {
   toggleCheckbox,
   typeFoodText,
@@ -16,6 +16,10 @@ import {
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
 import { disableWrites, readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+
+const yesterdayLunch = ['Salmon', 'Rice'].map((description) =>
+  draftCreate('foodEntry', buildFoodEntry({ description, date: '2026-06-09' })),
+);
 
 async function addManualFood(name: string, kcal: string) {
   await pressButton('Manual');
@@ -178,6 +182,26 @@ test('clears the search once the amount of a food is chosen', async () => {
   await pressButton('Add to plate');
 
   expect(screen.getByLabelText('Search or describe')).toHaveDisplayValue('');
+});
+
+test('does not repeat a food of yesterday’s meal that is already on the plate', async () => {
+  await renderApp({ drafts: yesterdayLunch });
+  await pressButton('Add meal');
+  await toggleCheckbox('Salmon');
+
+  await toggleCheckbox('Same as yesterday');
+
+  expect(screen.getByText('On your plate · 2 items')).toBeOnTheScreen();
+});
+
+test('takes yesterday’s meal off the plate on a second tap', async () => {
+  await renderApp({ drafts: yesterdayLunch });
+  await pressButton('Add meal');
+  await toggleCheckbox('Same as yesterday');
+
+  await toggleCheckbox('Same as yesterday');
+
+  expect(screen.queryByText(/On your plate/)).toBeNull();
 });
 
 test('refuses more calories than an entry can hold', async () => {

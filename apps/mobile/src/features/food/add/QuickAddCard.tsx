@@ -17,9 +17,11 @@ export function QuickAddCard({ food }: { food: PortionedFood }): ReactNode {
       <CardHeader icon={Zap} tone="calories" title={food.description} />
       <Metric variant="metricLarge">{formatKcal(food.kcal)}</Metric>
       <MacroLine nutrients={food} />
-      <Text variant="footnote" color="textSecondary">
-        Keep typing for macros, like “450 kcal 30g protein”, or for an amount, like “150g rice”.
-      </Text>
+      {food.proteinG === 0 && (
+        <Text variant="footnote" color="textSecondary">
+          Keep typing for macros, like “450 kcal 30g protein”, or for an amount, like “150g rice”.
+        </Text>
+      )}
     </Card>
   );
 }
