@@ -69,6 +69,22 @@ describe('without consent', () => {
     await expect(call('undo', { batchId })).rejects.toThrow('No batch has the batchId');
   });
 
+  test.for([
+    ['run', 'Date,Activity,Duration (min)\n2026-06-11 05:02,Run,10'],
+    ['strength', 'Date,Exercise,Weight (kg),Reps\n2026-06-11 05:02,Deadlift,100,5'],
+  ] as const)(
+    'import_csv skips a %s workout that Garmin logged',
+    async ([type, csv], { call, log }) => {
+      const garminWorkout = { ...garminRun, type, startedAt: '2026-06-11T03:00:00.000Z' };
+      await log.addRows('workout', [garminWorkout]);
+
+      const result = await call('import_csv', { csv });
+
+      expect(result).toMatchObject({ note: 'Nothing changed.', alreadyLoggedCount: 1 });
+      expect(await log.readRows('workout')).toEqual([garminWorkout]);
+    },
+  );
+
   test('the consent of another user reveals nothing', async ({ call, log, server, user }) => {
     await log.addRows('workout', [garminRun]);
     await setGarminAiConsent(server, user, true);

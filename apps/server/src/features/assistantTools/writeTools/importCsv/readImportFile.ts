@@ -50,7 +50,7 @@ function describeHeaders({ columns }: ImportFile): string {
 }
 
 function describeFields({ kind }: ColumnMapping): string {
-  return `The fields of rowKind "${kind}" are ${FIELDS_BY_KIND[kind].join(', ')}.`;
+  return `It was read as rowKind "${kind}", whose fields are ${FIELDS_BY_KIND[kind].join(', ')}.`;
 }
 
 function resolveMapping(
