@@ -32,6 +32,7 @@ const planUpdateSchema = z.object({
 const planUpdateCardSchema = z.object({
   id: idSchema,
   kind: z.literal('planUpdate'),
+  /** Empty for a change that the user asked for. */
   reason: textSchema,
   updates: z.array(planUpdateSchema).min(1),
 });

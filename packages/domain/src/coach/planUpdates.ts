@@ -2,14 +2,26 @@ import { compact, isEqual, maxBy } from 'es-toolkit';
 
 import type { ExerciseContext } from '../planner';
 import type { PlannedWorkout, Step } from '../plans';
-import type { UnitSystem } from '../units';
+import { UNITS, type UnitSystem } from '../units';
 import type { SetValues } from '../workouts';
 import type { PlanUpdate } from './cards';
-import { describeDate, describeDistance, describeDuration, describeWeight } from './phrases';
+import {
+  describeDate,
+  describeDistance,
+  describeDuration,
+  describeQuantity,
+  describeWeight,
+} from './phrases';
+
+/** A repeat is `400 m`, not `0.4 km`. */
+function describeSetDistance(distanceM: number, units: UnitSystem): string {
+  const isInMetres = units === 'metric' && distanceM < UNITS.kilometre.storedValuePerUnit;
+  return isInMetres ? describeQuantity(distanceM, UNITS.metre) : describeDistance(distanceM, units);
+}
 
 function describeAmount({ reps, distanceM, durationSec }: SetValues, units: UnitSystem): string {
   if (reps !== null) return String(reps);
-  if (distanceM !== null) return describeDistance(distanceM, units);
+  if (distanceM !== null) return describeSetDistance(distanceM, units);
   return durationSec === null ? 'open' : describeDuration(durationSec);
 }
 

@@ -3,6 +3,7 @@ import {
   addDays,
   DAYS_PER_WEEK,
   getWeekdayIndex,
+  getWeekRange,
   type LocalDate,
   localDateSchema,
 } from '@workout-meal-log/domain/dates';
@@ -20,6 +21,10 @@ const DAY_OFFSETS = new Map([
 ]);
 
 export const daySchema = z.string().nullable().default(null);
+
+export function isWeekday(day: string): boolean {
+  return WEEKDAYS.some((weekday) => weekday === day.trim().toLowerCase());
+}
 
 /** Whether `resolveDay` accepts `day`. */
 export function isDay(day: string): boolean {
@@ -52,4 +57,15 @@ export function resolveLoggedDay(day: string | null, today: LocalDate): LocalDat
   if (date > today)
     throw new ToolInputError(`A logged day must not be after ${today}, received ${date}`);
   return date;
+}
+
+/** The end of a range. A weekday counts from `firstDate`, so "monday" to "sunday" is one week. */
+export function resolveLastDay(day: string, firstDate: LocalDate, today: LocalDate): LocalDate {
+  return resolveDay(day, isWeekday(day) ? firstDate : today, 'future');
+}
+
+/** Where a planned workout moves. A weekday is in the week of `plannedDate`, unless it has passed. */
+export function resolveMovedDay(day: string, plannedDate: LocalDate, today: LocalDate): LocalDate {
+  const weekStartDate = getWeekRange(plannedDate).firstDate;
+  return resolveDay(day, isWeekday(day) && weekStartDate > today ? weekStartDate : today, 'future');
 }

@@ -1,5 +1,13 @@
 export { describeAttribution } from './attribution';
-export { DAY_FORMATS, isDay, resolveDay, resolveLoggedDay } from './dayInput';
+export {
+  DAY_FORMATS,
+  isDay,
+  isWeekday,
+  resolveDay,
+  resolveLastDay,
+  resolveLoggedDay,
+  resolveMovedDay,
+} from './dayInput';
 export {
   ALL_ROWS,
   type LogOwner,
@@ -16,7 +24,13 @@ export {
 export { type LogSummary, readLogSummary } from './logSummary';
 export { type LogTool, type ToolContext, ToolInputError, type ToolResult } from './logTool';
 export { parseQuantity } from './quantityInput';
-export { applyStepEdit, requireArgument, STEP_ACTIONS, type StepEdit } from './stepEdit';
+export {
+  applyStepEdit,
+  listStepIndexes,
+  requireArgument,
+  STEP_ACTIONS,
+  type StepEdit,
+} from './stepEdit';
 export { LOG_TOOLS } from './toolList';
 export { findOtherSession, readComparison } from './tools/compareWorkouts';
 export { proposePlan } from './tools/createPlan';

@@ -2,11 +2,11 @@ import { nameSchema } from '@workout-meal-log/domain/fields';
 import { sessionDurationSchema, type TrainingHistory } from '@workout-meal-log/domain/planner';
 import { MAX_SET_COUNT, type PlannedWorkout, type Step } from '@workout-meal-log/domain/plans';
 import { REPS_RANGE } from '@workout-meal-log/domain/workouts';
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
   applyStepEdit,
+  listStepIndexes,
   requireArgument,
   STEP_ACTIONS,
   type StepEdit,
@@ -14,7 +14,7 @@ import {
   type UserLog,
 } from '../../logTools';
 import { includeExercisesOf, resolveExerciseName } from './exerciseInput';
-import { loadSchema } from './quantityInput';
+import { distanceSchema, loadSchema } from './quantityInput';
 import { resolveAtPath } from './resolveEach';
 import { durationSecSchema } from './setInput';
 
@@ -24,15 +24,16 @@ const adjustmentSchema = z.strictObject({
   action: z
     .enum(STEP_ACTIONS)
     .describe(
-      'easier, harder and setDuration change the whole workout. The others need exercise, and take setCount, reps, weight and durationSec',
+      'easier, harder and setDuration change the whole workout. The others need exercise, and take setCount, reps, weight, durationSec and distance',
     ),
   durationMin: sessionDurationSchema.optional().describe('For setDuration'),
-  exercise: nameSchema.optional(),
+  exercise: nameSchema.optional().describe('"Running" is the main part of a run'),
   newExercise: nameSchema.optional().describe('For replaceExercise'),
   setCount: z.int().min(1).max(MAX_SET_COUNT).optional(),
   reps: z.int().min(1).max(REPS_RANGE.max).optional(),
   weight: loadSchema.optional(),
   durationSec: durationSecSchema.optional().describe('Of each set of a timed exercise'),
+  distance: distanceSchema.optional(),
 });
 
 export const adjustmentsSchema = z.array(adjustmentSchema).max(MAX_ADJUSTMENT_COUNT);
@@ -41,22 +42,22 @@ type Adjustment = z.infer<typeof adjustmentSchema>;
 
 function findOnlyStepIndex(steps: Step[], name: string, log: UserLog): number {
   const { id } = resolveExerciseName(name, includeExercisesOf(steps, log));
-  const exerciseIds = steps.map(({ exerciseId }) => exerciseId);
-  const stepIndex = exerciseIds.indexOf(id);
-  if (stepIndex !== -1 && stepIndex === exerciseIds.lastIndexOf(id)) return stepIndex;
+  const [stepIndex, otherStepIndex] = listStepIndexes(steps, id);
+  if (stepIndex !== undefined && otherStepIndex === undefined) return stepIndex;
 
-  const names = compact(exerciseIds).map((exerciseId) => log.getExercise(exerciseId).name);
+  const exerciseIds = steps.flatMap(({ exerciseId }) => exerciseId ?? []);
+  const names = exerciseIds.map((exerciseId) => log.getExercise(exerciseId).name);
   throw new ToolInputError(
     `exercise must match exactly one of the steps ${JSON.stringify(names)}. Otherwise, read them with get_plan and replace steps.`,
   );
 }
 
 function createStepEdit(steps: Step[], adjustment: Adjustment, log: UserLog): StepEdit {
-  const { action, setCount = null, reps = null, weight = null, durationSec } = adjustment;
+  const { action, setCount = null, reps = null, weight = null, durationSec, distance } = adjustment;
   const newExerciseField = action === 'addExercise' ? 'exercise' : 'newExercise';
   return {
     action,
-    overrides: { setCount, reps, weightKg: weight, durationSec },
+    overrides: { setCount, reps, weightKg: weight, durationSec, distanceM: distance || undefined },
     getDurationMin: () => requireArgument(adjustment, 'durationMin'),
     getStepIndex: () => findOnlyStepIndex(steps, requireArgument(adjustment, 'exercise'), log),
     getNewExercise: () =>

@@ -6,7 +6,14 @@ import {
 } from '@workout-meal-log/domain/dates';
 import { z } from 'zod';
 
-import { DAY_FORMATS, isDay, resolveDay, ToolInputError } from '../../logTools';
+import {
+  DAY_FORMATS,
+  isDay,
+  isWeekday,
+  resolveDay,
+  resolveLastDay,
+  ToolInputError,
+} from '../../logTools';
 
 export const dateSchema = z.string().refine(isDay, `Expected ${DAY_FORMATS}`);
 
@@ -20,6 +27,7 @@ export const plannedDateSchema = dateSchema.describe(
 
 export const timeSchema = z
   .string()
+  .overwrite((time) => time.replace(/^\d:/, '0$&'))
   .refine((time) => localTimeSchema.safeParse(time).success, 'Expected HH:mm, such as "07:30"')
   .describe('Local 24-hour time, HH:mm');
 
@@ -41,14 +49,18 @@ export function resolvePastRange(
   today: LocalDate,
   defaultDayCount = 1,
 ): DateRange {
+  if (input.firstDate && isWeekday(input.firstDate)) {
+    const firstDate = resolveDay(input.firstDate, today, 'past');
+    const lastDate = resolveLastDay(input.lastDate ?? today, firstDate, today);
+    return requireOrderedRange({ firstDate, lastDate });
+  }
   const lastDate = resolveDay(input.lastDate ?? today, today, 'past');
   const defaultFirstDate = addDays(lastDate, 1 - defaultDayCount);
   const firstDate = input.firstDate ? resolveDay(input.firstDate, today, 'past') : defaultFirstDate;
   return requireOrderedRange({ firstDate, lastDate });
 }
 
-export function resolvePlannedDate(day: string, today: LocalDate): LocalDate {
-  const date = resolveDay(day, today, 'future');
+export function requireComingDate(date: LocalDate, today: LocalDate): LocalDate {
   if (date >= today) return date;
   throw new ToolInputError(
     `date must not be before today (${today}), received ${date}. Use log_workout for a workout that is done.`,

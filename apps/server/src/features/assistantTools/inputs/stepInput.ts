@@ -61,15 +61,16 @@ function requireCommonMeasure(sets: SetValues[]): Exercise['measure'] {
 }
 
 function assertFilledSets(exercise: Exercise, measure: Step['kind'], sets: SetValues[]): void {
+  const name = JSON.stringify(exercise.name);
   // Any exercise can be done for time.
   if (measure !== 'time' && measure !== exercise.measure) {
     throw new ToolInputError(
-      `sets must not have ${measure}: ${exercise.name} is counted in ${exercise.measure}.`,
+      `sets must not have ${measure}: ${name} is counted in ${exercise.measure}.`,
     );
   }
   if (exercise.loadType === 'external' && sets.some(({ weightKg }) => weightKg === null)) {
     throw new ToolInputError(
-      `sets must all have a weight for ${exercise.name}. list_workouts shows what the user lifted; without history, choose a light one.`,
+      `sets must all have a weight for ${name}. list_workouts shows what the user lifted; without history, choose a light one.`,
     );
   }
 }

@@ -6,13 +6,13 @@ import { findOtherSession, readComparison, ToolInputError, type UserLog } from '
 import { defineReadTool } from '../assistantTool';
 import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { createNightView } from '../views/entryViews';
-import { formatDistance, formatPace, formatWeight } from '../views/quantities';
+import { createPaceView, formatDistance, formatWeight } from '../views/quantities';
 
 function createSessionView(session: ComparedSession, log: UserLog): object {
   return {
     ...pick(session, ['id', 'date', 'title', 'type', 'durationSec', 'averageBpm']),
     distance: formatDistance(session.distanceM, log.units),
-    pace: formatPace(session.paceSecPerKm, log.units),
+    ...createPaceView(session.type, session.paceSecPerKm, log.units),
     volume: formatWeight(session.volumeKg, log.units),
     workingSetCount: session.workingSetCount || null,
     sleepBefore: session.night && createNightView(session.night, log),
@@ -23,7 +23,7 @@ export const compareWorkoutsTool = defineReadTool({
   name: 'compare_workouts',
   title: 'Compare two workouts',
   description:
-    'Compares two completed workouts: time, pace, weight lifted, average heart rate, and the sleep of the night before each. The summary describes the later one relative to the earlier.',
+    'Compares two completed workouts: time, pace, weight lifted, average heart rate, and the sleep of the night before each. The summary describes the later one relative to the earlier. get_workout has the splits and the full heart-rate series of each.',
   inputSchema: z.strictObject({
     id: idInputSchema,
     otherId: idInputSchema

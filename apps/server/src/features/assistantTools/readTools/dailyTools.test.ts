@@ -173,3 +173,12 @@ describe('get_plan', () => {
     expect(plannedWorkouts).toMatchObject([{ status: 'missed' }]);
   });
 });
+
+test.for([
+  ['get_plan', { firstDate: '2026-06-15', lastDate: '2026-06-21' }],
+  ['get_sleep', { firstDate: '2026-06-08', lastDate: '2026-06-14' }],
+] as const)('%s reads Monday to Sunday as one week', async ([name, expectedRange], { call }) => {
+  expect(await call(name, { firstDate: 'monday', lastDate: 'sunday' })).toMatchObject(
+    expectedRange,
+  );
+});

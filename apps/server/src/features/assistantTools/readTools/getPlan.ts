@@ -1,7 +1,7 @@
 import { addDays } from '@workout-meal-log/domain/dates';
 import { z } from 'zod';
 
-import { ALL_ROWS, readRowsInRange, resolveDay } from '../../logTools';
+import { ALL_ROWS, readRowsInRange, resolveDay, resolveLastDay } from '../../logTools';
 import { defineReadTool } from '../assistantTool';
 import { dateSchema, plannedDateSchema, requireOrderedRange } from '../inputs/dateInput';
 import { getPageByIndex, indexCursorSchema } from '../pages';
@@ -24,7 +24,7 @@ export const getPlanTool = defineReadTool({
   async read(input, log) {
     const firstDate = resolveDay(input.firstDate, log.today, 'future');
     const lastDay = input.lastDate ?? addDays(firstDate, DEFAULT_DAY_COUNT - 1);
-    const lastDate = resolveDay(lastDay, log.today, 'future');
+    const lastDate = resolveLastDay(lastDay, firstDate, log.today);
     const range = requireOrderedRange({ firstDate, lastDate });
     const plans = await readRowsInRange(log, 'plannedWorkout', range, ALL_ROWS);
     const { views, nextCursor } = getPageByIndex(plans.reverse(), input.cursor, (plan) =>

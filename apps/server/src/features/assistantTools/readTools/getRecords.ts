@@ -8,9 +8,12 @@ import { defineReadTool } from '../assistantTool';
 import { resolveTrainingFilter, trainingFilterShape } from '../inputs/exerciseInput';
 import { getPageByIndex, indexCursorSchema } from '../pages';
 import { readRecords, type SourcedRecord } from '../records/readRecords';
-import { formatDistance, formatPace, formatQuantity, formatWeight } from '../views/quantities';
+import { createPaceView, formatDistance, formatQuantity, formatWeight } from '../views/quantities';
 
-function createValueView({ metric, value, segmentM }: SourcedRecord, units: UnitSystem): object {
+function createValueView(
+  { metric, value, segmentM, workoutType }: SourcedRecord,
+  units: UnitSystem,
+): object {
   switch (metric) {
     case 'heaviest':
       return { weight: formatWeight(value, units) };
@@ -22,7 +25,7 @@ function createValueView({ metric, value, segmentM }: SourcedRecord, units: Unit
       return {
         distance: formatQuantity(segmentM, segmentM === MILE_M ? UNITS.mile : UNITS.kilometre),
         durationSec: Math.round(value),
-        pace: formatPace(computePace(value, segmentM), units),
+        ...createPaceView(workoutType, computePace(value, segmentM), units),
       };
   }
 }

@@ -15,18 +15,22 @@ import { describeAttribution, readRowById, type UserLog } from '../../logTools';
 import { defineReadTool } from '../assistantTool';
 import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { indexCursorSchema } from '../pages';
-import { formatDistance, formatPace, formatWeight } from '../views/quantities';
+import { createPaceView, formatDistance, formatWeight } from '../views/quantities';
 import { createWorkoutView } from '../views/trainingViews';
 
 // A sample takes about seven tokens.
 const PAGE_SAMPLE_COUNT = 1500;
 
-function createSplitViews(route: RoutePoint[], units: UnitSystem): object[] | null {
+function createSplitViews(
+  { type }: Workout,
+  route: RoutePoint[],
+  units: UnitSystem,
+): object[] | null {
   const splits = computeSplits(route, DISPLAY_UNITS[units].distance.storedValuePerUnit);
   if (splits.length === 0) return null;
   return splits.map(({ distanceM, paceSecPerKm }) => ({
     distance: formatDistance(distanceM, units),
-    pace: formatPace(paceSecPerKm, units),
+    ...createPaceView(type, paceSecPerKm, units),
   }));
 }
 
@@ -45,7 +49,7 @@ function createDetailView(workout: Workout, samples: WorkoutSamples | null, log:
   return {
     ...createWorkoutView(workout, log),
     volume: formatWeight(computeVolumeKg(workout.sets, log.getExercise) || null, log.units),
-    splits: samples && createSplitViews(samples.route, log.units),
+    splits: samples && createSplitViews(workout, samples.route, log.units),
     heartRate: samples && createHeartRateView(samples.heartRates),
   };
 }

@@ -129,3 +129,10 @@ describe('compare_workouts', () => {
     await expect(call('compare_workouts', { id: run.id })).rejects.toThrow('Take otherId');
   });
 });
+
+test('gives a ride a speed instead of a pace', async ({ call, log }) => {
+  const ride = buildWorkout({ type: 'ride', distanceM: 39_000, durationSec: 5400 });
+  await log.addRows('workout', [ride]);
+
+  expect(await call('get_workout', { id: ride.id })).toMatchObject({ speed: '26 km/h' });
+});

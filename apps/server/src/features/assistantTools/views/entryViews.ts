@@ -13,7 +13,7 @@ import { computeAsleepMin, hasSleepStages, type SleepNight } from '@workout-meal
 import { mapValues, pick, round } from 'es-toolkit';
 
 import { describeAttribution, type UserLog, type WorkoutHeader } from '../../logTools';
-import { formatDistance, formatLength, formatPace, formatWeight } from './quantities';
+import { createPaceView, formatDistance, formatLength, formatWeight } from './quantities';
 
 function getLocalTime(instant: Instant, { timeZone }: UserLog): LocalTime {
   return toLocalDateTime(instant, timeZone).time;
@@ -74,7 +74,7 @@ export function createWorkoutHeaderView(workout: WorkoutHeader, log: UserLog): o
     startTime: getLocalTime(workout.startedAt, log),
     durationSec: workout.durationSec,
     distance: formatDistance(workout.distanceM, log.units),
-    pace: formatPace(computePace(workout.durationSec, workout.distanceM), log.units),
+    ...createPaceView(workout.type, computePace(workout.durationSec, workout.distanceM), log.units),
     kcal: workout.kcal && Math.round(workout.kcal),
     completedPlanId: workout.plannedId,
     sourceName: workout.sourceName,

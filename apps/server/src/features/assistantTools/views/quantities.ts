@@ -1,12 +1,14 @@
 // Quantities are text in the user's units, in the form that the tools also accept as input.
 import { toDisplayPace } from '@workout-meal-log/domain/coach';
-import { SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import {
   DISPLAY_UNITS,
   formatNumberInput,
   type Unit,
   type UnitSystem,
 } from '@workout-meal-log/domain/units';
+import type { WorkoutType } from '@workout-meal-log/domain/workouts';
+import { round } from 'es-toolkit';
 
 export function formatQuantity(storedValue: number | null, unit: Unit): string | null {
   return storedValue === null ? null : `${formatNumberInput(storedValue, unit)} ${unit.symbol}`;
@@ -31,4 +33,15 @@ export function formatPace(paceSecPerKm: number | null, units: UnitSystem): stri
   const minutes = Math.floor(paceSec / SECONDS_PER_MINUTE);
   const seconds = String(paceSec % SECONDS_PER_MINUTE).padStart(2, '0');
   return `${minutes}:${seconds}/${DISPLAY_UNITS[units].distance.symbol}`;
+}
+
+/** A ride has a speed, such as `26.1 km/h`, and any other workout a pace. */
+export function createPaceView(
+  type: WorkoutType | null,
+  paceSecPerKm: number | null,
+  units: UnitSystem,
+): object {
+  if (type !== 'ride' || paceSecPerKm === null) return { pace: formatPace(paceSecPerKm, units) };
+  const speed = (MINUTES_PER_HOUR * SECONDS_PER_MINUTE) / toDisplayPace(paceSecPerKm, units);
+  return { speed: `${round(speed, 1)} ${DISPLAY_UNITS[units].distance.symbol}/h` };
 }

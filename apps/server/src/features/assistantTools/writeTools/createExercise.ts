@@ -20,14 +20,16 @@ export const createExerciseTool = defineWriteTool({
     name,
     equipment,
     loadType: loadType.describe('external if every set has a weight'),
-    primaryMuscles,
+    primaryMuscles: primaryMuscles.default([]),
     category: category.default('strength'),
     measure: measure.default('reps').describe('What a set counts'),
   }),
   draft(input, log) {
     const existingExercise = findExercise(input.name, log);
     if (existingExercise) {
-      throw new ToolInputError(`name is already in the catalog. Use "${existingExercise.name}".`);
+      throw new ToolInputError(
+        `name is already in the catalog. Use ${JSON.stringify(existingExercise.name)}.`,
+      );
     }
     const exercise = { ...input, id: randomUUID(), animationId: null, isArchived: false };
     return { drafts: [draftCreate('customExercise', exercise)], result: { exercise: input.name } };

@@ -5,13 +5,14 @@ import { nameSchema, textSchema } from '@workout-meal-log/domain/fields';
 import { createPlannedWorkout, type PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { z } from 'zod';
 
-import type { UserLog } from '../../logTools';
+import { resolveDay, type UserLog } from '../../logTools';
 import { defineWriteTool } from '../assistantTool';
-import { plannedDateSchema, resolvePlannedDate } from '../inputs/dateInput';
+import { plannedDateSchema, requireComingDate } from '../inputs/dateInput';
 import { workoutTypeSchema } from '../inputs/exerciseInput';
 import { resolveEach } from '../inputs/resolveEach';
 import { resolveSteps, stepsSchema } from '../inputs/stepInput';
 import { createPlanHeaderView } from '../views/trainingViews';
+import { readSameDayPlanViews } from './sameDayPlans';
 
 const MAX_WORKOUT_COUNT = 60;
 
@@ -24,12 +25,13 @@ const workoutSchema = z.strictObject({
 });
 
 function resolvePlannedWorkout(
-  { date, title, type, notes = '', steps }: z.infer<typeof workoutSchema>,
+  { date: day, title, type, notes = '', steps }: z.infer<typeof workoutSchema>,
   log: UserLog,
 ): PlannedWorkout {
+  const date = requireComingDate(resolveDay(day, log.today, 'future'), log.today);
   const plan = createPlannedWorkout(
     { title, type, notes, steps: resolveSteps(steps, log) },
-    { id: randomUUID(), date: resolvePlannedDate(date, log.today), routineId: null },
+    { id: randomUUID(), date, routineId: null },
   );
   return { ...plan, createdBy: 'assistant' };
 }
@@ -38,14 +40,17 @@ export const createPlanTool = defineWriteTool({
   name: 'create_plan',
   title: 'Plan workouts with your own steps',
   description:
-    'Adds workouts that you write to the user’s plan, beside any that are already planned. The app guides the user through each step, so every step must be filled in: each set needs reps, durationSec or distance, and a weight if the exercise uses one. Otherwise nothing is saved. Base weights and paces on list_workouts. To let the app write the steps, use generate_plan.',
+    'Adds workouts that you write to the user’s plan, beside any that are already planned. The app guides the user through each step, so every step must be filled in: each set needs reps, durationSec or distance, and a weight if the exercise uses one. Otherwise nothing is saved. Base weights and paces on list_workouts. Another sport, such as a swim or a jiu-jitsu class, is one timed step of an exercise from create_exercise. To let the app write the steps, use generate_plan.',
   isDestructive: false,
   inputSchema: z.strictObject({ workouts: z.array(workoutSchema).min(1).max(MAX_WORKOUT_COUNT) }),
-  draft({ workouts }, log) {
+  async draft({ workouts }, log) {
     const plans = resolveEach('workouts', workouts, (input) => resolvePlannedWorkout(input, log));
     return {
       drafts: plans.map((plan) => draftCreate('plannedWorkout', plan)),
-      result: { plannedWorkouts: plans.map((plan) => createPlanHeaderView(plan, log)) },
+      result: {
+        plannedWorkouts: plans.map((plan) => createPlanHeaderView(plan, log)),
+        alreadyPlannedOnThoseDays: await readSameDayPlanViews(log, plans),
+      },
     };
   },
 });

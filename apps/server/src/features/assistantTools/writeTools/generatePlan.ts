@@ -7,6 +7,7 @@ import { proposePlan } from '../../logTools';
 import { defineWriteTool } from '../assistantTool';
 import { distanceSchema } from '../inputs/quantityInput';
 import { createPlanView } from '../views/trainingViews';
+import { readSameDayPlanViews } from './sameDayPlans';
 
 const sessionSchema = z.strictObject({
   ...sessionRequestSchema.shape,
@@ -37,6 +38,7 @@ export const generatePlanTool = defineWriteTool({
       result: {
         summary: text,
         plannedWorkouts: plannedWorkouts.map((plan) => createPlanView(plan, log)),
+        alreadyPlannedOnThoseDays: await readSameDayPlanViews(log, plannedWorkouts),
       },
     };
   },

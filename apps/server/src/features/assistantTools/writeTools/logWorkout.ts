@@ -30,7 +30,9 @@ import { workoutTypeSchema } from '../inputs/exerciseInput';
 import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { distanceSchema } from '../inputs/quantityInput';
 import { durationSecSchema, loggedExercisesSchema, resolveSetLogs } from '../inputs/setInput';
+import { createWorkoutHeaderView } from '../views/entryViews';
 import { createWorkoutView } from '../views/trainingViews';
+import { assertNotLogged, assertPlausibleWorkout } from './workoutChecks';
 
 const inputSchema = z.strictObject({
   title: nameSchema.describe('Such as "Morning run" or "Jiu-jitsu"'),
@@ -99,8 +101,18 @@ export const logWorkoutTool = defineWriteTool({
   inputSchema,
   async draft(input, log) {
     const workout = createWorkout(input, log);
+    const sameDayWorkouts = await readRowsOfDate(log, 'workout', workout.date);
+    assertPlausibleWorkout(workout, log);
+    assertNotLogged(workout, sameDayWorkouts);
+
     const drafts = draftWorkoutCreation(workout, await readCandidatePlans(log, workout));
     const [draftedWorkout = workout] = listDraftedRows(drafts, 'workout');
-    return { drafts, result: { workout: createWorkoutView(draftedWorkout, log) } };
+    return {
+      drafts,
+      result: {
+        workout: createWorkoutView(draftedWorkout, log),
+        otherWorkoutsThatDay: sameDayWorkouts.map((other) => createWorkoutHeaderView(other, log)),
+      },
+    };
   },
 });

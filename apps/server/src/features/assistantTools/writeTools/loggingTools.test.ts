@@ -1,4 +1,5 @@
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { test } from '@workout-meal-log/test/support/assistant/toolTest';
 import { describe, expect } from 'vitest';
 
@@ -124,6 +125,35 @@ describe('log_workout', () => {
     expect(await log.readRows('workout')).toMatchObject([{ sets: [{ exerciseId: 'leg-press' }] }]);
   });
 
+  test('refuses a workout that a watch has logged', async ({ call, log }) => {
+    const recording = buildWorkout({ date: '2026-06-11', startedAt: '2026-06-11T02:32:00.000Z' });
+    await log.addRows('workout', [recording]);
+
+    await expect(call('log_workout', { ...session, startTime: '04:30' })).rejects.toThrow(
+      `The workout ${recording.id} has the same type and time`,
+    );
+  });
+
+  test('lists the other workouts of the day', async ({ call }) => {
+    await call('log_workout', { ...session, title: 'Pull' });
+
+    expect(await call('log_workout', session)).toMatchObject({
+      otherWorkoutsThatDay: [{ title: 'Pull' }],
+    });
+  });
+
+  test('refuses minutes that are given as seconds', async ({ call }) => {
+    await expect(
+      call('log_workout', { title: 'Run', type: 'run', distance: '5 km', durationSec: 28 }),
+    ).rejects.toThrow('durationSec 28 is too short');
+  });
+
+  test('refuses a start later today', async ({ call }) => {
+    await expect(call('log_workout', { ...session, startTime: '18:00' })).rejects.toThrow(
+      'startTime must not be after the current time (05:30)',
+    );
+  });
+
   test('refuses a future date', async ({ call }) => {
     await expect(call('log_workout', { ...session, date: 'tomorrow' })).rejects.toThrow(
       'must not be after 2026-06-11',
@@ -159,6 +189,12 @@ describe('log_sleep', () => {
     expect(await log.readRows('sleepNight')).toMatchObject([
       { date: '2026-06-11', start: '2026-06-10T20:00:00.000Z', unstagedMin: 420 },
     ]);
+  });
+
+  test('accepts an hour without its leading zero', async ({ call }) => {
+    expect(await call('log_sleep', { bedtime: '23:00', wakeTime: '5:15' })).toMatchObject({
+      sleep: { wakeTime: '05:15', asleepMin: 375 },
+    });
   });
 
   test('refuses a night of more than 20 hours', async ({ call }) => {

@@ -1,3 +1,4 @@
+import { createSets, createStep } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { test } from '@workout-meal-log/test/support/assistant/toolTest';
 import { describe, expect } from 'vitest';
@@ -7,6 +8,16 @@ const benchStep = { exercise: 'Bench press', sets: [{ count: 2, reps: 5, weight:
 
 function buildWorkoutInput(steps: object[]) {
   return { date: 'friday', title: 'Session', type: 'strength', steps };
+}
+
+function buildIntervalRun({ id }: { id: string }) {
+  const running = { kind: 'distance', exerciseId: 'running' } as const;
+  const steps = [
+    createStep({ ...running, sets: createSets(1, { distanceM: 1000 }), notes: 'Warm up' }),
+    createStep({ ...running, sets: createSets(6, { distanceM: 400 }), isLinkedToNext: true }),
+    createStep({ kind: 'rest', exerciseId: null, sets: createSets(6, { durationSec: 90 }) }),
+  ];
+  return buildPlannedWorkout({ id, type: 'run', date: '2026-06-12', steps });
 }
 
 describe('create_plan', () => {
@@ -45,8 +56,12 @@ describe('create_plan', () => {
 
   test.for([
     ['no target', { sets: [{ weight: '60 kg' }] }, 'sets must all have the same one of reps'],
-    ['no weight', { sets: [{ reps: 5 }] }, 'sets must all have a weight for Bench press'],
-    ['reps of a hold', { exercise: 'Plank' }, 'sets must not have reps: Plank is counted in time'],
+    ['no weight', { sets: [{ reps: 5 }] }, 'sets must all have a weight for "Bench press"'],
+    [
+      'reps of a hold',
+      { exercise: 'Plank' },
+      'sets must not have reps: "Plank" is counted in time',
+    ],
     ['an unknown exercise', { exercise: 'TBD' }, 'exercise "TBD" is not in the catalog'],
   ] as const)('refuses a step with %s', async ([, fields, expectedMessage], { call }) => {
     const workouts = [buildWorkoutInput([benchStep, { ...benchStep, ...fields }])];
@@ -54,6 +69,15 @@ describe('create_plan', () => {
     await expect(call('create_plan', { workouts })).rejects.toThrow(
       `workouts.0.steps.1.${expectedMessage}`,
     );
+  });
+
+  test('lists the workouts that are already planned on its days', async ({ call, log }) => {
+    const plans = ['2026-06-12', '2026-06-13'].map((date) => buildPlannedWorkout({ date }));
+    await log.addRows('plannedWorkout', plans);
+
+    const result = await call('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
+
+    expect(result.alreadyPlannedOnThoseDays).toMatchObject([{ date: '2026-06-12' }]);
   });
 
   test('saves no workout when another one has an unfilled step', async ({ client, log }) => {
@@ -96,6 +120,34 @@ describe('update_plan', () => {
     await call('update_plan', { updates: [{ id, date: 'sunday' }] });
 
     expect(await log.readRows('plannedWorkout')).toEqual([{ ...plan, date: '2026-06-14' }]);
+  });
+
+  test('moves a workout of next week within that week', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [{ ...plan, date: '2026-06-21' }]);
+
+    await call('update_plan', { updates: [{ id, date: 'saturday' }] });
+
+    expect(await log.readRows('plannedWorkout')).toMatchObject([{ date: '2026-06-20' }]);
+  });
+
+  test('changes the distance of a run’s main part', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [buildIntervalRun({ id })]);
+    const adjustments = [{ action: 'setTargets', exercise: 'Running', distance: '800 m' }];
+
+    await call('update_plan', { updates: [{ id, adjustments }] });
+
+    const [run] = await log.readRows('plannedWorkout');
+    expect(run?.steps.map(({ sets }) => sets[0]?.distanceM)).toEqual([1000, 800, null]);
+  });
+
+  test('adds a recovery with each added interval', async ({ call, log }) => {
+    await log.addRows('plannedWorkout', [buildIntervalRun({ id })]);
+    const adjustments = [{ action: 'setTargets', exercise: 'Running', setCount: 8 }];
+
+    await call('update_plan', { updates: [{ id, adjustments }] });
+
+    const [run] = await log.readRows('plannedWorkout');
+    expect(run?.steps.map(({ sets }) => sets.length)).toEqual([1, 8, 8]);
   });
 
   test('replaces the steps', async ({ call, log }) => {

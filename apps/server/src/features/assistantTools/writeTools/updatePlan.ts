@@ -7,10 +7,10 @@ import { WORKOUT_TYPES } from '@workout-meal-log/domain/workouts';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { readTrainingHistory, ToolInputError, type UserLog } from '../../logTools';
+import { readTrainingHistory, resolveMovedDay, ToolInputError, type UserLog } from '../../logTools';
 import { defineWriteTool } from '../assistantTool';
 import { adjustmentsSchema, applyAdjustments } from '../inputs/adjustmentInput';
-import { plannedDateSchema, resolvePlannedDate } from '../inputs/dateInput';
+import { dateSchema, requireComingDate } from '../inputs/dateInput';
 import { includeExercisesOf } from '../inputs/exerciseInput';
 import { idInputSchema, requireEntry } from '../inputs/idInput';
 import { resolveAtPath } from '../inputs/resolveEach';
@@ -21,7 +21,11 @@ const MAX_UPDATE_COUNT = 30;
 
 const updateSchema = z.strictObject({
   id: idInputSchema,
-  date: plannedDateSchema.optional(),
+  date: dateSchema
+    .optional()
+    .describe(
+      'YYYY-MM-DD, "today", "tomorrow" or a weekday name (in the workout’s own week, unless that day has passed)',
+    ),
   title: nameSchema.optional(),
   type: z.enum(WORKOUT_TYPES).optional(),
   notes: textSchema.optional(),
@@ -39,7 +43,8 @@ function applyUpdate(
   if (plan.status === 'done') {
     throw new ToolInputError('id is of a workout that is done. Change its log with edit_entry.');
   }
-  const movedPlan = date ? movePlan(plan, resolvePlannedDate(date, log.today)) : plan;
+  const newDate = date && requireComingDate(resolveMovedDay(date, plan.date, log.today), log.today);
+  const movedPlan = newDate ? movePlan(plan, newDate) : plan;
   const newSteps = steps ? resolveSteps(steps, includeExercisesOf(plan.steps, log)) : plan.steps;
   return applyAdjustments({ ...movedPlan, ...fields, steps: newSteps }, adjustments, history, log);
 }

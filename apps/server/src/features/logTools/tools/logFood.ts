@@ -33,8 +33,9 @@ async function describeBalance(entry: FoodEntry, context: ToolContext): Promise<
   const { remaining } = await readNutritionBalance(context, entry.date);
   if (!remaining) return 'Here’s my estimate.';
 
-  const remainingKcal = Math.round(remaining.kcal - entry.kcal);
-  const remainingProteinG = Math.round(remaining.proteinG - entry.proteinG);
+  // Rounded first, so that the sentence adds up with the number on the card.
+  const remainingKcal = Math.round(remaining.kcal) - Math.round(entry.kcal);
+  const remainingProteinG = Math.round(remaining.proteinG) - Math.round(entry.proteinG);
   if (remainingKcal < 0)
     return `That puts you ${describeKcal(-remainingKcal)} over today’s target.`;
   if (remainingProteinG <= 0)

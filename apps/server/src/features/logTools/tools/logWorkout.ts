@@ -35,16 +35,19 @@ const ASSUMED_START_TIME = '12:00';
 const exerciseSchema = z.object({
   name: nameSchema,
   sets: z.int().min(1).max(MAX_SET_COUNT),
-  reps: z.int().min(1),
+  reps: z.int().min(1).describe('Seconds, for a hold'),
   weight: createQuantitySchema('80 kg'),
 });
 
 function resolveExerciseSets(input: z.infer<typeof exerciseSchema>, context: ToolContext): Step {
   const weightKg = resolveQuantity(input.weight, 'weight', context.units);
+  const exercise = requireExercise(context.exercises, input.name);
+  const isHold = exercise.measure === 'time';
+  const amount = isHold ? { durationSec: input.reps } : { reps: input.reps };
   return createStep({
-    kind: 'reps',
-    exerciseId: requireExercise(context.exercises, input.name).id,
-    sets: createSets(input.sets, { reps: input.reps, weightKg }),
+    kind: isHold ? 'time' : 'reps',
+    exerciseId: exercise.id,
+    sets: createSets(input.sets, { ...amount, weightKg }),
     restSec: DEFAULT_REST_SEC,
   });
 }

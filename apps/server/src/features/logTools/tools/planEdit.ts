@@ -1,18 +1,20 @@
 import { describeDate } from '@workout-meal-log/domain/coach';
-import { getWeekRange, type LocalDate } from '@workout-meal-log/domain/dates';
+import type { LocalDate } from '@workout-meal-log/domain/dates';
 import type { Exercise } from '@workout-meal-log/domain/exercises';
-import {
-  sessionDurationSchema,
-  UnfulfillableRequestError,
-  WEEKDAYS,
-} from '@workout-meal-log/domain/planner';
+import { sessionDurationSchema, UnfulfillableRequestError } from '@workout-meal-log/domain/planner';
 import { MAX_SET_COUNT, movePlan, type PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { z } from 'zod';
 
-import { daySchema, resolveDay } from '../dayInput';
+import { daySchema, resolveMovedDay } from '../dayInput';
 import { findExercise, optionalNameSchema, requireExercise } from '../nameInput';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
-import { applyStepEdit, requireArgument, STEP_ACTIONS, type StepEdit } from '../stepEdit';
+import {
+  applyStepEdit,
+  listStepIndexes,
+  requireArgument,
+  STEP_ACTIONS,
+  type StepEdit,
+} from '../stepEdit';
 import { readTrainingHistory, type UserLog } from '../userLog';
 
 export const planEditSchema = z.object({
@@ -24,19 +26,13 @@ export const planEditSchema = z.object({
   sets: z.int().min(1).max(MAX_SET_COUNT).nullable().default(null),
   reps: z.int().min(1).nullable().default(null),
   weight: createQuantitySchema('80 kg'),
+  distance: createQuantitySchema('5 km'),
 });
 
 type PlanEdit = z.infer<typeof planEditSchema>;
 
-/** A weekday means that day of the workout's own week, unless it has passed. */
 function resolveNewDate(plan: PlannedWorkout, newDay: string, today: LocalDate): LocalDate {
-  const weekStartDate = getWeekRange(plan.date).firstDate;
-  const isWeekday = WEEKDAYS.some((weekday) => weekday === newDay.toLowerCase());
-  const date = resolveDay(
-    newDay,
-    isWeekday && weekStartDate > today ? weekStartDate : today,
-    'future',
-  );
+  const date = resolveMovedDay(newDay, plan.date, today);
   if (date < today)
     throw new UnfulfillableRequestError(`${describeDate(date)} has passed. Try a later day.`);
   return date;
@@ -54,8 +50,9 @@ export function findPlannedExercise(
 function findStepIndex(plan: PlannedWorkout, edit: PlanEdit, context: UserLog): number {
   const name = requireArgument(edit, 'exercise');
   const exercise = findPlannedExercise(plan, name, context);
-  if (!exercise) throw new UnfulfillableRequestError(`I couldn’t find “${name}” in ${plan.title}.`);
-  return plan.steps.findIndex(({ exerciseId }) => exerciseId === exercise.id);
+  const [stepIndex] = exercise ? listStepIndexes(plan.steps, exercise.id) : [];
+  if (stepIndex !== undefined) return stepIndex;
+  throw new UnfulfillableRequestError(`I couldn’t find “${name}” in ${plan.title}.`);
 }
 
 function createStepEdit(
@@ -65,11 +62,12 @@ function createStepEdit(
   context: UserLog,
 ): StepEdit {
   const weightKg = resolveQuantity(edit.weight, 'weight', context.units);
+  const distanceM = resolveQuantity(edit.distance, 'distance', context.units) || undefined;
   // Small models name an added exercise in either argument.
   const nameArgument = action === 'addExercise' && !edit.newExercise ? 'exercise' : 'newExercise';
   return {
     action,
-    overrides: { setCount: edit.sets, reps: edit.reps, weightKg },
+    overrides: { setCount: edit.sets, reps: edit.reps, weightKg, distanceM },
     getDurationMin: () => requireArgument(edit, 'durationMin'),
     getStepIndex: () => findStepIndex(plan, edit, context),
     getNewExercise: () => requireExercise(context.exercises, requireArgument(edit, nameArgument)),

@@ -7,7 +7,7 @@ import {
 } from '@workout-meal-log/domain/dates';
 import { z } from 'zod';
 
-import { daySchema, resolveDay } from '../dayInput';
+import { daySchema, resolveDay, resolveLastDay } from '../dayInput';
 import { defineTool, ToolInputError } from '../logTool';
 import { optionalNameSchema, requireExercise } from '../nameInput';
 import {
@@ -44,7 +44,7 @@ function resolveRange(
     const firstDate = resolveDay(firstDay ?? today, today, 'future');
     return {
       firstDate,
-      lastDate: resolveDay(lastDay ?? addDays(firstDate, DAYS_PER_WEEK - 1), today, 'future'),
+      lastDate: resolveLastDay(lastDay ?? addDays(firstDate, DAYS_PER_WEEK - 1), firstDate, today),
     };
   }
   const lastDate = resolveDay(lastDay ?? today, today, 'past');

@@ -93,7 +93,7 @@ export const updatePlanTool = defineTool({
     return createReply(`Here’s the change to ${subject}.`, {
       id: randomUUID(),
       kind: 'planUpdate',
-      reason: 'You asked for this change.',
+      reason: '',
       updates: [createPlanUpdate(before, after, context)],
     });
   },
