@@ -33,6 +33,8 @@ test.for([
   ['benched 85kg for 5 reps', { sets: [{ weightKg: 85, reps: 5 }] }],
   ['squats 1x8 at 70', { sets: [{ weightKg: 70, reps: 8 }] }],
   ['Just finished a 45 minute workout', { title: 'Workout', durationSec: 2700 }],
+  ['I ran 5k two days ago in 27 min', { date: '2026-06-09' }],
+  ['bench 80x5', { sets: [{ weightKg: 80, reps: 5 }] }],
   ['did 50 push-ups', { sets: [{ exerciseId: 'push-up', reps: 50 }] }],
 ] as const)('logs the workout "%s"', async ([request, expected], { user }) => {
   expect((await requestCard(user, request, 'workout')).workout).toMatchObject(expected);
@@ -59,6 +61,7 @@ const FRIDAY_PLAN = draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2
 test.for([
   ['Push tomorrow’s workout to Monday', { date: '2026-06-15' }],
   ['tomorrow’s workout is too hard', { steps: [{ sets: [{ weightKg: 70 }] }] }],
+  ['do upper body on Sunday instead of Friday', { date: '2026-06-14' }],
   ['No bench press on Friday', { steps: [] }],
   ['do dips instead of bench press', { steps: [{ exerciseId: 'dip' }] }],
 ] as const)('edits the plan for "%s"', async ([request, expected], { user }) => {
@@ -83,4 +86,39 @@ test.for([
   const { reply } = await sendCoachMessage(user, request);
 
   expect(reply.text).toMatch(expected);
+});
+
+test.for([
+  'I skipped my run today',
+  'I don’t want to run this week',
+  'I want to weigh 75 kg by summer',
+  'I might have pizza tonight',
+  'I had a terrible night',
+  'My wife had a burger',
+  'Add 10 minutes to my run',
+  'I ran 5 km in 27 min last week',
+  'Move Friday to Sunday and make it easier',
+  'Make Friday 10 minutes longer',
+  'Plan a 4 week running program',
+  'What’s a good warm up before squats?',
+])('says that it does not understand "%s"', async (request, { user }) => {
+  await pushDrafts(user, [FRIDAY_PLAN]);
+
+  const { reply } = await sendCoachMessage(user, request);
+
+  expect(reply.text).toMatch(/^I didn’t understand that/);
+});
+
+test('proposes a card for each of two reports', async ({ user }) => {
+  const { reply } = await sendCoachMessage(user, 'I ate a burrito and then ran 5 km in 30 min');
+
+  expect(reply.cards.map(({ kind }) => kind)).toEqual(['food', 'workout']);
+});
+
+test('completes a report with the duration that it asked for', async ({ user }) => {
+  await sendCoachMessage(user, 'I went swimming');
+
+  const { workout } = await requestCard(user, 'half an hour', 'workout');
+
+  expect(workout).toMatchObject({ title: 'Swim', durationSec: 1800 });
 });

@@ -1,4 +1,6 @@
+import { MAX_NAME_LENGTH } from '@workout-meal-log/domain/fields';
 import type { CatalogDatabase } from '@workout-meal-log/food-catalog';
+import type { PromptData } from '@workout-meal-log/server/src/features/coach';
 import type { LogSummary } from '@workout-meal-log/server/src/features/logTools';
 import {
   type CoachModel,
@@ -7,20 +9,20 @@ import {
   type ModelReply,
 } from '@workout-meal-log/server/src/services/CoachModel';
 
-import {
-  answerComparisonRequest,
-  answerMeasurement,
-  answerTechniqueQuestion,
-  answerWorkoutReport,
-} from './activityRequests';
-import { answerWithCannedReply } from './cannedReplies';
+import { answerWithCannedReply, NOT_UNDERSTOOD_TEXT } from './cannedReplies';
+import { describeLogRows } from './describeLogRows';
 import { createTextReply } from './fakeReply';
-import { answerFoodQuestion, answerFoodReport, answerPhoto } from './foodRequests';
+import { answerFoodQuestion, answerFoodReport, answerMealText, answerPhoto } from './foodRequests';
 import { normalizeRequest } from './keywords';
+import { answerMeasurement } from './measurementReports';
+import { findPastDay } from './pastDays';
 import { answerPlanEditRequest } from './planEditRequests';
 import { answerPlanRequest } from './planRequests';
-import { answerQuestion, describeLogRows, INTRODUCTION } from './questions';
+import { answerQuestion } from './questions';
+import { answerComparisonRequest, answerTechniqueQuestion } from './workoutQuestions';
+import { answerWorkoutReport } from './workoutReports';
 
+const CONJUNCTION_PATTERN = /[,.;]? (?:and then|then|and) |[,.;] /gi;
 const LOG_DATA_PATTERN = /^<log_data>(.*?)<\/log_data>\n?/s;
 
 /** A request that contains one of these phrases fails, so that each error state can be seen. */
@@ -36,12 +38,38 @@ function splitLogData(text: string): { logData: unknown; request: string } {
   return { logData: JSON.parse(json), request: text.replace(LOG_DATA_PATTERN, '') };
 }
 
+function answerReport(catalog: CatalogDatabase, request: string, today: string): ModelReply | null {
+  const text = normalizeRequest(request);
+  return (
+    answerMeasurement(text, today) ??
+    answerWorkoutReport(text, today) ??
+    answerFoodReport(catalog, request, today)
+  );
+}
+
+/** "I ate a burrito and then ran 5 km in 30 min". A named day could apply to one or to both. */
+function answerTwoReports(
+  catalog: CatalogDatabase,
+  request: string,
+  today: string,
+): ModelReply | null {
+  if (findPastDay(normalizeRequest(request), today) !== 'today') return null;
+  for (const { index, 0: conjunction } of request.matchAll(CONJUNCTION_PATTERN)) {
+    const parts = [request.slice(0, index), request.slice(index + conjunction.length)];
+    const toolCalls = parts.flatMap((part) => answerReport(catalog, part, today)?.toolCalls ?? []);
+    if (toolCalls.length === parts.length) return { text: '', toolCalls };
+  }
+  return null;
+}
+
 /** The order matters: "How do I bench press?" is a question, but not one about the log. */
 function answerChatRequest(
   catalog: CatalogDatabase,
   request: string,
   summary: LogSummary,
 ): ModelReply | null {
+  // A longer request cannot be passed on as the name of an entry.
+  if (request.length > MAX_NAME_LENGTH) return null;
   const text = normalizeRequest(request);
   return (
     answerWithCannedReply(text) ??
@@ -51,20 +79,21 @@ function answerChatRequest(
     answerQuestion(text, summary) ??
     answerPlanEditRequest(text, summary) ??
     answerPlanRequest(text, summary.now.weekday) ??
-    answerMeasurement(text) ??
-    answerWorkoutReport(text) ??
-    answerFoodReport(catalog, request, { isMealExpected: false })
+    answerReport(catalog, request, summary.now.date) ??
+    answerTwoReports(catalog, request, summary.now.date)
   );
 }
 
-/** After "How long did it take?", the answer completes the request before it. */
-function joinFollowUp(messages: ModelMessage[], request: string): string {
-  const isFollowUp = messages.at(-2)?.text.startsWith('How long') ?? false;
-  return isFollowUp ? `${messages.at(-3)?.text ?? ''} ${request}` : request;
+/** After "How long did it take?", a duration completes the request before it. */
+function joinFollowUp({ recentMessages }: PromptData, request: string): string {
+  const [previousRequest, question] = recentMessages.slice(-2);
+  const isFollowUp =
+    question?.text.startsWith('How long') && /^(about )?\d/.test(normalizeRequest(request));
+  return previousRequest && isFollowUp ? `${previousRequest.text}, ${request}` : request;
 }
 
 function answerToolResult(messages: ModelMessage[], logData: unknown): ModelReply {
-  if (!logData) return createTextReply('I couldn’t work that out. Try saying it another way.');
+  if (!logData) return createTextReply(NOT_UNDERSTOOD_TEXT);
   const { request } = splitLogData(messages.findLast(({ role }) => role === 'user')?.text ?? '');
   return createTextReply(describeLogRows(logData, normalizeRequest(request)));
 }
@@ -81,13 +110,14 @@ export function createFakeCoachModel(catalog: CatalogDatabase): CoachModel {
         request.toLowerCase().includes(phrase),
       );
       if (failure) throw new CoachModelError(failure.code, `Simulated ${failure.code}`);
-      if (message.jpeg) return answerPhoto(request);
+      // Only the meal parser sends no log data.
+      if (!logData) return answerMealText(catalog, request);
 
-      // Only the meal parser sends no log data. In chat, the server serialized a `LogSummary`.
-      const reply = logData
-        ? answerChatRequest(catalog, joinFollowUp(messages, request), logData as LogSummary)
-        : answerFoodReport(catalog, request, { isMealExpected: true });
-      return reply ?? createTextReply(INTRODUCTION);
+      // The server serialized this type into the message.
+      const data = logData as PromptData;
+      if (message.jpeg) return answerPhoto(normalizeRequest(request), data.now.date);
+      const reply = answerChatRequest(catalog, joinFollowUp(data, request), data);
+      return reply ?? createTextReply(NOT_UNDERSTOOD_TEXT);
     },
   };
 }

@@ -21,15 +21,28 @@ const NUMBER_WORDS = [
   'ten',
 ];
 const NUMBER_WORD_PATTERN = new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g');
-const DAY_PATTERN = new RegExp(`\\b(today|tomorrow|yesterday|${WEEKDAYS.join('|')})`, 'g');
 const POLITE_PREFIX_PATTERN = /^((can|could|would) you )?(please )?/;
+const CLOCK_PATTERN = /\bin (?:(\d+):)?(\d+):(\d\d)\b/;
+const HOURS_PATTERN = /(\d+(?:\.\d+)?)[ -]?(?:h|hrs?|hours?)\b/;
+const MINUTES_PATTERN = /(\d+)[ -]?min\w*/;
+// Below this, "in 1:30" is hours and minutes.
+const MIN_CLOCK_MINUTES = 4;
+
+export const DAY_PATTERN = new RegExp(`\\b(today|tomorrow|yesterday|${WEEKDAYS.join('|')})`);
+export const DURATION_PATTERNS = [CLOCK_PATTERN, HOURS_PATTERN, MINUTES_PATTERN];
+export const DISTANCE_PATTERN =
+  /(\d[\d.,]* ?(?:km|k|mi|miles?|kilomet\w+|met(?:er|re)s)|[\d,]*\d{3} ?m|(?:half[- ])?marathon)\b/;
+// In "80 x 5" the first number is a weight, and in "3 x 5" a set count.
+export const SETS_PATTERN = /(?<![\d.])(\d|10) ?(?:x|sets of) ?(\d+)(?![\d.]* ?(?:kg|lb|min))/;
+export const WEIGHT_PATTERN =
+  /(\d[\d.,]* ?(?:kg|kilo|lb|pound)s?\b|(?<=\bat |@ ?)\d+(?:[.,]\d+)?|(?<![\d.])(?!10\D)\d{2,3}(?:\.\d+)?(?= ?(?:x|for) ?\d))/;
 
 /** The first key whose pattern matches wins. */
 export type KeywordTable = Record<string, RegExp>;
 
 export const SESSION_TYPE_KEYWORDS: KeywordTable = {
   ride: /\b(rides?|rode|bikes?|biked|biking|cycl\w+|spin)\b/,
-  run: /\b(runs?|running|ran|jog\w*|\d+k|marathon|cardio|intervals)\b/,
+  run: /\b(runs?|running|ran|jog\w*|[\d.]+k|marathon|cardio|intervals)\b/,
   yoga: /\b(yoga|stretch\w*|mobility|something (easy|gentle))\b/,
   strength:
     /\b(strength|lift\w*|gym|weights|(upper|lower|full)[- ]body|(?<!chicken |turkey )legs?|push|pull|core|abs|arms?|chest)\b/,
@@ -39,9 +52,17 @@ export function normalizeRequest(text: string): string {
   return text
     .toLowerCase()
     .replaceAll('’', "'")
+    .replaceAll('×', 'x')
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word)))
+    .replace(/\bonce\b/g, '1 times')
+    .replace(/\bbrekkie\b/g, 'breakfast')
+    .replace(/\bsupper\b/g, 'dinner')
     .replace(/\btwice\b/g, '2 times')
     .replace(/\ba couple of\b/g, '2')
+    .replace(/\b(an|1) hour and a half\b/g, '90 min')
+    .replace(/\bhalf an hour\b/g, '30 min')
+    .replace(/\ban hour\b/g, '60 min')
+    .replace(/\bday before yesterday\b/g, '2 days ago')
     .trim()
     .replace(POLITE_PREFIX_PATTERN, '')
     .replace(/^(what|how) about\b/, 'i want')
@@ -58,7 +79,7 @@ export function findMatch(text: string, pattern: RegExp): string | null {
 }
 
 export function listDays(text: string): string[] {
-  return text.replace('last night', 'yesterday').match(DAY_PATTERN) ?? [];
+  return text.replace('last night', 'yesterday').match(new RegExp(DAY_PATTERN, 'g')) ?? [];
 }
 
 export function listWeekdays(text: string): Weekday[] {
@@ -68,21 +89,18 @@ export function listWeekdays(text: string): Weekday[] {
   );
 }
 
-export function findDurationMin(text: string): number | null {
-  const [, clockHours = 0, clockMinutes, clockSeconds] =
-    /\bin (?:(\d+):)?(\d+):(\d\d)\b/.exec(text) ?? [];
-  if (clockMinutes) {
-    const wholeMinutes = Number(clockHours) * MINUTES_PER_HOUR + Number(clockMinutes);
-    return wholeMinutes + Number(clockSeconds) / SECONDS_PER_MINUTE;
-  }
+function findClockDurationMin(text: string): number | null {
+  const [, hours = 0, minutes, seconds] = CLOCK_PATTERN.exec(text) ?? [];
+  if (!minutes) return null;
+  const durationMin =
+    Number(hours) * MINUTES_PER_HOUR + Number(minutes) + Number(seconds) / SECONDS_PER_MINUTE;
+  return durationMin < MIN_CLOCK_MINUTES ? durationMin * MINUTES_PER_HOUR : durationMin;
+}
 
-  const numericText = text
-    .replace(/\ban hour and a half\b/, '90 min')
-    .replace(/\bhalf an hour\b/, '30 min')
-    .replace(/\ban hour\b/, '1 hour');
-  const hours = Number(findMatch(numericText, /(\d+(?:\.\d+)?)[ -]?(?:h|hrs?|hours?)\b/));
-  const minutes = Number(findMatch(numericText, /(\d+)[ -]?min/));
-  return Math.round(hours * MINUTES_PER_HOUR + minutes) || null;
+export function findDurationMin(text: string): number | null {
+  const hours = Number(findMatch(text, HOURS_PATTERN));
+  const minutes = Number(findMatch(text, MINUTES_PATTERN));
+  return findClockDurationMin(text) ?? (Math.round(hours * MINUTES_PER_HOUR + minutes) || null);
 }
 
 export function findSessionMinutes(text: string): number | null {
@@ -93,17 +111,10 @@ export function findSessionMinutes(text: string): number | null {
 
 export function findDistance(text: string): string | null {
   const numericText = text.replace(/half[- ]marathon/, '21.1 km').replace('marathon', '42.2 km');
-  return findMatch(numericText, /(\d[\d.,]* ?(?:km|k|mi|miles?|m|kilomet\w+|met(?:er|re)s))\b/);
-}
-
-export function findWeight(text: string): string | null {
-  return (
-    findMatch(text, /(\d[\d.,]* ?(?:kg|kilo|lb|pound)s?)\b/) ??
-    findMatch(text, /(?:\bat|@) ?(\d+(?:[.,]\d+)?)/)
-  );
+  return findMatch(numericText, DISTANCE_PATTERN);
 }
 
 export function findSetsAndReps(text: string): { sets: number; reps: number } | null {
-  const [, sets, reps] = /(\d+) ?(?:x|×|sets of) ?(\d+)/.exec(text) ?? [];
+  const [, sets, reps] = SETS_PATTERN.exec(text) ?? [];
   return sets ? { sets: Number(sets), reps: Number(reps) } : null;
 }

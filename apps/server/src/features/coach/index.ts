@@ -1,1 +1,2 @@
 export { createCoachRoutes } from './coachRoutes';
+export type { PromptData } from './prompt';
