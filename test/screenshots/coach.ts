@@ -106,6 +106,27 @@ export const scenarios: ScreenshotScenario[] = [
     await page.route('**/api/coach/messages', noop);
     await openTab(page, 'Coach');
   }),
+  createScenario('coach.history-failed', async (page) => {
+    await page.route('**/api/coach/messages', (route) => route.abort('aborted'));
+    await openTab(page, 'Coach');
+    await findVisibleText(page, 'Try again').waitFor();
+  }),
+  createScenario('coach.long-names', (page) =>
+    askCoach(
+      page,
+      'How do I do a dumbbell Romanian deadlift?',
+      'Spaghetti bolognese with parmesan, garlic bread and strawberries',
+    ),
+  ),
+  createScenario(
+    'coach.outdated',
+    async (page) => {
+      await askCoach(page, 'Make today’s workout easier', 'Move today’s workout to tomorrow');
+      await page.getByRole('button', { name: 'Accept' }).last().click();
+      await findVisibleText(page, 'Not applied').waitFor();
+    },
+    { drafts: planDrafts },
+  ),
   createScenario('coach.plan', (page) => askCoach(page, PLAN_REQUEST)),
   createScenario('coach.proposed-workout', async (page) => {
     await askCoach(page, PLAN_REQUEST);
@@ -129,9 +150,7 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('coach.comparison-garmin', compareWithAttribution, { account: 'demo' }),
   createScenario('coach.sending', (page) => sendInterceptedMessage(page, noop)),
   createFailureScenario('coach.timeout', 'coachTimeout'),
-  createFailureScenario('coach.busy', 'coachBusy'),
   createFailureScenario('coach.refused', 'coachRefused'),
-  createFailureScenario('coach.unavailable', 'coachUnavailable'),
   createFailureScenario('coach.daily-limit', 'dailyLimitReached'),
   createScenario('coach.offline', async (page) => {
     await askCoach(page, MEAL_REQUEST, EXERCISE_QUESTION);
@@ -146,7 +165,7 @@ export const scenarios: ScreenshotScenario[] = [
   createScenario('coach.locked-connect', async (page, user) => {
     await restartWithTier(page, user, 'connect');
     await openTab(page, 'Coach');
-    await findVisibleText(page, 'What can I help with?').waitFor();
+    await findVisibleText(page, 'A coach that knows your log').waitFor();
   }),
   createScenario('coach.photo', async (page, user) => {
     await takePhoto(page, user, 'Coach');

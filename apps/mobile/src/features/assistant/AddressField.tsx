@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { CompactText } from '../../components/largeText';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
@@ -18,9 +19,11 @@ export function AddressField(): ReactNode {
 
   return (
     <Row style={[styles.field, { backgroundColor: colors.control }]}>
-      <Text selectable variant="bodyStrong" style={styles.address}>
-        {address}
-      </Text>
+      <CompactText>
+        <Text selectable variant="bodyStrong" style={styles.address}>
+          {address}
+        </Text>
+      </CompactText>
       <IconButton
         variant="plain"
         icon={Copy}
@@ -33,5 +36,5 @@ export function AddressField(): ReactNode {
 
 const styles = StyleSheet.create({
   field: { borderRadius: radius.control, paddingLeft: spacing.md },
-  address: { flex: 1, paddingVertical: spacing.sm },
+  address: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 });

@@ -26,7 +26,7 @@ export const LINK_GUIDES: Record<AssistantKind, LinkGuide> = {
     codeStep: 'Choose OAuth and enter your code.',
   },
   grok: {
-    openStep: 'On grok.com/connectors, choose New Connector, then Custom.',
+    openStep: 'On grok.com, open Connectors, then New Connector, then Custom.',
     addressStep: 'Name it and paste this address.',
     codeStep: 'Add it and enter your code.',
   },

@@ -165,7 +165,7 @@ test.each<[Tier, string]>([
 test('offers no starter prompt while locked', async () => {
   await renderCoach({ tier: 'connect' });
 
-  await screen.findByText('What can I help with?');
+  await screen.findByText('A coach that knows your log');
 
   expect(screen.queryByText('Log two eggs and toast')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { useCommit, useLogAction } from '../../account/useCommit';
 import { useLogQuery } from '../../account/useLogQuery';
 import { readBatchChanges } from '../../database/changeLog';
 import { undoChanges } from '../../database/undoChanges';
-import { draftNewWorkout } from '../workouts';
+import { draftNewWorkout } from '../../database/workoutDrafts';
 import { type ProposalState, readProposalState } from './proposalState';
 
 interface AcceptOptions {

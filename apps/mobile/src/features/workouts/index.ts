@@ -1,4 +1,3 @@
-export { draftNewWorkout, draftWorkoutDeletion } from '../../database/workoutDrafts';
 export { describeSet, describeSets } from './describeSets';
 export { describeWorkout } from './describeWorkout';
 export { workoutRoutes } from './routes';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Metric } from '../../../components/Metric';
-import { Column, Row } from '../../../components/Stack';
+import { AdaptiveRow, Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 
@@ -15,12 +15,12 @@ interface EntrySummaryProps extends PropsWithChildren {
 export function EntrySummary({ title, value, children }: EntrySummaryProps): ReactNode {
   return (
     <Column gap="xs" style={styles.summary}>
-      <Row gap="md" align="baseline">
+      <AdaptiveRow gap="sm" align="baseline">
         <Text variant="headline" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         {value !== undefined && <Metric>{value}</Metric>}
-      </Row>
+      </AdaptiveRow>
       {children}
     </Column>
   );

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/list/ListRow';
+import { AdaptiveRow, Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { ExerciseThumbnail } from '../../exerciseAnimation';
@@ -18,25 +19,31 @@ export function ExerciseCard({ exerciseId }: { exerciseId: string }): ReactNode 
   const stepCount = exercise.steps.length;
   return (
     <Card style={styles.card}>
-      <ListRow
-        leading={<ExerciseThumbnail exercise={exercise} />}
-        title={exercise.name}
-        subtitle={stepCount > 0 ? formatCount(stepCount, 'step') : undefined}
-        trailing={
-          <Button
-            variant="secondary"
-            size="medium"
-            icon={Play}
-            isIconFilled
-            label="Show how"
-            onPress={() => navigation.navigate('ExerciseGuide', { exerciseId })}
-          />
-        }
-      />
+      <AdaptiveRow gap="sm">
+        <Row flex={1} gap="md">
+          <ExerciseThumbnail exercise={exercise} />
+          <Column flex={1}>
+            <Text variant="bodyStrong">{exercise.name}</Text>
+            {stepCount > 0 && (
+              <Text variant="footnote" color="textSecondary">
+                {formatCount(stepCount, 'step')}
+              </Text>
+            )}
+          </Column>
+        </Row>
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={Play}
+          isIconFilled
+          label="Show how"
+          onPress={() => navigation.navigate('ExerciseGuide', { exerciseId })}
+        />
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
 });

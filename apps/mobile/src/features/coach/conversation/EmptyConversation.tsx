@@ -27,6 +27,16 @@ const STARTER_PROMPTS = [
   { icon: Moon, tone: 'sleep', text: 'Did sleep affect my last run?' },
 ] as const;
 
+const INVITATION_TEXTS = {
+  title: 'What can I help with?',
+  message: 'Tell me what you ate or how you want to train. Nothing is saved until you accept it.',
+};
+
+const OFFER_TEXTS = {
+  title: 'A coach that knows your log',
+  message: 'It plans your week from one sentence and estimates a meal from a photo.',
+};
+
 function ConversationSkeleton(): ReactNode {
   return (
     <Column
@@ -67,11 +77,7 @@ export function EmptyConversation({ history, onSend }: EmptyConversationProps): 
           action={{ label: 'Try again', onPress: history.retryDownload }}
         />
       )}
-      <EmptyState
-        icon={Sparkles}
-        title="What can I help with?"
-        message="Tell me what you ate or how you want to train. Nothing is saved until you accept it."
-      />
+      <EmptyState icon={Sparkles} {...(isLocked ? OFFER_TEXTS : INVITATION_TEXTS)} />
       {isOnline && !isLocked && (
         <ListCard>
           {STARTER_PROMPTS.map(({ icon, tone, text }) => (

@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@workout-meal-log/domain/coach';
-import { type Instant, toLocalDateTime } from '@workout-meal-log/domain/dates';
+import { type Instant, MS_PER_MINUTE, toLocalDateTime } from '@workout-meal-log/domain/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import { MessageCard } from '../cards/MessageCard';
 import { UserMessage } from './UserMessage';
 
-const TIMESTAMP_GAP_MS = 30 * 60 * 1000;
+const TIMESTAMP_GAP_MS = 30 * MS_PER_MINUTE;
 
 function Timestamp({ instant }: { instant: Instant }): ReactNode {
   const { formatRelativeDate, formatTime, timeZone } = useFormatter();

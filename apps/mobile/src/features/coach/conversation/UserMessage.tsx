@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   message: { paddingTop: spacing.sm },
   photo: { width: 200, height: 150 },
   bubble: {
-    maxWidth: 256,
+    maxWidth: '80%',
     borderRadius: radius.messageBubble,
     borderBottomRightRadius: 6,
     paddingHorizontal: 14,

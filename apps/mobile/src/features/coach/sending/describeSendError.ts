@@ -10,7 +10,7 @@ const LOG_UNCHANGED = 'Your log has not changed.';
 const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
   coachTimeout: { title: 'Coach is slow, try again', message: LOG_UNCHANGED },
   coachBusy: { title: 'Coach is busy', message: 'Try again in a minute.' },
-  rateLimited: { title: 'Too many messages at once', message: 'Try again in a minute.' },
+  rateLimited: { title: 'Too many messages at once', message: 'Try again later.' },
   coachRefused: {
     title: 'Coach can’t help with that',
     message: 'Try asking another way.',
