@@ -175,7 +175,7 @@ input {
   background: var(--surface);
   color: inherit;
   font: inherit;
-  font-size: 1.625rem;
+  font-size: min(1.625rem, 10vw);
   font-weight: 700;
   letter-spacing: 0.12em;
   text-align: center;
