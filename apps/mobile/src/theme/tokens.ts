@@ -10,6 +10,8 @@ export const spacing = {
   screenMargin: 16,
   cardPadding: 16,
   cardGap: 12,
+  /** Stays visible below the focused field, for an error message of two lines. */
+  focusedFieldMargin: 52,
 } as const;
 
 export const radius = {

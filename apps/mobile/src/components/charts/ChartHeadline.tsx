@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { type Tone, TONES } from '../../theme/tones';
 import { typography } from '../../theme/typography';
+import { useIsLargeText } from '../largeText';
 import { Metric } from '../Metric';
-import { Column, Row } from '../Stack';
+import { AdaptiveRow, Column } from '../Stack';
 import { Text } from '../Text';
 
 interface ChartHeadlineProps {
@@ -18,12 +19,13 @@ interface ChartHeadlineProps {
 
 /** States the result above a screen's main chart. */
 export function ChartHeadline({ tone, title, value, detail }: ChartHeadlineProps): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <Column accessible aria-live="polite" style={styles.container}>
       <Text variant="footnoteStrong" color={TONES[tone].text}>
         {title}
       </Text>
-      <Row justify="space-between" style={styles.values}>
+      <AdaptiveRow justify="space-between" style={styles.values}>
         {value === undefined ? (
           <Text variant="largeTitle" color="textSecondary">
             Not logged
@@ -32,14 +34,14 @@ export function ChartHeadline({ tone, title, value, detail }: ChartHeadlineProps
           <Metric variant="metricLarge">{value}</Metric>
         )}
         {detail && (
-          <Column align="flex-end">
+          <Column align={isStacked ? 'flex-start' : 'flex-end'}>
             <Metric variant="metricSmall">{detail.value}</Metric>
             <Text variant="footnote" color="textSecondary">
               {detail.caption}
             </Text>
           </Column>
         )}
-      </Row>
+      </AdaptiveRow>
     </Column>
   );
 }

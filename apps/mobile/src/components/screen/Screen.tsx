@@ -13,9 +13,6 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme/tokens';
 import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
 
-// Leaves room for an error message of two lines below the focused field.
-const FOCUSED_FIELD_MARGIN = 52;
-
 export type ScrollViewHandle = ComponentRef<typeof KeyboardAwareScrollView>;
 
 export interface ScreenScrollProps {
@@ -46,7 +43,7 @@ export function Screen({
       <KeyboardAwareScrollView
         ref={ref}
         onLayout={(event) => onViewportHeightChange?.(event.nativeEvent.layout.height)}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={footerHeight + spacing.focusedFieldMargin}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={keyboardDismissMode}
         contentContainerStyle={styles.content}

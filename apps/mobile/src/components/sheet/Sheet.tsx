@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { CompactText } from '../largeText';
 import { Column, Row } from '../Stack';
 import { SurfaceContext } from '../SurfaceContext';
 import { Text } from '../Text';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -39,14 +40,7 @@ export function Sheet({ title, onClose, trailing, footer, children }: SheetProps
           <CompactText>{trailing}</CompactText>
           <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
         </Row>
-        <ScrollView
-          nestedScrollEnabled
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer !== undefined && (
           <Column gap="sm" style={styles.footer}>
             <CompactText>{footer}</CompactText>
@@ -70,7 +64,6 @@ const styles = StyleSheet.create({
   handle: { width: 36, height: 5, borderRadius: radius.full, alignSelf: 'center' },
   header: { padding: spacing.screenMargin },
   title: { flex: 1, paddingLeft: spacing.xs },
-  content: { paddingHorizontal: spacing.screenMargin, gap: spacing.lg },
   message: { paddingHorizontal: spacing.xs },
   footer: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xl },
 });
