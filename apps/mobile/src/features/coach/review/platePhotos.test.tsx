@@ -17,7 +17,7 @@ test('logs the estimate of a photo on the day that the Food tab shows', async ()
   await pressButton('Previous day');
   await takePhoto();
 
-  await pressButton('Add to lunch');
+  await pressButton('Add to breakfast');
 
   expect(readAllRows(log, 'foodEntry')).toMatchObject([{ date: '2026-06-09', kcal: 220 }]);
 });
