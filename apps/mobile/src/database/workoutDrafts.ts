@@ -28,7 +28,7 @@ function readCompletedPlan(
   return plannedId === null ? null : readRow(database, 'plannedWorkout', plannedId);
 }
 
-function readPlansOfDate(database: SqliteDatabase, { date }: Workout): PlannedWorkout[] {
+export function readPlansOfDate(database: SqliteDatabase, date: LocalDate): PlannedWorkout[] {
   return database.select().from(plannedWorkouts).where(eq(plannedWorkouts.date, date)).all();
 }
 
@@ -66,7 +66,7 @@ export function draftNewWorkout(
     ...newWorkout,
     plannedId: newWorkout.plannedId ?? recording?.plannedId ?? null,
   };
-  const plans = [readCompletedPlan(database, workout), ...readPlansOfDate(database, workout)];
+  const plans = [readCompletedPlan(database, workout), ...readPlansOfDate(database, workout.date)];
   const drafts = planCompletion.draftWorkoutCreation(workout, compact(plans));
   if (workoutSamples) drafts.push(draftCreate('workoutSamples', workoutSamples));
   if (!recording) return drafts;
@@ -92,7 +92,12 @@ export function draftWorkoutUpdate(
     return [draftSave('workout', before, after)];
   }
   const plan = readCompletedPlan(database, before);
-  return planCompletion.draftWorkoutUpdate(before, after, plan, readPlansOfDate(database, after));
+  return planCompletion.draftWorkoutUpdate(
+    before,
+    after,
+    plan,
+    readPlansOfDate(database, after.date),
+  );
 }
 
 /** Drafts the deletion of `workout` and its samples, and reopens the plan that it completed. */

@@ -1,11 +1,9 @@
-import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { PlayerState } from '@workout-meal-log/domain/player';
 import type { RoutePoint } from '@workout-meal-log/domain/workouts';
-import { eq, or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { cachePerDatabase } from '../../../database/cachePerDatabase';
 import { prepareInsert } from '../../../database/rows';
-import { plannedWorkouts } from '../../../database/tables/plans';
 import { activeRoutePoints, activeWorkout } from '../../../database/tables/player';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
 
@@ -43,17 +41,4 @@ export function saveActiveWorkout(
 export function deleteActiveWorkout(database: SqliteDatabase): void {
   database.delete(activeWorkout).run();
   database.delete(activeRoutePoints).run();
-}
-
-/** Returns the planned workouts that finishing a workout may complete. */
-export function readCandidatePlans(
-  database: SqliteDatabase,
-  { date, plannedId }: Pick<PlayerState, 'date' | 'plannedId'>,
-): PlannedWorkout[] {
-  const isStartedPlan = plannedId === null ? undefined : eq(plannedWorkouts.id, plannedId);
-  return database
-    .select()
-    .from(plannedWorkouts)
-    .where(or(eq(plannedWorkouts.date, date), isStartedPlan))
-    .all();
 }

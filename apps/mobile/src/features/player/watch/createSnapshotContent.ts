@@ -15,10 +15,10 @@ import {
 import { memoize } from 'es-toolkit';
 
 import type { Log } from '../../../database/Log';
+import { readPlansOfDate } from '../../../database/workoutDrafts';
 import type { QuantityFormatter } from '../../../formatting/quantityFormatter';
 import { getLocalNow } from '../../../services/Clock';
 import type { LogReaders } from '../logReaders';
-import { readCandidatePlans } from '../store/activeWorkoutQueries';
 import { getPlayerStore } from '../store/playerStore';
 import { prefillFromHistory } from '../store/startWorkout';
 import { describeWatchEntry } from './describeWatchEntry';
@@ -62,7 +62,7 @@ function readOpenPlans({ database, clock }: Log): PlannedWorkout[] {
   const today = getLocalNow(clock).date;
   const startedPlanId = getPlayerStore(database).getState()?.plannedId;
   return [today, addDays(today, 1)]
-    .flatMap((date) => readCandidatePlans(database, { date, plannedId: null }))
+    .flatMap((date) => readPlansOfDate(database, date))
     .filter(({ id, status }) => status === 'planned' && id !== startedPlanId)
     .slice(0, MAX_PLAN_COUNT);
 }
