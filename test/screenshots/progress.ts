@@ -1,6 +1,7 @@
-import { draftCreate } from '@workout-meal-log/domain/changes';
+import { draftCreate, draftDelete } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
+import { buildChange } from '../builders/changes';
 import { buildCustomExercise } from '../builders/exercises';
 import { buildSet, buildWorkout } from '../builders/workouts';
 import { findVisibleText, openTab, selectOption } from '../support/browser/appPage';
@@ -32,6 +33,19 @@ const LONG_TEXT_DRAFTS = [
   ),
 ];
 
+const RUN_SET = { exerciseId: 'running', reps: null, weightKg: null };
+const intervalRun = buildWorkout({
+  type: 'run',
+  title: 'Track intervals',
+  date: '2026-10-14',
+  distanceM: 2480,
+  durationSec: 745,
+  sets: [98, 96, 97, 94].flatMap((durationSec) => [
+    buildSet({ ...RUN_SET, distanceM: 400, durationSec }),
+    buildSet({ ...RUN_SET, distanceM: 220, durationSec: 90 }),
+  ]),
+});
+
 /** Returns a `prepare` that opens the Progress tab and presses `buttonNames` in order. */
 function openFromProgress(...buttonNames: (string | RegExp)[]) {
   return async (page: Page) => {
@@ -54,6 +68,22 @@ function lookUpExercise(name: string) {
   };
 }
 
+/** Opens a screen, then deletes the account's only workout as another phone would. */
+function deleteWhileOpen(
+  buttonName: string | RegExp,
+  expectedText: string,
+): Omit<ScreenshotScenario, 'name'> {
+  return {
+    account: 'empty',
+    drafts: [draftCreate('workout', intervalRun)],
+    async prepare(page, user) {
+      await openFromProgress(buttonName)(page);
+      await user.pushChanges([buildChange(draftDelete('workout', intervalRun))]);
+      await findVisibleText(page, expectedText).waitFor();
+    },
+  };
+}
+
 async function scrollToText(page: Page, text: RegExp) {
   await findVisibleText(page, text)
     .last()
@@ -62,6 +92,14 @@ async function scrollToText(page: Page, text: RegExp) {
 
 export const scenarios: ScreenshotScenario[] = [
   { name: 'progress.filled', account: 'demo', prepare: openFromProgress() },
+  {
+    name: 'progress.running',
+    account: 'demo',
+    async prepare(page) {
+      await openTab(page, 'Progress');
+      await selectOption(page, 'Running');
+    },
+  },
   { name: 'progress.empty', account: 'empty', prepare: openFromProgress() },
   {
     name: 'progress.type-menu',
@@ -80,6 +118,17 @@ export const scenarios: ScreenshotScenario[] = [
     },
   },
   { name: 'records.filled', account: 'demo', prepare: openFromProgress('See all records') },
+  { name: 'records.empty', ...deleteWhileOpen('See all records', 'No records yet') },
+  {
+    name: 'workout-detail.deleted',
+    ...deleteWhileOpen(/^Track intervals/, 'This workout was deleted'),
+  },
+  {
+    name: 'workout-detail.intervals',
+    account: 'empty',
+    drafts: [draftCreate('workout', intervalRun)],
+    prepare: openFromProgress(/^Track intervals/),
+  },
   {
     name: 'workout-detail.run',
     account: 'demo',

@@ -3,6 +3,7 @@ import { toDisplayValue, UNITS } from '@workout-meal-log/domain/units';
 import { invariant } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { listSetColumns, SetValueInput } from '../../workouts';
@@ -23,7 +24,7 @@ export function PaceInput({ exercise, paceSecPerKm, onChange }: PaceInputProps):
   invariant(timeColumn, 'The measure time must have a durationSec column');
 
   return (
-    <>
+    <CompactText>
       <SetValueInput
         column={{ ...timeColumn, valueName: 'pace' }}
         setName="Target"
@@ -31,6 +32,6 @@ export function PaceInput({ exercise, paceSecPerKm, onChange }: PaceInputProps):
         onChange={(secPerUnit) => onChange(secPerUnit ? secPerUnit / kilometresPerUnit : null)}
       />
       <Text color="textSecondary">/{distanceUnit.symbol}</Text>
-    </>
+    </CompactText>
   );
 }

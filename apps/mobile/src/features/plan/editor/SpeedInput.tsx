@@ -5,6 +5,7 @@ import {
 } from '@workout-meal-log/domain/units';
 import type { ReactNode } from 'react';
 
+import { CompactText } from '../../../components/largeText';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import {
@@ -39,7 +40,7 @@ function createSpeedColumn(unit: Unit): SetColumn {
 export function SpeedInput({ paceSecPerKm, onChange }: SpeedInputProps): ReactNode {
   const { speedUnit } = useFormatter();
   return (
-    <>
+    <CompactText>
       <SetValueInput
         column={createSpeedColumn(speedUnit)}
         setName="Target"
@@ -47,6 +48,6 @@ export function SpeedInput({ paceSecPerKm, onChange }: SpeedInputProps): ReactNo
         onChange={onChange}
       />
       <Text color="textSecondary">{speedUnit.symbol}</Text>
-    </>
+    </CompactText>
   );
 }

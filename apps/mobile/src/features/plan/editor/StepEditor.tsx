@@ -42,7 +42,7 @@ export function StepEditor({ step, editor }: EditedStepProps): ReactNode {
           <StepOptions step={step} editor={editor} />
           <TextField
             label="Step note"
-            placeholder="Shown during the workout"
+            placeholder="Optional"
             returnKeyType="done"
             value={step.notes}
             onChangeText={(notes) => editor.updateStep(step, { notes })}

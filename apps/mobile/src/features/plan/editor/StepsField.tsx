@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { WORKOUT_TYPE_ICONS } from '../../../components/workoutTypes';
 import { useFormatter } from '../../../formatting/FormatterContext';
 import { describeTemplate } from '../describePlan';
 import { AddStepButtons } from './AddStepButtons';
@@ -29,8 +28,6 @@ export function StepsField({ control }: { control: TemplateControl }): ReactNode
       {!hasSteps && (
         <Card>
           <EmptyState
-            icon={WORKOUT_TYPE_ICONS[type]}
-            tone="training"
             title="No steps yet"
             message="Add an exercise, then set its reps, time or distance."
           />

@@ -3,14 +3,12 @@ import type { SetValues } from '@workout-meal-log/domain/workouts';
 import { inRange } from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { CompactText } from '../../../components/largeText';
-import { Text } from '../../../components/Text';
+import { Column } from '../../../components/Stack';
 import {
   getSetMarker,
-  SET_KIND_LABELS,
   type SetColumn,
   SetKindButton,
   SetTableHeader,
@@ -63,42 +61,38 @@ export function TargetTable({ sets, columns, onChange }: TargetTableProps): Reac
   }
 
   return (
-    <View>
-      <SetTableHeader columns={columns} />
-      {sets.map((set, setIndex) => (
-        <SetTableRow key={setIndex}>
-          <SetKindButton
-            setName={`Set ${setIndex + 1}`}
-            marker={getSetMarker(sets, setIndex)}
-            kind={set.kind}
-            onChange={(kind) => changeKind(setIndex, kind)}
-          />
-          <CompactText>
-            <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.kind}>
-              {set.kind !== 'normal' && SET_KIND_LABELS[set.kind]}
-            </Text>
-          </CompactText>
-          {columns.map((column) => (
-            <SetValueInput
-              key={column.field}
-              column={column}
+    <Column>
+      <CompactText>
+        <SetTableHeader columns={columns} />
+        {sets.map((set, setIndex) => (
+          <SetTableRow key={setIndex}>
+            <SetKindButton
               setName={`Set ${setIndex + 1}`}
-              value={set[column.field]}
-              onChange={(value) => changeValue(setIndex, column.field, value)}
+              marker={getSetMarker(sets, setIndex)}
+              kind={set.kind}
+              onChange={(kind) => changeKind(setIndex, kind)}
             />
-          ))}
-          <IconButton
-            variant="plain"
-            icon={X}
-            color="textTertiary"
-            accessibilityLabel={`Remove set ${setIndex + 1}`}
-            isDisabled={sets.length === 1}
-            onPress={() => removeSet(setIndex)}
-          />
-        </SetTableRow>
-      ))}
-    </View>
+            <Column flex={1} />
+            {columns.map((column) => (
+              <SetValueInput
+                key={column.field}
+                column={column}
+                setName={`Set ${setIndex + 1}`}
+                value={set[column.field]}
+                onChange={(value) => changeValue(setIndex, column.field, value)}
+              />
+            ))}
+            <IconButton
+              variant="plain"
+              icon={X}
+              color="textTertiary"
+              accessibilityLabel={`Remove set ${setIndex + 1}`}
+              isDisabled={sets.length === 1}
+              onPress={() => removeSet(setIndex)}
+            />
+          </SetTableRow>
+        ))}
+      </CompactText>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ kind: { flex: 1 } });

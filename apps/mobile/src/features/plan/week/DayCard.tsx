@@ -12,22 +12,33 @@ interface DayCardProps extends PropsWithChildren {
   date: LocalDate;
   title: string;
   subtitle: string;
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The expanded form of a calendar row. */
-export function DayCard({ date, title, subtitle, trailing, children }: DayCardProps): ReactNode {
+export function DayCard({
+  date,
+  title,
+  subtitle,
+  badge,
+  trailing,
+  children,
+}: DayCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Row gap="md">
         <DateLabel date={date} />
         <Column flex={1}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title">
             {title}
           </Text>
-          <Text variant="footnote" color="textSecondary">
-            {subtitle}
-          </Text>
+          <Row style={styles.details}>
+            <Text variant="footnote" color="textSecondary" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            {badge}
+          </Row>
         </Column>
         <Row style={styles.trailing}>{trailing}</Row>
       </Row>
@@ -38,6 +49,8 @@ export function DayCard({ date, title, subtitle, trailing, children }: DayCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  details: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  subtitle: { flexShrink: 1 },
   // Aligns the glyph of a plain icon button with the card's padding.
   trailing: { marginRight: -spacing.md },
 });

@@ -46,12 +46,8 @@ function PlanCard({ plan }: { plan: PlannedWorkout }): ReactNode {
       date={plan.date}
       title={plan.title}
       subtitle={describeTemplate(plan, formatter)}
-      trailing={
-        <>
-          <PlanStateBadge plan={plan} />
-          <PlanMenuButton plan={plan} variant="plain" />
-        </>
-      }
+      badge={<PlanStateBadge plan={plan} />}
+      trailing={<PlanMenuButton plan={plan} variant="plain" />}
     >
       {plan.notes !== '' && <PlanNotes plan={plan} />}
       <AdaptiveRow gap="sm">

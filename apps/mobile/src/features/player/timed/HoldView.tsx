@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from '../../../components/largeText';
 import { Screen } from '../../../components/screen/Screen';
 import { ExerciseAnimation } from '../../exerciseAnimation';
 import { useExercises } from '../../exercises';
@@ -21,13 +22,14 @@ const FIXED_CONTENT_HEIGHT = 600;
 export function HoldView({ state, entry }: { state: PlayerState; entry: SetEntry }): ReactNode {
   const exercise = getStepExercise(entry.step, useExercises());
   const freeHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
+  const maxHeight = useIsLargeText() ? MIN_ANIMATION_HEIGHT : MAX_ANIMATION_HEIGHT;
   const isHold = exercise.category === 'hold' || exercise.category === 'yoga';
   return (
     <Screen header={<PlayerHeader state={state} />} footer={<PlayerControls state={state} />}>
       <ExerciseAnimation
         exercise={exercise}
         isHolding={isSetInProgress(state)}
-        height={clamp(freeHeight, MIN_ANIMATION_HEIGHT, MAX_ANIMATION_HEIGHT)}
+        height={clamp(freeHeight, MIN_ANIMATION_HEIGHT, maxHeight)}
       />
       <ExerciseHeading
         state={state}

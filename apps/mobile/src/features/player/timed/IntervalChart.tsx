@@ -9,8 +9,10 @@ import { applyOpacity } from '../../../theme/colors';
 import { opacity, radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { type IntervalBar, listIntervalBars } from './intervalBars';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const MAX_BAR_HEIGHT = 48;
+const COMPACT_MAX_BAR_HEIGHT = 24;
 // With more bars, the gaps would take most of the width.
 const MAX_SEPARATED_BAR_COUNT = 60;
 
@@ -21,13 +23,14 @@ function Bar({
   isCurrent,
 }: IntervalBar & { isCurrent: boolean }): ReactNode {
   const colors = useColors();
+  const maxHeight = useIsShortWindow() ? COMPACT_MAX_BAR_HEIGHT : MAX_BAR_HEIGHT;
   const trackColor = applyOpacity(colors.training, opacity.ringTrack);
   const progressWidth = `${progress * 100}%` as const;
   return (
     <Column flex={weight} justify="flex-end">
       <Row
         align="stretch"
-        style={[styles.bar, { height: intensity * MAX_BAR_HEIGHT, backgroundColor: trackColor }]}
+        style={[styles.bar, { height: intensity * maxHeight, backgroundColor: trackColor }]}
       >
         <View style={{ width: progressWidth, backgroundColor: colors.training }} />
       </Row>

@@ -4,7 +4,7 @@ import {
   type PlayerState,
 } from '@workout-meal-log/domain/player';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { ProgressRing } from '../../../components/progress/ProgressRing';
@@ -14,10 +14,10 @@ import { useFormatter } from '../../../formatting/FormatterContext';
 import { useNowMs } from '../../../services/useNowMs';
 import { motion, spacing } from '../../../theme/tokens';
 import { describeDial } from './describeDial';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const DIAMETER = 264;
 const COMPACT_DIAMETER = 184;
-const MAX_COMPACT_WINDOW_HEIGHT = 740;
 const STROKE_WIDTH = 14;
 const MAX_LARGE_VALUE_LENGTH = 'mm:ss'.length;
 
@@ -36,7 +36,7 @@ export function TimerRing({ state, label }: TimerRingProps): ReactNode {
   const formatter = useFormatter();
   const nowMs = useNowMs();
   const isMotionReduced = useReducedMotion();
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   const dial = describeDial(getCurrentEntry(state), { state, nowMs, formatter });
   const isPaused = state.pausedAtMs !== null && !isAwaitingStart(state);

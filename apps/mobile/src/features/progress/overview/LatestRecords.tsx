@@ -10,20 +10,14 @@ import { Metric } from '../../../components/Metric';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
-import { type Formatter, useFormatter } from '../../../formatting/FormatterContext';
+import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { describeRecordSubject, formatRecordValue, RECORD_METRIC_LABELS } from '../../records';
+import { formatRecordDate } from '../formatRecordDate';
 import { useRecords } from '../useRecords';
 
 const CARD_COUNT = 2;
-
-/** `Today`, `12 Oct` or `2025`: half a card has no room for more. */
-function formatRecordDate({ date }: PersonalRecord, { today, formatDate }: Formatter): string {
-  if (date === today) return 'Today';
-  const year = date.slice(0, 'YYYY'.length);
-  return today.startsWith(year) ? formatDate(date, 'short') : year;
-}
 
 function RecordCard({ record }: { record: PersonalRecord }): ReactNode {
   const navigation = useNavigation();
@@ -41,7 +35,7 @@ function RecordCard({ record }: { record: PersonalRecord }): ReactNode {
         detail={formatRecordDate(record, formatter)}
       />
       <Metric style={styles.value}>{formatRecordValue(record, formatter)}</Metric>
-      <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+      <Text variant="footnote" color="textSecondary">
         {describeRecordSubject(record, getExercise)}
       </Text>
     </Card>

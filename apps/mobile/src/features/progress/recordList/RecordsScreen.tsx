@@ -15,13 +15,14 @@ import { useFormatter } from '../../../formatting/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import { useExercises } from '../../exercises';
 import { describeRecordSubject, RECORD_METRIC_LABELS } from '../../records';
+import { formatRecordDate } from '../formatRecordDate';
 import { RecordRow } from '../RecordRow';
 import { useRecords } from '../useRecords';
 import { listRecordItems, type RecordListItem } from './recordSections';
 
 export function RecordsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
   const catalog = useExercises();
   const items = listRecordItems(useRecords(), catalog);
 
@@ -38,7 +39,7 @@ export function RecordsScreen(): ReactNode {
           <RecordRow
             record={record}
             title={describeRecordSubject(record, catalog.getExercise)}
-            subtitle={`${RECORD_METRIC_LABELS[record.metric]} · ${formatRelativeDate(record.date)}`}
+            subtitle={`${RECORD_METRIC_LABELS[record.metric]} · ${formatRecordDate(record, formatter)}`}
             onPress={() => openRecord(record)}
           />
         </ListCardItem>

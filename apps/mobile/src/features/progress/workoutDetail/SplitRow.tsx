@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../../components/largeText';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { radius } from '../../../theme/tokens';
@@ -26,13 +27,14 @@ export function SplitRow({
   isFastest,
 }: SplitRowProps): ReactNode {
   const colors = useColors();
+  const labelWidth = (maxLabelLength + 0.5) * DIGIT_WIDTH * useFontScale('footnote');
   const backgroundColor = isFastest ? colors.training : colors.trainingMuted;
   return (
     <Row gap="sm" accessible aria-label={`Split ${label}: ${value}${isFastest ? ', fastest' : ''}`}>
       <Text
         variant="footnote"
         color="textSecondary"
-        style={[styles.number, { minWidth: (maxLabelLength + 0.5) * DIGIT_WIDTH }]}
+        style={[styles.number, { minWidth: labelWidth }]}
       >
         {label}
       </Text>

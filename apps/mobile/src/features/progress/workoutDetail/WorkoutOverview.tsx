@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { AdaptiveRow, Column, Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Statistic } from '../../../components/Statistic';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/FormatterContext';
@@ -54,8 +54,8 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
 
   return (
     <Column gap="lg" style={styles.overview}>
-      <AdaptiveRow gap="md">
-        <Column flex={1}>
+      <Row gap="md" justify="space-between" style={styles.wrapping}>
+        <Column style={styles.titles}>
           <Text role="heading" variant="title">
             {workout.title}
           </Text>
@@ -64,8 +64,8 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
           </Text>
         </Column>
         <CompareButton workout={workout} />
-      </AdaptiveRow>
-      <Row gap="md" style={styles.stats}>
+      </Row>
+      <Row gap="md" style={styles.wrapping}>
         {stats.map((stat) => (
           <Column key={stat.label} style={statStyle}>
             <StatItem
@@ -81,7 +81,8 @@ export function WorkoutOverview({ workout, newRecords }: WorkoutOverviewProps): 
 
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  stats: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap' },
+  titles: { flexShrink: 1 },
   rowStat: { flexGrow: 1 },
   gridStat: { minWidth: '45%' },
 });
