@@ -27,7 +27,7 @@ interface DifferenceTableProps {
 
 export function DifferenceTable({ operation, differences }: DifferenceTableProps): ReactNode {
   const borderColor = useColors().separator;
-  const isLargeText = useIsLargeText();
+  const hasLabelLine = useIsLargeText() && operation === 'update';
   const sides = SIDES_BY_OPERATION[operation];
   if (differences.length === 0) {
     return (
@@ -43,7 +43,7 @@ export function DifferenceTable({ operation, differences }: DifferenceTableProps
     <Column gap="sm" style={[styles.table, { borderColor }]}>
       {operation === 'update' && (
         <Row gap="sm">
-          {!isLargeText && <Column flex={1} />}
+          {!hasLabelLine && <Column flex={1} />}
           {sides.map((side) => (
             <Text
               key={side}
@@ -63,9 +63,9 @@ export function DifferenceTable({ operation, differences }: DifferenceTableProps
           accessible
           gap="sm"
           align="flex-start"
-          style={isLargeText && styles.wrappedRow}
+          style={hasLabelLine && styles.wrappedRow}
         >
-          <Text color="textSecondary" style={isLargeText ? styles.labelLine : styles.cell}>
+          <Text color="textSecondary" style={hasLabelLine ? styles.labelLine : styles.cell}>
             {difference.label}
           </Text>
           {sides.map((side) => (
