@@ -9,7 +9,7 @@ import { changes } from './tables/changes';
 
 export type StoredChange = typeof changes.$inferSelect;
 
-const REFERENCE_FIELDS = ['id', 'batchId', 'status', 'entity', 'entityId'] as const;
+const REFERENCE_FIELDS = ['id', 'batchId', 'status', 'entity', 'entityId', 'operation'] as const;
 
 /** A change without its rows, which for a whole batch may not fit in memory. */
 export type ChangeReference = Pick<StoredChange, (typeof REFERENCE_FIELDS)[number]>;

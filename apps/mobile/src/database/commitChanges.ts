@@ -22,7 +22,7 @@ export class RowDeletedError extends Error {}
 function commitDraft({ database, createId }: Log, draft: ChangeDraft, batch: Batch): Change[] {
   const requestedChange = changeSchema.parse({ ...draft, ...batch, id: createId() });
   // Saving an untouched form must not restore its values over an edit that was pulled meanwhile.
-  if (!hasEffect(requestedChange)) return [];
+  if (draft.operation === 'update' && !hasEffect(requestedChange)) return [];
   if (isAutomaticCreate(requestedChange) && hasRowHistory(database, draft)) return [];
 
   const before = readRow(database, draft.entity, draft.entityId);

@@ -22,9 +22,8 @@ export function findUsedExerciseCreations(
   database: SqliteDatabase,
   changes: ChangeReference[],
 ): StoredChange[] {
-  const exerciseChanges = changes.filter(({ entity }) => entity === 'customExercise');
-  const creations = readChanges(database, exerciseChanges).filter(
-    ({ operation }) => operation === 'create',
+  const creations = changes.filter(
+    ({ entity, operation }) => entity === 'customExercise' && operation === 'create',
   );
   if (creations.length === 0) return [];
 
@@ -35,7 +34,7 @@ export function findUsedExerciseCreations(
   const plannedExerciseIds = new Set(
     otherPlans.flatMap(({ steps }) => steps.map(({ exerciseId }) => exerciseId)),
   );
-  return creations.filter(
+  return readChanges(database, creations).filter(
     ({ entityId }) =>
       plannedExerciseIds.has(entityId) ||
       readWorkoutIdsOfExercise(database, entityId).some((workoutId) => !changedIds.has(workoutId)),

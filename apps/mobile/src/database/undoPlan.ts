@@ -90,6 +90,15 @@ export function createUndoPlanner(database: SqliteDatabase): UndoPlanner {
   };
 }
 
+/** The commit fills in `before` from the stored row, so the change itself need not be read. */
+function draftCreationUndo({ id, entity, entityId }: ChangeReference): ChangeDraft {
+  return { entity, entityId, operation: 'delete', before: null, after: null, undoesChangeId: id };
+}
+
 export function draftUndos(database: SqliteDatabase, references: ChangeReference[]): ChangeDraft[] {
-  return readChanges(database, references).map(draftUndo);
+  return references.flatMap((reference) =>
+    reference.operation === 'create'
+      ? draftCreationUndo(reference)
+      : readChanges(database, [reference]).map(draftUndo),
+  );
 }
