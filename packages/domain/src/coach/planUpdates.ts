@@ -43,7 +43,7 @@ function describeSetParts(
 }
 
 /** `3 × 5 at 80 kg`, `6 × 2 min` or `5 km` */
-export function describeSets(sets: SetValues[], units: UnitSystem): string {
+export function describeSetTargets(sets: SetValues[], units: UnitSystem): string {
   const { volume, load } = describeSetParts(sets, units);
   return load === null ? volume : `${volume} at ${load}`;
 }
@@ -70,7 +70,7 @@ function describeSetChange(before: SetValues[], after: SetValues[], units: UnitS
   if (beforeParts.volume === afterParts.volume && beforeParts.load && afterParts.load) {
     return `${beforeParts.load} → ${afterParts.load}`;
   }
-  return `${describeSets(before, units)} → ${describeSets(after, units)}`;
+  return `${describeSetTargets(before, units)} → ${describeSetTargets(after, units)}`;
 }
 
 /** Pairs the nth step of an exercise in `steps` with its nth step in `otherSteps`. */
@@ -91,7 +91,7 @@ function describeStepChanges(
     .map((step) => `${getName(step)}: removed`);
   const changes = after.map((step, index) => {
     const previousStep = findCounterpart(after, index, before);
-    if (!previousStep) return `${getName(step)}: added, ${describeSets(step.sets, units)}`;
+    if (!previousStep) return `${getName(step)}: added, ${describeSetTargets(step.sets, units)}`;
     if (isEqual(previousStep.sets, step.sets)) return null;
     return `${getName(step)}: ${describeSetChange(previousStep.sets, step.sets, units)}`;
   });

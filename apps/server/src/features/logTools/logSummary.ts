@@ -8,7 +8,7 @@ import { pick } from 'es-toolkit';
 import { readWorkoutHeaders } from './logQueries';
 import {
   createSessionRow,
-  createWorkoutRow,
+  createWorkoutSessionRow,
   readSleepRows,
   roundNutrients,
   type SessionRow,
@@ -60,7 +60,7 @@ export async function readLogSummary(log: UserLog): Promise<LogSummary> {
     remainingToday: remaining && roundNutrients(remaining),
     weight,
     sleepLastNight: lastNight?.asleep ?? null,
-    recentWorkouts: workouts.map((workout) => createWorkoutRow(workout, log)),
+    recentWorkouts: workouts.map((workout) => createWorkoutSessionRow(workout, log)),
     plannedWorkouts: plans.slice(0, SUMMARY_SESSION_COUNT).map(createSessionRow),
   };
 }

@@ -22,14 +22,17 @@ const SYNONYMS = new Map([
 export const optionalNameSchema = nameSchema.nullable().default(null);
 export const workoutNameSchema = optionalNameSchema.describe('Its title or type');
 
-export function findExercise(exercises: readonly Exercise[], name: string): Exercise | undefined {
+export function findClosestExercise(
+  exercises: readonly Exercise[],
+  name: string,
+): Exercise | undefined {
   // An empty query would match everything.
   if (normalizeExerciseName(name) === '') return undefined;
   return searchExercises(exercises, { query: name })[0];
 }
 
 export function requireExercise(exercises: readonly Exercise[], name: string): Exercise {
-  const exercise = findExercise(exercises, name);
+  const exercise = findClosestExercise(exercises, name);
   if (exercise) return exercise;
   throw new UnfulfillableRequestError(
     `I couldn’t find “${name}” among your exercises. Try another name, or add it as a custom exercise.`,

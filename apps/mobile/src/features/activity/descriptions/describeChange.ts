@@ -10,7 +10,7 @@ import {
   describeCustomExercise,
   describePlannedWorkout,
   describeRoutine,
-  describeWorkout,
+  describeWorkoutRow,
   describeWorkoutSamples,
 } from './trainingDescriptions';
 
@@ -25,7 +25,7 @@ const ROW_DESCRIBERS: {
   foodEntry: describeFoodEntry,
   savedFood: describeSavedFood,
   sleepNight: describeSleepNight,
-  workout: describeWorkout,
+  workout: describeWorkoutRow,
   workoutSamples: describeWorkoutSamples,
   plannedWorkout: describePlannedWorkout,
   routine: describeRoutine,

@@ -18,7 +18,7 @@ import {
   type RowDescription,
 } from './RowDescription';
 
-export function describeWorkout(workout: Workout, context: DescriptionContext): RowDescription {
+export function describeWorkoutRow(workout: Workout, context: DescriptionContext): RowDescription {
   return {
     icon: WORKOUT_TYPE_ICONS[workout.type],
     tone: 'training',

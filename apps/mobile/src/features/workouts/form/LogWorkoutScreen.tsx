@@ -9,7 +9,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { WorkoutTypeOptions } from '../WorkoutTypeOptions';
 import { DetailFields } from './DetailFields';
-import { NotesField } from './NotesField';
+import { NotesFormField } from './NotesFormField';
 import { SetsField } from './SetsField';
 import { useWorkoutForm } from './useWorkoutForm';
 
@@ -31,7 +31,7 @@ export function LogWorkoutScreen({ route }: LogWorkoutScreenProps): ReactNode {
       />
       <SectionHeader title="Details" />
       <DetailFields control={control} initialWorkout={initialWorkout} />
-      <NotesField control={control} />
+      <NotesFormField control={control} />
       <SetsField control={control} />
       {discardPrompt}
     </Screen>

@@ -3,7 +3,7 @@ import {
   describeDistance,
   describeDuration,
   describeQuantity,
-  describeSets,
+  describeSetTargets,
   describeWeight,
 } from '@workout-meal-log/domain/coach';
 import { type DateRange, SECONDS_PER_MINUTE } from '@workout-meal-log/domain/dates';
@@ -51,7 +51,7 @@ export function createSessionRow({ date, title }: { date: string; title: string 
   return { date, weekday: getWeekday(date), title: shortenLabel(title) };
 }
 
-export function createWorkoutRow(workout: WorkoutHeader, { units }: UserLog): SessionRow {
+export function createWorkoutSessionRow(workout: WorkoutHeader, { units }: UserLog): SessionRow {
   return {
     ...createSessionRow(workout),
     duration: describeDuration(workout.durationSec),
@@ -64,7 +64,7 @@ function describeExercise(
   { exerciseId, sets }: { exerciseId: string; sets: SetValues[] },
   log: UserLog,
 ): string {
-  return `${shortenLabel(log.getExercise(exerciseId).name)} ${describeSets(sets, log.units)}`;
+  return `${shortenLabel(log.getExercise(exerciseId).name)} ${describeSetTargets(sets, log.units)}`;
 }
 
 /** With an `exerciseId`, returns only the workouts and sets of that exercise. */
@@ -79,7 +79,7 @@ export async function readWorkoutRows(
       .filter((group) => exerciseId === null || group.exerciseId === exerciseId)
       .map((group) => describeExercise(group, log));
     if (exerciseId !== null && exercises.length === 0) return [];
-    return { ...createWorkoutRow(workout, log), type: workout.type, exercises };
+    return { ...createWorkoutSessionRow(workout, log), type: workout.type, exercises };
   });
 }
 

@@ -6,7 +6,7 @@ import { MAX_SET_COUNT, movePlan, type PlannedWorkout } from '@workout-meal-log/
 import { z } from 'zod';
 
 import { daySchema, resolveMovedDay } from '../dayInput';
-import { findExercise, optionalNameSchema, requireExercise } from '../nameInput';
+import { findClosestExercise, optionalNameSchema, requireExercise } from '../nameInput';
 import { createQuantitySchema, resolveQuantity } from '../quantityInput';
 import {
   applyStepEdit,
@@ -44,7 +44,7 @@ export function findPlannedExercise(
   { getExercise }: UserLog,
 ): Exercise | undefined {
   const exerciseIds = plan.steps.flatMap(({ exerciseId }) => exerciseId ?? []);
-  return findExercise(exerciseIds.map(getExercise), name);
+  return findClosestExercise(exerciseIds.map(getExercise), name);
 }
 
 function findStepIndex(plan: PlannedWorkout, edit: PlanEdit, context: UserLog): number {

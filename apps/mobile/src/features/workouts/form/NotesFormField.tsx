@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { size, spacing } from '../../../theme/tokens';
 import type { WorkoutControl } from './useWorkoutForm';
 
-export function NotesField({ control }: { control: WorkoutControl }): ReactNode {
+export function NotesFormField({ control }: { control: WorkoutControl }): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
