@@ -3,7 +3,6 @@ import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { draftSave } from '@workout-meal-log/domain/changes';
-import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildProfile, draftOnboarding } from '@workout-meal-log/test/builders/profile';
 import { assertAccessibleNames } from '@workout-meal-log/test/support/browser/accessibility';
 import { BROWSER_CLOCK, openAppPage } from '@workout-meal-log/test/support/browser/appPage';
@@ -14,7 +13,7 @@ import {
   type PreviewAddresses,
   startTestPreview,
 } from '@workout-meal-log/test/support/browser/testPreview';
-import { createTestUser, type TestUser } from '@workout-meal-log/test/support/testUser';
+import { createTestUser, pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { forEachAsync } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
 
@@ -51,7 +50,7 @@ async function createAccount(
   if (flags.imperial) {
     accountDrafts.push(draftSave('profile', buildProfile(), buildProfile({ units: 'imperial' })));
   }
-  await user.pushChanges(accountDrafts.map((draft) => buildChange(draft)));
+  await pushDrafts(user, accountDrafts);
   return user;
 }
 

@@ -1,7 +1,8 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { countBy } from 'es-toolkit';
 import { expect } from 'vitest';
 

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 test('the barcode button opens the paywall for a free user', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });

@@ -1,7 +1,7 @@
 import { findVisibleText, openTab, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { sendChatMessage } from '../support/browser/coach';
-import { setTrialMessagesUsed } from '../support/entitlements';
+import { setTrialMessagesUsed } from '../support/entitlementsClient';
 
 test('sending after ten free messages opens the paywall', async ({ openApp, user }) => {
   await setTrialMessagesUsed(user, 9);

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { pressButton } from '../support/browser/appPage';
 import { test } from '../support/browser/browserTest';
 import { sendChatMessage } from '../support/browser/coach';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 test('one sentence plans three complete workouts on distinct days', async ({ openApp, user }) => {
   await grantTier(user, 'coach');

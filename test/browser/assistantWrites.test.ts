@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { linkCurrentClient } from '../support/assistant/mcpClients';
 import { findVisibleText, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 const WEIGH_IN_CALL = { name: 'log_body_metrics', arguments: { weight: '79.6 kg' } };
 

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { findVisibleText, openTab, pressButton, setDeviceState } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { sendChatMessage } from '../support/browser/coach';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 test('a card that two phones accept is saved once', async ({ openApp, user }) => {
   const firstPage = await openApp({ session: user.session });

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { requestConnectCode } from '../support/assistant/assistantApi';
+import { requestConnectCode } from '../support/assistant/assistantClient';
 import {
   exchangeCode,
   registerClient,
@@ -13,7 +13,7 @@ import {
 import { fillField, pressButton } from '../support/browser/appPage';
 import { expectVisible, test as browserTest } from '../support/browser/browserTest';
 import { enterConnectCode, openConsentPage } from '../support/browser/consentPage';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 /** Like a real assistant's, its callback redirects once more. */
 function createAssistantSite(): Hono {

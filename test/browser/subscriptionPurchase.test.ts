@@ -8,7 +8,7 @@ import {
 } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { openPaywall, setStoreBehavior } from '../support/browser/paywall';
-import { fetchEntitlements, grantTier } from '../support/entitlements';
+import { fetchEntitlements, grantTier } from '../support/entitlementsClient';
 
 test('starts the free week on the server', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });

@@ -1,23 +1,13 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
-import type { Log } from '@workout-meal-log/mobile/src/database/Log';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { buildFoodEntry } from '../builders/food';
 import { test } from '../support/serverTest';
-import { readAllChanges, readAllRows } from '../support/testLog';
+import { fillDisk, freeDisk, readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { readServerRows } from '../support/testServer';
 import { pushDrafts } from '../support/testUser';
-
-/** SQLite raises the limit to the file's present size, and answers SQLITE_FULL beyond it. */
-function fillDisk({ database }: Log): void {
-  database.all('pragma max_page_count = 1');
-}
-
-function freeDisk({ database }: Log): void {
-  database.all('pragma max_page_count = 1000000');
-}
 
 function draftMeals(mealCount: number) {
   return range(mealCount).map(() => draftCreate('foodEntry', buildFoodEntry()));

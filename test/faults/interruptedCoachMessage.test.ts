@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { sendCoachMessage } from '../support/coachClient';
-import { fetchEntitlements } from '../support/entitlements';
+import { fetchEntitlements } from '../support/entitlementsClient';
 import { startModelServer } from '../support/modelServer';
 import { startServerProcess } from '../support/serverProcess';
 import { test } from '../support/serverTest';
@@ -14,7 +14,7 @@ test('does not count a message when the server is killed before its reply', asyn
   onTestFinished,
 }) => {
   const silentModel = await startModelServer(() => new Promise(noop));
-  onTestFinished(() => silentModel.close());
+  onTestFinished(() => silentModel.stop());
   const serverProcess = await startServerProcess(server, {
     COACH_MODEL_URL: silentModel.baseUrl,
     COACH_MODEL_NAME: 'test-model',

@@ -11,7 +11,8 @@ import { buildFoodEntry } from '../builders/food';
 import { buildGarminSummary } from '../builders/garmin';
 import { buildPlannedWorkout } from '../builders/plans';
 import { sendCoachMessage } from '../support/coachClient';
-import { createGarminUser, runGarminJobs } from '../support/garminUser';
+import { createGarminUser } from '../support/garminUser';
+import { runJobs } from '../support/jobs';
 import type { TestServer } from '../support/testServer';
 import { pushDrafts, type TestUser } from '../support/testUser';
 import { test } from '../support/twoInstancesTest';
@@ -23,7 +24,7 @@ function buildMealChange() {
 /** Competes with the second instance's workers until the user has no job left. */
 async function completeJobs({ services }: TestServer, { session }: TestUser): Promise<void> {
   async function runAndCountJobs(): Promise<number> {
-    await runGarminJobs(services);
+    await runJobs(services);
     return services.database.$count(sql`pgboss.job`, sql`singleton_key = ${session.userId}`);
   }
   await expect.poll(runAndCountJobs, { timeout: 60_000 }).toBe(0);

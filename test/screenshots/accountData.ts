@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, setDeviceState } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 
 async function openSheet(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Profile');

@@ -16,6 +16,7 @@ import {
   setDeviceState,
 } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+import { pushDrafts } from '../support/testUser';
 
 const entry = buildFoodEntry({ portionWeightG: 350 });
 const editedEntry = {
@@ -93,7 +94,7 @@ export const scenarios: ScreenshotScenario[] = [
       await setDeviceState(page, { isOnline: false });
       await pressButton(page, /^Save/);
       const otherNight = buildSleepNight({ date: '2026-10-15', unstagedMin: 400 });
-      await user.pushChanges([buildChange(draftCreate('sleepNight', otherNight))]);
+      await pushDrafts(user, [draftCreate('sleepNight', otherNight)]);
       await setDeviceState(page, { isOnline: true });
       await pressButton(page, 'Review');
     },

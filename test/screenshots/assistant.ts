@@ -6,12 +6,13 @@ import { linkAssistant, postMcpRequest } from '../support/assistant/linkAssistan
 import {
   BROWSER_CLOCK,
   findVisibleText,
+  openConnections,
   pressButton,
   selectOption,
   setDeviceState,
 } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
-import { grantTier } from '../support/entitlements';
+import { grantTier } from '../support/entitlementsClient';
 import type { TestUser } from '../support/testUser';
 
 // linkAssistant reads the redirect and does not follow it.
@@ -26,11 +27,6 @@ async function linkClaude(page: Page, user: TestUser): Promise<void> {
   await startSubscription(page, user);
   const { accessToken } = await linkAssistant(user, CLAUDE);
   await postMcpRequest(user.apiUrl, accessToken);
-}
-
-async function openConnections(page: Page): Promise<void> {
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Connections/);
 }
 
 async function showSection(page: Page, expectedText: string): Promise<void> {

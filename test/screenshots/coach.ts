@@ -18,7 +18,7 @@ import {
 import { restartWithTier, sendChatMessage } from '../support/browser/coach';
 import { advanceClock } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
-import { setTrialMessagesUsed } from '../support/entitlements';
+import { setTrialMessagesUsed } from '../support/entitlementsClient';
 import type { TestUser } from '../support/testUser';
 
 const MEAL_REQUEST = 'Two eggs and toast';

@@ -4,8 +4,13 @@ import type { Page } from 'playwright-core';
 
 import { buildLinkedStatus } from '../builders/garminStatus';
 import { buildWorkout } from '../builders/workouts';
-import { findVisibleText, pressButton, setDeviceState } from '../support/browser/appPage';
-import { openConnections, receiveGarminRun } from '../support/browser/garmin';
+import {
+  findVisibleText,
+  openConnections,
+  pressButton,
+  setDeviceState,
+} from '../support/browser/appPage';
+import { receiveGarminRun } from '../support/browser/garmin';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const LINKS_BY_STATE: Record<string, Partial<GarminLink>> = {

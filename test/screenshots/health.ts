@@ -9,7 +9,7 @@ import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { buildHealthWorkout } from '../builders/health';
-import { findVisibleText, openTab, pressButton } from '../support/browser/appPage';
+import { findVisibleText, openConnections, openTab, pressButton } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const RUN = createSampleRun('2026-10-15T05:10:00.000Z');
@@ -57,9 +57,8 @@ function buildDevice(health: Partial<FakeHealthState>): Partial<FakeDeviceState>
   return { health: { ...DEFAULT_HEALTH_STATE, ...health } };
 }
 
-async function openConnections(page: Page, { statusText }: StoreState): Promise<void> {
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Connections/);
+async function openHealthRow(page: Page, { statusText }: StoreState): Promise<void> {
+  await openConnections(page);
   if (!statusText) return;
   await page.getByRole('switch', { name: 'Apple Health' }).click();
   await findVisibleText(page, statusText).waitFor();
@@ -71,13 +70,13 @@ function listStoreScenarios(storeState: StoreState): ScreenshotScenario[] {
     {
       ...base,
       name: `health-row.${storeState.state}`,
-      prepare: (page) => openConnections(page, storeState),
+      prepare: (page) => openHealthRow(page, storeState),
     },
     {
       ...base,
       name: `health.${storeState.state}`,
       async prepare(page) {
-        await openConnections(page, storeState);
+        await openHealthRow(page, storeState);
         await pressButton(page, 'Apple Health details');
       },
     },

@@ -3,12 +3,11 @@ import { addDays } from '@workout-meal-log/domain/dates';
 import { delay, range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
-import { buildChange } from '../builders/changes';
 import { buildHevyCsv, buildHevyHistory } from '../builders/importFiles';
 import { findVisibleText, pressButton, selectOption } from '../support/browser/appPage';
 import { chooseImportFile, openImportScreen } from '../support/browser/importScreen';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
-import type { TestUser } from '../support/testUser';
+import { pushDrafts, type TestUser } from '../support/testUser';
 
 const RUNS_CSV = [
   'Date,Activity,Minutes,Dist_km,Shoe',
@@ -59,9 +58,7 @@ async function pauseAfterSlices(page: Page, sliceCount: number): Promise<void> {
 async function renameImportedWorkout(user: TestUser): Promise<void> {
   const [workout] = listDraftedRows(await user.pullChangesOf('workout'), 'workout');
   if (!workout) return delay(200).then(() => renameImportedWorkout(user));
-  await user.pushChanges([
-    buildChange(draftSave('workout', workout, { ...workout, title: 'Arms' })),
-  ]);
+  await pushDrafts(user, [draftSave('workout', workout, { ...workout, title: 'Arms' })]);
 }
 
 const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {

@@ -1,11 +1,11 @@
 import { draftCreate, draftDelete } from '@workout-meal-log/domain/changes';
 import type { Page } from 'playwright-core';
 
-import { buildChange } from '../builders/changes';
 import { buildCustomExercise } from '../builders/exercises';
 import { buildSet, buildWorkout } from '../builders/workouts';
 import { findVisibleText, openTab, selectOption } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
+import { pushDrafts } from '../support/testUser';
 
 const customExercise = buildCustomExercise({
   name: 'Half-kneeling single-arm landmine press with pause',
@@ -78,7 +78,7 @@ function deleteWhileOpen(
     drafts: [draftCreate('workout', intervalRun)],
     async prepare(page, user) {
       await openFromProgress(buttonName)(page);
-      await user.pushChanges([buildChange(draftDelete('workout', intervalRun))]);
+      await pushDrafts(user, [draftDelete('workout', intervalRun)]);
       await findVisibleText(page, expectedText).waitFor();
     },
   };

@@ -11,8 +11,6 @@ import { createServerTest } from './serverTest';
 import type { TestServer } from './testServer';
 import { createTestUser, pushDrafts, type TestUser } from './testUser';
 
-export { pushDrafts };
-
 /** Thursday 11 June at 05:30 in Berlin, and Wednesday 10 June at 20:30 in Los Angeles. */
 const NOW = '2026-06-11T03:30:00.000Z';
 

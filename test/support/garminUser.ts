@@ -20,8 +20,6 @@ import { runJobs } from './jobs';
 import type { TestServer } from './testServer';
 import { pushDrafts, type TestUser } from './testUser';
 
-export { retryJobs as retryGarminJobs, runJobs as runGarminJobs } from './jobs';
-
 const DEFAULT_CONSENTS: GarminConsents = { allowsSendingWorkouts: true, allowsAiAccess: false };
 
 export type GarminUser = ReturnType<typeof createGarminUser>;

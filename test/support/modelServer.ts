@@ -51,5 +51,5 @@ export async function startModelServer(
     return createResponse(body, request.raw.signal);
   });
   const { url, stop } = await startLoopbackServer(app);
-  return { baseUrl: `${url}/v1`, requests, close: stop };
+  return { baseUrl: `${url}/v1`, requests, stop };
 }

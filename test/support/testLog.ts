@@ -39,3 +39,12 @@ export function readAllChanges({ database }: Log) {
 export function disableWrites({ database }: Log): void {
   database.run('pragma query_only = on');
 }
+
+/** Makes SQLite refuse every write that needs a new page. */
+export function fillDisk({ database }: Log): void {
+  database.get('pragma max_page_count = 1');
+}
+
+export function freeDisk({ database }: Log): void {
+  database.get('pragma max_page_count = 1000000');
+}

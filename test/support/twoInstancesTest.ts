@@ -30,7 +30,7 @@ export const test = serverTest.extend<TwoInstancesFixtures>({
       });
       await provide(instance);
       await instance.stop();
-      await modelServer.close();
+      await modelServer.stop();
     },
     { scope: 'file' },
   ],

@@ -1,4 +1,4 @@
-import { grantTier } from '../entitlements';
+import { grantTier } from '../entitlementsClient';
 import { createTestUser, type TestUser } from '../testUser';
 
 /** Creates a user on the Connect tier. */

@@ -1,5 +1,5 @@
 import type { TestUser } from '../testUser';
-import { requestConnectCode } from './assistantApi';
+import { requestConnectCode } from './assistantClient';
 import {
   type ClientOptions,
   exchangeCode,

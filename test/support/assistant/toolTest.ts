@@ -8,8 +8,9 @@ import {
 import type { Profile } from '@workout-meal-log/domain/profile';
 
 import { buildProfile } from '../../builders/profile';
-import { pushDrafts, test as coachTest } from '../coachTest';
+import { test as coachTest } from '../coachTest';
 import { readServerRows } from '../testServer';
+import { pushDrafts } from '../testUser';
 import { callTool, type ToolOutput } from './callTool';
 import { connectAssistant } from './mcpClients';
 

@@ -84,3 +84,8 @@ export function openTab(page: Page, name: string): Promise<void> {
 export function findVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
 }
+
+export async function openConnections(page: Page): Promise<void> {
+  await pressButton(page, 'Profile');
+  await pressButton(page, /^Connections/);
+}

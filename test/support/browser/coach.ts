@@ -1,7 +1,7 @@
 import type { Tier } from '@workout-meal-log/domain/api';
 import type { Page } from 'playwright-core';
 
-import { grantTier } from '../entitlements';
+import { grantTier } from '../entitlementsClient';
 import type { TestUser } from '../testUser';
 import { fillField, openTab, pressButton } from './appPage';
 

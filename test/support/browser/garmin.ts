@@ -2,12 +2,7 @@ import type { Page } from 'playwright-core';
 import { z } from 'zod';
 
 import type { TestUser } from '../testUser';
-import { BROWSER_CLOCK, pressButton } from './appPage';
-
-export async function openConnections(page: Page): Promise<void> {
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Connections/);
-}
+import { BROWSER_CLOCK, openConnections, pressButton } from './appPage';
 
 /** Links Garmin from Today, has the stand-in send a run, and returns to Today. */
 export async function receiveGarminRun(page: Page, { api, session }: TestUser): Promise<void> {

@@ -15,3 +15,11 @@ export async function openTab(name: string): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function toggleCheckbox(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function pressSwitch(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('switch', { name }));
+}

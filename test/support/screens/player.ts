@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOutput';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
@@ -33,8 +33,4 @@ export async function renderPlayer(
   }
 
   return { ...app, advanceClock, readOutput: () => readPlayerOutput(app.services.keyValueStore) };
-}
-
-export async function toggleCheckbox(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
 }

@@ -4,6 +4,7 @@ import { buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import {
   createTestLog,
   disableWrites,
+  fillDisk,
   readAllChanges,
   readAllRows,
 } from '@workout-meal-log/test/support/testLog';
@@ -12,14 +13,8 @@ import { expect, test, vi } from 'vitest';
 
 import { commitChanges } from './commitChanges';
 import { commitInSlices, rollBackInterruptedBatches } from './commitInSlices';
-import type { Log } from './Log';
 
 const FOUR_SLICES = range(1600).map(() => draftCreate('bodyMetric', buildBodyMetric()));
-
-/** SQLite raises a limit below the file's size to that size, so the file cannot grow. */
-function fillDisk({ database }: Log): void {
-  database.get('pragma max_page_count = 1');
-}
 
 test('commits every slice to one batch', async () => {
   const log = createTestLog();

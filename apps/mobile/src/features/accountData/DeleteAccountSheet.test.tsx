@@ -2,8 +2,12 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
-import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
-import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import {
+  fillField,
+  pressButton,
+  toggleCheckbox,
+} from '@workout-meal-log/test/support/screens/interactions';
+import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
 const acceptDeletion = createStubFetch({ 'DELETE /api/account': { body: {} } });

@@ -1,9 +1,9 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { GarminStatus } from '@workout-meal-log/domain/garmin';
 import { buildLinkedStatus, UNLINKED_STATUS } from '@workout-meal-log/test/builders/garminStatus';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
-import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { pressButton, pressSwitch } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
 import { isGarminLinked } from './garminStatusCache';
@@ -37,10 +37,6 @@ async function openGarmin(
       .map(([, { body }]): unknown => JSON.parse(body as string));
   }
   return { ...app, listRequestBodies };
-}
-
-async function pressSwitch(name: string) {
-  await fireEventAsync.press(await screen.findByRole('switch', { name }));
 }
 
 describe('linking', () => {

@@ -25,8 +25,8 @@ async function connectModel(
   createResponse: Parameters<typeof startModelServer>[0] = () =>
     Response.json(buildCompletion('vLLM', TEXT_REPLY)),
 ) {
-  const { baseUrl, requests, close } = await startModelServer(createResponse);
-  onTestFinished(() => close());
+  const { baseUrl, requests, stop } = await startModelServer(createResponse);
+  onTestFinished(() => stop());
   return {
     requests,
     model: createOpenAiCoachModel({ baseUrl, modelName: 'local', apiKey: 'key' }),

@@ -1,5 +1,8 @@
 import { Environment, Status } from '@apple/app-store-server-library';
-import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
+import {
+  fetchEntitlements,
+  submitReceipt,
+} from '@workout-meal-log/test/support/entitlementsClient';
 import { generateCertificateChain } from '@workout-meal-log/test/support/stores/certificateChain';
 import { postNotification } from '@workout-meal-log/test/support/stores/postNotification';
 import { PAST_EXPIRY, RENEWED_EXPIRY } from '@workout-meal-log/test/support/stores/storeDates';

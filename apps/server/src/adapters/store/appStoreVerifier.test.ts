@@ -1,5 +1,8 @@
 import { AutoRenewStatus, Environment, Status } from '@apple/app-store-server-library';
-import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
+import {
+  fetchEntitlements,
+  submitReceipt,
+} from '@workout-meal-log/test/support/entitlementsClient';
 import { generateCertificateChain } from '@workout-meal-log/test/support/stores/certificateChain';
 import { FUTURE_EXPIRY } from '@workout-meal-log/test/support/stores/storeDates';
 import { test } from '@workout-meal-log/test/support/stores/storeTest';

@@ -1,7 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
 
 import { requestDeletion } from '@workout-meal-log/test/support/accountClient';
-import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
+import {
+  fetchEntitlements,
+  submitReceipt,
+} from '@workout-meal-log/test/support/entitlementsClient';
 import {
   buildLineItem,
   buildPlayPurchase,

@@ -1,5 +1,8 @@
 import type { EntitlementsResponse } from '@workout-meal-log/domain/api';
-import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
+import {
+  fetchEntitlements,
+  submitReceipt,
+} from '@workout-meal-log/test/support/entitlementsClient';
 import {
   buildLineItem,
   buildPlayPurchase,

@@ -1,10 +1,10 @@
 import { createHmac } from 'node:crypto';
 
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
-import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantApi';
+import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantClient';
 import { submitConnectCode } from '@workout-meal-log/test/support/assistant/oauthRequests';
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { createClientAddress } from '@workout-meal-log/test/support/signInClient';
 import { eq } from 'drizzle-orm';
 import { countBy, range } from 'es-toolkit';

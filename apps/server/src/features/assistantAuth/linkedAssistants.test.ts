@@ -4,7 +4,7 @@ import {
   requestConnectCode,
   revokeAllAssistants,
   revokeAssistant,
-} from '@workout-meal-log/test/support/assistant/assistantApi';
+} from '@workout-meal-log/test/support/assistant/assistantClient';
 import { createSubscriber } from '@workout-meal-log/test/support/assistant/createSubscriber';
 import {
   grantConsent,
@@ -19,7 +19,7 @@ import {
   revokeToken,
 } from '@workout-meal-log/test/support/assistant/oauthRequests';
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 

@@ -2,13 +2,13 @@ import { MS_PER_DAY } from '@workout-meal-log/domain/dates';
 import {
   listAssistants,
   revokeAllAssistants,
-} from '@workout-meal-log/test/support/assistant/assistantApi';
+} from '@workout-meal-log/test/support/assistant/assistantClient';
 import {
   linkCurrentClient,
   linkLegacyClient,
 } from '@workout-meal-log/test/support/assistant/mcpClients';
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { describe, expect } from 'vitest';
 
 const OVERVIEW_CALL = { name: 'get_overview', arguments: {} };

@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '@workout-meal-log/domain/dates';
-import { revokeAllAssistants } from '@workout-meal-log/test/support/assistant/assistantApi';
+import { revokeAllAssistants } from '@workout-meal-log/test/support/assistant/assistantClient';
 import { linkAssistant } from '@workout-meal-log/test/support/assistant/linkAssistant';
 import {
   refreshTokens,

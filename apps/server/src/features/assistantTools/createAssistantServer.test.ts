@@ -3,10 +3,10 @@ import { undoChanges } from '@workout-meal-log/mobile/src/database/undoChanges';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { connectAssistant } from '@workout-meal-log/test/support/assistant/mcpClients';
 import { test } from '@workout-meal-log/test/support/assistant/toolTest';
-import { pushDrafts } from '@workout-meal-log/test/support/coachTest';
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { readAllChanges } from '@workout-meal-log/test/support/testLog';
 import { startTestPhone } from '@workout-meal-log/test/support/testPhone';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { expect, vi } from 'vitest';
 
 test('marks the tools that can change existing entries as destructive', async ({ client }) => {

@@ -2,7 +2,8 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { readCoachHistory, requestAdjustment } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, test } from '@workout-meal-log/test/support/coachTest';
+import { test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 

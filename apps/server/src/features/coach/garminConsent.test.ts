@@ -1,12 +1,8 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
-import {
-  pushDrafts,
-  requestCard,
-  setGarminAiConsent,
-  test,
-} from '@workout-meal-log/test/support/coachTest';
+import { requestCard, setGarminAiConsent, test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
 
 const COMPARISON_REQUEST = 'Did sleep affect my last run?';

@@ -3,7 +3,8 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, test } from '@workout-meal-log/test/support/coachTest';
+import { test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 

@@ -9,9 +9,9 @@ import {
   sendCoachMessage,
   uploadPhoto,
 } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
 import { readServerRows, startTestServer } from '@workout-meal-log/test/support/testServer';
-import { createTestUser, type TestUser } from '@workout-meal-log/test/support/testUser';
+import { createTestUser, pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { countBy, range } from 'es-toolkit';
 import { expect, onTestFinished } from 'vitest';
 

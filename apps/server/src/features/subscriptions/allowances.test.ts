@@ -1,11 +1,11 @@
-import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { draftOnboarding } from '@workout-meal-log/test/builders/profile';
 import {
   fetchEntitlements,
   grantTier,
   setTrialMessagesUsed,
-} from '@workout-meal-log/test/support/entitlements';
+} from '@workout-meal-log/test/support/entitlementsClient';
 import { test as serverTest } from '@workout-meal-log/test/support/serverTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { range } from 'es-toolkit';
 import { afterEach, expect, vi } from 'vitest';
 
@@ -107,9 +107,7 @@ test('keeps the daily limit at midnight UTC in another time zone', async ({
   consumeAllowance,
   user,
 }) => {
-  await user.pushChanges(
-    draftOnboarding({ timeZone: 'Asia/Tokyo' }).map((draft) => buildChange(draft)),
-  );
+  await pushDrafts(user, draftOnboarding({ timeZone: 'Asia/Tokyo' }));
   vi.setSystemTime('2026-06-10T23:59:00Z');
   await countConcurrentSuccesses(20, () => consumeAllowance('mealParse'));
 
@@ -122,9 +120,7 @@ test("resets the daily limit at midnight in the profile's time zone", async ({
   consumeAllowance,
   user,
 }) => {
-  await user.pushChanges(
-    draftOnboarding({ timeZone: 'Asia/Tokyo' }).map((draft) => buildChange(draft)),
-  );
+  await pushDrafts(user, draftOnboarding({ timeZone: 'Asia/Tokyo' }));
   vi.setSystemTime('2026-06-10T23:59:00+09:00');
   await countConcurrentSuccesses(20, () => consumeAllowance('mealParse'));
 

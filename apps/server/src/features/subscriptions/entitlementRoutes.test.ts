@@ -1,4 +1,7 @@
-import { fetchEntitlements, submitReceipt } from '@workout-meal-log/test/support/entitlements';
+import {
+  fetchEntitlements,
+  submitReceipt,
+} from '@workout-meal-log/test/support/entitlementsClient';
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';

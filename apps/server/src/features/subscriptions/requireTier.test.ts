@@ -1,4 +1,4 @@
-import { grantTier } from '@workout-meal-log/test/support/entitlements';
+import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { expect } from 'vitest';
 

@@ -3,15 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { buildFoodEntry, buildSavedFood } from '@workout-meal-log/test/builders/food';
-import {
-  toggleCheckbox,
-  typeFoodText,
-} from '@workout-meal-log/test/support/screens/foodInteractions';
+import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import {
   fillField,
   openTab,
   pressButton,
   selectOption,
+  toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';

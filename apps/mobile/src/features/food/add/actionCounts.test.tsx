@@ -3,8 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
-import { toggleCheckbox } from '@workout-meal-log/test/support/screens/foodInteractions';
-import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import {
+  fillField,
+  pressButton,
+  toggleCheckbox,
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 

@@ -2,14 +2,12 @@ import { expect, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
-import {
-  toggleCheckbox,
-  typeFoodText,
-} from '@workout-meal-log/test/support/screens/foodInteractions';
+import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import {
   fillField,
   pressButton,
   selectOption,
+  toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';

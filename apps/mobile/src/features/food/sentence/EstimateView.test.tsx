@@ -2,11 +2,12 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
+import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import {
+  fillField,
+  pressButton,
   toggleCheckbox,
-  typeFoodText,
-} from '@workout-meal-log/test/support/screens/foodInteractions';
-import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
+} from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 

@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
-import { typeFoodText } from '@workout-meal-log/test/support/screens/foodInteractions';
+import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';

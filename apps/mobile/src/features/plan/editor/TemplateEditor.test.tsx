@@ -11,6 +11,7 @@ import {
 import {
   fillField,
   pressButton,
+  pressSwitch,
   selectOption,
 } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
@@ -38,10 +39,6 @@ async function renderEditor(overrides: Partial<PlannedWorkout> = {}, units: Unit
 async function savePlan(log: Log) {
   await pressButton('Save workout');
   return readAllRows(log, 'plannedWorkout')[0];
-}
-
-async function pressSwitch(name: string) {
-  await fireEventAsync.press(screen.getByRole('switch', { name }));
 }
 
 describe('set targets', () => {

@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildLiftStep } from '@workout-meal-log/test/builders/player';
-import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
-import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { pressButton, toggleCheckbox } from '@workout-meal-log/test/support/screens/interactions';
+import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 
 import { readActiveWorkout } from '../store/activeWorkoutQueries';
 

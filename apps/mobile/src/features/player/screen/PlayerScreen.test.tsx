@@ -8,8 +8,9 @@ import {
   fillField,
   pressButton,
   selectOption,
+  toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
-import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
 test('keeps the screen awake', async () => {

@@ -7,8 +7,9 @@ import {
   fillField,
   pressButton,
   selectOption,
+  toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
-import { renderPlayer, toggleCheckbox } from '@workout-meal-log/test/support/screens/player';
+import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testLog';
 

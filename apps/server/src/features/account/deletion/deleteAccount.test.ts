@@ -9,7 +9,7 @@ import {
   listTablesContaining,
   requestDeletion,
 } from '@workout-meal-log/test/support/accountClient';
-import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantApi';
+import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantClient';
 import {
   grantConsent,
   linkAssistant,

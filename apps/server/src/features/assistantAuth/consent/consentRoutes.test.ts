@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
-import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantApi';
+import { requestConnectCode } from '@workout-meal-log/test/support/assistant/assistantClient';
 import {
   type ClientOptions,
   registerClient,

@@ -4,7 +4,8 @@ import { buildGarminSamples, buildGarminSummary } from '@workout-meal-log/test/b
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { test } from '@workout-meal-log/test/support/garminTest';
-import { createGarminUser, runGarminJobs } from '@workout-meal-log/test/support/garminUser';
+import { createGarminUser } from '@workout-meal-log/test/support/garminUser';
+import { runJobs } from '@workout-meal-log/test/support/jobs';
 import { readServerRows } from '@workout-meal-log/test/support/testServer';
 import { createTestUser } from '@workout-meal-log/test/support/testUser';
 import { like } from 'drizzle-orm';
@@ -143,7 +144,7 @@ describe('a webhook', () => {
     ];
 
     await sendWebhook(server.url, { activities });
-    await runGarminJobs(server.services);
+    await runJobs(server.services);
 
     expect(await readServerRows(server, user, 'workout')).toMatchObject([{ title: 'First' }]);
     expect(await readServerRows(server, otherUser, 'workout')).toMatchObject([{ title: 'Second' }]);

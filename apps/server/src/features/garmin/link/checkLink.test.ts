@@ -1,7 +1,7 @@
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { test } from '@workout-meal-log/test/support/garminTest';
-import { runGarminJobs } from '@workout-meal-log/test/support/garminUser';
+import { runJobs } from '@workout-meal-log/test/support/jobs';
 import type { TestServer } from '@workout-meal-log/test/support/testServer';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
@@ -92,7 +92,7 @@ describe('tokens', () => {
     await garmin.link();
 
     await maintainLinks(services);
-    await runGarminJobs(services);
+    await runJobs(services);
 
     expect(garmin.account.requests).toEqual([TOKEN_REQUEST, PERMISSIONS_REQUEST]);
   });
@@ -102,7 +102,7 @@ describe('tokens', () => {
     await garmin.link();
 
     await maintainLinks(services);
-    await runGarminJobs(services);
+    await runJobs(services);
 
     expect(garmin.account.requests).toEqual([]);
   });

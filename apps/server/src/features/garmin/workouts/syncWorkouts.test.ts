@@ -4,7 +4,8 @@ import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildPlannedWorkout, buildStep } from '@workout-meal-log/test/builders/plans';
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { test } from '@workout-meal-log/test/support/garminTest';
-import { retryGarminJobs, runGarminJobs } from '@workout-meal-log/test/support/garminUser';
+import { retryJobs, runJobs } from '@workout-meal-log/test/support/jobs';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
@@ -37,7 +38,7 @@ describe('following the plan', () => {
     await garmin.pushDrafts(draftCreate('plannedWorkout', { ...PLAN, date: '2026-07-08' }));
 
     await maintainLinks(nextDayServices);
-    await runGarminJobs(nextDayServices);
+    await runJobs(nextDayServices);
 
     expect(garmin.listCalendar()).toEqual(['2026-07-08 Push']);
   });
@@ -92,7 +93,7 @@ describe('following the plan', () => {
     await garmin.pushDrafts(PLAN_CREATION);
     await garmin.link();
     await user.pushChanges([deletion]);
-    await runGarminJobs(server.services);
+    await runJobs(server.services);
 
     await garmin.pushDrafts(draftUndo(deletion));
 
@@ -115,7 +116,7 @@ describe('following the plan', () => {
     garmin,
   }) => {
     await garmin.link();
-    await user.pushChanges([buildChange(PLAN_CREATION)]);
+    await pushDrafts(user, [PLAN_CREATION]);
 
     await Promise.all(range(2).map(() => syncWorkouts(server.services, user.session.userId)));
 
@@ -171,7 +172,7 @@ describe('failures', () => {
     garmin.account.failures = [{ request: 'POST /training-api/schedule', status: 429 }];
     await garmin.pushDrafts(PLAN_CREATION);
 
-    await retryGarminJobs(server.services);
+    await retryJobs(server.services);
 
     expect(garmin.account.workoutsById.size).toBe(1);
     expect(await garmin.fetchLink()).toMatchObject({ error: null, scheduledWorkoutCount: 1 });
@@ -184,7 +185,7 @@ describe('failures', () => {
     ];
     await garmin.pushDrafts(PLAN_CREATION);
 
-    await retryGarminJobs(server.services);
+    await retryJobs(server.services);
 
     expect(garmin.listCalendar()).toEqual(['2026-06-12 Push']);
     expect(await garmin.fetchLink()).toMatchObject({ scheduledWorkoutCount: 1 });

@@ -6,8 +6,8 @@ import type { Profile } from '@workout-meal-log/domain/profile';
 import { buildImage } from '@workout-meal-log/test/builders/photos';
 import { buildProfile } from '@workout-meal-log/test/builders/profile';
 import { sendCoachMessage, uploadPhoto } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
-import type { TestUser } from '@workout-meal-log/test/support/testUser';
+import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { describe, expect } from 'vitest';
 
 function updateProfile(user: TestUser, fields: Partial<Profile>) {

@@ -3,7 +3,8 @@ import { createSets, createStep } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { describe, expect } from 'vitest';
 
 const FRIDAY_PLAN = draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-12' }));

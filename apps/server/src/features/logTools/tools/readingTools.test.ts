@@ -4,7 +4,8 @@ import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
 import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
-import { pushDrafts, requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 

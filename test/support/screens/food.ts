@@ -1,13 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import { fillField, pressButton } from './interactions';
 
 /** Starts at Today. Counts as two actions: opening Add food, and typing. */
 export async function typeFoodText(text: string): Promise<void> {
   await pressButton('Add meal');
   await fillField('Search or describe', text);
-}
-
-export async function toggleCheckbox(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
 }
