@@ -2,7 +2,7 @@ import type { Actor, ChangeDraft, EntityName } from '@workout-meal-log/domain/ch
 import { eq } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 
-import type { SqliteDatabase } from '../services/SqliteDatabase';
+import { CHECKPOINT_PRAGMAS, type SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
 import { deleteChange, readBatchReferences } from './changeLog';
 import { commitToBatch, createBatch } from './commitChanges';
@@ -36,9 +36,11 @@ async function runBatchJob(
 
   getRunningBatchIds(log.database).add(batchId);
   try {
+    log.database.all(CHECKPOINT_PRAGMAS.infrequent);
     await job({ ...log, onWrite: collectEntities, onCommit: noop });
   } finally {
     getRunningBatchIds(log.database).delete(batchId);
+    log.database.all(CHECKPOINT_PRAGMAS.frequent);
     log.onWrite([...writtenEntities]);
   }
 }

@@ -1,14 +1,30 @@
 import type { PullResponse, Rejection, SequencedChange } from '@workout-meal-log/domain/api';
 import { type Change, hasEffect, isAutomaticCreate } from '@workout-meal-log/domain/changes';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
+import { cachePerDatabase } from '../database/cachePerDatabase';
 import { appendChange, deleteChange, readChange, type StoredChange } from '../database/changeLog';
 import { type Log, runWriteTransaction } from '../database/Log';
 import { rebuildRows } from '../database/rebuildRows';
 import { changes } from '../database/tables/changes';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { readSyncCursor, writeSyncCursor } from './syncCursor';
+
+const getConfirmStatement = cachePerDatabase((database) =>
+  database
+    .update(changes)
+    .set({
+      status: 'confirmed',
+      rejectionReason: null,
+      sequence: sql`${sql.placeholder('sequence')}`,
+      operation: sql`${sql.placeholder('operation')}`,
+      before: sql`${sql.param(sql.placeholder('before'), changes.before)}`,
+      after: sql`${sql.param(sql.placeholder('after'), changes.after)}`,
+    })
+    .where(eq(changes.id, sql.placeholder('id')))
+    .prepare(),
+);
 
 function updateChange(database: SqliteDatabase, id: string, fields: Partial<StoredChange>): void {
   database.update(changes).set(fields).where(eq(changes.id, id)).run();
@@ -32,9 +48,7 @@ function storePulledChange(database: SqliteDatabase, { sequence, change }: Seque
   }
 
   if (hasEffect(change)) {
-    const { before, after, operation } = change;
-    const confirmation = { status: 'confirmed', sequence, rejectionReason: null } as const;
-    updateChange(database, change.id, { before, after, operation, ...confirmation });
+    getConfirmStatement(database).run({ ...change, sequence });
     return;
   }
 

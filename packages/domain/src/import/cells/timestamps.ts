@@ -29,7 +29,10 @@ export interface TimestampParts {
   offsetMin: number | null;
 }
 
-export type TimestampResolver = (parts: TimestampParts) => Timestamp;
+export interface TimestampResolver {
+  resolveTimestamp: (parts: TimestampParts) => Timestamp;
+  resolveEpochMs: (parts: TimestampParts) => number;
+}
 
 export function toTimeMs(time: LocalTime): number {
   return Date.parse(`${fromEpochDay(0)}T${time}Z`);
@@ -56,17 +59,18 @@ function createOffsetLookup(timeZone: string): (epochMs: number) => number {
 export function createTimestampResolver(timeZone: string): TimestampResolver {
   const getOffsetMs = createOffsetLookup(timeZone);
 
-  function toEpochMs(writtenMs: number, offsetMin: number | null): number {
+  function resolveEpochMs({ epochDay, timeMs, offsetMin }: TimestampParts): number {
+    const writtenMs = epochDay * MS_PER_DAY + timeMs;
     if (offsetMin !== null) return writtenMs - offsetMin * MS_PER_MINUTE;
     // The offset depends on the instant, so a first pass estimates the instant.
     const estimatedEpochMs = writtenMs - getOffsetMs(writtenMs);
     return writtenMs - getOffsetMs(estimatedEpochMs);
   }
 
-  return ({ epochDay, timeMs, offsetMin }) => {
-    const writtenMs = epochDay * MS_PER_DAY + timeMs;
-    const epochMs = toEpochMs(writtenMs, offsetMin);
-    const localMs = offsetMin === 0 ? epochMs + getOffsetMs(epochMs) : writtenMs;
+  function resolveTimestamp(parts: TimestampParts): Timestamp {
+    const writtenMs = parts.epochDay * MS_PER_DAY + parts.timeMs;
+    const epochMs = resolveEpochMs(parts);
+    const localMs = parts.offsetMin === 0 ? epochMs + getOffsetMs(epochMs) : writtenMs;
     const [date = '', time = ''] = new Date(localMs).toISOString().split('T');
     return {
       epochMs,
@@ -75,5 +79,7 @@ export function createTimestampResolver(timeZone: string): TimestampResolver {
       time: time.slice(0, 'HH:mm'.length),
       writtenMinute: Math.floor(writtenMs / MS_PER_MINUTE),
     };
-  };
+  }
+
+  return { resolveTimestamp, resolveEpochMs };
 }

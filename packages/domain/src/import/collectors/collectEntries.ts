@@ -62,9 +62,9 @@ export function* collectEntries(
   const columnCount = Math.max(columns.length, preset ? (rows[0]?.cells.length ?? 0) : 0);
   const parsers = createColumnParsers(table);
   const report = createEmptyReport();
-  const resolveTimestamp = createTimestampResolver(timeZone);
+  const timestampResolver = createTimestampResolver(timeZone);
   const createCollector = COLLECTOR_FACTORIES[mapping.kind];
-  const collector = createCollector({ preset, customExercises, resolveTimestamp, report });
+  const collector = createCollector({ preset, customExercises, report, ...timestampResolver });
 
   for (const [index, row] of rows.entries()) {
     if (index % SLICE_ROW_COUNT === 0) yield index / rows.length;

@@ -26,10 +26,9 @@ export interface Collector {
   finishEntries: () => ImportTask<CollectedEntries>;
 }
 
-export interface CollectorContext {
+export interface CollectorContext extends TimestampResolver {
   preset: Preset | null;
   customExercises: readonly CustomExercise[];
-  resolveTimestamp: TimestampResolver;
   report: ImportReport;
 }
 

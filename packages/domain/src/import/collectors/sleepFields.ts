@@ -74,7 +74,7 @@ export function readSleepInterval(
   const inBedMs = Math.round(inBedSec) * MS_PER_SECOND;
   const bedtimeParts = readBedtimeParts(row, wakeParts);
   if (bedtimeParts) {
-    const startMs = context.resolveTimestamp(bedtimeParts).epochMs;
+    const startMs = context.resolveEpochMs(bedtimeParts);
     if (row.getCell('wakeTime') === '') return { wakeDate, startMs, endMs: startMs + inBedMs };
     if (startMs <= endMs && endMs - startMs <= MS_PER_DAY) return { wakeDate, startMs, endMs };
     row.rejectCell('bedtime', 'does not fit the wake time');

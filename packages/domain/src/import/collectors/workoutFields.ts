@@ -24,16 +24,16 @@ function readElapsedSec(
   row: RowReader,
   start: TimestampParts,
   startMs: number,
-  { resolveTimestamp }: CollectorContext,
+  { resolveEpochMs }: CollectorContext,
 ): number | null {
   const end = row.readDateTime('endTime');
   if (!end || end.timeMs === null) return null;
   const endsAfterMidnight = end.timeMs < start.timeMs;
-  const endMs = resolveTimestamp({
+  const endMs = resolveEpochMs({
     epochDay: end.epochDay ?? start.epochDay + Number(endsAfterMidnight),
     timeMs: end.timeMs,
     offsetMin: end.offsetMin ?? start.offsetMin,
-  }).epochMs;
+  });
   const elapsedSec = (endMs - startMs) / MS_PER_SECOND;
   if (elapsedSec < 0) return row.rejectCell('endTime', 'is before the start');
   if (elapsedSec > DURATION_RANGE_SEC.max) {
