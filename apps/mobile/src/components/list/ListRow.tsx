@@ -49,7 +49,7 @@ export function ListRow({ title, subtitle, value, onPress, ...props }: ListRowPr
             <Text
               variant={isTwoLine ? 'bodyStrong' : 'body'}
               color={props.titleColor}
-              numberOfLines={2}
+              numberOfLines={4}
             >
               {title}
             </Text>

@@ -13,6 +13,9 @@ import { SurfaceContext } from '../SurfaceContext';
 import { Text } from '../Text';
 import { SheetScrollView } from './SheetScrollView';
 
+// A longer title, such as the name of a dish, would fill a small phone in the large style.
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
@@ -34,7 +37,12 @@ export function Sheet({ title, onClose, trailing, footer, children }: SheetProps
       <View onAccessibilityEscape={onClose} style={[styles.sheet, { maxHeight }]}>
         <View style={[styles.handle, { backgroundColor: colors.outline }]} />
         <Row gap="sm" style={styles.header}>
-          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+            numberOfLines={4}
+            style={styles.title}
+          >
             {title}
           </Text>
           <CompactText>{trailing}</CompactText>

@@ -47,7 +47,7 @@ export function ExerciseHeading({ state, entry, trailing }: ExerciseHeadingProps
           <Text
             role="heading"
             variant={exercise.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {exercise.name}
           </Text>
