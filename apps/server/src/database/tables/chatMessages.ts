@@ -13,7 +13,9 @@ export const chatMessages = pgTable(
     photoId: uuid(),
     cards: jsonb().$type<CoachCard[]>().notNull(),
     /** `garmin` for a reply that may repeat Garmin data, which a prompt holds only with consent. */
-    source: text({ enum: ['app', 'garmin'] }).notNull().default('app'),
+    source: text({ enum: ['app', 'garmin'] })
+      .notNull()
+      .default('app'),
     createdAt: instant().notNull(),
   },
   (table) => [...defineEntityKey(table), index().on(table.userId, table.sequence)],
