@@ -14,12 +14,14 @@ import {
   startTestPreview,
 } from '@workout-meal-log/test/support/browser/testPreview';
 import { createTestUser, pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
-import { forEachAsync } from 'es-toolkit';
-import type { Browser } from 'playwright-core';
+import { forEachAsync, invariant, retry } from 'es-toolkit';
+import type { Browser, Page } from 'playwright-core';
 
 const SCENARIO_DIRECTORY = new URL('../test/screenshots/', import.meta.url);
 const OUTPUT_DIRECTORY = 'screenshots';
 const THEMES = ['dark', 'light'] as const;
+const THEME_EVENT_DELAY_MS = 200;
+const THEME_RETRY_COUNT = 10;
 const REPAINT_DELAY_MS = 1200;
 const CONCURRENT_PAGE_COUNT = 2;
 
@@ -54,6 +56,21 @@ async function createAccount(
   return user;
 }
 
+/** Chromium drops the change event when a screen with a timer reads the theme first. */
+async function switchToLightTheme(page: Page): Promise<void> {
+  const text = page.locator('div[dir=auto], h1').first();
+  const readTextColor = (): Promise<string> =>
+    text.evaluate((element) => getComputedStyle(element).color);
+  const darkTextColor = await readTextColor();
+  await retry(async () => {
+    for (const colorScheme of THEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(THEME_EVENT_DELAY_MS);
+    }
+    invariant((await readTextColor()) !== darkTextColor, 'The page kept its dark theme');
+  }, THEME_RETRY_COUNT);
+}
+
 async function captureScenario(
   browser: Browser,
   addresses: PreviewAddresses,
@@ -75,9 +92,7 @@ async function captureScenario(
     await scenario.prepare(page, user);
     await assertAccessibleNames(page);
     for (const colorScheme of THEMES) {
-      await page.emulateMedia({ colorScheme });
-      // The page learns of the new theme in its next frame.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      if (colorScheme === 'light') await switchToLightTheme(page);
       await page.waitForTimeout(REPAINT_DELAY_MS);
       await waitForThumbnails(page);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${colorScheme}.png` });
