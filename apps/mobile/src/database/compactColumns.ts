@@ -10,22 +10,34 @@ type StoredSet = [
   kind: SetKind,
   reps: number | null,
   weightKg: number | null,
-  durationSec: number | null,
-  distanceM: number | null,
-  rpe: number | null,
-  notes: string,
-  done: boolean,
+  durationSec?: number | null,
+  distanceM?: number | null,
+  rpe?: number | null,
+  notes?: string,
+  done?: boolean,
 ];
 
 type StoredRow = Exclude<Row, Workout> | (Omit<Workout, 'sets'> & { sets: StoredSet[] });
 
 function encodeSet(set: SetLog): StoredSet {
   const { exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done } = set;
+  const isPlainSet = (durationSec ?? distanceM ?? rpe) === null && notes === '' && done;
+  if (isPlainSet) return [exerciseId, kind, reps, weightKg];
   return [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done];
 }
 
 function decodeSet(storedSet: StoredSet): SetLog {
-  const [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done] = storedSet;
+  const [
+    exerciseId,
+    kind,
+    reps,
+    weightKg,
+    durationSec = null,
+    distanceM = null,
+    rpe = null,
+    notes = '',
+    done = true,
+  ] = storedSet;
   return { kind, reps, weightKg, durationSec, distanceM, exerciseId, rpe, notes, done };
 }
 
