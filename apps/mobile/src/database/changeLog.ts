@@ -4,6 +4,7 @@ import { pick } from 'es-toolkit';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
+import { ONE_ROW } from './oneRow';
 import { prepareInsert } from './rows';
 import { changes } from './tables/changes';
 
@@ -35,7 +36,7 @@ const getStatements = cachePerDatabase((database) => ({
     .select({ id: changes.id })
     .from(changes)
     .where(matchesRowReference)
-    .limit(1)
+    .limit(ONE_ROW)
     .prepare(),
   countOfRow: database
     .select({ changeCount: count() })

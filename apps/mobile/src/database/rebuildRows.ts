@@ -11,6 +11,7 @@ import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { cachePerDatabase } from './cachePerDatabase';
 import { matchesRowReference } from './changeLog';
 import type { RowWrite } from './Log';
+import { ONE_ROW } from './oneRow';
 import { readRow, writeRow } from './rows';
 import { changes } from './tables/changes';
 
@@ -20,7 +21,7 @@ const getStatements = cachePerDatabase((database) => ({
     .from(changes)
     .where(and(matchesRowReference, eq(changes.status, 'confirmed')))
     .orderBy(desc(changes.sequence))
-    .limit(1)
+    .limit(ONE_ROW)
     .prepare(),
   selectPending: database
     .select()

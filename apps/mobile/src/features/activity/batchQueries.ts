@@ -13,6 +13,7 @@ import type { Page } from '../../account/usePagedLogQuery';
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { readBatchChanges, type StoredChange } from '../../database/changeLog';
 import { readOpenBatchIds } from '../../database/commitInSlices';
+import { ONE_ROW } from '../../database/oneRow';
 import { changes } from '../../database/tables/changes';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 import { isApplied, isAppliedEntry } from './changeQueries';
@@ -83,14 +84,14 @@ const getBatchStatements = cachePerDatabase((database) => {
       .from(changes)
       .where(matchesBatchId)
       .orderBy(changes.localIndex)
-      .limit(1)
+      .limit(ONE_ROW)
       .prepare(),
     selectFirstOfEntity: database
       .select()
       .from(changes)
       .where(and(isInBatch, eq(changes.entity, sql.placeholder('entity'))))
       .orderBy(changes.localIndex)
-      .limit(1)
+      .limit(ONE_ROW)
       .prepare(),
   };
 });

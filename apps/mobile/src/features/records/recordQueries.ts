@@ -10,6 +10,7 @@ import { and, eq, getTableColumns, getViewSelectedFields, lt, sql } from 'drizzl
 import { omit } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
+import { ONE_ROW } from '../../database/oneRow';
 import { readRow } from '../../database/rows';
 import { personalRecords, recordCandidates } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
@@ -47,7 +48,7 @@ const getStatements = cachePerDatabase((database) => {
         ),
       )
       .orderBy(recordCandidates.sortValue)
-      .limit(1)
+      .limit(ONE_ROW)
       .prepare(),
   };
 });

@@ -2,6 +2,7 @@ import { TIE_TOLERANCES } from '@workout-meal-log/domain/records';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
+import { ONE_ROW } from '../../database/oneRow';
 import { prepareInsert } from '../../database/rows';
 import { personalRecords, recordCandidates } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
@@ -20,14 +21,14 @@ const getStatements = cachePerDatabase((database) => {
       .from(recordCandidates)
       .where(matchesCategory)
       .orderBy(sortValue, achievedAt)
-      .limit(1)
+      .limit(ONE_ROW)
       .prepare(),
     selectEarlierTie: database
       .select()
       .from(recordCandidates)
       .where(and(matchesCategory, isEarlierTie))
       .orderBy(achievedAt)
-      .limit(1)
+      .limit(ONE_ROW)
       .prepare(),
     deleteRecord: database
       .delete(personalRecords)
