@@ -1,4 +1,5 @@
 import {
+  type Change,
   type EntityName,
   getRowKey,
   type Row,
@@ -47,18 +48,19 @@ export async function readRows(
   return rowsByKey;
 }
 
-/** Makes each referenced row equal to its entry in `rowsByKey`. */
+/** Makes the row of each applied change equal to its entry in `rowsByKey`. */
 export async function replaceRows(
   executor: QueryExecutor,
   userId: string,
-  references: RowReference[],
+  appliedChanges: Change[],
   rowsByKey: RowsByKey,
 ): Promise<void> {
-  for (const [entity, ids] of groupIdsByEntity(references)) {
-    const { getDelete, getInsert } = getRowStatements(entity);
+  for (const [entity, ids] of groupIdsByEntity(appliedChanges.filter(({ before }) => before))) {
+    await getRowStatements(entity).getDelete(executor).execute({ userId, ids });
+  }
+  for (const [entity, ids] of groupIdsByEntity(appliedChanges.filter(({ after }) => after))) {
     const rows = ids.flatMap((entityId) => rowsByKey.get(getRowKey({ entity, entityId })) ?? []);
     const rowsJson = JSON.stringify(rows.map((row) => ({ ...row, userId })));
-    await getDelete(executor).execute({ userId, ids });
-    await getInsert(executor).execute({ rowsJson });
+    await getRowStatements(entity).getInsert(executor).execute({ rowsJson });
   }
 }
