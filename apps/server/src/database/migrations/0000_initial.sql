@@ -374,13 +374,12 @@ CREATE TABLE "profiles" (
 CREATE TABLE "record_candidates" (
 	"user_id" uuid NOT NULL,
 	"workout_id" uuid NOT NULL,
-	"uses_route" boolean NOT NULL,
-	"date" date NOT NULL,
+	"category_key" text NOT NULL,
+	"sort_value" double precision NOT NULL,
+	"max_tied_sort_value" double precision NOT NULL,
 	"achieved_at" timestamp (3) with time zone NOT NULL,
-	"source" text NOT NULL,
-	"source_name" text,
-	"candidates" jsonb NOT NULL,
-	CONSTRAINT "record_candidates_user_id_workout_id_uses_route_pk" PRIMARY KEY("user_id","workout_id","uses_route")
+	"visibility" text NOT NULL,
+	"record" json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sleep_nights" (
@@ -529,6 +528,8 @@ CREATE INDEX "oauth_refresh_tokens_session_id_index" ON "oauth_refresh_tokens" U
 CREATE INDEX "oauth_refresh_tokens_authorization_code_id_index" ON "oauth_refresh_tokens" USING btree ("authorization_code_id");--> statement-breakpoint
 CREATE INDEX "oauth_refresh_tokens_expires_at_index" ON "oauth_refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "planned_workouts_user_id_date_index" ON "planned_workouts" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "record_candidates_workout_id_index" ON "record_candidates" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "record_candidates_user_id_category_key_sort_value_index" ON "record_candidates" USING btree ("user_id","category_key","sort_value");--> statement-breakpoint
 CREATE INDEX "sleep_nights_user_id_date_index" ON "sleep_nights" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_replaced_id_index" ON "subscriptions" USING btree ("replaced_id");--> statement-breakpoint

@@ -1,23 +1,30 @@
-import type { RecordCandidate } from '@workout-meal-log/domain/records';
-import { WORKOUT_SOURCES } from '@workout-meal-log/domain/workouts';
-import { boolean, date, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { PersonalRecord } from '@workout-meal-log/domain/records';
+import type { Workout } from '@workout-meal-log/domain/workouts';
+import { doublePrecision, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns';
 import { ownerColumns } from './auth';
 
-/** Derived from each workout when it is committed, so that reading records parses no set or route. */
+export type SourcedRecord = PersonalRecord & Pick<Workout, 'source' | 'sourceName'>;
+
+/** Each workout's best value in each category, derived when the workout is committed. */
 export const recordCandidates = pgTable(
   'record_candidates',
   {
     ...ownerColumns,
     workoutId: uuid().notNull(),
-    /** A workout with a route also has a row without it, for when the route may not be read. */
-    usesRoute: boolean().notNull(),
-    date: date().notNull(),
+    categoryKey: text().notNull(),
+    /** Ascending order is best first. */
+    sortValue: doublePrecision().notNull(),
+    /** The greatest `sortValue` that ties with this one. */
+    maxTiedSortValue: doublePrecision().notNull(),
     achievedAt: instant().notNull(),
-    source: text({ enum: WORKOUT_SOURCES }).notNull(),
-    sourceName: text(),
-    candidates: jsonb().$type<RecordCandidate[]>().notNull(),
+    /** Garmin data counts only with the user's consent, and its substitute only without. */
+    visibility: text({ enum: ['always', 'withConsent', 'withoutConsent'] }).notNull(),
+    record: json().$type<SourcedRecord>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.workoutId, table.usesRoute] })],
+  (table) => [
+    index().on(table.workoutId),
+    index().on(table.userId, table.categoryKey, table.sortValue),
+  ],
 );

@@ -3,11 +3,12 @@ import { computePace } from '@workout-meal-log/domain/routes';
 import { UNITS, type UnitSystem } from '@workout-meal-log/domain/units';
 import { z } from 'zod';
 
+import type { SourcedRecord } from '../../../database/tables/records';
 import { describeAttribution, type UserLog } from '../../logTools';
 import { defineReadTool } from '../assistantTool';
 import { resolveTrainingFilter, trainingFilterShape } from '../inputs/exerciseInput';
 import { getPageByIndex, indexCursorSchema } from '../pages';
-import { readRecords, type SourcedRecord } from '../records/readRecords';
+import { readRecords } from '../records/readRecords';
 import { createPaceView, formatDistance, formatQuantity, formatWeight } from '../views/quantities';
 
 function createValueView(

@@ -1,65 +1,21 @@
 import type { Change } from '@workout-meal-log/domain/changes';
-import { createExerciseCatalog, type ExerciseCatalog } from '@workout-meal-log/domain/exercises';
-import {
-  listExerciseCandidates,
-  listWorkoutCandidates,
-  type RecordCandidate,
-} from '@workout-meal-log/domain/records';
-import {
-  groupSetsByExercise,
-  type RoutePoint,
-  type Workout,
-  type WorkoutSamples,
-} from '@workout-meal-log/domain/workouts';
+import { createExerciseCatalog } from '@workout-meal-log/domain/exercises';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { chunk, keyBy, pick, uniq } from 'es-toolkit';
+import { chunk, keyBy, uniq } from 'es-toolkit';
 
 import type { QueryExecutor } from '../../../database/connection';
+import { cacheStatement, selectJsonRows } from '../../../database/statements';
 import { recordCandidates } from '../../../database/tables/records';
 import { workouts, workoutSamples } from '../../../database/tables/workouts';
 import { type LogOwner, readCustomExercises } from '../../logTools';
 import { matchExercise } from '../queries/conditions';
+import { createCandidateRows } from './createCandidateRows';
 
 const PAGE_WORKOUT_COUNT = 500;
 
-type CandidateRow = Omit<typeof recordCandidates.$inferInsert, 'userId'>;
-
-function listCandidates(
-  workout: Workout,
-  route: RoutePoint[],
-  { getExercise }: ExerciseCatalog,
-): RecordCandidate[] {
-  const exerciseCandidates = groupSetsByExercise(workout.sets).flatMap(({ exerciseId, sets }) => {
-    const exercise = getExercise(exerciseId);
-    // Its weight may be assistance, so it sets no record until its row arrives.
-    return exercise.origin === 'unknown' ? [] : listExerciseCandidates(sets, exercise);
-  });
-  return [...listWorkoutCandidates(workout, route), ...exerciseCandidates];
-}
-
-function createRows(
-  workout: Workout,
-  samples: WorkoutSamples | undefined,
-  catalog: ExerciseCatalog,
-): CandidateRow[] {
-  const row = {
-    ...pick(workout, ['date', 'source', 'sourceName']),
-    workoutId: workout.id,
-    achievedAt: workout.startedAt,
-    usesRoute: false,
-    candidates: listCandidates(workout, [], catalog),
-  };
-  if (!samples || samples.route.length === 0) return [row];
-
-  const routeRow = {
-    ...row,
-    // A time from a Garmin route is Garmin data, whatever logged the workout.
-    ...(samples.source === 'garmin' && pick(samples, ['source', 'sourceName'])),
-    usesRoute: true,
-    candidates: listCandidates(workout, samples.route, catalog),
-  };
-  return [row, routeRow];
-}
+const getCandidatesInsert = cacheStatement((executor) =>
+  executor.insert(recordCandidates).select(selectJsonRows(recordCandidates)),
+);
 
 async function replaceCandidates(owner: LogOwner, workoutIds: string[]): Promise<void> {
   const { database, userId } = owner;
@@ -82,9 +38,10 @@ async function replaceCandidates(owner: LogOwner, workoutIds: string[]): Promise
   const samplesById = keyBy(storedSamples, ({ id }) => id);
   const catalog = createExerciseCatalog(await readCustomExercises(owner));
   const rows = storedWorkouts.flatMap((workout) =>
-    createRows(workout, samplesById[workout.id], catalog),
+    createCandidateRows(workout, samplesById[workout.id], catalog),
   );
-  await database.insert(recordCandidates).values(rows.map((row) => ({ ...row, userId })));
+  const rowsJson = JSON.stringify(rows.map((row) => ({ ...row, userId })));
+  await getCandidatesInsert(database).execute({ rowsJson });
 }
 
 /** An exercise's load type and measure decide which of its sets compete. */
