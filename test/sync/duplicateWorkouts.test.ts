@@ -89,3 +89,20 @@ test.for<{ merger: string; events: SessionEvent[] }>([
 
   expect(readAllRows(phone.log, 'workout')).toHaveLength(2);
 });
+
+test('undoing a workout restores the recording that the server merged into it', async ({
+  user,
+  garmin,
+}) => {
+  const phone = await recordRunTwice(user, garmin, ['finish', 'details', 'sync']);
+  const changes = readAllChanges(phone.log);
+  const creation = changes.find(({ entityId }) => entityId === RUN.id);
+
+  undoChanges(
+    phone.log,
+    changes.filter(({ batchId }) => batchId === creation?.batchId),
+  );
+  await phone.synchronize();
+
+  expect(readAllRows(phone.log, 'workout')).toMatchObject([{ source: 'garmin' }]);
+});

@@ -37,7 +37,7 @@ export function findDuplicateWorkouts(
     const workout = findLoggedWorkout(newWorkout, storedWorkouts);
     return workout && { workout, recording: newWorkout };
   }
-  if (!isLoggedInApp(newWorkout)) return null;
+  if (isRecording(newWorkout)) return null;
 
   const recording = findLoggedWorkout(newWorkout, storedWorkouts.filter(isMergeableRecording));
   return recording && { workout: newWorkout, recording };

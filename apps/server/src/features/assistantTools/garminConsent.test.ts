@@ -69,21 +69,46 @@ describe('without consent', () => {
     await expect(call('undo', { batchId })).rejects.toThrow('No batch has the batchId');
   });
 
-  test.for([
-    ['run', 'Date,Activity,Duration (min)\n2026-06-11 05:02,Run,10'],
-    ['strength', 'Date,Exercise,Weight (kg),Reps\n2026-06-11 05:02,Deadlift,100,5'],
-  ] as const)(
-    'import_csv skips a %s workout that Garmin logged',
-    async ([type, csv], { call, log }) => {
-      const garminWorkout = { ...garminRun, type, startedAt: '2026-06-11T03:00:00.000Z' };
-      await log.addRows('workout', [garminWorkout]);
+  describe('import_csv with a run that Garmin logged', () => {
+    const csv = 'Date,Activity,Duration (min)\n2026-06-11 05:02,Run,10';
+    const sameGarminRun = { ...garminRun, startedAt: '2026-06-11T03:00:00.000Z' };
 
-      const result = await call('import_csv', { csv });
+    test('previews the same as without that run', async ({ call, log }) => {
+      const expectedPreview = await call('import_csv', { csv, previewOnly: true });
+      await log.addRows('workout', [sameGarminRun]);
 
-      expect(result).toMatchObject({ note: 'Nothing changed.', alreadyLoggedCount: 1 });
-      expect(await log.readRows('workout')).toEqual([garminWorkout]);
-    },
-  );
+      expect(await call('import_csv', { csv, previewOnly: true })).toEqual(expectedPreview);
+    });
+
+    test('leaves one workout in the log', async ({ call, log }) => {
+      await log.addRows('workout', [sameGarminRun]);
+
+      await call('import_csv', { csv });
+
+      expect(await log.readRows('workout')).toMatchObject([{ source: 'import' }]);
+    });
+
+    test('restores the Garmin run when it is undone', async ({ call, log }) => {
+      await log.addRows('workout', [sameGarminRun]);
+      await log.addRows('workoutSamples', [garminSamples]);
+      const { batchId } = await call('import_csv', { csv });
+
+      await call('undo', { batchId });
+
+      expect(await log.readRows('workout')).toEqual([sameGarminRun]);
+      expect(await log.readRows('workoutSamples')).toEqual([garminSamples]);
+    });
+
+    test('leaves one workout when it is undone and redone', async ({ call, log }) => {
+      await log.addRows('workout', [sameGarminRun]);
+      const { batchId } = await call('import_csv', { csv });
+      const undoResult = await call('undo', { batchId });
+
+      await call('undo', { batchId: undoResult.batchId });
+
+      expect(await log.readRows('workout')).toMatchObject([{ source: 'import' }]);
+    });
+  });
 
   test('the consent of another user reveals nothing', async ({ call, log, server, user }) => {
     await log.addRows('workout', [garminRun]);

@@ -1,1 +1,2 @@
 export { mergeDuplicateWorkouts } from './mergeDuplicateWorkouts';
+export { undoDependentMerges } from './undoDependentMerges';

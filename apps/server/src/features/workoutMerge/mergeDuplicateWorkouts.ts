@@ -1,22 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  type Change,
-  type ChangeDraft,
-  isChangeOf,
-  listDraftedRows,
-} from '@workout-meal-log/domain/changes';
+import { type Change, type ChangeDraft, listDraftedRows } from '@workout-meal-log/domain/changes';
 import {
   draftWorkoutMerge,
   type DuplicateWorkouts,
   findDuplicateWorkouts,
 } from '@workout-meal-log/domain/externalWorkouts';
-import type { Workout } from '@workout-meal-log/domain/workouts';
-import { partition } from 'es-toolkit';
+import { partition, unionBy, without } from 'es-toolkit';
 
-import { commitChanges, type CommitServices } from '../../database/commitChanges';
+import type { CommitServices } from '../../database/commitChanges';
 import type { QueryExecutor } from '../../database/connection';
 import { readNearbyWorkouts, readPlan, readSamples } from '../../database/workoutQueries';
+import { commitMergeBatch } from './mergeBatch';
 
 async function draftMerge(
   executor: QueryExecutor,
@@ -33,10 +26,9 @@ async function draftMerge(
   });
 }
 
-/** An import, also one by an assistant, has its own check for workouts that are already logged. */
-function isWorkoutCreation(change: Change): boolean {
-  if (!isChangeOf(change, 'workout') || change.operation !== 'create') return false;
-  return change.actor !== 'import' && change.after?.source !== 'import';
+/** The phone's import has its own check for workouts that are already logged. */
+function isWorkoutCreation({ entity, operation, actor }: Change): boolean {
+  return entity === 'workout' && operation === 'create' && actor !== 'import';
 }
 
 /**
@@ -58,19 +50,17 @@ export async function mergeDuplicateWorkouts(
   const dates = listDraftedRows(creations, 'workout').map(({ date }) => date);
   // Undoing a merge is how the user keeps two workouts apart.
   const restoredIds = new Set(restorations.map(({ entityId }) => entityId));
-  const readCandidates = async (): Promise<Workout[]> =>
-    (await readNearbyWorkouts(database, userId, dates)).filter(({ id }) => !restoredIds.has(id));
+  const nearbyWorkouts = await readNearbyWorkouts(database, userId, dates);
+  let candidates = nearbyWorkouts.filter(({ id }) => !restoredIds.has(id));
 
-  let candidates = await readCandidates();
-  for (const { entityId, createdAt } of creations) {
-    const newWorkout = candidates.find(({ id }) => id === entityId);
+  for (const creation of creations) {
+    const newWorkout = candidates.find(({ id }) => id === creation.entityId);
     const duplicates = newWorkout && findDuplicateWorkouts(newWorkout, candidates);
     if (!duplicates) continue;
 
     const drafts = await draftMerge(database, userId, duplicates);
-    const batch = { batchId: randomUUID(), actor: 'health', createdAt } as const;
-    const mergeChanges = drafts.map((draft) => ({ ...draft, ...batch, id: randomUUID() }));
-    await commitChanges(services, userId, mergeChanges);
-    candidates = await readCandidates();
+    await commitMergeBatch(services, userId, creation, drafts);
+    const remainingWorkouts = without(candidates, duplicates.recording);
+    candidates = unionBy(listDraftedRows(drafts, 'workout'), remainingWorkouts, ({ id }) => id);
   }
 }

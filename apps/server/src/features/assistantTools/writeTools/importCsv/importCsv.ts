@@ -9,14 +9,14 @@ import {
   listUsedUnmatchedExercises,
   summarizeDrafts,
 } from '@workout-meal-log/domain/import';
-import { draftImportBatch } from '@workout-meal-log/domain/importDrafts';
+import { draftImportBatch, selectNewDrafts } from '@workout-meal-log/domain/importDrafts';
 
 import type { UserLog } from '../../../logTools';
 import { defineWriteTool } from '../../assistantTool';
 import { resolveExerciseName } from '../../inputs/exerciseInput';
+import { createImportLogReader } from './createImportLogReader';
 import { type ImportInput, importInputSchema } from './importInput';
 import { readImportFile } from './readImportFile';
-import { selectNewEntries } from './selectNewEntries';
 
 const MAX_LISTED_PROBLEM_COUNT = 20;
 const MAX_LISTED_EXERCISE_COUNT = 60;
@@ -71,7 +71,10 @@ export const importCsvTool = defineWriteTool({
   async draft(input, log) {
     const { file, mapping, preview } = await readImportFile(log, input);
     const matches = resolveExerciseMatches(input, preview, log);
-    const { drafts, loggedCount } = await selectNewEntries(log, preview.drafts);
+    const { drafts, loggedCount } = await selectNewDrafts(
+      preview.drafts,
+      createImportLogReader(log),
+    );
     const newEntries = { ...preview, drafts };
     const result = {
       format: file.formatName,
