@@ -1,20 +1,14 @@
 import type { EntityName } from '@workout-meal-log/domain/changes';
 import type { DateRange } from '@workout-meal-log/domain/dates';
-import type { CustomExercise } from '@workout-meal-log/domain/exercises';
 import type { ImportLogReader } from '@workout-meal-log/domain/importDrafts';
 import { between, type Column, inArray, type SQL, sql } from 'drizzle-orm';
 
-import { ENTITY_TABLES } from '../../database/entityTables';
-import { bodyMetrics } from '../../database/tables/body';
-import { customExercises } from '../../database/tables/exercises';
-import { plannedWorkouts } from '../../database/tables/plans';
-import { sleepNights } from '../../database/tables/sleep';
-import { workouts } from '../../database/tables/workouts';
-import type { SqliteDatabase } from '../../services/SqliteDatabase';
-
-export function readCustomExercises(database: SqliteDatabase): CustomExercise[] {
-  return database.select().from(customExercises).all();
-}
+import type { SqliteDatabase } from '../services/SqliteDatabase';
+import { ENTITY_TABLES } from './entityTables';
+import { bodyMetrics } from './tables/body';
+import { plannedWorkouts } from './tables/plans';
+import { sleepNights } from './tables/sleep';
+import { workouts } from './tables/workouts';
 
 function readStoredIds(database: SqliteDatabase, entity: EntityName, ids: string[]): string[] {
   const table = ENTITY_TABLES[entity];

@@ -34,13 +34,13 @@ function splitIntoSlices<Item extends RowReference>(items: Item[]): Item[][] {
 
 export async function processInSlices<Item extends RowReference>(
   items: Item[],
-  processSlice: (slice: Item[]) => void,
+  processSlice: (slice: Item[]) => Promise<void> | void,
   options: SliceOptions = {},
 ): Promise<void> {
   const slices = splitIntoSlices(items);
   for (const [index, slice] of slices.entries()) {
     if (index > 0) await yieldBetweenSlices(index / slices.length, options);
-    processSlice(slice);
+    await processSlice(slice);
   }
 }
 

@@ -1,8 +1,11 @@
-import { getRowKey } from '@workout-meal-log/domain/changes';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { type Change, type ChangeDraft, getRowKey } from '@workout-meal-log/domain/changes';
+import { selectNewDrafts } from '@workout-meal-log/domain/importDrafts';
+import { isEqual, partition, uniqBy } from 'es-toolkit';
 
+import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { type ChangeReference, isChangeUndone, readChanges } from './changeLog';
 import { commitLargeBatch } from './commitInSlices';
+import { createImportLogReader } from './importLogReader';
 import type { Log } from './Log';
 import { processInSlices, scaleProgress, type SliceOptions } from './processInSlices';
 import { readRow } from './rows';
@@ -52,6 +55,16 @@ async function canRedoChanges(
   return canRedo;
 }
 
+/** Leaves out the entries that another source has logged since their import was undone. */
+async function draftImportRedo(
+  database: SqliteDatabase,
+  changes: Change[],
+): Promise<ChangeDraft[]> {
+  const [creations, updates] = partition(changes, ({ operation }) => operation === 'create');
+  const { drafts } = await selectNewDrafts(creations, createImportLogReader(database));
+  return [...drafts, ...updates];
+}
+
 /** Commits undone changes again. Writes nothing and returns `false` when a row has changed since. */
 export async function redoInSlices(
   log: Log,
@@ -67,10 +80,14 @@ export async function redoInSlices(
   // A redone import keeps its actor, so that Recent imports lists it as imported again.
   const [firstChange] = readChanges(database, undoneChanges.slice(0, 1));
   const actor = firstChange?.actor === 'import' ? 'import' : 'user';
+  const isImport = firstChange?.entity === 'importBatch';
   await commitLargeBatch(log, actor, (commitSlice) =>
     processInSlices(
       undoneChanges,
-      (slice) => commitSlice(readChanges(database, slice)),
+      async (slice) => {
+        const changes = readChanges(database, slice);
+        commitSlice(isImport ? await draftImportRedo(database, changes) : changes);
+      },
       scaleProgress(options, WRITE_PROGRESS),
     ),
   );

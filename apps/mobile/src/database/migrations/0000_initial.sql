@@ -145,12 +145,14 @@ CREATE TABLE `health_workouts` (
 	`external_id` text PRIMARY KEY NOT NULL,
 	`started_at` text NOT NULL,
 	`is_outdated` integer NOT NULL,
-	`needs_route_consent` integer DEFAULT false NOT NULL
+	`needs_route_consent` integer DEFAULT false NOT NULL,
+	`logged_workout_id` text
 );
 --> statement-breakpoint
 CREATE INDEX `health_workouts_started_at` ON `health_workouts` (`started_at`);--> statement-breakpoint
 CREATE INDEX `health_workouts_outdated` ON `health_workouts` (`is_outdated`,`started_at`);--> statement-breakpoint
 CREATE INDEX `health_workouts_route_consent` ON `health_workouts` (`needs_route_consent`,`started_at`);--> statement-breakpoint
+CREATE INDEX `health_workouts_logged_workout` ON `health_workouts` (`logged_workout_id`);--> statement-breakpoint
 CREATE TABLE `health_writes` (
 	`entity_id` text PRIMARY KEY NOT NULL,
 	`entity` text NOT NULL,

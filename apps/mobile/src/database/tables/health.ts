@@ -27,11 +27,14 @@ export const healthWorkouts = sqliteTable(
     startedAt: text().notNull(),
     isOutdated: integer({ mode: 'boolean' }).notNull(),
     needsRouteConsent: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The workout from another source that this one is a copy of. */
+    loggedWorkoutId: text(),
   },
   (table) => [
     index('health_workouts_started_at').on(table.startedAt),
     index('health_workouts_outdated').on(table.isOutdated, table.startedAt),
     index('health_workouts_route_consent').on(table.needsRouteConsent, table.startedAt),
+    index('health_workouts_logged_workout').on(table.loggedWorkoutId),
   ],
 );
 

@@ -46,6 +46,10 @@ export function writeCursor(database: SqliteDatabase, feed: HealthFeed, cursor: 
     .run();
 }
 
+export function deleteCursor(database: SqliteDatabase, feed: HealthFeed): void {
+  database.delete(healthCursors).where(eq(healthCursors.feed, feed)).run();
+}
+
 export function deleteCursors(database: SqliteDatabase): void {
   database.delete(healthCursors).run();
 }

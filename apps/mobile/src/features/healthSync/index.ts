@@ -6,4 +6,5 @@ export {
   type HealthSyncState,
   isStoreAvailable,
 } from './healthSyncState';
+export { queueSkippedRecords } from './read/queueSkippedRecords';
 export { queueHealthWrites } from './write/writeQueue';

@@ -11,9 +11,10 @@ import {
 import { draftImportBatch, selectNewDrafts } from '@workout-meal-log/domain/importDrafts';
 
 import { commitInSlices, rollBackInterruptedBatches } from '../../database/commitInSlices';
+import { createImportLogReader } from '../../database/importLogReader';
 import type { Log } from '../../database/Log';
 import type { SliceOptions } from '../../database/processInSlices';
-import { createImportLogReader, readCustomExercises } from './importQueries';
+import { customExercises } from '../../database/tables/exercises';
 import type { ParsedFile } from './readImportFile';
 import { runImportTask } from './runImportTask';
 
@@ -39,7 +40,7 @@ export async function planImport(
   const task = previewImport(file, {
     ...settings,
     timeZone: log.clock.getTimeZone(),
-    customExercises: readCustomExercises(log.database),
+    customExercises: log.database.select().from(customExercises).all(),
   });
   const preview = await runImportTask(task, options);
   const reader = createImportLogReader(log.database);

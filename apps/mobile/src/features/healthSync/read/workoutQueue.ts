@@ -57,10 +57,24 @@ export function queueWorkoutsWithHiddenRoute(database: SqliteDatabase): void {
   markOutdated(database, needsRouteConsent);
 }
 
+export function selectWorkoutIdsWithCopy(database: SqliteDatabase, workoutIds: string[]): string[] {
+  const { loggedWorkoutId } = healthWorkouts;
+  const rows = database
+    .select({ loggedWorkoutId })
+    .from(healthWorkouts)
+    .where(inArray(loggedWorkoutId, workoutIds))
+    .all();
+  return rows.flatMap((row) => row.loggedWorkoutId ?? []);
+}
+
+export function queueCopiesOfWorkouts(database: SqliteDatabase, workoutIds: string[]): void {
+  markOutdated(database, inArray(healthWorkouts.loggedWorkoutId, workoutIds));
+}
+
 export function markWorkoutRead(
   database: SqliteDatabase,
   externalId: string,
-  result: { needsRouteConsent: boolean },
+  result: { needsRouteConsent: boolean; loggedWorkoutId: string | null },
 ): void {
   database
     .update(healthWorkouts)

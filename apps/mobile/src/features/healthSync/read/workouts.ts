@@ -1,15 +1,17 @@
 import type { ChangeDraft } from '@workout-meal-log/domain/changes';
 import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
-import { getExternalWorkoutId } from '@workout-meal-log/domain/externalWorkouts';
+import { findLoggedWorkout, getExternalWorkoutId } from '@workout-meal-log/domain/externalWorkouts';
 import {
   type HealthWorkout,
   type HealthWorkoutReference,
   isGarminCopy,
+  toExternalWorkout,
 } from '@workout-meal-log/domain/health';
 
+import type { Log } from '../../../database/Log';
 import { readRow } from '../../../database/rows';
 import { activeWorkout } from '../../../database/tables/player';
-import { draftWorkoutDeletion } from '../../../database/workoutDrafts';
+import { draftWorkoutDeletion, readNearbyWorkouts } from '../../../database/workoutDrafts';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
 import { isEditedInApp } from '../rowHistory';
 import { draftHealthWorkout } from './draftHealthWorkout';
@@ -31,6 +33,11 @@ function isRouteHidden(database: SqliteDatabase, workout: HealthWorkout): boolea
   return !readRow(database, 'workoutSamples', workoutId)?.route.length;
 }
 
+function findLoggedWorkoutId({ database, clock }: Log, workout: HealthWorkout): string | null {
+  const external = toExternalWorkout(workout, clock.getTimeZone());
+  return findLoggedWorkout(external, readNearbyWorkouts(database, external.date))?.id ?? null;
+}
+
 /** Building a route and storing it are the longest steps of a sync, so the UI runs between them. */
 async function commitWorkout(run: ReadRun, workout: HealthWorkout): Promise<void> {
   const drafts = draftHealthWorkout(run.log, workout);
@@ -50,8 +57,10 @@ export async function updateWorkout(
   // While Garmin is linked, the server receives its workouts directly.
   const isSkipped = workout === null || (run.isGarminLinked && isGarminCopy(workout));
   if (!isSkipped) await commitWorkout(run, workout);
-  const needsRouteConsent = !isSkipped && isRouteHidden(database, workout);
-  markWorkoutRead(database, reference.externalId, { needsRouteConsent });
+  markWorkoutRead(database, reference.externalId, {
+    needsRouteConsent: !isSkipped && isRouteHidden(database, workout),
+    loggedWorkoutId: isSkipped ? null : findLoggedWorkoutId(run.log, workout),
+  });
 }
 
 function draftDeletion(database: SqliteDatabase, externalId: string): ChangeDraft[] {
