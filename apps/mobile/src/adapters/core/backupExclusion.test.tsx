@@ -10,7 +10,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: (...parameters: unknown[]) => mockMkdir(...parameters),
 }));
 
-afterEach(() => void jest.restoreAllMocks().clearAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  mockMkdir.mockClear();
+});
 
 test('excludes the document directory from iCloud backups', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');

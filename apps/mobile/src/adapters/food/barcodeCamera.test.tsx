@@ -18,7 +18,7 @@ test('does not request a permission that is already granted', async () => {
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('looks for the four retail formats', () => {
+test('scans only the four retail formats', () => {
   render(<barcodeCamera.View isTorchOn={false} onFailure={jest.fn()} />);
 
   expect(screen.getByLabelText('Camera')).toHaveProp('barcodeScannerSettings', {

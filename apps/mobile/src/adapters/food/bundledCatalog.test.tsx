@@ -24,6 +24,11 @@ function mockBundledAsset(hash: string) {
   });
 }
 
+function openCatalogAtLaunch() {
+  const openCatalog = createCatalogOpener(MODULE_ID);
+  return openCatalog();
+}
+
 function listNames(directory: Directory) {
   return directory.list().map(({ name }) => name);
 }
@@ -33,38 +38,55 @@ beforeEach(() => {
   jest.mocked(openDatabaseAsync).mockClear();
 });
 
-test('opens one connection to a copy that is named by the hash of the asset', async () => {
+test('opens a copy that is named by the hash of the asset', async () => {
+  mockBundledAsset('first');
+
+  await openCatalogAtLaunch();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith(
+    'first.db',
+    { finalizeUnusedStatementsBeforeClosing: false },
+    catalogDirectory.uri,
+  );
+});
+
+test('opens one connection for simultaneous callers', async () => {
   mockBundledAsset('first');
   const openCatalog = createCatalogOpener(MODULE_ID);
 
   await Promise.all([openCatalog(), openCatalog()]);
 
-  expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([
-    ['first.db', { finalizeUnusedStatementsBeforeClosing: false }, catalogDirectory.uri],
-  ]);
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
 });
 
 test('does not copy the asset again on the next launch', async () => {
   const downloadAsset = mockBundledAsset('first');
-  await createCatalogOpener(MODULE_ID)();
+  await openCatalogAtLaunch();
 
-  await createCatalogOpener(MODULE_ID)();
+  await openCatalogAtLaunch();
 
   expect(downloadAsset).toHaveBeenCalledTimes(1);
 });
 
 test('keeps only the new copy after an update', async () => {
   mockBundledAsset('first');
-  await createCatalogOpener(MODULE_ID)();
+  await openCatalogAtLaunch();
   mockBundledAsset('second');
 
-  await createCatalogOpener(MODULE_ID)();
+  await openCatalogAtLaunch();
 
   expect(listNames(catalogDirectory)).toEqual(['second.db']);
+});
+
+test('deletes the extracted asset after copying it', async () => {
+  mockBundledAsset('first');
+
+  await openCatalogAtLaunch();
+
   expect(listNames(Paths.cache)).toEqual(['food-catalog']);
 });
 
-test('tries again after a failure', async () => {
+test('copies the asset on the next call after a failure', async () => {
   mockBundledAsset('first').mockRejectedValueOnce(new Error('ENOSPC'));
   const openCatalog = createCatalogOpener(MODULE_ID);
   await expect(openCatalog()).rejects.toThrow('ENOSPC');

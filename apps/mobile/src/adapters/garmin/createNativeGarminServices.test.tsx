@@ -11,6 +11,14 @@ jest.mock('expo-web-browser', () => ({
 const CONSENT_URL = 'https://example.com/consent';
 const RETURN_URL = 'workoutmeallog://garmin';
 
+test('passes the consent URL and the return URL to the browser', async () => {
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: WebBrowserResultType.CANCEL });
+
+  await createNativeGarminServices().openAuthSession(CONSENT_URL, RETURN_URL);
+
+  expect(openAuthSessionAsync).toHaveBeenLastCalledWith(CONSENT_URL, RETURN_URL);
+});
+
 test('resolves to the URL that the browser was redirected to', async () => {
   jest
     .mocked(openAuthSessionAsync)
@@ -18,7 +26,6 @@ test('resolves to the URL that the browser was redirected to', async () => {
 
   const url = await createNativeGarminServices().openAuthSession(CONSENT_URL, RETURN_URL);
 
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(CONSENT_URL, RETURN_URL);
   expect(url).toBe('workoutmeallog://garmin?code=1');
 });
 

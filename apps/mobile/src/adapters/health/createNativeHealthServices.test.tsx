@@ -10,7 +10,7 @@ jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: jest.fn(() => new Proxy({}, { get: () => jest.fn() })) },
 }));
 
-test('loads both libraries and selects the store of the platform', () => {
+test('selects the health store of the platform', () => {
   const expectedName = Platform.select({ ios: 'Apple Health', android: 'Health Connect' });
 
   expect(createNativeHealthServices().healthStore.name).toBe(expectedName);

@@ -83,7 +83,7 @@ test('reports a denied camera', async () => {
   expect(await pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
-test('opens the library without asking for the camera', async () => {
+test('does not request the camera permission for the library', async () => {
   await pickPhoto('library');
 
   expect(mockRequestPermission).not.toHaveBeenCalled();

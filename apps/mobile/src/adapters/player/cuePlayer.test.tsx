@@ -23,7 +23,10 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 
-beforeEach(() => void jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockPlayer.loop = false;
+});
 
 test('mixes with other audio, also in silent mode and in the background', () => {
   createCuePlayer().playSound('tick');
@@ -49,13 +52,19 @@ test('speaks in an audio session that lowers other audio', () => {
   expect(speak).toHaveBeenCalledWith('Rest', { language: 'en', useApplicationAudioSession: false });
 });
 
-test('ticks from a looping track during a background session', async () => {
-  const onTick = jest.fn();
-
-  createCuePlayer().startBackgroundSession('Morning flow', onTick);
+test('plays a looping track during a background session', async () => {
+  createCuePlayer().startBackgroundSession('Morning flow', noop);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(mockPlayer.loop).toBe(true);
+  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
+});
+
+test('subscribes onTick to the status updates of the track', () => {
+  const onTick = jest.fn();
+
+  createCuePlayer().startBackgroundSession('Morning flow', onTick);
+
   expect(mockPlayer.addListener).toHaveBeenCalledWith('playbackStatusUpdate', onTick);
 });
 
@@ -89,7 +98,7 @@ test('reports a track that cannot start instead of throwing', async () => {
   expect(logError).toHaveBeenCalledWith(new Error('Session activation failed'));
 });
 
-test('frees the track when the background session ends', () => {
+test('releases the track when the background session ends', () => {
   const endSession = createCuePlayer().startBackgroundSession('Morning flow', noop);
 
   endSession();

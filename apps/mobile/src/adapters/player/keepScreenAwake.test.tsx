@@ -8,11 +8,16 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
-test('releases the lock that it took', () => {
-  const release = keepScreenAwake();
-
-  release();
+test('acquires the wake lock of the player', () => {
+  keepScreenAwake();
 
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('player');
+});
+
+test('releases the wake lock of the player', () => {
+  const releaseLock = keepScreenAwake();
+
+  releaseLock();
+
   expect(deactivateKeepAwake).toHaveBeenCalledWith('player');
 });

@@ -21,6 +21,7 @@ jest.mock('expo-location', () => ({
 
 beforeEach(() => {
   mockPermission = { status: 'granted', granted: true };
+  // Not clearAllMocks: `defineTask` is called only once, when the module loads.
   jest.mocked(Location.requestForegroundPermissionsAsync).mockClear();
 });
 

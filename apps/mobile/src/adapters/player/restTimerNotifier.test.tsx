@@ -69,7 +69,7 @@ describe('the countdown on iOS', () => {
     expect(mockActivityFactory.start).not.toHaveBeenCalled();
   });
 
-  test('leaves the lock screen at once when it is cancelled', async () => {
+  test('ends the Live Activity immediately when it is cancelled', async () => {
     mockActivityFactory.getInstances.mockReturnValue([mockActivity]);
 
     await createNotifier('ios').cancel();

@@ -48,7 +48,7 @@ test.each([true, false])("follows Apple's free week eligibility of %s", async (i
   expect(coach).toEqual({ displayPrice: '$9.99', hasFreeWeek: isEligible });
 });
 
-test('does not call a trial of another length a free week', async () => {
+test('does not report a trial of two weeks as a free week', async () => {
   iap.fetchProducts.mockResolvedValue([buildAppleProduct(2)]);
   iap.isEligibleForIntroOfferIOS.mockResolvedValue(true);
 
@@ -67,7 +67,7 @@ test('offers no free week when Google lists only the base plan', async () => {
   expect((await store.fetchOffers()).coach.hasFreeWeek).toBe(false);
 });
 
-test('names a product that the store lacks', async () => {
+test('rejects with the id of a product that the store lacks', async () => {
   iap.fetchProducts.mockResolvedValue([]);
 
   await expect(store.fetchOffers()).rejects.toThrow('no subscription connect_monthly');
@@ -94,28 +94,43 @@ test('attaches the user id and the free week offer to a Google Play purchase', a
 });
 
 test.each([
-  { tier: 'coach', oldProductId: 'connect_monthly', replacementMode: 'charge-prorated-price' },
-  { tier: 'connect', oldProductId: 'coach_monthly', replacementMode: 'deferred' },
-] as const)('replaces $oldProductId on Google Play', async ({ tier, ...expectedParams }) => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  iap.getAvailablePurchases.mockResolvedValue([
-    buildPurchase({ productId: expectedParams.oldProductId, purchaseToken: 'old-token' }),
-  ]);
+  {
+    tier: 'coach',
+    isDowngrade: false,
+    oldProductId: 'connect_monthly',
+    expectedMode: 'charge-prorated-price',
+  },
+  { tier: 'connect', isDowngrade: true, oldProductId: 'coach_monthly', expectedMode: 'deferred' },
+] as const)(
+  'replaces $oldProductId on Google Play in the mode $expectedMode',
+  async ({ tier, isDowngrade, oldProductId, expectedMode }) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    iap.getAvailablePurchases.mockResolvedValue([
+      buildPurchase({ productId: oldProductId, purchaseToken: 'old-token' }),
+    ]);
 
-  await store.requestPurchase({ ...REQUEST, tier, isDowngrade: tier === 'connect' });
+    await store.requestPurchase({ ...REQUEST, tier, isDowngrade });
 
-  expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
-    purchaseToken: 'old-token',
-    subscriptionProductReplacementParams: expectedParams,
-  });
-});
+    expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
+      purchaseToken: 'old-token',
+      subscriptionProductReplacementParams: { oldProductId, replacementMode: expectedMode },
+    });
+  },
+);
 
-test('returns the purchase of an event without finishing it', async () => {
+test('returns a purchase that arrives as an event', async () => {
   iap.requestPurchase.mockImplementation(async () => emitPurchase(buildPurchase()));
 
   const result = await store.requestPurchase(REQUEST);
 
   expect(result).toMatchObject({ status: 'purchased', purchase: { purchaseToken: 'token' } });
+});
+
+test('does not finish a new purchase', async () => {
+  iap.requestPurchase.mockImplementation(async () => emitPurchase(buildPurchase()));
+
+  await store.requestPurchase(REQUEST);
+
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 });
 
@@ -168,11 +183,12 @@ test('lists the paid, unacknowledged purchases of Google Play as unfinished', as
   expect(await store.listUnfinishedPurchases()).toMatchObject([{ purchaseToken: 'unfinished' }]);
 });
 
-test('returns the available purchases after a restore', async () => {
-  iap.getAvailablePurchases.mockResolvedValue([buildPurchase()]);
+test('returns the purchases that a restore makes available', async () => {
+  iap.restorePurchases.mockImplementationOnce(async () => {
+    iap.getAvailablePurchases.mockResolvedValue([buildPurchase()]);
+  });
 
   expect(await store.restorePurchases()).toMatchObject([{ purchaseToken: 'token' }]);
-  expect(iap.restorePurchases).toHaveBeenCalledTimes(1);
 });
 
 test('passes only paid purchases to a subscriber', () => {

@@ -1,11 +1,18 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
-import { startWatchApp } from '@kingstinct/react-native-healthkit';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import {
+  startWatchApp,
+  WorkoutActivityType,
+  WorkoutSessionLocationType,
+} from '@kingstinct/react-native-healthkit';
 import type { WorkoutType } from '@workout-meal-log/domain/workouts';
 import { Platform } from 'react-native';
 import { sendMessage, updateApplicationContext } from 'react-native-watch-connectivity';
 
 import { createNativeWatchServices } from './createNativeWatchServices';
 import { watchConnection } from './watchConnection';
+
+const { cycling, running, traditionalStrengthTraining } = WorkoutActivityType;
+const { indoor, outdoor } = WorkoutSessionLocationType;
 
 const mockListeners = new Map<string, (payload: unknown) => void>();
 let mockSession = { isPaired: true, isInstalled: true, isReachable: true };
@@ -29,6 +36,7 @@ jest.mock('react-native-watch-connectivity', () => ({
 }));
 
 beforeEach(() => mockListeners.clear());
+afterEach(() => void jest.restoreAllMocks());
 
 function subscribeListener() {
   const listener = { onAvailabilityChange: jest.fn(), onMessage: jest.fn(), onError: jest.fn() };
@@ -39,16 +47,16 @@ function emitEvent(eventName: string, payload: unknown) {
   mockListeners.get(eventName)?.(payload);
 }
 
-test.each<['ios' | 'android', unknown]>([
-  ['ios', watchConnection],
-  ['android', null],
-])('has a connection only on iOS: %s', (platformName, expectedConnection) => {
-  const platform = jest.replaceProperty(Platform, 'OS', platformName);
+test('is provided on iOS', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
 
-  const services = createNativeWatchServices();
-  platform.restore();
+  expect(createNativeWatchServices().watchConnection).toBe(watchConnection);
+});
 
-  expect(services.watchConnection).toBe(expectedConnection);
+test('is not provided on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  expect(createNativeWatchServices().watchConnection).toBeNull();
 });
 
 test.each([
@@ -110,15 +118,15 @@ test('removes every listener', () => {
 test.each<[{ type: WorkoutType; isIndoor: boolean }, object]>([
   [
     { type: 'run', isIndoor: false },
-    { activityType: 37, locationType: 3 },
+    { activityType: running, locationType: outdoor },
   ],
   [
     { type: 'ride', isIndoor: true },
-    { activityType: 13, locationType: 2 },
+    { activityType: cycling, locationType: indoor },
   ],
   [
     { type: 'strength', isIndoor: false },
-    { activityType: 50, locationType: 2 },
+    { activityType: traditionalStrengthTraining, locationType: indoor },
   ],
 ])('launches the watch app for %j', async (workout, expectedConfiguration) => {
   await watchConnection.launchApp(workout);

@@ -14,6 +14,12 @@ jest.mock('expo-background-task', () => ({
 
 afterEach(stopObserving);
 
+async function runBackgroundTask() {
+  const [, executeTask] = jest.mocked(defineTask).mock.calls[0] ?? [];
+  const executionInfo = { eventId: '1', taskName: 'sync-health-connect' };
+  await executeTask?.({ data: null, error: null, executionInfo });
+}
+
 test('registers an hourly task', async () => {
   await startObserving(asyncNoop);
 
@@ -21,16 +27,11 @@ test('registers an hourly task', async () => {
 });
 
 test('syncs when the task starts before the account has opened', async () => {
-  const [taskName = '', executeTask] = jest.mocked(defineTask).mock.calls[0] ?? [];
-  const task = executeTask?.({
-    data: null,
-    error: null,
-    executionInfo: { eventId: '1', taskName },
-  });
+  const taskResult = runBackgroundTask();
   const onChange = jest.fn(asyncNoop);
 
   await startObserving(onChange);
-  await task;
+  await taskResult;
 
   expect(onChange).toHaveBeenCalledTimes(1);
 });

@@ -5,12 +5,15 @@ import { asMock } from '@workout-meal-log/test/support/screens/asMock';
 import {
   aggregateRecord,
   deleteRecordsByUuids,
+  ExerciseType,
   getChanges,
   getGrantedPermissions,
   getSdkStatus,
   insertRecords,
   readRecords,
   requestExerciseRoute,
+  SdkAvailabilityStatus,
+  SleepStageType,
 } from 'react-native-health-connect';
 
 import { healthConnectStore as store } from './healthConnectStore';
@@ -30,6 +33,8 @@ jest.mock('react-native-health-connect', () => ({
   requestExerciseRoute: jest.fn(),
 }));
 
+// Health Connect has this stage, but `SleepStageType` lacks it.
+const AWAKE_IN_BED = 7;
 const REFERENCE = { externalId: 'A', startedAt: '2026-06-10T05:00:00.000Z' };
 const RECORD = {
   metadata: { id: 'A', dataOrigin: 'com.strava' },
@@ -38,7 +43,7 @@ const RECORD = {
 };
 const SESSION = {
   ...RECORD,
-  exerciseType: 56,
+  exerciseType: ExerciseType.RUNNING,
   exerciseRoute: { type: 'CONSENT_REQUIRED', route: [] },
 };
 const NO_CHANGES = {
@@ -66,9 +71,9 @@ beforeEach(() => {
 });
 
 test.each([
-  [1, 'unavailable'],
-  [2, 'updateRequired'],
-  [3, 'available'],
+  [SdkAvailabilityStatus.SDK_UNAVAILABLE, 'unavailable'],
+  [SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED, 'updateRequired'],
+  [SdkAvailabilityStatus.SDK_AVAILABLE, 'available'],
 ])('reports the SDK status %i as %s', async (status, expected) => {
   asMock(getSdkStatus).mockReturnValue(status);
 
@@ -76,6 +81,8 @@ test.each([
 });
 
 test('reports the grant of each type', async () => {
+  grantPermissions('read', ['ExerciseSession']);
+
   expect(await store.getAccess()).toMatchObject({
     read: { workouts: 'granted', sleep: 'denied' },
     write: { workout: 'denied' },
@@ -122,14 +129,21 @@ test('reads a weight that was entered in pounds as kilograms', async () => {
   expect(records).toMatchObject([{ weightKg: 90.718474, timeZone: 'UTC-04:00' }]);
 });
 
-test('maps every sleep stage', async () => {
-  const stages = [0, 1, 2, 3, 4, 5, 6, 7].map((stage) => ({ ...RECORD, stage }));
-  storeRecords({ SleepSession: [{ ...RECORD, stages }] });
+test.each([
+  [SleepStageType.UNKNOWN, 'unstaged'],
+  [SleepStageType.SLEEPING, 'unstaged'],
+  [SleepStageType.AWAKE, 'awake'],
+  [SleepStageType.OUT_OF_BED, 'awake'],
+  [AWAKE_IN_BED, 'awake'],
+  [SleepStageType.LIGHT, 'light'],
+  [SleepStageType.DEEP, 'deep'],
+  [SleepStageType.REM, 'rem'],
+])('reads the sleep stage %i as %s', async (stage, expectedStage) => {
+  storeRecords({ SleepSession: [{ ...RECORD, stages: [{ ...RECORD, stage }] }] });
 
   const { records } = await store.readSleepChanges(null);
 
-  const expected = ['unstaged', 'awake', 'unstaged', 'awake', 'light', 'deep', 'rem', 'awake'];
-  expect(records[0]?.intervals.map(({ stage }) => stage)).toEqual(expected);
+  expect(records[0]?.intervals).toMatchObject([{ stage: expectedStage }]);
 });
 
 test('counts a whole session without stages as sleep', async () => {

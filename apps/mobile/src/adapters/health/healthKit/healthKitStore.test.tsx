@@ -24,12 +24,13 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   subscribeToChanges: jest.fn(),
 }));
 
+const { AuthorizationStatus, CategoryValueSleepAnalysis, WorkoutActivityType, WorkoutEventType } =
+  HealthKit;
+
 const START = new Date('2026-06-10T05:00Z');
 const END = new Date('2026-06-10T05:30Z');
 const REFERENCE = { externalId: 'A', startedAt: START.toISOString() };
 const EMPTY_PAGE = { samples: [], workouts: [], deletedSamples: [], newAnchor: 'anchor-2' };
-const SHARING_DENIED = 1;
-const SHARING_AUTHORIZED = 2;
 const SAMPLE = {
   uuid: 'A',
   startDate: START,
@@ -41,7 +42,7 @@ const SAMPLE = {
 function buildWorkoutProxy(overrides = {}) {
   const workout = {
     ...SAMPLE,
-    workoutActivityType: 37,
+    workoutActivityType: WorkoutActivityType.running,
     duration: { quantity: 1800 },
     ...overrides,
   };
@@ -59,14 +60,21 @@ function readWorkoutProxy(proxy = buildWorkoutProxy()) {
   return healthKitStore.readWorkout(REFERENCE);
 }
 
+async function readSleepIntervals(value: HealthKit.CategoryValueSleepAnalysis) {
+  const samples = [{ ...SAMPLE, value }];
+  asMock(HealthKit.queryCategorySamplesWithAnchor).mockReturnValue({ ...EMPTY_PAGE, samples });
+  const { records } = await healthKitStore.readSleepChanges(null);
+  return records[0]?.intervals;
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
-  asMock(HealthKit.authorizationStatusFor).mockReturnValue(SHARING_AUTHORIZED);
+  asMock(HealthKit.authorizationStatusFor).mockReturnValue(AuthorizationStatus.sharingAuthorized);
   asMock(HealthKit.queryQuantitySamples).mockReturnValue([{ ...SAMPLE, quantity: 140 }]);
   asMock(HealthKit.saveWorkoutSample).mockReturnValue(buildWorkoutProxy());
 });
 
-test('asks to read routes together with workouts', async () => {
+test('requests read access to routes together with workouts', async () => {
   await healthKitStore.requestAccess();
 
   expect(asMock(HealthKit.requestAuthorization).mock.lastCall).toMatchObject([
@@ -85,14 +93,18 @@ test('reads kilograms when the user prefers pounds', async () => {
   expect(records).toMatchObject([{ weightKg: 90.718474, timeZone: 'Europe/Berlin' }]);
 });
 
-test('maps the sleep values to stages, and time in bed to none', async () => {
-  const samples = [0, 1, 2, 3, 4, 5].map((value) => ({ ...SAMPLE, value }));
-  asMock(HealthKit.queryCategorySamplesWithAnchor).mockReturnValue({ ...EMPTY_PAGE, samples });
+test.each([
+  [CategoryValueSleepAnalysis.asleepUnspecified, 'unstaged'],
+  [CategoryValueSleepAnalysis.awake, 'awake'],
+  [CategoryValueSleepAnalysis.asleepCore, 'light'],
+  [CategoryValueSleepAnalysis.asleepDeep, 'deep'],
+  [CategoryValueSleepAnalysis.asleepREM, 'rem'],
+])('reads the sleep value %i as %s', async (value, expectedStage) => {
+  expect(await readSleepIntervals(value)).toMatchObject([{ stage: expectedStage }]);
+});
 
-  const { records } = await healthKitStore.readSleepChanges(null);
-
-  const stages = records.map(({ intervals }) => intervals[0]?.stage);
-  expect(stages).toEqual([undefined, 'unstaged', 'awake', 'light', 'deep', 'rem']);
+test('does not count time in bed as sleep', async () => {
+  expect(await readSleepIntervals(CategoryValueSleepAnalysis.inBed)).toEqual([]);
 });
 
 test('returns the deletions after an anchor', async () => {
@@ -125,7 +137,7 @@ test('reads heart rate by time when none is linked to the workout', async () => 
 });
 
 test('ends a pause without a resume at the end of the workout', async () => {
-  const proxy = buildWorkoutProxy({ events: [{ type: 1, startDate: START }] });
+  const proxy = buildWorkoutProxy({ events: [{ type: WorkoutEventType.pause, startDate: START }] });
 
   expect(await readWorkoutProxy(proxy)).toMatchObject({
     pauses: [{ startMs: START.getTime(), endMs: END.getTime() }],
@@ -133,7 +145,7 @@ test('ends a pause without a resume at the end of the workout', async () => {
 });
 
 test('keeps the name of an activity that has no workout type', async () => {
-  const proxy = buildWorkoutProxy({ workoutActivityType: 28 });
+  const proxy = buildWorkoutProxy({ workoutActivityType: WorkoutActivityType.martialArts });
 
   expect(await readWorkoutProxy(proxy)).toMatchObject({ type: 'other', title: 'Martial arts' });
 });
@@ -157,13 +169,18 @@ test('saves a workout with totals, a sync identifier and a version', async () =>
 
   await healthKitStore.writeEntry({ entity: 'workout', row }, 7);
 
-  const metadata = {
-    HKSyncIdentifier: `workout-meal-log/log/${row.id}`,
-    HKSyncVersion: 7,
-    WorkoutMealLogRowId: row.id,
-  };
-  const expectedArguments = [37, [], START, END, { distance: 5000, energyBurned: 350 }, metadata];
-  expect(asMock(HealthKit.saveWorkoutSample).mock.lastCall).toEqual(expectedArguments);
+  expect(HealthKit.saveWorkoutSample).toHaveBeenCalledWith(
+    WorkoutActivityType.running,
+    [],
+    START,
+    END,
+    { distance: 5000, energyBurned: 350 },
+    {
+      HKSyncIdentifier: `workout-meal-log/log/${row.id}`,
+      HKSyncVersion: 7,
+      WorkoutMealLogRowId: row.id,
+    },
+  );
 });
 
 test('saves body fat as a fraction', async () => {
@@ -179,7 +196,9 @@ test('saves body fat as a fraction', async () => {
 
 test('saves only the nutrients that the user allowed', async () => {
   asMock(HealthKit.authorizationStatusFor).mockImplementation((type) =>
-    type === 'HKQuantityTypeIdentifierDietaryProtein' ? SHARING_AUTHORIZED : SHARING_DENIED,
+    type === 'HKQuantityTypeIdentifierDietaryProtein'
+      ? AuthorizationStatus.sharingAuthorized
+      : AuthorizationStatus.sharingDenied,
   );
 
   const types = await healthKitStore.writeEntry({ entity: 'foodEntry', row: buildFoodEntry() }, 1);
