@@ -46,11 +46,22 @@ test('removes the rest timer of a workout in progress from the lock screen', asy
 });
 
 test.each([
-  ['internalError', /could not be deleted/],
-  ['unauthorized', /Sign in again/],
-  ['captive portal', /could not be confirmed/],
-])('explains the failure %s', async (code, expectedMessage) => {
-  const response = { status: 500, body: { code, message: '' } };
+  {
+    cause: 'a server error',
+    response: { status: 500, body: { code: 'internalError', message: '' } },
+    expectedMessage: /could not be deleted/,
+  },
+  {
+    cause: 'an expired session',
+    response: { status: 401, body: { code: 'unauthorized', message: '' } },
+    expectedMessage: /Sign in again/,
+  },
+  {
+    cause: 'a response that is not from the API',
+    response: { status: 502, body: 'Bad Gateway' },
+    expectedMessage: /could not be confirmed/,
+  },
+])('explains $cause', async ({ response, expectedMessage }) => {
   await renderApp({ fetch: createStubFetch({ 'DELETE /api/account': response }) });
   await typeConfirmation();
 

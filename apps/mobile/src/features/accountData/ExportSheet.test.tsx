@@ -2,6 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { type Change, draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import {
+  createJsonResponse,
+  createStubFetch,
+} from '@workout-meal-log/test/support/screens/createStubFetch';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { asyncNoop, noop } from 'es-toolkit';
@@ -17,24 +21,25 @@ function createSyncFetch(pushedChanges: Change[]): CoreServices['fetch'] {
     if (!url.startsWith('/api/changes')) throw new TypeError(`No stub response for ${url}`);
     if (typeof body === 'string') {
       pushedChanges.push(...(JSON.parse(body) as { changes: Change[] }).changes);
-      return new Response(JSON.stringify({ rejections: [] }));
+      return createJsonResponse({ rejections: [] });
     }
     const cursor = Number(url.split('cursor=')[1]);
     const changes = pushedChanges
       .slice(pulledCount)
       .map((change, index) => ({ sequence: cursor + index + 1, change }));
     pulledCount = pushedChanges.length;
-    return new Response(JSON.stringify({ changes, lastSequence: cursor + changes.length }));
+    return createJsonResponse({ changes, lastSequence: cursor + changes.length });
   };
 }
 
-async function renderExportSheet(fetch?: CoreServices['fetch']) {
+async function renderExportSheet(options?: Parameters<typeof renderApp>[0]) {
   const pushedChanges: Change[] = [];
   const file = { name: 'log.zip', sizeBytes: 2_400_000, share: jest.fn(asyncNoop) };
   const downloadExport = jest.fn<ExportServices['downloadExport']>().mockResolvedValue(file);
   const app = await renderApp({
-    fetch: fetch ?? createSyncFetch(pushedChanges),
+    fetch: createSyncFetch(pushedChanges),
     services: { downloadExport },
+    ...options,
   });
   await openRoute('Export');
   return { ...app, file, downloadExport, pushedChanges };
@@ -45,12 +50,22 @@ test('opens the share sheet with the downloaded file', async () => {
 
   await pressButton('Download');
 
-  expect(await screen.findByRole('status')).toHaveTextContent(/Ready.*log\.zip.*2\.4\sMB/);
   expect(file.share).toHaveBeenCalledTimes(1);
 });
 
-test('names the file after the local date', async () => {
-  const { downloadExport } = await renderExportSheet();
+test('shows the name and size of the downloaded file', async () => {
+  await renderExportSheet();
+
+  await pressButton('Download');
+
+  expect(await screen.findByRole('status')).toHaveTextContent(/Ready.*log\.zip.*2\.4\sMB/);
+});
+
+test('names the file after the local date, not the UTC date', async () => {
+  const { downloadExport } = await renderExportSheet({
+    now: '2026-06-09T22:30:00.000Z',
+    timeZone: 'Europe/Berlin',
+  });
 
   await pressButton('Download');
 
@@ -59,6 +74,7 @@ test('names the file after the local date', async () => {
 
 test('syncs a pending change before the download starts', async () => {
   const { log, file, downloadExport, pushedChanges } = await renderExportSheet();
+  // Without `onCommit`, the commit starts no sync of its own.
   commitChanges({ ...log, onCommit: noop }, [draftCreate('foodEntry', buildFoodEntry())]);
   let entitiesOnServer: string[] = [];
   downloadExport.mockImplementation(async () => {
@@ -72,7 +88,7 @@ test('syncs a pending change before the download starts', async () => {
 });
 
 test('downloads nothing when the sync fails', async () => {
-  const { downloadExport } = await renderExportSheet(() => Promise.reject(new TypeError('Lost')));
+  const { downloadExport } = await renderExportSheet({ fetch: createStubFetch({}) });
 
   await pressButton('Download');
 

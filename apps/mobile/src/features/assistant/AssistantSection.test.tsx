@@ -53,7 +53,7 @@ test('copies the address', async () => {
   expect(copyText).toHaveBeenCalledWith('/mcp');
 });
 
-test('says so when copying fails', async () => {
+test('shows an error when copying fails', async () => {
   const { copyText } = await renderAssistantSection();
   copyText.mockRejectedValue(new Error('The clipboard is unavailable'));
 

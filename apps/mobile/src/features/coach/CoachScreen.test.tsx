@@ -103,7 +103,7 @@ test('does not send more than 4,000 characters', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('needs a connection to send', async () => {
+test('offers no Send button while offline', async () => {
   const { device } = await renderCoach();
 
   await act(async () => device.setState({ isOnline: false }));
@@ -154,13 +154,21 @@ test('counts the free messages that are left', async () => {
 test.each<[Tier, string]>([
   ['free', 'You’ve used your 10 free messages'],
   ['connect', 'Coach isn’t part of Connect'],
-])('keeps the history but locks the composer on the %s tier', async (tier, expectedTitle) => {
+])('locks the composer on the %s tier after the trial', async (tier, expectedTitle) => {
   await renderCoach({ tier, trialMessagesUsed: 10, server: { messages: [buildChatMessage()] } });
 
-  expect(await screen.findByText('Here you go.')).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
+
+test.each<Tier>(['free', 'connect'])(
+  'keeps the history on the %s tier after the trial',
+  async (tier) => {
+    await renderCoach({ tier, trialMessagesUsed: 10, server: { messages: [buildChatMessage()] } });
+
+    expect(await screen.findByText('Here you go.')).toBeOnTheScreen();
+  },
+);
 
 test('offers no starter prompt while locked', async () => {
   await renderCoach({ tier: 'connect' });

@@ -9,7 +9,7 @@ import {
   storeUnsentMessage,
 } from './chatQueries';
 
-test('stores a message that is downloaded twice once', () => {
+test('does not duplicate a message that is downloaded twice', () => {
   const { database } = createTestLog();
   const message = buildChatMessage();
   storeMessages(database, [message]);

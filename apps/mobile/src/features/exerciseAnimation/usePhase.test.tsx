@@ -15,13 +15,16 @@ test.each([
   [9000, 0.7],
   [13_000, 0.5],
   [17_000, 0.7],
-])('enters the hold interval and stays in it: %d ms', async (elapsedMs, expectedPhase) => {
-  const { result } = renderHook(() => usePhase(HOLD));
+])(
+  'oscillates within the hold interval once it reaches it: %d ms is phase %d',
+  async (elapsedMs, expectedPhase) => {
+    const { result } = renderHook(() => usePhase(HOLD));
 
-  await advanceTime(elapsedMs);
+    await advanceTime(elapsedMs);
 
-  expect(result.current.get()).toBeCloseTo(expectedPhase, 1);
-});
+    expect(result.current.get()).toBeCloseTo(expectedPhase, 1);
+  },
+);
 
 test('enters the next hold when the figure is already leaving the held pose', async () => {
   const { result } = renderHook(() => usePhase({ ...HOLD, initialPhase: 0.9 }));

@@ -26,7 +26,7 @@ test('opens an exercise with its animation playing', async () => {
   expect(await screen.findByLabelText('Back squat animation, playing')).toBeOnTheScreen();
 });
 
-test('draws the figure that the profile selects', async () => {
+test('draws a different thumbnail for each figure of the profile', async () => {
   await searchBackSquat({ figure: 'male' });
   const maleSource = await findThumbnailSource();
   await screen.unmountAsync();
@@ -36,7 +36,7 @@ test('draws the figure that the profile selects', async () => {
   expect(await findThumbnailSource()).not.toEqual(maleSource);
 });
 
-test('does not render a thumbnail again when its row returns', async () => {
+test('does not render a thumbnail again when its row remounts', async () => {
   await searchBackSquat();
   await findThumbnailSource();
   await fillField('Search exercises', 'sled push');

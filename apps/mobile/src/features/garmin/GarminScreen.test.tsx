@@ -46,7 +46,7 @@ describe('linking', () => {
     await pressSwitch('Send sessions to your watch');
     await pressButton('Continue to Garmin');
 
-    expect(await screen.findByText('12 sessions sent')).toBeOnTheScreen();
+    await screen.findByText('12 sessions sent');
     expect(listRequestBodies('/api/garmin/link')).toEqual([
       { code: 'c1', state: 's1', consents: { allowsSendingWorkouts: true, allowsAiAccess: false } },
     ]);
@@ -117,9 +117,7 @@ describe('a link', () => {
 
     await pressSwitch(AI_CONSENT);
 
-    expect(
-      await screen.findByRole('switch', { name: AI_CONSENT, checked: true }),
-    ).toBeOnTheScreen();
+    await screen.findByRole('switch', { name: AI_CONSENT, checked: true });
     expect(listRequestBodies('/api/garmin/consents')).toEqual([{ allowsAiAccess: true }]);
   });
 

@@ -6,7 +6,7 @@ import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
 import { isGarminLinked } from './garminStatusCache';
 
-test('learns of a link from another phone when the app returns to the foreground', async () => {
+test('caches a link from another phone when the app returns to the foreground', async () => {
   const fetch = jest.fn(createStubFetch({}));
   const { device, services, session } = await renderApp({ fetch });
   await act(async () => device.setState({ isInForeground: false }));

@@ -25,9 +25,9 @@ test.each<[string, Partial<Step>]>([
     { kind: 'distance', sets: createSets(6, { distanceM: 400 }), paceSecPerKm: 270 },
   ],
 ])('describes a step as "%s"', (expectedText, overrides) => {
-  expect(
-    normalizeSpaces(describeStep(buildStep(overrides), 'run', { loadType: 'external' }, formatter)),
-  ).toBe(expectedText);
+  const text = describeStep(buildStep(overrides), 'run', { loadType: 'external' }, formatter);
+
+  expect(normalizeSpaces(text)).toBe(expectedText);
 });
 
 test('describes the target of a ride as a speed', () => {

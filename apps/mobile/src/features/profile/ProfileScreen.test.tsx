@@ -20,14 +20,25 @@ async function renderProfile(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-test('applies a new goal from today and keeps earlier targets', async () => {
-  const { log } = await renderProfile();
+async function saveGoal(name: string) {
   await pressButton('Goal');
-  await selectOption('Gain');
-
+  await selectOption(name);
   await pressButton('Save');
+}
+
+test('applies a new goal to the target of today', async () => {
+  const { log } = await renderProfile();
+
+  await saveGoal('Gain');
 
   expect(readDailyTarget(log.database, '2026-06-10')?.kcal).toBe(2977);
+});
+
+test('keeps the target of earlier days after a new goal', async () => {
+  const { log } = await renderProfile();
+
+  await saveGoal('Gain');
+
   expect(readDailyTarget(log.database, '2026-06-09')?.kcal).toBe(2200);
 });
 
@@ -112,12 +123,19 @@ test('asks before going back discards typed input', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('erases the token and shows Welcome at sign-out', async () => {
-  const { services } = await renderProfile();
+test('shows Welcome after sign-out', async () => {
+  await renderProfile();
 
   await pressButton('Sign out');
 
   expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
+});
+
+test('deletes the token at sign-out', async () => {
+  const { services } = await renderProfile();
+
+  await pressButton('Sign out');
+
   expect(await services.tokenStore.read()).toBeNull();
 });
 

@@ -57,7 +57,7 @@ test('Accept changes the coming session', async () => {
   ]);
 });
 
-test('explains targets that are held', async () => {
+test('shows the text of an adjustment that changes no plan', async () => {
   await openSummary({ message: buildChatMessage({ text: 'Keep the same weight.' }) });
 
   expect(await screen.findByText('Keep the same weight.')).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { describeRecordCategory, describeRecordGain } from './describeRecord';
 const { getExercise } = createExerciseCatalog([]);
 const formatter = createQuantityFormatter('en-GB', 'metric');
 
-const lift: NewRecord = {
+const liftRecord: NewRecord = {
   metric: 'heaviest',
   exerciseId: 'bench-press',
   workoutType: null,
@@ -19,23 +19,28 @@ const lift: NewRecord = {
   date: '2026-06-10',
   achievedAt: '2026-06-10T06:00:00.000Z',
 };
-const run: NewRecord = { ...lift, metric: 'fastest', exerciseId: null, workoutType: 'run' };
+const runRecord: NewRecord = {
+  ...liftRecord,
+  metric: 'fastest',
+  exerciseId: null,
+  workoutType: 'run',
+};
 
 test.each([
-  { record: lift, expectedText: 'Heaviest bench press' },
-  { record: { ...lift, exerciseId: 'arnold-press' }, expectedText: 'Heaviest Arnold press' },
-  { record: { ...run, segmentM: 5000 }, expectedText: 'Fastest 5\u00A0km run' },
-  { record: { ...run, segmentM: 21_097.5 }, expectedText: 'Fastest half marathon' },
+  { record: liftRecord, expectedText: 'Heaviest bench press' },
+  { record: { ...liftRecord, exerciseId: 'arnold-press' }, expectedText: 'Heaviest Arnold press' },
+  { record: { ...runRecord, segmentM: 5000 }, expectedText: 'Fastest 5\u00A0km run' },
+  { record: { ...runRecord, segmentM: 21_097.5 }, expectedText: 'Fastest half marathon' },
 ])('names the record $expectedText', ({ record, expectedText }) => {
   expect(describeRecordCategory(record, getExercise)).toBe(expectedText);
 });
 
 test('states how much heavier a lift was', () => {
-  expect(describeRecordGain(lift, formatter)).toBe('up 2.5\u00A0kg');
+  expect(describeRecordGain(liftRecord, formatter)).toBe('up 2.5\u00A0kg');
 });
 
 test('states how much faster a run was', () => {
-  const record = { ...run, value: 1540, previousValue: 1615 };
+  const record = { ...runRecord, value: 1540, previousValue: 1615 };
 
   expect(describeRecordGain(record, formatter)).toBe('1:15 faster');
 });

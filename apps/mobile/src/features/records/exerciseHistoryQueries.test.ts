@@ -18,10 +18,10 @@ test('takes previous sets from the latest workout, not the last one saved', () =
   expect(readPreviousWeights(workouts)).toEqual([75]);
 });
 
-test('passes over a workout in which the exercise was skipped', () => {
-  const skipped = buildWorkout({ sets: [buildSet({ weightKg: 90, done: false })] });
+test('ignores a workout in which the exercise was skipped', () => {
+  const skippedWorkout = buildWorkout({ sets: [buildSet({ weightKg: 90, done: false })] });
 
-  expect(readPreviousWeights([buildLiftWorkout('2026-06-01', 80), skipped])).toEqual([80]);
+  expect(readPreviousWeights([buildLiftWorkout('2026-06-01', 80), skippedWorkout])).toEqual([80]);
 });
 
 test('returns only the sets of the exercise, with its warm-up', () => {

@@ -1,5 +1,5 @@
 import { draftCreate, draftDelete, draftSave } from '@workout-meal-log/domain/changes';
-import { buildChange } from '@workout-meal-log/test/builders/changes';
+import { buildPullResponse } from '@workout-meal-log/test/builders/changes';
 import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
 import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import { buildRoute } from '@workout-meal-log/test/builders/routes';
@@ -61,11 +61,11 @@ test('restores the previous best when an import is undone', () => {
   expect(readHeaviest(log)).toBe(80);
 });
 
-test('follows a workout that is pulled from the server', () => {
+test('sets a record from a workout that is pulled from the server', () => {
   const log = createTestLog();
-  const change = buildChange(draftCreate('workout', buildLiftWorkout('2026-06-01', 85)));
+  const draft = draftCreate('workout', buildLiftWorkout('2026-06-01', 85));
 
-  applyPullResponse(log, { changes: [{ sequence: 1, change }], lastSequence: 1 });
+  applyPullResponse(log, buildPullResponse([draft]));
 
   expect(readHeaviest(log)).toBe(85);
 });
@@ -73,11 +73,7 @@ test('follows a workout that is pulled from the server', () => {
 test('improves a fastest time when the route arrives after the run', () => {
   const run = buildWorkout({ type: 'run', distanceM: 2000, durationSec: 600 });
   const log = createWorkoutLog(run);
-  const samples = buildWorkoutSamples({
-    id: run.id,
-    route: buildRoute([330, 270]),
-    heartRates: [],
-  });
+  const samples = buildWorkoutSamples({ id: run.id, route: buildRoute([330, 270]) });
 
   commitChanges(log, [draftCreate('workoutSamples', samples)]);
 

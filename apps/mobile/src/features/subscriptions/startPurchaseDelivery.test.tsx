@@ -27,14 +27,16 @@ test('verifies and finishes an unfinished purchase after launch', async () => {
 });
 
 test.each([
-  { reason: 'is unreachable', fetch: createStubFetch({}) },
-  { reason: 'rejects it', fetch: stubRejectedReceipt() },
-])('leaves a purchase unfinished when the server $reason', async ({ fetch }) => {
+  { reason: 'is unreachable', stubFetch: createStubFetch({}) },
+  { reason: 'rejects it', stubFetch: stubRejectedReceipt() },
+])('leaves a purchase unfinished when the server $reason', async ({ stubFetch }) => {
+  const fetch = jest.fn(stubFetch);
   const finish = jest.fn(asyncNoop);
 
   await renderTierCard({ store: createStoreWithUnfinishedPurchase(finish), fetch });
 
-  expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  await screen.findByText('Free plan');
+  expect(fetch).toHaveBeenCalledWith('/api/entitlements/receipts', expect.anything());
   expect(finish).not.toHaveBeenCalled();
 });
 

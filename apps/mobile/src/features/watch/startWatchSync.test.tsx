@@ -18,6 +18,10 @@ async function renderPlayerWithWatch() {
   return app;
 }
 
+function findHeartRate() {
+  return screen.findByLabelText(/^Heart rate/, {}, { timeout: 6000, interval: 1000 });
+}
+
 test('sends today’s workout in the user’s units', async () => {
   const { services } = await renderApp({ drafts: planDrafts, profile: { units: 'imperial' } });
 
@@ -57,26 +61,21 @@ test('launches the watch app once for a workout', async () => {
 test('shows the watch’s heart rate in the player', async () => {
   await renderPlayerWithWatch();
 
-  const indicator = await screen.findByLabelText(
-    /^Heart rate/,
-    {},
-    { timeout: 6000, interval: 1000 },
-  );
-
-  expect(indicator).toHaveTextContent('128');
+  expect(await findHeartRate()).toHaveTextContent('128');
 });
 
-test('hides a heart rate that is no longer current', async () => {
+test('hides a stale heart rate', async () => {
   const { services, advanceClock } = await renderPlayerWithWatch();
-  await screen.findByLabelText(/^Heart rate/, {}, { timeout: 6000, interval: 1000 });
+  await findHeartRate();
 
   await setWatchLink(services, 'outOfRange');
   await advanceClock(30);
 
   expect(screen.getByLabelText('Apple Watch is recording')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Heart rate/)).toBeNull();
 });
 
-test('shows the sets that the watch completed out of range when it is back', async () => {
+test('shows the sets that the watch completed out of range after it reconnects', async () => {
   const { services } = await renderPlayerWithWatch();
   await setWatchLink(services, 'outOfRange');
   await tapWatch(services, { type: 'completeSet' }, { type: 'completeSet' });

@@ -23,7 +23,7 @@ async function receiveCard(card: CoachCard, drafts: ChangeDraft[] = []) {
   return app;
 }
 
-async function pressAfterPause(name: string) {
+async function pressAfterDoubleTapInterval(name: string) {
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await pressButton(name);
 }
@@ -48,7 +48,7 @@ test.each<[string, CoachCard]>([
   expect(readAllChanges(log).at(-1)).toMatchObject({ entity, operation: 'create', actor: 'coach' });
 });
 
-test('saves once when the second tap on Accept lands on Undo', async () => {
+test('ignores Undo as the second press of a double tap on Accept', async () => {
   const { log } = await receiveCard(buildFoodCard());
 
   await pressButton('Accept');
@@ -61,7 +61,7 @@ test('Undo removes the entry and offers the card again', async () => {
   const { log } = await receiveCard(buildFoodCard());
   await pressButton('Accept');
 
-  await pressAfterPause('Undo');
+  await pressAfterDoubleTapInterval('Undo');
 
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   expect(readAllRows(log, 'foodEntry')).toEqual([]);
@@ -129,8 +129,8 @@ test('Show how opens the exercise guide', async () => {
 });
 
 test('shows the attribution of a comparison', async () => {
-  const session = { workout: buildWorkout(), heartRates: [], nights: [] };
-  const comparison = compareWorkouts(session, session, {
+  const comparedWorkout = { workout: buildWorkout(), heartRates: [], nights: [] };
+  const comparison = compareWorkouts(comparedWorkout, comparedWorkout, {
     ...createExerciseCatalog([]),
     units: 'metric',
   });

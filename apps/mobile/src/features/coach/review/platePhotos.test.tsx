@@ -52,9 +52,10 @@ test('uploads a failed photo again after a restart', async () => {
   const { server } = await renderCoach({ openLogDatabase: services.openLogDatabase });
 
   await screen.findByText('Here you go.');
-  expect(
-    server.requests.filter(({ endpoint }) => endpoint.startsWith('PUT /api/photos/')),
-  ).toHaveLength(1);
+  const uploadRequests = server.requests.filter(({ endpoint }) =>
+    endpoint.startsWith('PUT /api/photos/'),
+  );
+  expect(uploadRequests).toHaveLength(1);
 });
 
 test('links to Settings when the camera is denied', async () => {

@@ -11,18 +11,25 @@ import {
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
-test('saves an exercise that is counted in distance', async () => {
+test('trims the name', async () => {
   const { log } = await renderApp();
   await openRoute('CustomExercise');
 
   await fillField('Exercise name', ' Sled push ');
+  await pressButton('Save exercise');
+
+  expect(readAllRows(log, 'customExercise')).toMatchObject([{ name: 'Sled push' }]);
+});
+
+test('saves an exercise that is counted in distance', async () => {
+  const { log } = await renderApp();
+  await openRoute('CustomExercise', { initialName: 'Sled push' });
+
   await pressButton(/Counted in/);
   await selectOption('Distance');
   await pressButton('Save exercise');
 
-  expect(readAllRows(log, 'customExercise')).toMatchObject([
-    { name: 'Sled push', measure: 'distance' },
-  ]);
+  expect(readAllRows(log, 'customExercise')).toMatchObject([{ measure: 'distance' }]);
 });
 
 test.each([
@@ -38,7 +45,7 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
-test('borrows the animation of a built-in exercise', async () => {
+test('reuses the animation of a built-in exercise', async () => {
   const { log } = await renderApp();
   await openRoute('CustomExercise', { initialName: 'Box squat' });
 

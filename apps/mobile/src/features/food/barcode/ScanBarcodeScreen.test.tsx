@@ -16,6 +16,15 @@ function renderPaidApp(options?: Parameters<typeof renderApp>[0]) {
   return renderApp({ ...options, keyValueStore: createEntitlementsCache({ tier: 'connect' }) });
 }
 
+async function renderPlateWithSoup() {
+  const { log } = await renderPaidApp({
+    drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
+  });
+  await pressButton('Add meal');
+  await toggleCheckbox('Lentil soup');
+  return log;
+}
+
 async function openScanner() {
   await pressButton('Add meal');
   await pressButton('Scan barcode');
@@ -89,6 +98,15 @@ test('logs a typed weight of a scanned food', async () => {
   expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 185, proteinG: 25 }]);
 });
 
+test('returns to Today after a scanned food is logged', async () => {
+  await renderPaidApp();
+  await scanCode('012345678905');
+
+  await pressButton('Add to lunch');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 test('offers manual entry when the lookup fails', async () => {
   await renderPaidApp({
     services: { foodLookup: { findFood: () => Promise.reject(new Error('ENOSPC')) } },
@@ -124,11 +142,7 @@ test('logs the corrected values of a label', async () => {
 });
 
 test('adds a scanned food to a plate that already has food', async () => {
-  const { log } = await renderPaidApp({
-    drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
-  });
-  await pressButton('Add meal');
-  await toggleCheckbox('Lentil soup');
+  const log = await renderPlateWithSoup();
 
   await scanSampleToPlate();
   await pressButton('Add to lunch');
@@ -140,11 +154,7 @@ test('adds a scanned food to a plate that already has food', async () => {
 });
 
 test('logs a product twice when it is scanned to the plate twice', async () => {
-  const { log } = await renderPaidApp({
-    drafts: [draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-09' }))],
-  });
-  await pressButton('Add meal');
-  await toggleCheckbox('Lentil soup');
+  const log = await renderPlateWithSoup();
 
   await scanSampleToPlate();
   await scanSampleToPlate();
@@ -177,7 +187,7 @@ test('starts scanning on return from Settings with the camera allowed', async ()
   expect(await screen.findByLabelText('Barcode digits')).toBeOnTheScreen();
 });
 
-test('needs a connection', async () => {
+test('says that scanning needs a connection while offline', async () => {
   const { device } = await renderPaidApp();
   await act(async () => device.setState({ isOnline: false }));
 

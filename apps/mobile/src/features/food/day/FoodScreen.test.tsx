@@ -38,7 +38,22 @@ test('shows the calories above the target on Today', async () => {
   expect(screen.getByRole('button', { name: /Calories/ })).toHaveTextContent(/120\s*kcal over/);
 });
 
-test('does not go past today', async () => {
+test('opens on the local day, not the UTC day', async () => {
+  await renderApp({
+    now: '2026-06-11T03:30:00.000Z',
+    timeZone: 'America/Los_Angeles',
+    drafts: [
+      draftCreate('foodEntry', buildFoodEntry({ date: '2026-06-10', description: 'Granola' })),
+    ],
+  });
+
+  await openTab('Food');
+
+  expect(screen.getByText(/Wednesday,? 10 June/)).toBeOnTheScreen();
+  expect(screen.getByText('Granola')).toBeOnTheScreen();
+});
+
+test('disables Next day on today', async () => {
   await renderApp();
 
   await openTab('Food');

@@ -22,13 +22,18 @@ async function changeRiceWeight(text: string) {
   await pressButton('Done');
 }
 
-test('applies a new portion to the serving, not to the saved total', async () => {
-  const { log, entry } = await openEntry(buildFoodEntry({ kcal: 240 }));
+test('saves half the calories for half a portion', async () => {
+  const { log } = await openEntry(buildFoodEntry({ kcal: 240 }));
+
   await selectOption('½');
   await pressButton('Save');
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 120 }]);
 
-  await openRoute('FoodEntry', { entryId: entry.id });
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ kcal: 120, portionFactor: 0.5 }]);
+});
+
+test('applies a new portion to the serving, not to the saved total', async () => {
+  const { log } = await openEntry(buildFoodEntry({ kcal: 120, portionFactor: 0.5 }));
+
   await selectOption('1½');
   await pressButton('Save');
 
@@ -58,6 +63,13 @@ test('keeps unrounded values when it is saved unchanged', async () => {
   await pressButton('Save');
 
   expect(readAllRows(log, 'foodEntry')).toEqual([entry]);
+});
+
+test('closes when it is saved unchanged', async () => {
+  await openEntry(buildFoodEntry({ kcal: 105.02, portionFactor: 1 / 3 }));
+
+  await pressButton('Save');
+
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
@@ -120,7 +132,7 @@ test('removes a favourite', async () => {
   expect(readAllRows(log, 'savedFood')).toEqual([]);
 });
 
-test('says so when the entry no longer exists', async () => {
+test('shows a message when the entry no longer exists', async () => {
   await renderApp();
 
   await openRoute('FoodEntry', { entryId: buildFoodEntry().id });

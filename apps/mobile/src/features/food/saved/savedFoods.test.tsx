@@ -12,7 +12,7 @@ import {
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 
-const toast = {
+const toastItem = {
   name: 'Toast',
   portionLabel: '2 slices',
   weightG: 60,
@@ -21,16 +21,16 @@ const toast = {
   carbsG: 30,
   fatG: 2,
 };
-const drafts = [
+const savedFoodDrafts = [
   draftCreate('savedFood', buildSavedFood({ name: 'Banana bread' })),
   draftCreate(
     'savedFood',
-    buildSavedFood({ kind: 'meal', name: 'Usual', kcal: 160, items: [toast] }),
+    buildSavedFood({ kind: 'meal', name: 'Usual', kcal: 160, items: [toastItem] }),
   ),
 ];
 
 async function openCollection(name: string) {
-  const { log } = await renderApp({ drafts });
+  const { log } = await renderApp({ drafts: savedFoodDrafts });
   await pressButton('Add meal');
   await selectOption(name);
   return log;
@@ -116,5 +116,7 @@ test('logs a saved meal as one entry', async () => {
   await toggleCheckbox('Usual');
   await pressButton('Add to lunch');
 
-  expect(readAllRows(log, 'foodEntry')).toMatchObject([{ description: 'Usual', items: [toast] }]);
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
+    { description: 'Usual', items: [toastItem] },
+  ]);
 });

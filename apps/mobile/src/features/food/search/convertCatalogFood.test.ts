@@ -21,6 +21,6 @@ test('scales values per 100 g to the weight of one serving', () => {
   expect(proteinG).toBeCloseTo(5.4);
 });
 
-test('names the brand after the food', () => {
+test('appends the brand to the description', () => {
   expect(convertCatalogFood(muesli).description).toBe('Muesli (Hill Farm)');
 });

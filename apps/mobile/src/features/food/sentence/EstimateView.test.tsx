@@ -11,22 +11,19 @@ import {
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
 
-test('writes a sentence as one entry with items and the actor coach', async () => {
+test('logs a sentence as one entry with an item for each food', async () => {
   const { log } = await renderApp();
   await typeFoodText('100 g banana and 50 g apple');
 
   await pressButton('Add to lunch');
 
-  expect(readAllChanges(log).filter(({ entity }) => entity === 'foodEntry')).toMatchObject([
+  expect(readAllRows(log, 'foodEntry')).toMatchObject([
     {
-      actor: 'coach',
-      after: {
-        source: 'text',
-        items: [
-          { name: 'Banana', weightG: 100 },
-          { name: 'Apple', weightG: 50 },
-        ],
-      },
+      source: 'text',
+      items: [
+        { name: 'Banana', weightG: 100 },
+        { name: 'Apple', weightG: 50 },
+      ],
     },
   ]);
 });
@@ -127,8 +124,8 @@ test('records each actor when a plate holds a chosen food and a sentence', async
   await pressButton('Add to lunch');
 
   expect(readAllChanges(log).filter(({ entity }) => entity === 'foodEntry')).toMatchObject([
-    { actor: 'user' },
-    { actor: 'coach' },
+    { actor: 'user', after: { source: 'search' } },
+    { actor: 'coach', after: { source: 'text' } },
   ]);
 });
 

@@ -53,7 +53,7 @@ test('sends one request for several keystrokes', async () => {
   expect(countRequests()).toBe(1);
 });
 
-test('sends no request for a sentence that the phone understood', async () => {
+test('sends no request for a sentence without unmatched words', async () => {
   const { countRequests } = await renderWithParser({ body: { foods: [] } });
   await typeFoodText('two eggs and toast');
 

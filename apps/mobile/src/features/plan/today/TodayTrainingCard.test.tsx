@@ -37,7 +37,7 @@ test('shows a rest day when the workout of today is skipped', async () => {
   expect(screen.getByText('Rest day')).toBeOnTheScreen();
 });
 
-test('does not call it a rest day in a week without plans', async () => {
+test('shows Nothing planned, not a rest day, in a week without plans', async () => {
   await renderToday([{ date: '2026-06-01', status: 'done' }]);
 
   expect(screen.getByText('Nothing planned')).toBeOnTheScreen();

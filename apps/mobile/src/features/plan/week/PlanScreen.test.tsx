@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
 import type { PlannedWorkout } from '@workout-meal-log/domain/plans';
 import { buildPlannedWorkout, buildRoutine } from '@workout-meal-log/test/builders/plans';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
+import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import {
   openTab,
   pressButton,
@@ -12,10 +13,16 @@ import {
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
+import type { Log } from '../../../database/Log';
+
 // Today is Wednesday 2026-06-10.
 
 function draftPlan(overrides: Partial<PlannedWorkout>) {
   return draftCreate('plannedWorkout', buildPlannedWorkout(overrides));
+}
+
+function readOpenPlans(log: Log) {
+  return readAllRows(log, 'plannedWorkout').filter(({ status }) => status === 'planned');
 }
 
 async function renderPlanScreen(drafts: ChangeDraft[] = []) {
@@ -34,22 +41,16 @@ test.each<[PlannedWorkout['status'], string]>([
   ['planned', 'Missed'],
   ['skipped', 'Skipped'],
   ['discarded', 'Discarded'],
-])('labels a past workout with the status %s as %s', async (status, label) => {
+])('labels a past workout with the status %s as %s', async (status, expectedLabel) => {
   await renderPlanScreen([draftPlan({ date: '2026-06-08', status })]);
 
-  expect(screen.getByText(label)).toBeOnTheScreen();
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('marks a logged workout that set a record', async () => {
   await renderPlanScreen([
-    draftCreate(
-      'workout',
-      buildWorkout({ date: '2026-06-01', sets: [buildSet({ weightKg: 80 })] }),
-    ),
-    draftCreate(
-      'workout',
-      buildWorkout({ date: '2026-06-08', sets: [buildSet({ weightKg: 85 })] }),
-    ),
+    draftCreate('workout', buildLiftWorkout('2026-06-01', 80)),
+    draftCreate('workout', buildLiftWorkout('2026-06-08', 85)),
   ]);
 
   expect(screen.getByText('Record')).toBeOnTheScreen();
@@ -84,7 +85,7 @@ test('plans a routine on the selected day', async () => {
   ]);
 });
 
-test('repeats the week before only on the days that are still ahead', async () => {
+test('skips past days when it repeats the week before', async () => {
   const { log } = await renderPlanScreen([
     draftPlan({ date: '2026-06-01', status: 'done' }),
     draftPlan({ date: '2026-06-05', status: 'done' }),
@@ -92,11 +93,10 @@ test('repeats the week before only on the days that are still ahead', async () =
 
   await pressButton('Repeat the week before');
 
-  const openPlans = readAllRows(log, 'plannedWorkout').filter(({ status }) => status === 'planned');
-  expect(openPlans).toMatchObject([{ date: '2026-06-12' }]);
+  expect(readOpenPlans(log)).toMatchObject([{ date: '2026-06-12' }]);
 });
 
-test('repeats the week before around a workout that is already logged', async () => {
+test('skips a day with a logged workout when it repeats the week before', async () => {
   const { log } = await renderPlanScreen([
     draftPlan({ date: '2026-06-03', status: 'done' }),
     draftPlan({ date: '2026-06-05', status: 'done' }),
@@ -105,8 +105,7 @@ test('repeats the week before around a workout that is already logged', async ()
 
   await pressButton('Repeat the week before');
 
-  const openPlans = readAllRows(log, 'plannedWorkout').filter(({ status }) => status === 'planned');
-  expect(openPlans).toMatchObject([{ date: '2026-06-12' }]);
+  expect(readOpenPlans(log)).toMatchObject([{ date: '2026-06-12' }]);
 });
 
 test('does not offer to repeat the week before in a week with plans', async () => {

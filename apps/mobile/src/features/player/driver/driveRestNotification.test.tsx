@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { createFakeServices } from '@workout-meal-log/dev/createFakeServices';
 import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOutput';
 import { createFakeRestTimerNotifier } from '@workout-meal-log/dev/fakePlayer/fakeRestTimerNotifier';
+import { MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import { buildStartRequest, toTimeMs } from '@workout-meal-log/test/builders/player';
 import { openTestCatalog } from '@workout-meal-log/test/support/screens/testCatalog';
 import { createTestLog } from '@workout-meal-log/test/support/testLog';
@@ -15,42 +16,42 @@ import { startPlayerDriver } from './startPlayerDriver';
 
 /** A workout whose rest of 90 s has just begun, on a phone that shows no screen. */
 function startRest() {
-  const core = createTestServices();
-  const log = createTestLog({ device: core.device });
-  const notifier = createFakeRestTimerNotifier(core);
+  const coreServices = createTestServices();
+  const log = createTestLog({ device: coreServices.device });
+  const notifier = createFakeRestTimerNotifier(coreServices);
   const services = {
-    ...createFakeServices(core, 'en-GB', openTestCatalog),
+    ...createFakeServices(coreServices, 'en-GB', openTestCatalog),
     restTimerNotifier: notifier,
   };
   startWorkout(log, buildStartRequest());
   dispatchPlayerAction(log, { type: 'completeSet', setId: 1 });
 
   async function readCountdownAt(offsetSec: number) {
-    core.device.setState({ clockOffsetMs: offsetSec * 1000 });
-    await jest.advanceTimersByTimeAsync(1000);
-    return readPlayerOutput(core.keyValueStore).restCountdown;
+    coreServices.device.setState({ clockOffsetMs: offsetSec * MS_PER_SECOND });
+    await jest.advanceTimersByTimeAsync(MS_PER_SECOND);
+    return readPlayerOutput(coreServices.keyValueStore).restCountdown;
   }
 
   return {
     log,
     notifier,
-    device: core.device,
+    device: coreServices.device,
     readCountdownAt,
     startDriver: () => startPlayerDriver(log, services),
   };
 }
 
-test('hands the system one countdown, which ends with the rest', async () => {
+test('schedules one countdown, which ends with the rest', async () => {
   const { notifier, startDriver, readCountdownAt } = startRest();
-  const show = jest.spyOn(notifier, 'show');
+  const showCountdown = jest.spyOn(notifier, 'show');
 
   startDriver();
 
   expect(await readCountdownAt(20)).toMatchObject({ endsAtMs: toTimeMs(90) });
-  expect(show).toHaveBeenCalledTimes(1);
+  expect(showCountdown).toHaveBeenCalledTimes(1);
 });
 
-test('finds the rest over when the app starts after its end', async () => {
+test('ends a rest that expired before the app started', async () => {
   const { log, device, startDriver, readCountdownAt } = startRest();
   device.setState({ clockOffsetMs: 200_000 });
 
@@ -87,7 +88,7 @@ test('cancels the countdown when the account closes', async () => {
   expect(await readCountdownAt(10)).toBeNull();
 });
 
-test('leaves the alert in place when the rest runs out in the background', async () => {
+test('keeps the alert when the rest expires in the background', async () => {
   const { device, startDriver, readCountdownAt } = startRest();
   startDriver();
 

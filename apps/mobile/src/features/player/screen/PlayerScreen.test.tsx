@@ -19,7 +19,7 @@ test('keeps the screen awake', async () => {
   expect(readOutput().isScreenAwake).toBe(true);
 });
 
-test('lets the screen sleep after the player is closed', async () => {
+test('releases the wake lock after the player is closed', async () => {
   const { readOutput } = await renderPlayer();
 
   await pressButton('Close');
@@ -67,7 +67,7 @@ test('offers to discard at Finish when no set is completed', async () => {
   expect(screen.getByRole('heading', { name: 'Discard this workout?' })).toBeOnTheScreen();
 });
 
-test('names the sets that are left at Finish', async () => {
+test('counts the remaining sets at Finish', async () => {
   await renderPlayer();
   await pressButton('Complete set');
 
@@ -92,7 +92,7 @@ test('offers to log a set that is still being typed at Finish', async () => {
   ]);
 });
 
-test('says at Finish that the night after the last set is not counted', async () => {
+test('says at Finish that 10 idle hours after the last set are not counted', async () => {
   const { advanceClock } = await renderPlayer();
   await pressButton('Complete set');
   await advanceClock(36_000);
@@ -134,7 +134,7 @@ describe('Finish after a heavier set with fewer reps than the routine has', () =
   });
 });
 
-test('does not celebrate the first value of an exercise', async () => {
+test('does not title the summary as a record for the first value of an exercise', async () => {
   await renderPlayer();
   await pressButton('Complete set');
 
@@ -144,7 +144,7 @@ test('does not celebrate the first value of an exercise', async () => {
   expect(screen.getByRole('heading', { name: 'Workout saved' })).toBeOnTheScreen();
 });
 
-test('does not lead the summary with the longest strength workout', async () => {
+test('lists the longest strength workout without titling the summary as a record', async () => {
   const shortWorkout = buildWorkout({ date: '2026-06-08', durationSec: 600 });
   const { advanceClock } = await renderPlayer(
     { steps: [buildLiftStep(1)] },

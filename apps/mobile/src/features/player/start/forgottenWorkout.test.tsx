@@ -1,13 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
+import { MS_PER_DAY, MS_PER_SECOND } from '@workout-meal-log/domain/dates';
 import { buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildLiftStep } from '@workout-meal-log/test/builders/player';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
-
-const ONE_DAY_MS = 86_400_000;
 
 async function startRoutine() {
   await pressButton('Add workout');
@@ -15,27 +14,27 @@ async function startRoutine() {
 }
 
 /** Completes one set of a routine on 10 June, and returns to Today a day later. */
-async function forgetWorkout() {
+async function renderForgottenWorkout() {
   const routine = buildRoutine({ title: 'Push', steps: [buildLiftStep(3)] });
   const { log, device } = await renderApp({ drafts: [draftCreate('routine', routine)] });
   await startRoutine();
   await pressButton('Complete set');
   await pressButton('Close');
   await act(async () => {
-    device.setState({ clockOffsetMs: ONE_DAY_MS });
-    await jest.advanceTimersByTimeAsync(1000);
+    device.setState({ clockOffsetMs: MS_PER_DAY });
+    await jest.advanceTimersByTimeAsync(MS_PER_SECOND);
   });
   return log;
 }
 
 test('marks a forgotten workout on the resume bar', async () => {
-  await forgetWorkout();
+  await renderForgottenWorkout();
 
   expect(screen.getByText(/^Not finished · /)).toBeOnTheScreen();
 });
 
 test('logs a forgotten workout on its own date when its routine is started again', async () => {
-  const log = await forgetWorkout();
+  const log = await renderForgottenWorkout();
 
   await startRoutine();
   await pressButton('Save it and start');
@@ -44,7 +43,7 @@ test('logs a forgotten workout on its own date when its routine is started again
 });
 
 test('starts at the first set after a forgotten workout is saved', async () => {
-  await forgetWorkout();
+  await renderForgottenWorkout();
 
   await startRoutine();
   await pressButton('Save it and start');

@@ -1,35 +1,44 @@
-import { draftCreate } from '@workout-meal-log/domain/changes';
 import { createSets } from '@workout-meal-log/domain/plans';
-import { getCurrentEntry } from '@workout-meal-log/domain/player';
 import {
   buildFix,
   buildLiftStep,
   buildStartRequest,
   START_MS,
 } from '@workout-meal-log/test/builders/player';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import { createTestLog, disableWrites } from '@workout-meal-log/test/support/testLog';
+import { createWorkoutLog } from '@workout-meal-log/test/support/workoutLog';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { commitChanges } from '../../../database/commitChanges';
 import { readActiveRoute, readActiveWorkout } from './activeWorkoutQueries';
 import { dispatchPlayerAction, getPlayerStore } from './playerStore';
 import { startWorkout } from './startWorkout';
 
-test('stores the current set, its edited weight and the start time on every action', () => {
+test('stores the start time', () => {
   const log = createTestLog();
-  startWorkout(log, buildStartRequest({ steps: [buildLiftStep(5)] }));
 
-  for (const setId of [1, 2, 3]) dispatchPlayerAction(log, { type: 'completeSet', setId });
-  dispatchPlayerAction(log, { type: 'editSet', setId: 4, changes: { weightKg: 62.5 } });
+  startWorkout(log, buildStartRequest());
 
-  const storedState = readActiveWorkout(log.database);
-  expect(storedState?.startedAtMs).toBe(START_MS);
-  expect(storedState && getCurrentEntry(storedState)).toMatchObject({
-    setIndex: 3,
-    set: { weightKg: 62.5 },
-  });
+  expect(readActiveWorkout(log.database)?.startedAtMs).toBe(START_MS);
+});
+
+test('stores the next set as the current one after a set is completed', () => {
+  const log = createTestLog();
+  startWorkout(log, buildStartRequest());
+
+  dispatchPlayerAction(log, { type: 'completeSet', setId: 1 });
+
+  expect(readActiveWorkout(log.database)?.currentSetId).toBe(2);
+});
+
+test('stores an edited weight before its set is completed', () => {
+  const log = createTestLog();
+  startWorkout(log, buildStartRequest({ steps: [buildLiftStep(1)] }));
+
+  dispatchPlayerAction(log, { type: 'editSet', setId: 1, changes: { weightKg: 62.5 } });
+
+  expect(readActiveWorkout(log.database)?.steps[0]?.sets).toMatchObject([{ weightKg: 62.5 }]);
 });
 
 test('appends route points instead of storing the route in the state', () => {
@@ -45,7 +54,7 @@ test('appends route points instead of storing the route in the state', () => {
   expect(readActiveWorkout(log.database)?.recentRoute).toHaveLength(32);
 });
 
-test('keeps a completed set in memory when the disk refuses it', () => {
+test('keeps a completed set in memory when the write fails', () => {
   const log = createTestLog();
   startWorkout(log, buildStartRequest());
   disableWrites(log);
@@ -64,16 +73,11 @@ test('does not replace the workout in progress with another', () => {
   expect(readActiveWorkout(log.database)?.title).toBe('Upper body');
 });
 
-test('prefills an open weight from the last workout', () => {
-  const log = createTestLog();
-  commitChanges(log, [
-    draftCreate('workout', buildWorkout({ sets: [buildSet({ weightKg: 72.5 })] })),
-  ]);
+test('prefills a missing weight from the last workout', () => {
+  const log = createWorkoutLog(buildLiftWorkout('2026-06-08', 72.5));
+  const steps = [buildLiftStep(1, { sets: createSets(1, { reps: 8 }) })];
 
-  startWorkout(
-    log,
-    buildStartRequest({ steps: [buildLiftStep(1, { sets: createSets(1, { reps: 8 }) })] }),
-  );
+  startWorkout(log, buildStartRequest({ steps }));
 
   expect(readActiveWorkout(log.database)?.steps[0]?.sets).toMatchObject([{ weightKg: 72.5 }]);
 });

@@ -16,7 +16,7 @@ async function returnToLastSet() {
   return player;
 }
 
-test('corrects the last set after the player has moved on', async () => {
+test('corrects the last set after the player has advanced to the next exercise', async () => {
   await returnToLastSet();
 
   await fillField('Set 1 reps', '4');

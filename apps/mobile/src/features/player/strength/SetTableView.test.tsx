@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildLiftStep } from '@workout-meal-log/test/builders/player';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import {
   fillField,
   pressButton,
@@ -15,14 +15,13 @@ import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testL
 
 import type { Log } from '../../../database/Log';
 
-const HISTORY = {
-  drafts: [
-    draftCreate(
-      'workout',
-      buildWorkout({ date: '2026-06-08', sets: [buildSet({ weightKg: 77.5 })] }),
-    ),
-  ],
-};
+const previousWorkoutDraft = draftCreate('workout', buildLiftWorkout('2026-06-08', 77.5));
+
+async function logOnlySet(log: Log) {
+  await pressButton('Complete set');
+  await pressButton('Finish');
+  return readAllRows(log, 'workout')[0]?.sets[0];
+}
 
 test('logs a planned set in two taps from Today', async () => {
   await renderPlayer();
@@ -55,13 +54,13 @@ test('logs the first set of an empty workout in six actions', async () => {
 });
 
 test('shows the previous values beside a set', async () => {
-  await renderPlayer({}, HISTORY);
+  await renderPlayer({}, { drafts: [previousWorkoutDraft] });
 
   expect(screen.getByText('77.5 × 5')).toBeOnTheScreen();
 });
 
 test('opens the history of the exercise from its record', async () => {
-  await renderPlayer({}, HISTORY);
+  await renderPlayer({}, { drafts: [previousWorkoutDraft] });
 
   await pressButton(/show history/);
 
@@ -78,8 +77,8 @@ test('does not count a warm-up in the position of a working set', async () => {
   expect(screen.getByText(/Set 1 of 2/)).toBeOnTheScreen();
 });
 
-test('gives a set that beats the best its trophy at once', async () => {
-  await renderPlayer({}, HISTORY);
+test('marks a set as a new record when it is completed', async () => {
+  await renderPlayer({}, { drafts: [previousWorkoutDraft] });
 
   await pressButton('Complete set');
 
@@ -89,7 +88,7 @@ test('gives a set that beats the best its trophy at once', async () => {
 test('announces a record on the last set of an exercise, whose row is no longer shown', async () => {
   await renderPlayer(
     { steps: [buildLiftStep(1), buildLiftStep(1, { exerciseId: 'pull-up' })] },
-    HISTORY,
+    { drafts: [previousWorkoutDraft] },
   );
 
   await pressButton('Complete set');
@@ -115,12 +114,6 @@ test('asks for the reps of a set that has none', async () => {
 
   expect(screen.getByText('Enter the reps of set 1')).toBeOnTheScreen();
 });
-
-async function logOnlySet(log: Log) {
-  await pressButton('Complete set');
-  await pressButton('Finish');
-  return readAllRows(log, 'workout')[0]?.sets[0];
-}
 
 test('logs the kind of a set', async () => {
   const { log } = await renderPlayer({ steps: [buildLiftStep(1)] });
@@ -178,7 +171,7 @@ test('does not skip the rest on a double tap of Complete set', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('1:30');
 });
 
-test('says so when a set could not be saved', async () => {
+test('shows a message when a set could not be saved', async () => {
   const { log } = await renderPlayer();
   disableWrites(log);
 

@@ -54,7 +54,7 @@ test('shows the target of a ride as a speed', async () => {
   expect(screen.getByLabelText('Target speed: 30.0 km/h')).toBeOnTheScreen();
 });
 
-test('names an effort as Plan does', async () => {
+test('labels a moderate effort as steady', async () => {
   await renderPlayer({ type: 'run', steps: [buildRunStep(1, { effort: 'moderate' })] });
 
   expect(screen.getByText('Steady running')).toBeOnTheScreen();

@@ -44,13 +44,13 @@ test('plays no further sound after it is muted', async () => {
   expect(readOutput().sounds).toEqual(['tick']);
 });
 
-test('keeps the app running in the background during a hold', async () => {
+test('runs a background session during a hold', async () => {
   const { readOutput } = await startYoga();
 
   expect(readOutput().isBackgroundSessionActive).toBe(true);
 });
 
-test('lets the app be suspended during a pause', async () => {
+test('ends the background session during a pause', async () => {
   const { readOutput } = await startYoga();
 
   await pressButton('Pause');

@@ -12,10 +12,7 @@ function buildRun(date: string, durationSec: number, title = 'Riverside 5K') {
 }
 
 function draftNight(date: string, unstagedMin: number) {
-  return draftCreate(
-    'sleepNight',
-    buildSleepNight({ date, unstagedMin, deepMin: 0, lightMin: 0, remMin: 0 }),
-  );
+  return draftCreate('sleepNight', buildSleepNight({ date, unstagedMin }));
 }
 
 const firstRun = buildRun('2026-06-02', 1585);
@@ -63,12 +60,12 @@ test('shows a missing night as not logged', async () => {
 });
 
 test('lists an exercise that only one session had', async () => {
-  const benchDay = buildWorkout({ sets: [buildSet({ weightKg: 80, reps: 5 })] });
-  const dayWithoutSets = buildWorkout({ date: '2026-06-03' });
+  const benchWorkout = buildWorkout({ sets: [buildSet({ weightKg: 80, reps: 5 })] });
+  const workoutWithoutSets = buildWorkout({ date: '2026-06-03' });
 
-  await openComparison(benchDay, [
-    draftCreate('workout', benchDay),
-    draftCreate('workout', dayWithoutSets),
+  await openComparison(benchWorkout, [
+    draftCreate('workout', benchWorkout),
+    draftCreate('workout', workoutWithoutSets),
   ]);
 
   expect(screen.getByText('80 × 5')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ const drafts = [
   draftCreate('workout', run),
 ];
 
-test('invites a new user to log a workout', async () => {
+test('shows the empty state without workouts', async () => {
   await renderApp();
 
   await openTab('Progress');
@@ -34,7 +34,7 @@ test('counts the done sessions of this week against the planned ones', async () 
   expect(screen.getByText('2 of 3 sessions')).toBeOnTheScreen();
 });
 
-test('opens with the weekly distance for someone who mostly runs', async () => {
+test('opens with the weekly distance when most workouts are runs', async () => {
   const longRun = buildWorkout({ type: 'run', date: '2026-06-08', distanceM: 12_300 });
   await renderApp({ drafts: [...drafts, draftCreate('workout', longRun)] });
 

@@ -4,22 +4,24 @@ import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes'
 import type { Workout } from '@workout-meal-log/domain/workouts';
 import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import { buildRoute } from '@workout-meal-log/test/builders/routes';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import {
+  buildSet,
+  buildWorkout,
+  buildWorkoutSamples,
+} from '@workout-meal-log/test/builders/workouts';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { disableWrites, readAllRows } from '@workout-meal-log/test/support/testLog';
 
 const run = buildWorkout({ type: 'run', distanceM: 2000, durationSec: 610 });
-const samples = {
+const samples = buildWorkoutSamples({
   id: run.id,
   route: buildRoute([320, 290]),
-  source: 'app' as const,
-  sourceName: null,
   heartRates: [
     { offsetSec: 0, bpm: 140 },
     { offsetSec: 600, bpm: 170 },
   ],
-};
+});
 const samplesDraft = draftCreate('workoutSamples', samples);
 const earlierLiftDraft = draftCreate('workout', buildLiftWorkout('2026-06-01', 80));
 
@@ -40,7 +42,7 @@ test('marks the set that beat the record', async () => {
   expect(screen.getByLabelText('Set 1, 82.5 kg × 5 reps, record')).toBeOnTheScreen();
 });
 
-test('removes the trophy when the set is edited below the record', async () => {
+test('unmarks a set that is edited to below the record', async () => {
   await openWorkout(buildLiftWorkout('2026-06-08', 82.5), earlierLiftDraft);
 
   await pressButton('Workout options');
@@ -58,8 +60,8 @@ test('highlights the fastest split', async () => {
 });
 
 test('does not count a final sprint as the fastest split', async () => {
-  const finish = { offsetSec: 630, distanceM: 2100, latitude: 52.5, longitude: 13.4 };
-  const route = [...samples.route, finish];
+  const lastPoint = { offsetSec: 630, distanceM: 2100, latitude: 52.5, longitude: 13.4 };
+  const route = [...samples.route, lastPoint];
 
   await openWorkout(run, draftCreate('workoutSamples', { ...samples, route }));
 
@@ -109,16 +111,17 @@ test('restores the route of a deleted workout from the toast', async () => {
   expect(readAllRows(log, 'workoutSamples')).toEqual([samples]);
 });
 
-test('stays open with a message when the deletion fails', async () => {
+test('keeps the options open with a message when the deletion fails', async () => {
   const { log } = await openWorkout(run);
   disableWrites(log);
 
   await deleteWorkout();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  expect(screen.getByRole('button', { name: 'Delete workout' })).toBeOnTheScreen();
 });
 
-test('says so when the workout no longer exists', async () => {
+test('shows a message when the workout no longer exists', async () => {
   await renderApp();
 
   await openRoute('WorkoutDetail', { workoutId: run.id });

@@ -7,13 +7,13 @@ function buildSamples(offsetsSec: number[], bpm: number) {
   return offsetsSec.map((offsetSec) => ({ offsetSec, bpm }));
 }
 
-test('weighs a densely sampled half no more than a sparsely sampled one', () => {
+test('weights the average by time, not by sample count', () => {
   const samples = [...buildSamples(range(900), 120), ...buildSamples(range(900, 1801, 10), 160)];
 
   expect(summarizeHeartRate(samples).averageBpm).toBe(140);
 });
 
-test('reports a peak that the chart averages away', () => {
+test('takes the maximum from the samples, not from the averaged chart points', () => {
   const samples = [...buildSamples([0], 190), ...buildSamples(range(1, 900), 150)];
 
   expect(summarizeHeartRate(samples).maxBpm).toBe(190);

@@ -27,7 +27,7 @@ test('dates the first payment of the selected tier a week from today', async () 
   expect(screen.getByText('17 Jun')).toBeOnTheScreen();
 });
 
-test('does not promise the free week to a user who is not eligible', async () => {
+test('does not offer the free week to a user who is not eligible', async () => {
   await renderPaywall({ store: { fetchOffers: async () => OFFERS_WITHOUT_FREE_WEEK } });
 
   await screen.findByText('10,99 € a month');
@@ -84,7 +84,7 @@ test('asks for a new payment method in the grace period', async () => {
   expect(await screen.findByText('Your last payment failed.')).toBeOnTheScreen();
 });
 
-test('sells nothing to a subscriber of the other store', async () => {
+test('offers no upgrade to a subscriber of the other store', async () => {
   await renderPaywall({ entitlements: { tier: 'connect', subscription: { store: 'google' } } });
 
   await selectOption('Coach');

@@ -101,7 +101,7 @@ test('explains that a subscription belongs to another account', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/not valid for this account/);
 });
 
-test('upgrades at once', async () => {
+test('activates an upgrade immediately', async () => {
   await renderPaywall({
     entitlements: { tier: 'connect' },
     fetch: stubVerifiedReceipt({ tier: 'coach' }),

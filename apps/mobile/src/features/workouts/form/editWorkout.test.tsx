@@ -165,7 +165,6 @@ test('deletes a workout together with its samples', async () => {
   const workout = buildWorkout();
   const samples = buildWorkoutSamples({
     id: workout.id,
-    route: [],
     heartRates: [{ offsetSec: 0, bpm: 120 }],
   });
   const log = await renderWorkoutEditor(workout, [draftCreate('workoutSamples', samples)]);

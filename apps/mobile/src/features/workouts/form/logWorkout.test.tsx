@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
-import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
 import {
   fillField,
   pressButton,
@@ -122,7 +122,7 @@ test('prefills an added set from the set before it', async () => {
 });
 
 test('replaces the form with the summary when the workout sets a record', async () => {
-  const previousWorkout = buildWorkout({ date: '2026-06-03', sets: [buildSet({ weightKg: 80 })] });
+  const previousWorkout = buildLiftWorkout('2026-06-03', 80);
   await renderWorkoutForm({ drafts: [draftCreate('workout', previousWorkout)] });
   await addExercise('Bench press');
 
