@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   fillField,
   pressButton,
@@ -74,7 +75,7 @@ test('disables the deletion while offline', async () => {
   const { device } = await renderApp();
   await typeConfirmation();
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
 });

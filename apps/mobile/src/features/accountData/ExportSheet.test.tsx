@@ -6,6 +6,7 @@ import {
   createJsonResponse,
   createStubFetch,
 } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { asyncNoop, noop } from 'es-toolkit';
@@ -139,7 +140,7 @@ test('keeps the file when the share sheet fails', async () => {
 test('disables the download while offline', async () => {
   const { device } = await renderExportSheet();
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
 });

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildLinkedAssistant } from '@workout-meal-log/test/builders/assistants';
 import { renderAssistantSection } from '@workout-meal-log/test/support/screens/assistant';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 
 import { navigationRef } from '../../navigation/RootStack';
@@ -86,7 +87,7 @@ test.each(['Revoke Claude', 'Get code'])('disables %s while offline', async (nam
   const { device } = await renderAssistantSection({ assistants: [claude] });
   await screen.findByText('Link another assistant');
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildLinkedAssistant } from '@workout-meal-log/test/builders/assistants';
 import { buildEntitlements } from '@workout-meal-log/test/builders/entitlements';
 import { renderAssistantSection } from '@workout-meal-log/test/support/screens/assistant';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 
 const CODE_ENDPOINT = 'POST /api/assistants/connect-codes';
@@ -30,7 +31,7 @@ test('copies the code', async () => {
 test('counts down to the expiry', async () => {
   const { device } = await renderCode();
 
-  await act(async () => device.setState({ clockOffsetMs: 18_000 }));
+  await setDeviceState(device, { clockOffsetMs: 18_000 });
 
   expect(await screen.findByText('Expires in 9:42')).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ test('counts down to the expiry', async () => {
 test('offers a new code in place of an expired one', async () => {
   const { device } = await renderCode();
 
-  await act(async () => device.setState({ clockOffsetMs: 600_000 }));
+  await setDeviceState(device, { clockOffsetMs: 600_000 });
 
   expect(await screen.findByRole('button', { name: 'Get a new code' })).toBeOnTheScreen();
   expect(screen.queryByText('K7QD 4XHB')).toBeNull();
@@ -56,10 +57,10 @@ test('shows a new link without an action by the user', async () => {
 
 test('removes the code that was used while the app was in the background', async () => {
   const { device, responses } = await renderCode();
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
   responses['GET /api/assistants'] = { body: { assistants: [buildLinkedAssistant()] } };
 
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: true });
 
   expect(await screen.findByRole('button', { name: 'Get code' })).toBeOnTheScreen();
 });

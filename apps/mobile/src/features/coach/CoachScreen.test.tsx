@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ErrorCode, Tier } from '@workout-meal-log/domain/api';
 import { buildChatMessage } from '@workout-meal-log/test/builders/chat';
 import { renderCoach, sendMessage } from '@workout-meal-log/test/support/screens/coach';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   fillField,
   openTab,
@@ -106,7 +107,7 @@ test('does not send more than 4,000 characters', async () => {
 test('offers no Send button while offline', async () => {
   const { device } = await renderCoach();
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(screen.getByPlaceholderText('Needs connection')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();

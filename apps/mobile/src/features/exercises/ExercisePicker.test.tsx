@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
+import { selectExercise } from '@workout-meal-log/test/support/screens/exercisePicker';
 import {
   fillField,
   pressButton,
@@ -15,11 +16,6 @@ async function renderPicker(options?: Parameters<typeof renderApp>[0]) {
   await openRoute('LogWorkout');
   await pressButton(/Add sets/);
   return log;
-}
-
-async function selectExercise(name: string) {
-  await fillField('Search exercises', name);
-  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
 }
 
 test('adds exercises from several searches in the order of selection', async () => {

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { GarminStatus } from '@workout-meal-log/domain/garmin';
 import { buildLinkedStatus, UNLINKED_STATUS } from '@workout-meal-log/test/builders/garminStatus';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton, pressSwitch } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 
@@ -86,7 +87,7 @@ describe('linking', () => {
   test('is disabled while offline', async () => {
     const { device } = await openGarmin(UNLINKED_STATUS);
 
-    await act(async () => device.setState({ isOnline: false }));
+    await setDeviceState(device, { isOnline: false });
 
     expect(screen.getByRole('button', { name: 'Continue to Garmin' })).toBeDisabled();
   });

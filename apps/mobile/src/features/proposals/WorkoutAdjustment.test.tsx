@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Tier } from '@workout-meal-log/domain/api';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import type { ChatMessage } from '@workout-meal-log/domain/coach';
@@ -12,6 +12,7 @@ import {
 import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -36,7 +37,7 @@ async function openSummary({ message, tier = 'coach', isOnline = true }: Summary
     keyValueStore: createEntitlementsCache({ tier }),
     fetch: createStubFetch(message ? { 'POST /api/coach/adjustments': { body: { message } } } : {}),
   });
-  await act(async () => app.device.setState({ isOnline }));
+  await setDeviceState(app.device, { isOnline });
   await openRoute('WorkoutSummary', { workoutId: workout.id });
   return app;
 }
@@ -67,7 +68,7 @@ test('requests the adjustment on reconnect', async () => {
   const { device } = await openSummary({ message: adjustment, isOnline: false });
   await screen.findByText(/^Needs connection/);
 
-  await act(async () => device.setState({ isOnline: true }));
+  await setDeviceState(device, { isOnline: true });
 
   expect(await screen.findByText('You completed every set.')).toBeOnTheScreen();
 });

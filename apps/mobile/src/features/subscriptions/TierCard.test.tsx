@@ -1,7 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildEntitlements } from '@workout-meal-log/test/builders/entitlements';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { renderTierCard } from '@workout-meal-log/test/support/screens/paywall';
 
 import { readCachedEntitlements } from './entitlementsCache';
@@ -34,10 +35,10 @@ test('caches the tier that the server reports for this account only', async () =
 test('refreshes the tier when the app returns to the foreground', async () => {
   const fetch = jest.fn(createStubFetch({}));
   const { device } = await renderTierCard({ fetch });
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
   fetch.mockImplementation(fetchCoachTier);
 
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: true });
 
   expect(await screen.findByText('Coach plan')).toBeOnTheScreen();
 });

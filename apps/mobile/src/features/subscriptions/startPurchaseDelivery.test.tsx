@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   renderTierCard,
   stubRejectedReceipt,
@@ -43,10 +44,10 @@ test.each([
 test.each(['isOnline', 'isInForeground'])('delivers again when %s becomes true', async (field) => {
   const fetch = jest.fn(createStubFetch({}));
   const { device } = await renderTierCard({ store: createStoreWithUnfinishedPurchase(), fetch });
-  await act(async () => device.setState({ [field]: false }));
+  await setDeviceState(device, { [field]: false });
   fetch.mockImplementation(stubVerifiedReceipt({ tier: 'coach' }));
 
-  await act(async () => device.setState({ [field]: true }));
+  await setDeviceState(device, { [field]: true });
 
   expect(await screen.findByText('Coach plan')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { buildLiftStep } from '@workout-meal-log/test/builders/player';
-import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
+import { pressButton, pressSwitch } from '@workout-meal-log/test/support/screens/interactions';
 import { renderPlayer } from '@workout-meal-log/test/support/screens/player';
 import { openRoute } from '@workout-meal-log/test/support/screens/renderApp';
 import { setWatchLink, tapWatch } from '@workout-meal-log/test/support/screens/watch';
@@ -13,7 +14,7 @@ type RenderedPlayer = Awaited<ReturnType<typeof renderPlayer>>;
 async function renderCompletedWorkout() {
   const app = await renderPlayer({ steps: [buildLiftStep(1)] });
   await openRoute('Connections');
-  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Apple Health' }));
+  await pressSwitch('Apple Health');
   await pressButton('Back');
   await setWatchLink(app.services, 'inRange');
   await pressButton('Complete set');
@@ -23,8 +24,8 @@ async function renderCompletedWorkout() {
 
 /** Returning to the foreground reads the health store, which brings the watch's heart rate. */
 async function syncHealthStore({ device, log }: RenderedPlayer) {
-  await act(async () => device.setState({ isInForeground: false }));
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: false });
+  await setDeviceState(device, { isInForeground: true });
   await waitFor(() => expect(readAllRows(log, 'workoutSamples')).toHaveLength(1));
 }
 

@@ -1,8 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setPermission } from '@workout-meal-log/dev/fakeDevice';
 import { buildFoodCard } from '@workout-meal-log/test/builders/chat';
 import { renderCoach } from '@workout-meal-log/test/support/screens/coach';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { openTab, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
 
@@ -35,10 +36,10 @@ test('uploads a failed photo again on reconnect', async () => {
   const { device, server } = await renderCoach({ server: { isReachable: false } });
   await takePhoto();
   await screen.findByRole('alert', { name: 'Needs connection' });
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
   server.isReachable = true;
 
-  await act(async () => device.setState({ isOnline: true }));
+  await setDeviceState(device, { isOnline: true });
 
   expect(await screen.findByText('Here you go.')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ test('links to Settings when the camera is denied', async () => {
 test('needs a connection to take a photo', async () => {
   const { device } = await renderCoach();
   await openTab('Food');
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   await pressButton('Photograph your plate');
 

@@ -5,7 +5,8 @@ import { readPlayerOutput } from '@workout-meal-log/dev/fakePlayer/fakePlayerOut
 import { FakeSafeAreaProvider } from '@workout-meal-log/dev/fakeUi/FakeSafeAreaProvider';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildCustomExercise } from '@workout-meal-log/test/builders/exercises';
-import { pressButton } from '@workout-meal-log/test/support/screens/interactions';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
+import { pressButton, toggleCheckbox } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { Profiler, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -92,7 +93,7 @@ test('keeps a step of running highlighted for several strides', async () => {
 test('takes twice as long at half speed', async () => {
   await renderPlayingGuide();
 
-  await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Half speed' }));
+  await toggleCheckbox('Half speed');
   await advanceTime(3000);
 
   expect(getCurrentStepNumber()).toBe(2);
@@ -138,7 +139,7 @@ test('continues when it is scrolled back into view', async () => {
 test('stops while the app is in the background', async () => {
   const { device } = await renderPlayingGuide();
 
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
   await advanceTime(1500);
 
   expect(getCurrentStepNumber()).toBe(1);
@@ -146,10 +147,10 @@ test('stops while the app is in the background', async () => {
 
 test('continues from the same phase when the app returns to the foreground', async () => {
   const { device } = await renderPlayingGuide();
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
   await advanceTime(1500);
 
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: true });
   await advanceTime(1500);
 
   expect(getCurrentStepNumber()).toBe(2);

@@ -1,8 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_MINUTE } from '@workout-meal-log/domain/dates';
 import { buildFoodEntry, buildSavedFood } from '@workout-meal-log/test/builders/food';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
+import { doubleTapButton } from '@workout-meal-log/test/support/screens/doubleTapButton';
 import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import {
   fillField,
@@ -124,10 +126,8 @@ test('dates an entry by the local day, not the UTC day', async () => {
 
 test('uses the new date after the app resumes on the next morning', async () => {
   const { log, device } = await renderApp({ now: '2026-06-10T21:50:00.000Z' });
-  await act(async () => device.setState({ isInForeground: false }));
-  await act(async () =>
-    device.setState({ isInForeground: true, clockOffsetMs: 430 * MS_PER_MINUTE }),
-  );
+  await setDeviceState(device, { isInForeground: false });
+  await setDeviceState(device, { isInForeground: true, clockOffsetMs: 430 * MS_PER_MINUTE });
 
   await typeFoodText('450');
   await pressButton('Add to breakfast');
@@ -222,12 +222,8 @@ test('keeps the input and shows a message when the write fails', async () => {
 test('logs once on a double tap', async () => {
   const { log } = await renderApp();
   await typeFoodText('450');
-  const addButton = screen.getByRole('button', { name: 'Add to lunch' });
 
-  await act(async () => {
-    fireEvent.press(addButton);
-    fireEvent.press(addButton);
-  });
+  await doubleTapButton('Add to lunch');
 
   expect(readAllRows(log, 'foodEntry')).toHaveLength(1);
 });

@@ -1,9 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { setPermission } from '@workout-meal-log/dev/fakeDevice';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { createEntitlementsCache } from '@workout-meal-log/test/support/screens/cachedEntitlements';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   fillField,
   pressButton,
@@ -180,16 +181,16 @@ test('starts scanning on return from Settings with the camera allowed', async ()
   setPermission(device, 'camera', 'denied');
   await openScanner();
 
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
   setPermission(device, 'camera', 'granted');
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: true });
 
   expect(await screen.findByLabelText('Barcode digits')).toBeOnTheScreen();
 });
 
 test('says that scanning needs a connection while offline', async () => {
   const { device } = await renderPaidApp();
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   await openScanner();
 

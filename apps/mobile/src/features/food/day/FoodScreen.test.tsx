@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { MS_PER_DAY } from '@workout-meal-log/domain/dates';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   fillField,
   openTab,
@@ -91,8 +92,8 @@ test('returns to today when its tab is pressed', async () => {
 test('returns to today when the app resumes on the next day', async () => {
   const { device } = await openYesterday();
 
-  await act(async () => device.setState({ isInForeground: false }));
-  await act(async () => device.setState({ isInForeground: true, clockOffsetMs: MS_PER_DAY }));
+  await setDeviceState(device, { isInForeground: false });
+  await setDeviceState(device, { isInForeground: true, clockOffsetMs: MS_PER_DAY });
 
   expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
 });

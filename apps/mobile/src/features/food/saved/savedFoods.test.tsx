@@ -1,11 +1,12 @@
 import { expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildSavedFood } from '@workout-meal-log/test/builders/food';
 import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import {
   fillField,
   pressButton,
+  pressSwitch,
   selectOption,
   toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
@@ -59,7 +60,7 @@ test('saves a manual entry as a custom food on request', async () => {
 
   await pressButton('Manual');
   await fillField('Calories', '310');
-  await fireEventAsync.press(screen.getByRole('switch', { name: 'Save to my foods' }));
+  await pressSwitch('Save to my foods');
   await pressButton('Add to plate');
 
   expect(readAllRows(log, 'savedFood')).toMatchObject([{ kind: 'custom', name: 'Plum cake' }]);

@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { createStubFetch } from '@workout-meal-log/test/support/screens/createStubFetch';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { typeFoodText } from '@workout-meal-log/test/support/screens/food';
 import { fillField, pressButton } from '@workout-meal-log/test/support/screens/interactions';
 import { renderApp } from '@workout-meal-log/test/support/screens/renderApp';
@@ -82,7 +83,7 @@ test('keeps the unknown word visible past the daily limit', async () => {
 
 test('sends no request offline', async () => {
   const { device, countRequests } = await renderWithParser({ body: { foods: [eggs, cake] } });
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
   await typeFoodText(SENTENCE);
 
   await pauseTyping();

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { createRestStep, createSets, type PlannedWorkout } from '@workout-meal-log/domain/plans';
 import type { UnitSystem } from '@workout-meal-log/domain/units';
@@ -8,6 +8,7 @@ import {
   buildSetTarget,
   buildStep,
 } from '@workout-meal-log/test/builders/plans';
+import { selectExercise } from '@workout-meal-log/test/support/screens/exercisePicker';
 import {
   fillField,
   pressButton,
@@ -178,9 +179,8 @@ describe('step list', () => {
   test('makes the workout a run when its first exercise is running', async () => {
     const log = await renderEditor({ steps: [] });
     await pressButton('Add exercise');
-    await fillField('Search exercises', 'running');
 
-    await fireEventAsync.press(await screen.findByRole('checkbox', { name: /Running/ }));
+    await selectExercise('Running');
     await pressButton(/Add 1.exercise/);
 
     expect(await savePlan(log)).toMatchObject({ type: 'run', steps: [{ exerciseId: 'running' }] });

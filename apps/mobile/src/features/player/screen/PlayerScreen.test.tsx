@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildLiftStep } from '@workout-meal-log/test/builders/player';
@@ -7,6 +7,7 @@ import { buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import {
   fillField,
   pressButton,
+  pressSwitch,
   selectOption,
   toggleCheckbox,
 } from '@workout-meal-log/test/support/screens/interactions';
@@ -82,7 +83,7 @@ test('offers to log a set that is still being typed at Finish', async () => {
   await fillField('Set 2 weight', '82,');
 
   await pressButton('Finish');
-  await fireEventAsync.press(screen.getByRole('switch', { name: 'Count 1 edited set as done' }));
+  await pressSwitch('Count 1 edited set as done');
   await pressButton('Finish and save');
 
   expect(readAllRows(log, 'workout')[0]?.sets).toMatchObject([

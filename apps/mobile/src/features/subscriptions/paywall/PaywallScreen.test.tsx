@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 import { renderPaywall } from '@workout-meal-log/test/support/screens/paywall';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
@@ -52,7 +53,7 @@ test('selects the tier that the route names', async () => {
 test('disables purchases while offline', async () => {
   const { device } = await renderPaywall();
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(await screen.findByText(/Plans and prices need a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Subscribe to Coach' })).toBeDisabled();

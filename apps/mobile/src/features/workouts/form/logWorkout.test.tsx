@@ -1,8 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildLiftWorkout } from '@workout-meal-log/test/builders/records';
+import { doubleTapButton } from '@workout-meal-log/test/support/screens/doubleTapButton';
+import { selectExercise } from '@workout-meal-log/test/support/screens/exercisePicker';
 import {
   fillField,
   pressButton,
@@ -21,8 +23,7 @@ async function renderWorkoutForm(options?: Parameters<typeof renderApp>[0]) {
 
 async function addExercise(name: string) {
   await pressButton(/Add sets/);
-  await fillField('Search exercises', name);
-  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
+  await selectExercise(name);
   await pressButton('Add 1 exercise');
 }
 
@@ -86,12 +87,8 @@ test('completes one of two plans on a double tap', async () => {
   const log = await renderWorkoutForm({
     drafts: plans.map((plan) => draftCreate('plannedWorkout', plan)),
   });
-  const saveButton = screen.getByRole('button', { name: 'Save workout' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save workout');
 
   const completedPlans = readAllRows(log, 'plannedWorkout').filter(
     ({ status }) => status === 'done',
