@@ -10,12 +10,16 @@ const LINES = [
   '2026-02-10,Dip,7',
 ];
 
-test('counts the entries and finds their date range', () => {
-  expect(summarizeDrafts(previewLines(LINES).drafts)).toEqual({
-    countsByEntity: { workout: 2 },
-    setCount: 3,
-    dateRange: { firstDate: '2026-02-10', lastDate: '2026-02-12' },
-  });
+test('counts the entries and their sets', () => {
+  const summary = summarizeDrafts(previewLines(LINES).drafts);
+
+  expect(summary).toMatchObject({ countsByEntity: { workout: 2 }, setCount: 3 });
+});
+
+test('finds the date range of unsorted entries', () => {
+  const { dateRange } = summarizeDrafts(previewLines(LINES).drafts);
+
+  expect(dateRange).toEqual({ firstDate: '2026-02-10', lastDate: '2026-02-12' });
 });
 
 test('creates an unmatched exercise before the workout that uses it', () => {

@@ -59,17 +59,28 @@ describe('values', () => {
     expect(preview).toMatchObject({ drafts: [], unreadableRowCount: 1 });
   });
 
-  test('shortens a title without splitting a character, and removes NUL', () => {
-    const lines = ['Date,Title', `2026-02-10,\0${'a'.repeat(198)}💪`];
+  test('truncates a title without splitting a surrogate pair', () => {
+    const lines = ['Date,Title', `2026-02-10,${'a'.repeat(199)}💪`];
 
-    expect(importRows('workout', lines)).toMatchObject([{ title: 'a'.repeat(198) }]);
+    expect(importRows('workout', lines)).toMatchObject([{ title: 'a'.repeat(199) }]);
   });
 
-  test('lists the first 1,000 problems and counts them all', () => {
-    const preview = previewLines(['Date,Weight (kg)', 'soon,80\n'.repeat(1200)]);
+  test('removes NUL from a title', () => {
+    expect(importRows('workout', ['Date,Title', '2026-02-10,Le\0gs'])).toMatchObject([
+      { title: 'Legs' },
+    ]);
+  });
+});
 
-    expect(preview.problems).toHaveLength(1000);
-    expect(preview.unreadableRowCount).toBe(1200);
+describe('a file with 1,200 unreadable rows', () => {
+  const lines = ['Date,Weight (kg)', 'soon,80\n'.repeat(1200)];
+
+  test('lists only the first 1,000 problems', () => {
+    expect(previewLines(lines).problems).toHaveLength(1000);
+  });
+
+  test('counts every unreadable row', () => {
+    expect(previewLines(lines).unreadableRowCount).toBe(1200);
   });
 });
 
@@ -88,15 +99,15 @@ describe('ids', () => {
     expect(laterIds).toEqual([expect.any(String), earlierIds[0]]);
   });
 
-  test('do not depend on measurements, units, the date spelling or the time zone', () => {
-    const ids = listIds([header, '2026-02-20 18:00:41,Squat,80,5']);
+  test.each<[string, string, Partial<ImportOptions>]>([
+    ['measurements', '2026-02-20 18:00:41,Squat,85,6', {}],
+    ['the date format', '2/20/2026 6:00 PM,Squat,80,5', {}],
+    ['the unit', '2026-02-20 18:00:41,Squat,80,5', { answers: { weightUnit: 'lb' } }],
+    ['the time zone', '2026-02-20 18:00:41,Squat,80,5', { timeZone: 'Asia/Tokyo' }],
+  ])('do not depend on %s', (_, line, options) => {
+    const [expectedId] = listIds([header, '2026-02-20 18:00:41,Squat,80,5']);
 
-    const otherIds = listIds([header, '2/20/2026 6:00 PM,Squat,185,6'], {
-      answers: { weightUnit: 'lb' },
-      timeZone: 'Asia/Tokyo',
-    });
-
-    expect(otherIds).toEqual([ids[0]]);
+    expect(listIds([header, line], options)).toEqual([expectedId]);
   });
 
   test('differ for two equal rows', () => {

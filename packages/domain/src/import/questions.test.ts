@@ -3,12 +3,16 @@ import { expect, test } from 'vitest';
 
 import { answerQuestion } from './questions';
 
-const UNITLESS_SET = ['Date,Exercise,Weight,Reps,Distance', '2026-02-10,Squat,135,5,0'];
+const UNITLESS_SET = ['Date,Exercise,Weight,Reps', '2026-02-10,Squat,135,5'];
 
-test('asks for the weight unit, but not for the unit of a distance of 0', () => {
+test('asks for a weight unit that the file does not state', () => {
   expect(previewLines(UNITLESS_SET).questions).toMatchObject([
     { id: 'weightUnit', example: 'Weight: 135', answer: null },
   ]);
+});
+
+test('does not ask for the unit of a distance of 0', () => {
+  expect(previewLines(['Date,Exercise,Reps,Distance', '2026-02-10,Dip,5,0']).questions).toEqual([]);
 });
 
 test('stores 135 as 61.235 kg when the answer is pounds', () => {
@@ -46,9 +50,9 @@ test.each([
 test('reads a two-part duration as minutes when another row has hours', () => {
   const workouts = importRows(
     'workout',
-    ['Date,Duration', '2025-03-04,20:46', '2025-03-05,1:00:05'],
+    ['Date,Duration', '2025-03-04,20:30', '2025-03-05,1:10:00'],
     { answers: { clockFormat: 'h:mm' } },
   );
 
-  expect(workouts).toMatchObject([{ durationSec: 1246 }, { durationSec: 3605 }]);
+  expect(workouts).toMatchObject([{ durationSec: 1230 }, { durationSec: 4200 }]);
 });

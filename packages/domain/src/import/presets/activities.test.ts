@@ -10,7 +10,7 @@ describe('Garmin Connect', () => {
   test('reads a thousands comma beside a decimal point', () => {
     const lines = [
       GARMIN_HEADER,
-      'Running,2026-04-23 08:04:14,false,Long,"16.20","1,240",01:30:00.4',
+      'Running,2026-02-10 08:00:00,false,Long,"16.20","1,240",01:30:00.4',
     ];
 
     expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
@@ -21,7 +21,7 @@ describe('Garmin Connect', () => {
   test('reads a thousands point beside a decimal comma', () => {
     const lines = [
       GARMIN_HEADER,
-      'Laufen,2026-04-23 08:04:14,false,Lang,"16,20",1.240,"01:30:00,4"',
+      'Laufen,2026-02-10 08:00:00,false,Lang,"16,20",1.240,"01:30:00,4"',
     ];
 
     expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
@@ -75,23 +75,23 @@ describe('Garmin Connect', () => {
 
 describe('Strava', () => {
   const run =
-    '10000000001,"Aug 12, 2026, 5:35:41 AM",Morning Run,Run,"Hot\nand dry",3349,9.70,3349.0,3216.0,9701.9';
+    '10000000001,"Jun 10, 2026, 5:30:00 AM",Morning Run,Run,"Hot\nand dry",3100,8.50,3100.0,3000.0,8502.5';
 
   test('reads a time without an offset as UTC', () => {
     const workouts = importRows('workout', [STRAVA_HEADER, run], {
       timeZone: 'America/Los_Angeles',
     });
 
-    expect(workouts).toMatchObject([{ date: '2026-08-11', startedAt: '2026-08-12T05:35:41.000Z' }]);
+    expect(workouts).toMatchObject([{ date: '2026-06-09', startedAt: '2026-06-10T05:30:00.000Z' }]);
   });
 
   test.each([
     STRAVA_HEADER,
     `${STRAVA_HEADER}.1`,
     'Aktivitäts-ID,Aktivitätsdatum,Name der Aktivität,Aktivitätsart,Aktivitätsbeschreibung,Verstrichene Zeit,Distanz,Verstrichene Zeit,Bewegungszeit,Distanz',
-  ])('takes the moving time and the distance in metres under %s', (header) => {
+  ])('maps the columns of the header %s', (header) => {
     expect(importRows('workout', [header, run])).toMatchObject([
-      { sourceName: 'Strava', notes: 'Hot\nand dry', durationSec: 3216, distanceM: 9701.9 },
+      { sourceName: 'Strava', notes: 'Hot\nand dry', durationSec: 3000, distanceM: 8502.5 },
     ]);
   });
 

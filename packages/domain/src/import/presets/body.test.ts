@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 test('computes body fat from the fat mass of Withings', () => {
   const metrics = importRows('bodyMetric', [
     'Date,"Weight (kg)","Fat mass (kg)","Bone mass (kg)",Comments',
-    '"2025-01-17 06:49:47",80,20,3,',
-    '"2025-01-17 21:00:00",81,,,',
+    '"2026-02-10 07:00:00",80,20,3,',
+    '"2026-02-10 21:00:00",81,,,',
   ]);
 
   expect(metrics).toMatchObject([
@@ -17,9 +17,9 @@ test('computes body fat from the fat mass of Withings', () => {
 test('takes only weight, body fat and waist from FitNotes', () => {
   const metrics = importRows('bodyMetric', [
     'Date,Time,Measurement,Value,Unit',
-    '2022-01-18,22:10:43,Bodyweight,72.5,kgs',
-    '2022-01-19,22:10:43,Chest,90.0,cm',
-    '2022-01-20,22:10:43,Waist,30,in',
+    '2026-02-18,07:30:00,Bodyweight,72.5,kgs',
+    '2026-02-19,07:30:00,Chest,90.0,cm',
+    '2026-02-20,07:30:00,Waist,30,in',
   ]);
 
   expect(metrics).toMatchObject([
@@ -42,7 +42,7 @@ test('joins the Cronometer measurements of one minute into one entry', () => {
 test('leaves out a deleted Lose It weight', () => {
   const metrics = importRows('bodyMetric', [
     'Date,Weight,Last Updated,Deleted',
-    '05/02/2023,91.5,2023-05-02T23:21:13+0100,false',
+    '05/02/2023,91.5,2023-05-02T08:00:00+0100,false',
     '05/03/2023,90.5,2023-05-03T08:00:00+0100,true',
   ]);
 

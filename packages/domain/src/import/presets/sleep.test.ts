@@ -4,17 +4,19 @@ import { expect, test } from 'vitest';
 const FITBIT_HEADER =
   'Start Time,End Time,Minutes Asleep,Minutes Awake,Minutes REM Sleep,Minutes Light Sleep,Minutes Deep Sleep';
 const FITBIT_NIGHT = '2026-06-25 11:00PM,2026-06-26 7:00AM,420,60,90,240,90';
+const OURA_HEADER =
+  'date,Deep Sleep Score,Deep Sleep Duration,Total Sleep Duration,Bedtime Start,Bedtime End';
 const WITHINGS_HEADER = 'from,to,light (s),deep (s),rem (s),awake (s)';
 const WITHINGS_NIGHT = '2026-06-26T01:00:00-07:00,2026-06-26T09:00:00-07:00,14400,12000,0,2400';
 
 test('dates a night by its wake time', () => {
-  const lines = ['Sleep', FITBIT_HEADER, '28-11-2021 11:45 pm,29-11-2021 7:45 am,420,60,90,240,90'];
+  const lines = ['Sleep', FITBIT_HEADER, '19-02-2026 11:15 pm,20-02-2026 7:15 am,420,60,90,240,90'];
 
   expect(importRows('sleepNight', lines)).toMatchObject([
     {
-      date: '2021-11-29',
-      start: '2021-11-28T23:45:00.000Z',
-      end: '2021-11-29T07:45:00.000Z',
+      date: '2026-02-20',
+      start: '2026-02-19T23:15:00.000Z',
+      end: '2026-02-20T07:15:00.000Z',
       deepMin: 90,
       lightMin: 240,
       remMin: 90,
@@ -25,7 +27,7 @@ test('dates a night by its wake time', () => {
   ]);
 });
 
-test('invents no stages for a night without them', () => {
+test('stores a night without stages as unstaged', () => {
   const lines = [FITBIT_HEADER, '2026-06-25 11:00PM,2026-06-26 7:00AM,420,60,N/A,N/A,N/A'];
 
   expect(importRows('sleepNight', lines)).toMatchObject([{ unstagedMin: 420, deepMin: 0 }]);
@@ -73,23 +75,26 @@ test('gives the same night from two apps one id', () => {
 test('ends a Whoop night at its wake onset, in the zone of its cycle', () => {
   const nights = importRows('sleepNight', [
     'Cycle end time,Cycle timezone,Sleep onset,Wake onset,Asleep duration (min),Deep (SWS) duration (min),Nap',
-    '2026-07-22 02:25:47,UTC-07:00,2026-07-21 02:20:00,2026-07-21 10:26:00,402,72,false',
+    '2026-04-15 00:30:00,UTC-07:00,2026-04-14 00:10:00,2026-04-14 08:00:00,420,80,false',
   ]);
 
   expect(nights).toMatchObject([
-    { sourceName: 'Whoop', date: '2026-07-21', end: '2026-07-21T17:26:00.000Z', deepMin: 72 },
+    { sourceName: 'Whoop', date: '2026-04-14', end: '2026-04-14T15:00:00.000Z', deepMin: 80 },
   ]);
 });
 
-test('reads Oura durations in seconds and leaves out a day without sleep', () => {
-  const preview = previewLines([
-    'date,Deep Sleep Score,Deep Sleep Duration,Total Sleep Duration,Bedtime Start,Bedtime End',
-    '2026-05-27,73,4200,28800,2026-05-27T00:42:29.000-07:00,2026-05-27T10:37:02.000-07:00',
-    '2026-05-28,None,None,None,None,None',
+test('reads Oura durations in seconds', () => {
+  const nights = importRows('sleepNight', [
+    OURA_HEADER,
+    '2026-02-10,80,4200,28800,2026-02-09T23:00:00.000+01:00,2026-02-10T07:30:00.000+01:00',
   ]);
 
-  expect(preview).toMatchObject({
-    drafts: [{ after: { sourceName: 'Oura', deepMin: 70, unstagedMin: 410 } }],
+  expect(nights).toMatchObject([{ sourceName: 'Oura', deepMin: 70, unstagedMin: 410 }]);
+});
+
+test('leaves out an Oura day without sleep', () => {
+  expect(previewLines([OURA_HEADER, '2026-02-10,None,None,None,None,None'])).toMatchObject({
+    drafts: [],
     ignoredRows: [{ reason: 'Days with no sleep recorded', rowCount: 1 }],
   });
 });
