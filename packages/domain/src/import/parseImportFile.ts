@@ -30,6 +30,8 @@ export interface ImportFile extends ImportFormat {
   rows: CsvRow[];
   /** Of a file with several tables, only one is imported. */
   otherTableRowCount: number;
+  /** The unit that a line above the header states, as Libra's `#Units: kg` does. */
+  titleUnitName: string | null;
 }
 
 function describeColumns(headerCells: string[], rows: CsvRow[]): ImportColumn[] {
@@ -55,7 +57,7 @@ function recognizeFormat(columns: ImportColumn[]): ImportFormat {
 export function* parseImportFile(text: string): ImportTask<ImportFile> {
   assertCsvText(text);
   const allRows = yield* parseRows(text, detectDialect(text));
-  const { headerCells, rows, otherTableRowCount } = findTable(allRows);
+  const { headerCells, rows, otherTableRowCount, titleUnitName } = findTable(allRows);
   if (headerCells.length < 2) {
     throw new ImportFileError('This is not a CSV file: it has no columns.');
   }
@@ -66,5 +68,5 @@ export function* parseImportFile(text: string): ImportTask<ImportFile> {
   }
 
   const columns = describeColumns(headerCells, rows);
-  return { ...recognizeFormat(columns), columns, rows, otherTableRowCount };
+  return { ...recognizeFormat(columns), columns, rows, otherTableRowCount, titleUnitName };
 }

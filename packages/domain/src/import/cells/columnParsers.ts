@@ -14,6 +14,7 @@ import { inferDateOrder } from './dates';
 import { parseDateTime, type WrittenDateTime } from './dateTimes';
 import { type Dimension, findHeaderFactor } from './dimensions';
 import {
+  inferActivityClockFormat,
   inferClockFormat,
   inferDecimalSeparator,
   parseClockTerms,
@@ -50,6 +51,7 @@ export interface MappedTable {
   rows: CsvRow[];
   mapping: ColumnMapping;
   preset: Preset | null;
+  titleUnitName: string | null;
   questionnaire: Questionnaire;
 }
 
@@ -83,21 +85,32 @@ function createDecimalSeparatorFinder(
   const findWholeNumber = once(() =>
     inferFromFields(table, WHOLE_NUMBER_FIELDS, (cell) => (/^\d{1,3}$/.test(cell) ? cell : null)),
   );
+  const isMixedDistance = field === 'distance' && table.preset?.hasMixedDistanceUnits === true;
+  const hasWholeNumbers = WHOLE_NUMBER_FIELDS.includes(field) || isMixedDistance;
 
   return (cell) => {
     const columnSeparator = findColumnSeparator();
     if (columnSeparator !== null) return columnSeparator;
     // Among whole numbers, the separator in `cell` groups thousands, so the other one is decimal.
-    if (WHOLE_NUMBER_FIELDS.includes(field) && findWholeNumber() !== null) {
+    if (hasWholeNumbers && findWholeNumber() !== null) {
       return cell.includes(',') ? 'point' : 'comma';
     }
     return findFileSeparator() ?? table.preset?.decimalSeparator;
   };
 }
 
+function inferColumnClockFormat(
+  table: MappedTable,
+  field: ImportField,
+): Answer<'clockFormat'> | null {
+  const format = CLOCK_FORMATS[field] ?? inferFromFields(table, [field], inferClockFormat);
+  if (format !== null || !table.preset) return format;
+  return inferFromFields(table, [field], inferActivityClockFormat);
+}
+
 /** An ambiguous cell is settled by the other cells, then by the preset, and last by the user. */
 function createColumnParser(table: MappedTable, field: ImportField): ColumnParser {
-  const { columns, mapping, preset, questionnaire } = table;
+  const { columns, mapping, preset, titleUnitName, questionnaire } = table;
   const index = mapping.fields.indexOf(field);
   const header = columns[index]?.header ?? '';
 
@@ -108,13 +121,11 @@ function createColumnParser(table: MappedTable, field: ImportField): ColumnParse
     () => inferFromFields(table, DATE_FIELDS, inferDateOrder) ?? preset?.dateOrder,
   );
   const findDecimalSeparator = createDecimalSeparatorFinder(table, field);
-  const findClockFormat = once(
-    () => CLOCK_FORMATS[field] ?? inferFromFields(table, [field], inferClockFormat),
-  );
+  const findClockFormat = once(() => inferColumnClockFormat(table, field));
   const findStatedFactor = memoize(
     (dimension: Dimension) =>
       findHeaderFactor(header, dimension) ??
-      dimension.factorsByUnitName.get(preset?.units?.[field] ?? ''),
+      dimension.factorsByUnitName.get(titleUnitName ?? preset?.units?.[field] ?? ''),
   );
 
   function getDefaultFactor(dimension: Dimension, cell: string): number {

@@ -64,6 +64,11 @@ export function inferClockFormat(text: string): Answer<'clockFormat'> | null {
   return /^(\d+:\d+|2[4-9]|[3-9]\d):\d/.test(text) ? 'm:ss' : null;
 }
 
+/** An activity that an app recorded as `0:45` took 45 minutes. */
+export function inferActivityClockFormat(text: string): Answer<'clockFormat'> | null {
+  return /^0:[1-5]\d$/.test(text) ? 'h:mm' : null;
+}
+
 /** Parses `1:05:30.5`. `getFormat` is called only for two whole numbers, such as `1:30`. */
 export function parseClockTerms(
   text: string,

@@ -20,11 +20,13 @@ function readSetKind(row: RowReader): SetKind {
 }
 
 function readWeightKg(row: RowReader): number | null {
-  const weightKg = row.readQuantity('weight', QUANTITY_RULES.signedLoad);
+  const field =
+    row.hasColumn('repeatedWeight') && row.getCell('weight') === '' ? 'repeatedWeight' : 'weight';
+  const weightKg = row.readQuantity(field, QUANTITY_RULES.signedLoad);
   if (weightKg === null || weightKg > 0) return weightKg;
   return isAssistedExerciseName(row.readLabel('exercise'))
     ? -weightKg
-    : row.rejectCell('weight', 'is below zero');
+    : row.rejectCell(field, 'is below zero');
 }
 
 function roundToCount(value: number | null): number | null {

@@ -8,7 +8,7 @@ function joinCells(cells: string[], startIndex: number, commaCount: number): str
 }
 
 /**
- * Rejoins an exercise name and a final note that unquoted commas split. Each comma in the name
+ * Rejoins an exercise name and a note that unquoted commas split. Each comma in the name
  * moved one text cell into or past the weight column, which shows the split even after a
  * spreadsheet has padded every row to the same length.
  */
@@ -23,6 +23,8 @@ export function rejoinUnquotedCells(cells: string[], { fields }: ColumnMapping):
     .findIndex((cell) => /\d/.test(cell) || isMissingValue(cell.trim()));
   const isNameSplit = commaCount > 0 && commaCount <= surplusCount;
   const namedCells = isNameSplit ? joinCells(cells, nameIndex, commaCount) : cells;
-  const isNoteSplit = fields.at(-1) === 'setNotes' && namedCells.length > fields.length;
-  return isNoteSplit ? joinCells(namedCells, fields.length - 1, surplusCount) : namedCells;
+  const noteIndex = fields.indexOf('setNotes');
+  const noteCommaCount = namedCells.length - fields.length;
+  const isNoteSplit = noteIndex !== -1 && noteCommaCount > 0;
+  return isNoteSplit ? joinCells(namedCells, noteIndex, noteCommaCount) : namedCells;
 }

@@ -5,12 +5,18 @@ import { INSPECTED_ROW_COUNT, scoreHeader } from './header';
 import type { CsvRow } from './parseRows';
 
 const MAX_SECTION_COUNT = 100;
+const UNIT_TITLE = /^#Units: ?(kg|lb)/m;
 
 interface Table {
   /** The cells are empty when the file has no header. */
   headerCells: string[];
   rows: CsvRow[];
   otherTableRowCount: number;
+  titleUnitName: string | null;
+}
+
+function findUnitName(titleRows: CsvRow[]): string | null {
+  return UNIT_TITLE.exec(titleRows.map(({ cells }) => cells[0]).join('\n'))?.[1] ?? null;
 }
 
 /** Fitbit puts several tables in one file, each under a title that is a single cell. */
@@ -34,7 +40,7 @@ export function findTable(allRows: CsvRow[]): Table {
   const header = maxBy(candidates, ({ score }) => score);
   if (!header || header.score === 0) {
     const headerCells = allRows[0]?.cells.map(() => '') ?? [];
-    return { headerCells, rows: allRows, otherTableRowCount: 0 };
+    return { headerCells, rows: allRows, otherTableRowCount: 0, titleUnitName: null };
   }
 
   const nextHeaderIndex = sectionHeaderIndexes.find((index) => index > header.index);
@@ -45,5 +51,6 @@ export function findTable(allRows: CsvRow[]): Table {
     headerCells: header.cells,
     rows: allRows.slice(header.index + 1, endIndex),
     otherTableRowCount: earlierRowCount + allRows.length - endIndex,
+    titleUnitName: findUnitName(allRows.slice(0, header.index)),
   };
 }

@@ -30,6 +30,7 @@ export const IMPORT_FIELD_LABELS = {
   setKind: 'Set type',
   isWarmUp: 'Warm-up',
   weight: 'Weight',
+  repeatedWeight: 'Second weight',
   weightUnit: 'Weight unit',
   reps: 'Reps',
   setDuration: 'Set time',
@@ -80,6 +81,7 @@ export const FIELDS_BY_KIND: Record<ImportKind, readonly ImportField[]> = {
     'endTime',
     'duration',
     'workoutNotes',
+    'repeatedWeight',
   ],
   workouts: [
     'date',

@@ -1,4 +1,4 @@
-import { importRows } from '@workout-meal-log/test/support/importPreview';
+import { importRows, previewLines } from '@workout-meal-log/test/support/importPreview';
 import { describe, expect, test } from 'vitest';
 
 const GARMIN_HEADER = 'Activity Type,Date,Favorite,Title,Distance,Calories,Time';
@@ -39,6 +39,36 @@ describe('Garmin Connect', () => {
     expect(importRows('workout', lines, IN_KILOMETRES)).toMatchObject([
       { distanceM: 1650 },
       { distanceM: 100_000 },
+    ]);
+  });
+
+  test.each(['"1,300"', '1.300'])('reads %s as metres in a file with only swims', (distance) => {
+    const lines = [GARMIN_HEADER, `Pool Swim,2026-02-10 08:00:00,false,A,${distance},400,00:40:00`];
+
+    expect(previewLines(lines)).toMatchObject({
+      questions: [],
+      drafts: [{ after: { distanceM: 1300 } }],
+    });
+  });
+
+  test('reads durations without seconds as hours and minutes', () => {
+    const workouts = importRows('workout', [
+      GARMIN_HEADER,
+      'Yoga,2026-02-10 08:00:00,false,A,0.00,200,1:10',
+      'Yoga,2026-02-11 08:00:00,false,B,0.00,100,0:25',
+    ]);
+
+    expect(workouts).toMatchObject([{ durationSec: 4200 }, { durationSec: 1500 }]);
+  });
+
+  test('recognizes the older export that has a Start column', () => {
+    const workouts = importRows('workout', [
+      'Activity Name,Activity Type,Course,Start,Time,Distance,Calories',
+      'Laps,Lap Swimming,--,"Tue, May 7, 2013 7:00 AM",30:00,900,250',
+    ]);
+
+    expect(workouts).toMatchObject([
+      { sourceName: 'Garmin Connect', title: 'Laps', distanceM: 900 },
     ]);
   });
 
@@ -89,10 +119,20 @@ describe('Strava', () => {
     STRAVA_HEADER,
     `${STRAVA_HEADER}.1`,
     'Aktivitäts-ID,Aktivitätsdatum,Name der Aktivität,Aktivitätsart,Aktivitätsbeschreibung,Verstrichene Zeit,Distanz,Verstrichene Zeit,Bewegungszeit,Distanz',
+    'ID da atividade,Data da atividade,Nome da atividade,Tipo de atividade,Descrição,Tempo decorrido,Distância,Tempo decorrido,Tempo de movimentação,Distância',
   ])('maps the columns of the header %s', (header) => {
     expect(importRows('workout', [header, run])).toMatchObject([
       { sourceName: 'Strava', notes: 'Hot\nand dry', durationSec: 3000, distanceM: 8502.5 },
     ]);
+  });
+
+  test('reads even a short distance of the 2018 export in metres', () => {
+    const workouts = importRows('workout', [
+      'id,date,name,type,description,elapsed_time,distance,commute,gear,filename',
+      '1000000001,2018-05-08 17:00:00,A,Run,,1800,35.0,false,,',
+    ]);
+
+    expect(workouts).toMatchObject([{ sourceName: 'Strava', distanceM: 35 }]);
   });
 
   test('reads a single distance in kilometres for a run and in metres for a row', () => {
@@ -119,5 +159,16 @@ test('reads a Whoop workout in the zone of its cycle', () => {
       startedAt: '2026-07-07T01:00:00.000Z',
       durationSec: 2700,
     },
+  ]);
+});
+
+test('recognizes translated Whoop workouts by the values in their columns', () => {
+  const workouts = importRows('workout', [
+    'Zyklusbeginn,Zyklusende,Zeitzone,Beginn,Ende,Dauer (Min.),Aktivität,Belastung,Verbrannte Energie (cal)',
+    '2026-02-09 23:00:00,,UTC+01:00,2026-02-10 17:00:00,2026-02-10 17:40:00,40,Radfahren,9.5,320.0',
+  ]);
+
+  expect(workouts).toMatchObject([
+    { sourceName: 'Whoop', type: 'ride', durationSec: 2400, kcal: 320 },
   ]);
 });

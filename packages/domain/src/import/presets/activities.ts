@@ -12,14 +12,14 @@ const GARMIN: Preset = {
   headers: {
     activityType:
       "Activity Type|Aktivitetstyp|Aktivitätstyp|Type d'activité|Tipo de actividad|Tipo di attività",
-    date: DATE_HEADERS,
-    title: 'Title|Namn|Titel|Titre|Título|Titolo',
+    date: `${DATE_HEADERS}|Start`,
+    title: 'Title|Namn|Titel|Titre|Título|Titolo|Activity Name',
     distance: DISTANCE_HEADERS,
     energy: ENERGY_HEADERS,
     duration: 'Time|Total Time|Tid|Zeit|Durée|Temps|Tiempo|Tempo',
   },
   requiredFields: ['activityType', 'date', 'duration'],
-  markerHeaders: 'Favorite|Favourite|Favorit|Favori|Favorito|Preferito',
+  markerHeaders: 'Favorite|Favourite|Favorit|Favori|Favorito|Preferito|Course',
   layout: [
     ['activityType', VALUE_PATTERNS.text],
     ['date', VALUE_PATTERNS.date],
@@ -42,7 +42,7 @@ const STRAVA: Preset = {
     workoutNotes: 'Activity Description',
     duration: 'Elapsed Time',
     movingDuration:
-      'Moving Time|Bewegungszeit|Durée de déplacement|Tiempo en movimiento|Tempo in movimento|Beweegtijd',
+      'Moving Time|Bewegungszeit|Durée de déplacement|Temps de déplacement|Tempo de movimentação|Tempo em movimento|Tiempo en movimiento|Tempo in movimento|Beweegtijd',
     distance: DISTANCE_HEADERS,
     repeatedDistance: DISTANCE_HEADERS,
     energy: ENERGY_HEADERS,
@@ -62,6 +62,24 @@ const STRAVA: Preset = {
   hasMixedDistanceUnits: true,
 };
 
+const STRAVA_2018: Preset = {
+  name: 'Strava',
+  kind: 'workouts',
+  headers: {
+    date: 'date',
+    title: 'name',
+    activityType: 'type',
+    workoutNotes: 'description',
+    duration: 'elapsed_time',
+    distance: 'distance',
+  },
+  requiredFields: ['date', 'title', 'activityType', 'workoutNotes', 'duration'],
+  markerHeaders: 'commute',
+  units: { duration: 's', distance: 'm' },
+  decimalSeparator: 'point',
+  isUtc: true,
+};
+
 const WHOOP: Preset = {
   name: 'Whoop',
   kind: 'workouts',
@@ -74,7 +92,19 @@ const WHOOP: Preset = {
     distance: 'Distance',
   },
   requiredFields: ['date', 'utcOffset', 'activityType'],
+  layout: [
+    [null, VALUE_PATTERNS.date],
+    [null, VALUE_PATTERNS.any],
+    ['utcOffset', /^UTC/],
+    ['date', VALUE_PATTERNS.date],
+    ['endTime', VALUE_PATTERNS.date],
+    [null, VALUE_PATTERNS.number],
+    ['activityType', VALUE_PATTERNS.text],
+    [null, VALUE_PATTERNS.number],
+    ['energy', VALUE_PATTERNS.number],
+  ],
   decimalSeparator: 'point',
 };
 
-export const ACTIVITY_PRESETS = [GARMIN, STRAVA, WHOOP];
+// The first preset wins a tie, and the layout of STRAVA also fits STRAVA_2018.
+export const ACTIVITY_PRESETS = [GARMIN, STRAVA_2018, STRAVA, WHOOP];

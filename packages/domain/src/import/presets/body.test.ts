@@ -49,6 +49,17 @@ test('leaves out a deleted Lose It weight', () => {
   expect(metrics).toMatchObject([{ date: '2023-05-02' }]);
 });
 
+test('takes the unit of Libra from the line above its header', () => {
+  const metrics = importRows('bodyMetric', [
+    '#Version: 6',
+    '#Units: lbs',
+    '#date;weight;weight trend;body fat',
+    '2026-02-10T07:00:00.000Z;100.0;101.0;',
+  ]);
+
+  expect(metrics).toMatchObject([{ weightKg: 45.359237 }]);
+});
+
 test('reads a body fat of 0 from Fitbit as not measured', () => {
   const preview = previewLines(['Body', 'Date,Weight,BMI,Fat', '2021-11-01,80,24.1,0']);
 

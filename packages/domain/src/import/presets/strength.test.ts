@@ -9,6 +9,8 @@ const HEVY_HEADER =
   'title,start_time,end_time,description,exercise_title,superset_id,exercise_notes,set_index,set_type,weight_kg,reps,distance_km,duration_seconds,rpe';
 const FITNOTES_HEADER =
   'Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time';
+const FITNOTES_IOS_HEADER =
+  'Date,Exercise,Category,Weight (kg),Weight (lbs),Reps,Distance,Distance Unit,Time,Notes,Kind';
 
 describe('Strong', () => {
   test('groups rows into workouts by start and name', () => {
@@ -113,6 +115,15 @@ describe('Strong', () => {
     ]);
   });
 
+  test('reads the Chinese header, which has no duration', () => {
+    const workouts = importRows('workout', [
+      '日期,锻炼名称,运动名称,设置顺序,重量,次,距离,秒,备注,锻炼备注',
+      '2025-03-01 17:00:00,A,Dip,1,0,9,0,0,,',
+    ]);
+
+    expect(workouts).toMatchObject([{ sourceName: 'Strong', sets: [{ reps: 9 }] }]);
+  });
+
   test('converts each row of an Android export with its own units', () => {
     const workouts = importRows('workout', [
       'Date;Workout Name;Exercise Name;Set Order;Weight;Weight Unit;Reps;Distance;Distance Unit;Seconds;Workout Duration',
@@ -196,6 +207,24 @@ describe('FitNotes', () => {
       });
     },
   );
+
+  test('reads the pounds column of a row without kilograms', () => {
+    const lines = [FITNOTES_IOS_HEADER, '2026-02-10,Squat,Legs,,100,5,,,,,wr'];
+
+    expect(importSets(lines)).toMatchObject([{ weightKg: 45.359237 }]);
+  });
+
+  test('rejoins a note that is not in the last column', () => {
+    const lines = [FITNOTES_IOS_HEADER, '2026-02-10,Dip,Chest,,,9,,,,Rings, low,r'];
+
+    expect(importSets(lines)).toMatchObject([{ reps: 9, notes: 'Rings, low' }]);
+  });
+
+  test('is not assumed for a spreadsheet with a category and a number of sets', () => {
+    const lines = ['Date,Exercise,Category,Sets,Reps,Weight', '2026-02-10,Squat,Legs,3,5,90'];
+
+    expect(importSets(lines)).toHaveLength(3);
+  });
 
   test('rejoins a comment with an unquoted comma', () => {
     const lines = [`${FITNOTES_HEADER},Comment`, '2025-09-02,Dip,Chest,0.0,kgs,10,,,,Slow, deep'];
