@@ -41,6 +41,11 @@ export class RowReader {
     return parser ? (this.cells[parser.index]?.trim() ?? '') : '';
   }
 
+  /** Returns `fallbackField` when the file has its column and the cell of `field` is empty. */
+  selectField(field: ImportField, fallbackField: ImportField): ImportField {
+    return this.hasColumn(fallbackField) && this.getCell(field) === '' ? fallbackField : field;
+  }
+
   hasSameCells(other: RowReader, fields: readonly ImportField[]): boolean {
     return fields.every((field) => this.getCell(field) === other.getCell(field));
   }

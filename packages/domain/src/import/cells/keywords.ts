@@ -18,7 +18,10 @@ const WORKOUT_TYPE_KEYWORDS: KeywordTable<WorkoutType> = [
   ['ride', /pedal|fiets|wielren|cyk(el|ling)|syk(kel|ling)|pyorail|rowerze|kolarstwo|вело/],
   ['ride', /ライト|サイク|骑行|騎行|自行車/],
   ['yoga', /yoga|ioga|\bjoo?ga|иога|ヨカ|瑜伽/],
-  ['strength', /strength|weight|lifting|\bgym\b|kraft|muscula|fuerza|pesas|forza|forca|styrke/],
+  [
+    'strength',
+    /strength|resistance|weight|lifting|\bgym\b|kraft|muscula|fuerza|pesas|forza|forca|styrke/,
+  ],
   ['strength', /gewichtstraining|kracht|voima|silow|силов|筋力|力量/],
   ['hold', /plank|\bholds?\b/],
 ];

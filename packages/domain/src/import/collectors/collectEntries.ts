@@ -7,14 +7,14 @@ import { addIgnoredRows, addProblem, createEmptyReport, type ImportReport } from
 import { type ImportTask, SLICE_ROW_COUNT } from '../task';
 import { createBodyCollector } from './bodyCollector';
 import type { CollectedEntries, Collector, CollectorContext, RowOutcome } from './collector';
+import { createExerciseLogCollector } from './exerciseLogCollector';
 import { createFoodCollector } from './foodCollector';
-import { createSetCollector } from './setCollector';
+import { createRowNormalizer } from './rowNormalizers';
 import { createSleepCollector } from './sleepCollector';
-import { rejoinUnquotedCells } from './unquotedCells';
 import { createWorkoutCollector } from './workoutCollector';
 
 const COLLECTOR_FACTORIES: Record<ImportKind, (context: CollectorContext) => Collector> = {
-  sets: createSetCollector,
+  sets: createExerciseLogCollector,
   workouts: createWorkoutCollector,
   food: createFoodCollector,
   body: createBodyCollector,
@@ -61,6 +61,7 @@ export function* collectEntries(
   // An app's export is trusted when its rows have more cells than its header names.
   const columnCount = Math.max(columns.length, preset ? (rows[0]?.cells.length ?? 0) : 0);
   const parsers = createColumnParsers(table);
+  const normalizeRow = createRowNormalizer(table);
   const report = createEmptyReport();
   const timestampResolver = createTimestampResolver(timeZone);
   const createCollector = COLLECTOR_FACTORIES[mapping.kind];
@@ -68,7 +69,7 @@ export function* collectEntries(
 
   for (const [index, row] of rows.entries()) {
     if (index % SLICE_ROW_COUNT === 0) yield index / rows.length;
-    const cells = preset?.hasUnquotedText ? rejoinUnquotedCells(row.cells, mapping) : row.cells;
+    const cells = normalizeRow(row.cells);
     const reader = new RowReader(cells, parsers);
     const outcome =
       checkAlignment(cells, row.hasStrayQuote, columnCount) ?? collector.addRow(reader);

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../fields';
 import { type FoodEntry, suggestMeal, TYPICAL_MEAL_TIMES } from '../../nutrition';
 import { findMeal } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
-import { toStorableText } from '../cells/text';
+import { isMissingValue, toStorableText } from '../cells/text';
 import { toTimeMs } from '../cells/timestamps';
 import {
   type Collector,
@@ -25,6 +25,8 @@ const MEAL_TIMES_MS = mapValues(TYPICAL_MEAL_TIMES, toTimeMs);
 /** Lose It lists calories burned among the meals, and Cronometer the total of each day. */
 const NON_MEAL_LABELS = ['exercise', 'total'];
 const NOT_A_MEAL: RowOutcome = { status: 'ignored', reason: 'Exercise and daily totals' };
+const CONTENT_FIELDS = ['foodName', 'energy', 'protein', 'carbs', 'fat'] as const;
+const NO_FOOD: RowOutcome = { status: 'ignored', reason: 'Rows with no food' };
 
 function readPortionLabel(row: RowReader): string | null {
   const label = `${row.getCell('amount')} ${row.getCell('unit')}`;
@@ -39,6 +41,7 @@ export function createFoodCollector(context: CollectorContext): Collector {
   function addRow(row: RowReader): RowOutcome {
     if (row.readBoolean('isDeleted')) return DELETED;
     if (NON_MEAL_LABELS.includes(row.readLabel('meal'))) return NOT_A_MEAL;
+    if (CONTENT_FIELDS.every((field) => isMissingValue(row.getCell(field)))) return NO_FOOD;
 
     // Blank energy is 0, as for water. Unreadable energy would falsify the day, so it skips the row.
     const kcal = row.readQuantity('energy', QUANTITY_RULES.energy) ?? 0;

@@ -33,6 +33,11 @@ export const QUANTITY_RULES = {
   duration: { dimension: DURATION, range: DURATION_RANGE_SEC },
   distance: { dimension: DISTANCE, range: DISTANCE_RANGE_M, unitField: 'distanceUnit' },
   energy: { dimension: ENERGY, range: ENERGY_RANGE_KCAL },
+  // Cronometer writes burned energy as a negative number.
+  signedEnergy: {
+    dimension: ENERGY,
+    range: { min: -ENERGY_RANGE_KCAL.max, max: ENERGY_RANGE_KCAL.max },
+  },
   macro: { dimension: NUTRIENT_MASS, range: MACRO_RANGE_G },
   bodyWeight: { dimension: WEIGHT, range: BODY_WEIGHT_RANGE_KG, unitField: 'unit' },
   fatMass: { dimension: WEIGHT, range: { ...BODY_WEIGHT_RANGE_KG, min: 0 }, unitField: 'unit' },

@@ -20,8 +20,7 @@ function readSetKind(row: RowReader): SetKind {
 }
 
 function readWeightKg(row: RowReader): number | null {
-  const field =
-    row.hasColumn('repeatedWeight') && row.getCell('weight') === '' ? 'repeatedWeight' : 'weight';
+  const field = row.selectField('weight', 'repeatedWeight');
   const weightKg = row.readQuantity(field, QUANTITY_RULES.signedLoad);
   if (weightKg === null || weightKg > 0) return weightKg;
   return isAssistedExerciseName(row.readLabel('exercise'))
@@ -36,7 +35,8 @@ function roundToCount(value: number | null): number | null {
 function readSet(row: RowReader): SetLog | null {
   const reps = roundToCount(row.readQuantity('reps', QUANTITY_RULES.reps));
   const durationSec = roundToCount(row.readQuantity('setDuration', QUANTITY_RULES.duration));
-  const distanceM = row.readQuantity('distance', QUANTITY_RULES.distance);
+  const distanceField = row.selectField('distance', 'repeatedDistance');
+  const distanceM = row.readQuantity(distanceField, QUANTITY_RULES.distance);
   if (reps === null && durationSec === null && distanceM === null) return null;
   return {
     kind: readSetKind(row),

@@ -2,6 +2,7 @@ import { UNITS } from '../../units';
 import { DISTANCE_RANGE_M, type Workout } from '../../workouts';
 import { findWorkoutType } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
+import type { ImportField } from '../mapping/fields';
 import {
   type Collector,
   type CollectorContext,
@@ -15,6 +16,8 @@ import { createWorkoutReader } from './workoutFields';
 
 const MIN_METRE_DISTANCE = 50;
 const MAX_PLAUSIBLE_SPEED_M_PER_SEC = 35;
+
+const DAILY_ACTIVITY: RowOutcome = { status: 'ignored', reason: 'Daily calorie adjustments' };
 
 /**
  * Returns the distance if the row states it in metres. Of two distance columns, the one in metres
@@ -44,19 +47,29 @@ function readDistanceM(
   );
 }
 
-/** Collects a file that has one row per workout. */
-export function createWorkoutCollector(context: CollectorContext): Collector {
-  const readWorkout = createWorkoutReader(context);
+function readBurnedKcal(row: RowReader): number | null {
+  const kcal = row.readQuantity('energy', QUANTITY_RULES.signedEnergy);
+  return kcal === null ? null : Math.abs(kcal);
+}
+
+/** Collects rows that are each one workout. `typeField` names the activity. */
+export function createWorkoutCollector(
+  context: CollectorContext,
+  typeField: ImportField = 'activityType',
+): Collector {
+  const readWorkout = createWorkoutReader(context, typeField);
   const workouts: Workout[] = [];
 
   function addRow(row: RowReader): RowOutcome {
+    const typeLabel = row.readLabel(typeField) || row.readLabel('title');
+    if (context.preset?.dailyActivityPattern?.test(typeLabel)) return DAILY_ACTIVITY;
     const workout = readWorkout(row);
     if (!workout) return MISSING_DATE;
     workouts.push({
       ...workout,
-      type: findWorkoutType(row.readLabel('activityType') || row.readLabel('title')) ?? 'other',
+      type: findWorkoutType(typeLabel) ?? 'other',
       distanceM: readDistanceM(row, workout.durationSec, context),
-      kcal: row.readQuantity('energy', QUANTITY_RULES.energy),
+      kcal: readBurnedKcal(row),
     });
     return IMPORTED;
   }

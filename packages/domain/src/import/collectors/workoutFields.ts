@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../fields';
 import { DURATION_RANGE_SEC, type Workout } from '../../workouts';
 import type { RowReader } from '../cells/RowReader';
 import { type TimestampParts, toTimeMs } from '../cells/timestamps';
+import type { ImportField } from '../mapping/fields';
 import { type CollectorContext } from './collector';
 import { createOccurrenceCounter, deriveImportedId } from './importedIds';
 import { QUANTITY_RULES } from './quantityRules';
@@ -44,16 +45,20 @@ function readElapsedSec(
 
 /**
  * Returns a function that reads what a row per set and a row per workout have in common. Call it
- * once for each workout; it returns `null` for a row without a date.
+ * once for each workout; it returns `null` for a row without a date. `typeField` names a workout
+ * that has no title.
  */
-export function createWorkoutReader(context: CollectorContext): (row: RowReader) => Workout | null {
+export function createWorkoutReader(
+  context: CollectorContext,
+  typeField: ImportField = 'activityType',
+): (row: RowReader) => Workout | null {
   const countOccurrence = createOccurrenceCounter();
 
   return (row) => {
     const startParts = readTimestampParts(row, DEFAULT_START_TIME_MS, context);
     if (!startParts) return null;
     const start = context.resolveTimestamp(startParts);
-    const titleField = row.getCell('title') === '' ? 'activityType' : 'title';
+    const titleField = row.getCell('title') === '' ? typeField : 'title';
     const name = row.readLabel(titleField);
     const durationSec =
       row.readQuantity('movingDuration', QUANTITY_RULES.duration) ??

@@ -16,6 +16,17 @@ test.each([
     ['date', 'activityType', 'duration', 'distance', null],
   ],
   ['Date,Exercise,Sets,Reps,Weight', 'sets', ['date', 'exercise', 'setCount', 'reps', 'weight']],
+  [
+    'Date,Workout,Duration,Exercise,Reps',
+    'sets',
+    ['date', 'title', 'duration', 'exercise', 'reps'],
+  ],
+  ['Date,Workout,Drill,Reps', 'sets', ['date', 'title', null, 'reps']],
+  [
+    'Date,Exercise,Time,Calories,RPE',
+    'workouts',
+    ['date', 'activityType', 'duration', 'energy', null],
+  ],
   ['Day,Food,kcal,proteinG', 'food', ['date', 'foodName', 'energy', 'protein']],
   ['Date,Body weight,Body fat %', 'body', ['date', 'weight', 'bodyFat']],
   ['Date,Hours slept', 'sleep', ['date', 'asleep']],
@@ -69,4 +80,14 @@ test('suggests a column of sports as the type, whatever its header', () => {
   const { mapping } = parseLines(['Day,What,km', '2026-02-10,Run,5']);
 
   expect(mapping?.fields).toEqual(['date', 'activityType', 'distance']);
+});
+
+test('makes a workout of a row that has a duration in place of reps', () => {
+  const workouts = importRows('workout', [
+    'Date,Exercise,Reps,Minutes',
+    '2026-02-10,Dip,8,',
+    '2026-02-10,Cycling,,25',
+  ]);
+
+  expect(workouts).toMatchObject([{ type: 'strength' }, { type: 'ride', durationSec: 1500 }]);
 });

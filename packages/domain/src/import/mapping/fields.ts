@@ -81,7 +81,9 @@ export const FIELDS_BY_KIND: Record<ImportKind, readonly ImportField[]> = {
     'endTime',
     'duration',
     'workoutNotes',
+    'energy',
     'repeatedWeight',
+    'repeatedDistance',
   ],
   workouts: [
     'date',

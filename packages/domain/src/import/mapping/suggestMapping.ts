@@ -1,4 +1,4 @@
-import { compact, maxBy, once } from 'es-toolkit';
+import { compact, maxBy, once, without } from 'es-toolkit';
 
 import { findWorkoutType } from '../cells/keywords';
 import { normalizeLabel } from '../cells/text';
@@ -18,7 +18,7 @@ import { type HeadersByField, listHeaderKeys, matchHeaders, splitHeaderKeys } fr
 const SUGGESTED_KINDS: ImportKind[] = ['workouts', 'sets', 'food', 'body', 'sleep'];
 
 function collectHeaders(kind: ImportKind): HeadersByField {
-  const presets = PRESETS.filter((preset) => preset.kind === kind);
+  const presets = PRESETS.filter((preset) => preset.kind === kind && !preset.hasAmbiguousHeaders);
   const sources = [COMMON_HEADERS, ...presets.map((preset) => preset.headers)];
   const headersByField: HeadersByField = {};
   for (const field of FIELDS_BY_KIND[kind]) {
@@ -53,9 +53,19 @@ export function suggestMapping(columns: ImportColumn[], kind: ImportKind): Colum
   return addActivityType(matchHeaders(columns, kind, collectHeaders(kind)), columns);
 }
 
-/** Returns the complete mapping that uses the most columns, or else the best incomplete one. */
+/**
+ * A file with reps holds sets. Of any other file, it returns the complete mapping that uses the most
+ * columns, or else the best incomplete one.
+ */
 export function suggestBestMapping(columns: ImportColumn[]): ColumnMapping {
-  const mappings = SUGGESTED_KINDS.map((kind) => matchHeaders(columns, kind, collectHeaders(kind)));
+  const setMapping = suggestMapping(columns, 'sets');
+  if (setMapping.fields.includes('reps')) return setMapping;
+
+  // A set stores no energy.
+  const kinds = setMapping.fields.includes('energy')
+    ? without(SUGGESTED_KINDS, 'sets')
+    : SUGGESTED_KINDS;
+  const mappings = kinds.map((kind) => matchHeaders(columns, kind, collectHeaders(kind)));
   const completeMappings = mappings.filter((mapping) => findMappingError(mapping) === null);
   const candidates = completeMappings.length > 0 ? completeMappings : mappings;
   return suggestMapping(columns, maxBy(candidates, countMappedColumns)?.kind ?? 'workouts');

@@ -106,5 +106,21 @@ const WHOOP: Preset = {
   decimalSeparator: 'point',
 };
 
+const CRONOMETER: Preset = {
+  name: 'Cronometer',
+  kind: 'workouts',
+  headers: {
+    date: 'Date|Day',
+    time: 'Time',
+    activityType: 'Exercise',
+    duration: 'Minutes',
+    energy: 'Calories Burned',
+  },
+  requiredFields: ['date', 'activityType', 'duration', 'energy'],
+  hasCommonHeaders: true,
+  decimalSeparator: 'point',
+  dailyActivityPattern: /^(daily activity|active energy)/,
+};
+
 // The first preset wins a tie, and the layout of STRAVA also fits STRAVA_2018.
-export const ACTIVITY_PRESETS = [GARMIN, STRAVA_2018, STRAVA, WHOOP];
+export const ACTIVITY_PRESETS = [GARMIN, STRAVA_2018, STRAVA, WHOOP, CRONOMETER];

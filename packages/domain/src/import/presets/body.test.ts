@@ -60,6 +60,20 @@ test('takes the unit of Libra from the line above its header', () => {
   expect(metrics).toMatchObject([{ weightKg: 45.359237 }]);
 });
 
+test('dates Garmin weigh-ins by the date row above them', () => {
+  const metrics = importRows('bodyMetric', [
+    'Time,Weight,Change,BMI,Body Fat,Skeletal Muscle Mass,',
+    '" Feb 10, 2026",',
+    '9:10 PM,71.0 kg,--,--,--,--,',
+    '6:50 AM,70.2 kg,--,--,--,--,',
+  ]);
+
+  expect(metrics).toMatchObject([
+    { measuredAt: '2026-02-10T21:10:00.000Z' },
+    { measuredAt: '2026-02-10T06:50:00.000Z' },
+  ]);
+});
+
 test('reads a body fat of 0 from Fitbit as not measured', () => {
   const preview = previewLines(['Body', 'Date,Weight,BMI,Fat', '2021-11-01,80,24.1,0']);
 

@@ -66,6 +66,15 @@ const LIBRA: Preset = {
   markerHeaders: 'weight trend',
 };
 
+const GARMIN: Preset = {
+  name: 'Garmin Connect',
+  kind: 'body',
+  headers: { date: 'Date|Time', time: 'Time', weight: 'Weight', bodyFat: 'Body Fat' },
+  requiredFields: ['date', 'weight', 'bodyFat'],
+  markerHeaders: 'Skeletal Muscle Mass',
+  hasDateRows: true,
+};
+
 const MY_FITNESS_PAL: Preset = {
   name: 'MyFitnessPal',
   kind: 'body',
@@ -82,5 +91,6 @@ export const BODY_PRESETS = [
   FITBIT,
   LOSE_IT,
   LIBRA,
+  GARMIN,
   MY_FITNESS_PAL,
 ];

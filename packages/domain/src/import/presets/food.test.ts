@@ -81,6 +81,13 @@ test.each([
   });
 });
 
+test('leaves out a day with no values', () => {
+  expect(previewLines(['Date,Calories,Protein', '2026-02-10,,'])).toMatchObject({
+    drafts: [],
+    ignoredRows: [{ reason: 'Rows with no food', rowCount: 1 }],
+  });
+});
+
 test('converts kilojoules', () => {
   const entries = importRows('foodEntry', ['Date,Food,Energy (kJ)', '2026-02-10,Toast,1046']);
 
@@ -91,6 +98,11 @@ test.each([
   ['MyFitnessPal', 'Date,Meal,Time,Calories,Fat (g),Carbohydrates (g),Protein (g),Note'],
   ['MyFitnessPal', 'Datum,Mahlzeit,Kalorien,Fett (g),Kohlenhydrate (g),Eiweiß (g)'],
   ['Cronometer', CRONOMETER_HEADER],
+  ['Cronometer', 'Date,Energy (kcal),Carbs (g),Fat (g),Protein (g),Completed'],
+  [
+    'MacroFactor',
+    'Date,Expenditure,Weight (kg),Calories (kcal),Protein (g),Target Calories (kcal)',
+  ],
   ['Lose It', LOSE_IT_HEADER],
   [
     'MacroFactor',

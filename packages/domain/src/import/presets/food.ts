@@ -36,6 +36,12 @@ const CRONOMETER: Preset = {
   decimalSeparator: 'point',
 };
 
+const CRONOMETER_DAILY: Preset = {
+  ...CRONOMETER,
+  requiredFields: ['date', 'energy', 'carbs', 'fat', 'protein'],
+  markerHeaders: 'Completed',
+};
+
 const LOSE_IT: Preset = {
   name: 'Lose It',
   kind: 'food',
@@ -73,4 +79,17 @@ const MACRO_FACTOR: Preset = {
   requiredFields: ['date', 'foodName', 'amount', 'energy'],
 };
 
-export const FOOD_PRESETS = [MY_FITNESS_PAL, CRONOMETER, LOSE_IT, MACRO_FACTOR];
+const MACRO_FACTOR_DAILY: Preset = {
+  ...MACRO_FACTOR,
+  requiredFields: ['date', 'energy'],
+  markerHeaders: 'Expenditure',
+};
+
+export const FOOD_PRESETS = [
+  MY_FITNESS_PAL,
+  CRONOMETER,
+  CRONOMETER_DAILY,
+  LOSE_IT,
+  MACRO_FACTOR,
+  MACRO_FACTOR_DAILY,
+];

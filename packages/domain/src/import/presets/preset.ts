@@ -16,6 +16,8 @@ export interface Preset {
   markerHeaders?: string;
   /** Any spreadsheet may have these headers, so a file with more usable columns is not this export. */
   hasCommonHeaders?: boolean;
+  /** A header means something else in most other files, so suggested mappings use none of them. */
+  hasAmbiguousHeaders?: boolean;
   /** The leading columns, which recognize the export in a language that `headers` lacks. */
   layout?: LayoutColumn[];
   units?: Partial<Record<ImportField, string>>;
@@ -29,6 +31,12 @@ export interface Preset {
   hasEscapedLineBreaks?: boolean;
   /** The export does not quote an exercise name or a note that contains a comma. */
   hasUnquotedText?: boolean;
+  /** A date has a row of its own, and the rows below it have only a time in that column. */
+  hasDateRows?: boolean;
+  /** Text that the export appends to the name of an exercise. */
+  exerciseSuffixPattern?: RegExp;
+  /** Matches the label of an activity that is a whole day's energy, not a workout. */
+  dailyActivityPattern?: RegExp;
 }
 
 /** Patterns for a `layout`. All but `date` and `text` accept an empty column. */

@@ -101,4 +101,45 @@ const FITBOD: Preset = {
   decimalSeparator: 'point',
 };
 
-export const STRENGTH_PRESETS = [STRONG, HEVY, FITNOTES, FITBOD];
+const MY_FITNESS_PAL: Preset = {
+  name: 'MyFitnessPal',
+  kind: 'sets',
+  headers: {
+    date: 'Date',
+    exercise: 'Exercise',
+    energy: 'Exercise Calories',
+    duration: 'Exercise Minutes',
+    setCount: 'Sets',
+    reps: 'Reps Per Set',
+    weight: 'Kilograms|Pounds',
+    workoutNotes: 'Note',
+  },
+  requiredFields: ['date', 'exercise', 'energy', 'reps'],
+  decimalSeparator: 'point',
+  dailyActivityPattern: /calorie adjustment/,
+};
+
+const MACRO_FACTOR: Preset = {
+  name: 'MacroFactor',
+  kind: 'sets',
+  headers: {
+    date: 'Date',
+    duration: 'Workout Duration',
+    title: 'Workout',
+    exercise: 'Exercise',
+    setKind: 'Set Type',
+    weight: 'Weight',
+    reps: 'Reps',
+    setDuration: 'Duration',
+    distance: 'Distance long',
+    repeatedDistance: 'Distance short',
+  },
+  requiredFields: ['date', 'exercise', 'reps'],
+  markerHeaders: 'Exercise Base Weight',
+  hasAmbiguousHeaders: true,
+  units: { duration: 's', setDuration: 's' },
+  decimalSeparator: 'point',
+  exerciseSuffixPattern: / ∈ SS\d+$/,
+};
+
+export const STRENGTH_PRESETS = [STRONG, HEVY, FITNOTES, FITBOD, MY_FITNESS_PAL, MACRO_FACTOR];
