@@ -20,13 +20,29 @@ export interface QuantityRule {
  * unreadable one adds to `causes`.
  */
 export class RowReader {
-  readonly causes: string[] = [];
+  readonly causes: string[];
   private readonly cells: string[];
   private readonly parsers: ReadonlyMap<ImportField, ColumnParser>;
 
-  constructor(cells: string[], parsers: ReadonlyMap<ImportField, ColumnParser>) {
+  constructor(
+    cells: string[],
+    parsers: ReadonlyMap<ImportField, ColumnParser>,
+    causes: string[] = [],
+  ) {
+    this.causes = causes;
     this.cells = cells;
     this.parsers = parsers;
+  }
+
+  /** Returns a reader of this row with `cell` under `field`. It shares `causes` with this one. */
+  replaceCell(field: ImportField, cell: string): RowReader {
+    const columnIndex = this.parsers.get(field)?.index;
+    const cells = this.cells.map((oldCell, index) => (index === columnIndex ? cell : oldCell));
+    return new RowReader(cells, this.parsers, this.causes);
+  }
+
+  repeatsHeader(field: ImportField): boolean {
+    return this.getCell(field) === this.parsers.get(field)?.header;
   }
 
   hasColumn(field: ImportField): boolean {

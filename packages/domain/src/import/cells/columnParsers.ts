@@ -27,6 +27,7 @@ import { createExcerpt, normalizeLabel } from './text';
 const MAX_INSPECTED_ROW_COUNT = 5000;
 
 const CLOCK_FORMATS: Partial<Record<ImportField, Answer<'clockFormat'>>> = {
+  reps: 'm:ss',
   setDuration: 'm:ss',
   asleep: 'h:mm',
   deepSleep: 'h:mm',
@@ -83,7 +84,7 @@ function createDecimalSeparatorFinder(
     inferFromFields(table, NUMBER_FIELDS, inferDecimalSeparator),
   );
   const findWholeNumber = once(() =>
-    inferFromFields(table, WHOLE_NUMBER_FIELDS, (cell) => (/^\d{1,3}$/.test(cell) ? cell : null)),
+    inferFromFields(table, WHOLE_NUMBER_FIELDS, (cell) => (/^\d{1,4}$/.test(cell) ? cell : null)),
   );
   const isMixedDistance = field === 'distance' && table.preset?.hasMixedDistanceUnits === true;
   const hasWholeNumbers = WHOLE_NUMBER_FIELDS.includes(field) || isMixedDistance;

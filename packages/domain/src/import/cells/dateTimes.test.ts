@@ -62,6 +62,14 @@ test('takes the order of day and month from another row', () => {
   });
 });
 
+test('reads midnight in UTC as a date without a time', () => {
+  const metrics = importRows('bodyMetric', createLines('2026-02-10T00:00:00Z'), {
+    timeZone: 'America/New_York',
+  });
+
+  expect(metrics).toMatchObject([{ date: '2026-02-10' }]);
+});
+
 test('uses the offset of each side of a clock change', () => {
   const lines = createLines('2026-03-08 01:30', '2026-03-08 03:30');
 

@@ -11,6 +11,7 @@ const UNIX_TIME = /^(1\d{9})(\d{3})?$/;
 const CLOCK = /(\d{1,2})(?::| ?h ?)(\d{2})(?::(\d{2})(?:[.,]\d+)?)?/;
 /** Danish and Finnish write `16.41`. */
 const POINT_CLOCK = / (\d{1,2})\.(\d{2})(?:\.(\d{2}))?$/;
+const POINT_CLOCK_WITHOUT_DATE = /^(\d{1,2})\.(\d{2})(?= ?[ap]m$|$)/;
 const WHOLE_HOUR = /(\d{1,2})(?= ?[ap]m$)/;
 const BEFORE_NOON = /(^|[\d ])a\.? ?m\b|上午|凌晨|早上|午前|오전/;
 const AFTER_NOON = /(^|[\d ])p\.? ?m\b|下午|中午|晚上|午後|오후/;
@@ -69,7 +70,11 @@ export function parseDateTime(cell: string, getOrder: () => DateOrder): WrittenD
   const unixTime = UNIX_TIME.exec(text);
   if (unixTime) return splitEpochMs(Number(unixTime[1]) * MS_PER_SECOND, 0);
 
-  const clock = CLOCK.exec(text) ?? POINT_CLOCK.exec(text) ?? WHOLE_HOUR.exec(text);
+  const clock =
+    CLOCK.exec(text) ??
+    POINT_CLOCK.exec(text) ??
+    POINT_CLOCK_WITHOUT_DATE.exec(text) ??
+    WHOLE_HOUR.exec(text);
   if (!clock) {
     const epochDay = parseDate(text, getOrder);
     return epochDay === null ? null : { epochDay, timeMs: null, offsetMin: null };

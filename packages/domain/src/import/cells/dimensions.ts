@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_SECOND, SECONDS_PER_MINUTE } from '../../dates';
 import { UNITS } from '../../units';
-import { normalizeLabel } from './text';
+import { normalizeLabel, splitHeaderWords } from './text';
 
 const POUNDS_PER_STONE = 14;
 const METRES_PER_YARD = 0.9144;
@@ -33,7 +33,7 @@ export const WEIGHT = createDimension('weightUnit', [
 
 export const DISTANCE = createDimension('distanceUnit', [
   [1, 'm meter meters metre metres metros metri м'],
-  [UNITS.kilometre.storedValuePerUnit, 'km kms kilometer kilometers kilometre kilometres км'],
+  [UNITS.kilometre.storedValuePerUnit, 'k km kms kilometer kilometers kilometre kilometres км'],
   [UNITS.mile.storedValuePerUnit, 'mi mile miles'],
   [METRES_PER_YARD, 'yd yds yard yards'],
   [METRES_PER_FOOT, 'ft foot feet'],
@@ -62,12 +62,11 @@ export const ENERGY = createDimension(null, [
 
 export const NUTRIENT_MASS = createDimension(null, [[1, 'g gram grams г']]);
 export const PERCENTAGE = createDimension(null, [[1, '% percent']]);
-export const COUNT = createDimension(null, [[1, 'rep reps x']]);
+export const COUNT = createDimension(null, [[1, 'rep reps x each']]);
 
 /** Returns the factor of the last word of `header` that names a unit, as in `Dist_km`. */
 export function findHeaderFactor(header: string, dimension: Dimension): number | undefined {
-  return normalizeLabel(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'))
-    .split(' ')
+  return splitHeaderWords(header)
     .map((word) => dimension.factorsByUnitName.get(word))
     .findLast((factor) => factor !== undefined);
 }

@@ -43,6 +43,9 @@ const SET_KIND_KEYWORDS: KeywordTable<SetKind> = [
   ['failure', /^(f\d*$|fail)/],
 ];
 
+const TOTAL_LABEL = /^((daily|day|weekly|week|grand|sub) ?)?totals?$/;
+const REST_DAY_LABEL = /^(rest|off|rest day|day off)$/;
+
 function findKeyword<Value>(table: KeywordTable<Value>, label: string): Value | undefined {
   return table.find(([, pattern]) => pattern.test(label))?.[0];
 }
@@ -57,4 +60,12 @@ export function findMeal(label: string): Meal | undefined {
 
 export function findSetKind(label: string): SetKind | undefined {
   return findKeyword(SET_KIND_KEYWORDS, label);
+}
+
+export function isTotalLabel(label: string): boolean {
+  return TOTAL_LABEL.test(label);
+}
+
+export function isRestDayLabel(label: string): boolean {
+  return REST_DAY_LABEL.test(label);
 }

@@ -10,6 +10,12 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   comma: /^[-+]?(\d*(,\d*)?(e[-+]?\d+)?|[1-9]\d{0,2}([.'’ ]\d{3})+(,\d*)?)$/,
 };
 const TERM_PATTERN = /([-+]?[.,]?\d[\d.,'’ ]*(?:e[-+]?\d+)?)(\D*)/g;
+/** The unit of a number that follows another unit and states none, as in `1h30` and `12st 5`. */
+const SUBUNIT_NAMES = new Map([
+  ['h', 'min'],
+  ['min', 's'],
+  ['st', 'lb'],
+]);
 
 /** A number and the unit written after it, which is empty when there is none. */
 export interface Term {
@@ -20,7 +26,11 @@ export interface Term {
 /** Splits `1h 41m` into two terms. Returns none when the text does not start with a number. */
 function splitTerms(text: string): { numberText: string; unitName: string }[] {
   if (text.length > MAX_QUANTITY_LENGTH) return [];
-  const normalizedText = text.normalize('NFKC').toLowerCase().replace('−', '-');
+  const normalizedText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace('−', '-')
+    .replace(/^[~≈] ?/, '');
   const matches = [...normalizedText.matchAll(TERM_PATTERN)];
   if (matches[0]?.index !== 0) return [];
   return matches.map(([, numberText = '', unitName = '']) => ({
@@ -53,7 +63,8 @@ export function parseTerms(text: string, getSeparator: () => DecimalSeparator): 
     const isAmbiguous = point !== null && comma !== null && point !== comma;
     const value = isAmbiguous ? parseNumber(numberText, getSeparator()) : (point ?? comma);
     if (value === null || !Number.isFinite(value)) return null;
-    terms.push({ value, unitName });
+    const subunitName = SUBUNIT_NAMES.get(terms.at(-1)?.unitName ?? '') ?? '';
+    terms.push({ value, unitName: unitName || subunitName });
   }
   const isUnitMissing = terms.length > 1 && terms.some(({ unitName }) => unitName === '');
   return terms.length === 0 || isUnitMissing ? null : terms;

@@ -4,7 +4,7 @@ const MAX_EXCERPT_LENGTH = 40;
 
 // With the u flag, the range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
-const MISSING_VALUE = /^([-–—]*|n\/?a|nan|none|null)$/i;
+const MISSING_VALUE = /^([-–—:]*|n\/?a|nan|none|null)$/i;
 
 /** Reduces a header or keyword to lowercase words without accents or punctuation. */
 export function normalizeLabel(label: string): string {
@@ -12,6 +12,12 @@ export function normalizeLabel(label: string): string {
     .replace(/['’]/g, '')
     .replace(/[\s\0"#()[\],./:_\-–—]+/g, ' ')
     .trim();
+}
+
+/** Returns the normalized words of `header`, also of `proteinG` and `weightkg`. */
+export function splitHeaderWords(header: string): string[] {
+  const spacedHeader = header.replace(/([a-z]{2})([A-Z]|kg$|lbs$|km$)/g, '$1 $2');
+  return normalizeLabel(spacedHeader).split(' ');
 }
 
 /** Returns text that passes a text schema with `maxLength`. */

@@ -1,8 +1,12 @@
+import { uniq } from 'es-toolkit';
+
 import type { CustomExercise } from '../../exercises';
 import { createColumnParsers, type MappedTable } from '../cells/columnParsers';
+import { isTotalLabel } from '../cells/keywords';
 import { RowReader } from '../cells/RowReader';
 import { createTimestampResolver } from '../cells/timestamps';
 import type { ImportKind } from '../mapping/fields';
+import { isPossibleSpreadsheet } from '../presets/preset';
 import { addIgnoredRows, addProblem, createEmptyReport, type ImportReport } from '../report';
 import { type ImportTask, SLICE_ROW_COUNT } from '../task';
 import { createBodyCollector } from './bodyCollector';
@@ -20,6 +24,19 @@ const COLLECTOR_FACTORIES: Record<ImportKind, (context: CollectorContext) => Col
   body: createBodyCollector,
   sleep: createSleepCollector,
 };
+
+const NAME_FIELDS = ['exercise', 'activityType', 'foodName', 'meal'] as const;
+const TOTAL_OR_HEADER: RowOutcome = {
+  status: 'ignored',
+  reason: 'Totals and repeated column names',
+};
+
+/** In an app's export, `Total` can be the name of a food. */
+function checkTotalOrHeader(row: RowReader, { preset }: MappedTable): RowOutcome | null {
+  if (!isPossibleSpreadsheet(preset)) return null;
+  const isTotal = NAME_FIELDS.some((field) => isTotalLabel(row.readLabel(field)));
+  return isTotal || row.repeatsHeader('date') ? TOTAL_OR_HEADER : null;
+}
 
 /** An unquoted delimiter or a stray quote may have moved values under the wrong headers. */
 function checkAlignment(
@@ -44,7 +61,7 @@ function reportRow(
 ): void {
   if (causes.length > 0) {
     const isRowSkipped = outcome.status !== 'imported';
-    addProblem(report, { lineNumber, cause: causes.join(' '), isRowSkipped });
+    addProblem(report, { lineNumber, cause: uniq(causes).join(' '), isRowSkipped });
   } else if (outcome.status === 'unreadable') {
     addProblem(report, { lineNumber, cause: outcome.cause, isRowSkipped: true });
   } else if (outcome.status === 'ignored') {
@@ -72,7 +89,9 @@ export function* collectEntries(
     const cells = normalizeRow(row.cells);
     const reader = new RowReader(cells, parsers);
     const outcome =
-      checkAlignment(cells, row.hasStrayQuote, columnCount) ?? collector.addRow(reader);
+      checkAlignment(cells, row.hasStrayQuote, columnCount) ??
+      checkTotalOrHeader(reader, table) ??
+      collector.addRow(reader);
     reportRow(report, row.lineNumber, outcome, reader.causes);
   }
 

@@ -14,6 +14,7 @@ import {
   type RowOutcome,
 } from './collector';
 import { isRestOrNoteRow, readSets } from './setFields';
+import { readShorthandSets } from './setShorthand';
 import { createWorkoutReader, readNotes } from './workoutFields';
 import { addExerciseNotes, addSet, createWorkoutGroup, type WorkoutGroup } from './workoutGroup';
 import { deriveTotalsFromSets } from './workoutTotals';
@@ -61,7 +62,7 @@ export function createSetCollector(context: CollectorContext): Collector {
     if (label === '') return MISSING_EXERCISE;
     const cause = findExceededLimit(group, label);
     if (cause !== null) return { status: 'unreadable', cause };
-    const sets = readSets(row);
+    const sets = context.preset ? readSets(row) : readShorthandSets(row);
     if (sets.length === 0) return EMPTY_SET;
 
     if (!usages.has(label)) {

@@ -4,6 +4,9 @@ import type { RowReader } from '../cells/RowReader';
 import { isAssistedExerciseName } from '../exercises/createCustomExercise';
 import { QUANTITY_RULES } from './quantityRules';
 
+/** A spreadsheet may have the time of a hold in its column of reps. */
+type DurationField = 'setDuration' | 'reps';
+
 /** A set number can be a letter in any language. A longer word names another kind of row. */
 const MAX_SET_LETTER_COUNT = 2;
 
@@ -32,9 +35,10 @@ function roundToCount(value: number | null): number | null {
   return Math.round(value ?? 0) || null;
 }
 
-function readSet(row: RowReader): SetLog | null {
-  const reps = roundToCount(row.readQuantity('reps', QUANTITY_RULES.reps));
-  const durationSec = roundToCount(row.readQuantity('setDuration', QUANTITY_RULES.duration));
+function readSet(row: RowReader, durationField: DurationField): SetLog | null {
+  const reps =
+    durationField === 'reps' ? null : roundToCount(row.readQuantity('reps', QUANTITY_RULES.reps));
+  const durationSec = roundToCount(row.readQuantity(durationField, QUANTITY_RULES.duration));
   const distanceField = row.selectField('distance', 'repeatedDistance');
   const distanceM = row.readQuantity(distanceField, QUANTITY_RULES.distance);
   if (reps === null && durationSec === null && distanceM === null) return null;
@@ -52,8 +56,8 @@ function readSet(row: RowReader): SetLog | null {
 }
 
 /** Returns no set for a row with no reps, time or distance. `exerciseId` is assigned later. */
-export function readSets(row: RowReader): SetLog[] {
-  const set = readSet(row);
+export function readSets(row: RowReader, durationField: DurationField = 'setDuration'): SetLog[] {
+  const set = readSet(row, durationField);
   if (!set) return [];
   const setCount = roundToCount(row.readQuantity('setCount', QUANTITY_RULES.setCount));
   return setCount === null ? [set] : Array.from({ length: setCount }, () => ({ ...set }));

@@ -1,6 +1,7 @@
 import { parseUtcOffset, type WrittenDateTime } from '../cells/dateTimes';
 import type { RowReader } from '../cells/RowReader';
 import type { TimestampParts } from '../cells/timestamps';
+import { isPossibleSpreadsheet } from '../presets/preset';
 import type { CollectorContext } from './collector';
 
 export function readOffsetMin(
@@ -21,7 +22,9 @@ export function readTimestampParts(
   const date = row.readDateTime('date');
   if (!date || date.epochDay === null) return null;
   const time = row.readDateTime('time') ?? date;
-  if (time.timeMs === null) {
+  // Data tools write a date without a time as midnight in UTC.
+  const isUtcMidnight = time.timeMs === 0 && time.offsetMin === 0;
+  if (time.timeMs === null || (isUtcMidnight && isPossibleSpreadsheet(context.preset))) {
     return { epochDay: date.epochDay, timeMs: defaultTimeMs, offsetMin: null };
   }
   const offsetMin = readOffsetMin(row, time, context);

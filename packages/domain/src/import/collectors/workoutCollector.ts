@@ -1,6 +1,6 @@
 import { UNITS } from '../../units';
 import { DISTANCE_RANGE_M, type Workout } from '../../workouts';
-import { findWorkoutType } from '../cells/keywords';
+import { findWorkoutType, isRestDayLabel } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
 import type { ImportField } from '../mapping/fields';
 import {
@@ -18,6 +18,7 @@ const MIN_METRE_DISTANCE = 50;
 const MAX_PLAUSIBLE_SPEED_M_PER_SEC = 35;
 
 const DAILY_ACTIVITY: RowOutcome = { status: 'ignored', reason: 'Daily calorie adjustments' };
+const REST_DAY: RowOutcome = { status: 'ignored', reason: 'Days with no workout' };
 
 /**
  * Returns the distance if the row states it in metres. Of two distance columns, the one in metres
@@ -65,12 +66,11 @@ export function createWorkoutCollector(
     if (context.preset?.dailyActivityPattern?.test(typeLabel)) return DAILY_ACTIVITY;
     const workout = readWorkout(row);
     if (!workout) return MISSING_DATE;
-    workouts.push({
-      ...workout,
-      type: findWorkoutType(typeLabel) ?? 'other',
-      distanceM: readDistanceM(row, workout.durationSec, context),
-      kcal: readBurnedKcal(row),
-    });
+    const distanceM = readDistanceM(row, workout.durationSec, context);
+    const kcal = readBurnedKcal(row);
+    const hasMeasurement = workout.durationSec > 0 || distanceM !== null || kcal !== null;
+    if (!hasMeasurement && (typeLabel === '' || isRestDayLabel(typeLabel))) return REST_DAY;
+    workouts.push({ ...workout, type: findWorkoutType(typeLabel) ?? 'other', distanceM, kcal });
     return IMPORTED;
   }
 

@@ -1,4 +1,4 @@
-import { maxBy, range } from 'es-toolkit';
+import { isEqual, maxBy, range } from 'es-toolkit';
 
 import { isKnownHeader } from '../mapping/suggestMapping';
 import { INSPECTED_ROW_COUNT, scoreHeader } from './header';
@@ -43,7 +43,10 @@ export function findTable(allRows: CsvRow[]): Table {
     return { headerCells, rows: allRows, otherTableRowCount: 0, titleUnitName: null };
   }
 
-  const nextHeaderIndex = sectionHeaderIndexes.find((index) => index > header.index);
+  // A repeated header, as under the title of each month, continues the table.
+  const nextHeaderIndex = sectionHeaderIndexes.find(
+    (index) => index > header.index && !isEqual(allRows[index]?.cells, header.cells),
+  );
   const endIndex = nextHeaderIndex === undefined ? allRows.length : nextHeaderIndex - 1;
   const hasEarlierTable = sectionHeaderIndexes.some((index) => index < header.index);
   const earlierRowCount = hasEarlierTable ? header.index - 1 : 0;

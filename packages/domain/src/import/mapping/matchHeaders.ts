@@ -1,7 +1,7 @@
 import { dropRightWhile, memoize } from 'es-toolkit';
 
 import { isUnitName } from '../cells/dimensions';
-import { normalizeLabel } from '../cells/text';
+import { normalizeLabel, splitHeaderWords } from '../cells/text';
 import type { ColumnMapping, ImportColumn } from './columnMapping';
 import { FIELDS_BY_KIND, type ImportField, type ImportKind } from './fields';
 
@@ -13,8 +13,7 @@ const DUPLICATE_SUFFIX = /[._]\d$/;
 
 /** Returns the comparable forms of a file's header: with its trailing unit, and without it. */
 export function listHeaderKeys(header: string): string[] {
-  const spacedHeader = header.trim().replace(/([a-z]{2})([A-Z])/g, '$1 $2');
-  const words = normalizeLabel(spacedHeader.replace(DUPLICATE_SUFFIX, '')).split(' ');
+  const words = splitHeaderWords(header.trim().replace(DUPLICATE_SUFFIX, ''));
   return [words.join(''), dropRightWhile(words, isUnitName).join('')];
 }
 

@@ -53,13 +53,17 @@ export function suggestMapping(columns: ImportColumn[], kind: ImportKind): Colum
   return addActivityType(matchHeaders(columns, kind, collectHeaders(kind)), columns);
 }
 
+function describesSets({ fields }: ColumnMapping): boolean {
+  return fields.includes('reps') && (fields.includes('exercise') || fields.includes('weight'));
+}
+
 /**
- * A file with reps holds sets. Of any other file, it returns the complete mapping that uses the most
- * columns, or else the best incomplete one.
+ * Unless the columns describe sets, it returns the complete mapping that uses the most columns, or
+ * else the best incomplete one.
  */
 export function suggestBestMapping(columns: ImportColumn[]): ColumnMapping {
   const setMapping = suggestMapping(columns, 'sets');
-  if (setMapping.fields.includes('reps')) return setMapping;
+  if (describesSets(setMapping)) return setMapping;
 
   // A set stores no energy.
   const kinds = setMapping.fields.includes('energy')

@@ -61,6 +61,15 @@ describe('Garmin Connect', () => {
     expect(workouts).toMatchObject([{ durationSec: 4200 }, { durationSec: 1500 }]);
   });
 
+  test('reads --:--:-- as no duration', () => {
+    const lines = [GARMIN_HEADER, 'Yoga,2026-02-10 08:00:00,false,A,0.00,90,--:--:--'];
+
+    expect(previewLines(lines)).toMatchObject({
+      problems: [],
+      drafts: [{ after: { durationSec: 0 } }],
+    });
+  });
+
   test('recognizes the older export that has a Start column', () => {
     const workouts = importRows('workout', [
       'Activity Name,Activity Type,Course,Start,Time,Distance,Calories',

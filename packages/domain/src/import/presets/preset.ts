@@ -47,3 +47,8 @@ export const VALUE_PATTERNS = {
   number: /^[-\d.,\s]*$/,
   clock: /^([\d:.,]+:[\d.,]+)?$/,
 };
+
+/** Returns `true` unless the file has headers that only an app's export has. */
+export function isPossibleSpreadsheet(preset: Preset | null): boolean {
+  return preset === null || preset.hasCommonHeaders === true;
+}
