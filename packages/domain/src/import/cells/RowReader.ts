@@ -84,7 +84,7 @@ export class RowReader {
   }
 
   readBoolean(field: ImportField): boolean {
-    return TRUE_LABEL.test(this.readLabel(field));
+    return this.hasColumn(field) && TRUE_LABEL.test(this.readLabel(field));
   }
 
   readDateTime(field: ImportField): WrittenDateTime | null {

@@ -58,6 +58,12 @@ export function createSetCollector(context: CollectorContext): Collector {
     return setCount >= MAX_SETS_PER_FILE ? 'The file has over a million sets.' : null;
   }
 
+  function createUsage(row: RowReader, label: string): ExerciseUsage {
+    const usage = { name: row.readText('exercise', MAX_NAME_LENGTH) || 'Exercise', sets: [] };
+    usages.set(label, usage);
+    return usage;
+  }
+
   function addSetRow(row: RowReader, group: WorkoutGroup, label: string): RowOutcome {
     if (label === '') return MISSING_EXERCISE;
     const cause = findExceededLimit(group, label);
@@ -65,14 +71,11 @@ export function createSetCollector(context: CollectorContext): Collector {
     const sets = context.preset ? readSets(row) : readShorthandSets(row);
     if (sets.length === 0) return EMPTY_SET;
 
-    if (!usages.has(label)) {
-      usages.set(label, {
-        name: row.readText('exercise', MAX_NAME_LENGTH) || 'Exercise',
-        sets: [],
-      });
+    const usage = usages.get(label) ?? createUsage(row, label);
+    for (const set of sets) {
+      usage.sets.push(set);
+      addSet(group, label, set);
     }
-    usages.get(label)?.sets.push(...sets);
-    for (const set of sets) addSet(group, label, set);
     setCount += sets.length;
     return IMPORTED;
   }

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import type { ImportTask } from '../task';
@@ -44,7 +43,11 @@ function parseSlice(text: string, startIndex: number, dialect: CsvDialect): Pars
 }
 
 function countLines(cells: string[], { newline }: CsvDialect): number {
-  return 1 + sumBy(cells, (cell) => (cell.includes(newline) ? cell.split(newline).length - 1 : 0));
+  let lineCount = 1;
+  for (const cell of cells) {
+    if (cell !== '' && cell.includes(newline)) lineCount += cell.split(newline).length - 1;
+  }
+  return lineCount;
 }
 
 /**
