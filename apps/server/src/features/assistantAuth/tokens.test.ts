@@ -64,6 +64,17 @@ test('repeats its response to a refresh that is retried at once', async ({ subsc
   expect(secondTokens).toEqual(firstTokens);
 });
 
+test('gives simultaneous refreshes the same tokens', async ({ subscriber }) => {
+  const { client, refreshToken } = await linkAssistant(subscriber);
+
+  const [firstResponse, secondResponse] = await Promise.all([
+    refreshTokens(client, refreshToken),
+    refreshTokens(client, refreshToken),
+  ]);
+
+  expect(await readTokens(secondResponse)).toEqual(await readTokens(firstResponse));
+});
+
 test('ends the link when a rotated refresh token is reused later', async ({ subscriber }) => {
   const { client, refreshToken } = await linkAssistant(subscriber);
   const { accessToken } = await readTokens(await refreshTokens(client, refreshToken));
