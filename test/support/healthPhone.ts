@@ -34,6 +34,10 @@ export function createHealthPhone({ isGarminLinked = false } = {}) {
       await healthSync.connect();
       await healthSync.requestSync();
     },
+    async readHistoryAgain() {
+      healthSync.importHistory();
+      await healthSync.requestSync();
+    },
     syncStore: () => healthSync.requestSync(),
     /** Discards everything but the database. */
     restartApp() {

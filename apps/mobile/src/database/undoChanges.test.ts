@@ -91,6 +91,7 @@ test('refuses a redo that would overwrite a later edit', async () => {
   commitBatch(log, draftSave('bodyMetric', metric, { ...metric, weightKg: 75 }));
 
   expect(await redoInSlices(log, batch)).toBe(false);
+  expect(readAllRows(log, 'bodyMetric')).toMatchObject([{ weightKg: 75 }]);
 });
 
 test('records a redone import as an import', async () => {

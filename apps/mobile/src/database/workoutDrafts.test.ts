@@ -12,33 +12,36 @@ import { draftWorkoutUpdate } from './workoutDrafts';
 const completedPlan = buildPlannedWorkout({ status: 'done' });
 const workout = buildWorkout({ plannedId: completedPlan.id });
 
-function draftEdit(changes: Partial<Workout>, otherPlans: PlannedWorkout[] = []) {
+function draftEdit(editedFields: Partial<Workout>, otherPlans: PlannedWorkout[] = []) {
   const log = createTestLog();
   commitChanges(log, [
     draftCreate('workout', workout),
     ...[completedPlan, ...otherPlans].map((plan) => draftCreate('plannedWorkout', plan)),
   ]);
-  return draftWorkoutUpdate(log.database, workout, { ...workout, ...changes });
+  return draftWorkoutUpdate(log.database, workout, { ...workout, ...editedFields });
 }
 
-describe.each([{ date: '2026-06-09' }, { type: 'run' }] as const)('a change to %o', (changes) => {
-  test('reopens the plan that the workout completed', () => {
-    expect(draftEdit(changes)).toMatchObject([
-      { entityId: workout.id, operation: 'update', after: { plannedId: null } },
-      { entityId: completedPlan.id, after: { status: 'planned' } },
-    ]);
-  });
+describe.each([{ date: '2026-06-09' }, { type: 'run' }] as const)(
+  'a change to %o',
+  (editedFields) => {
+    test('reopens the plan that the workout completed', () => {
+      expect(draftEdit(editedFields)).toMatchObject([
+        { entityId: workout.id, operation: 'update', after: { plannedId: null } },
+        { entityId: completedPlan.id, after: { status: 'planned' } },
+      ]);
+    });
 
-  test('completes the open plan that now matches', () => {
-    const matchingPlan = buildPlannedWorkout(changes);
+    test('completes the open plan that now matches', () => {
+      const matchingPlan = buildPlannedWorkout(editedFields);
 
-    expect(draftEdit(changes, [matchingPlan])).toMatchObject([
-      { entityId: workout.id, after: { plannedId: matchingPlan.id } },
-      { entityId: matchingPlan.id, after: { status: 'done' } },
-      { entityId: completedPlan.id },
-    ]);
-  });
-});
+      expect(draftEdit(editedFields, [matchingPlan])).toMatchObject([
+        { entityId: workout.id, after: { plannedId: matchingPlan.id } },
+        { entityId: matchingPlan.id, after: { status: 'done' } },
+        { entityId: completedPlan.id },
+      ]);
+    });
+  },
+);
 
 test('keeps the plan when only the notes change', () => {
   expect(draftEdit({ notes: 'Felt strong' }, [buildPlannedWorkout()])).toMatchObject([

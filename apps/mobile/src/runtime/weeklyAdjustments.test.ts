@@ -88,7 +88,7 @@ test('applies the adjustment of the latest Monday at start, as the coach', async
   });
 });
 
-test('adjusts once when it is Monday in Auckland and still Sunday in UTC', async () => {
+test('adjusts when it is Monday in Auckland and still Sunday in UTC', async () => {
   const { log, resumeApp } = await openTestAccount({
     now: '2026-06-07T12:30:00.000Z',
     timeZone: 'Pacific/Auckland',

@@ -11,9 +11,11 @@ import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { buildPlannedWorkout, buildRoutine } from '@workout-meal-log/test/builders/plans';
 import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
 import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import { pressButton, selectOption } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllChanges, readAllRows } from '@workout-meal-log/test/support/testLog';
+import { invariant } from 'es-toolkit';
 
 import { commitChanges } from '../../database/commitChanges';
 import { applyRejections } from '../../sync/applyServerResponse';
@@ -101,14 +103,15 @@ test('hides the changes of other actors when filtered', async () => {
 test('counts the queued changes while offline', async () => {
   const { device } = await renderActivityLog([[soupCreation], [breadCreation]]);
 
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
 
   expect(screen.getByText('Offline. 2 changes saved and waiting to sync.')).toBeOnTheScreen();
 });
 
 test('restores the values of a rejected change on Retry', async () => {
   const { log } = await renderActivityLog([[soupCreation]]);
-  const changeId = String(readAllChanges(log).at(-1)?.id);
+  const changeId = readAllChanges(log).at(-1)?.id;
+  invariant(changeId, 'Expected a committed change');
   await act(async () => applyRejections(log, [{ changeId, reason: 'invalid' }]));
 
   await pressButton('Retry');

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_DEVICE_STATE } from '@workout-meal-log/dev/fakeDevice';
 import { appendHealthChange } from '@workout-meal-log/dev/fakeHealth/editFakeHealth';
 import {
@@ -12,10 +12,12 @@ import {
   buildHealthWorkout,
   LOCATION_READING,
 } from '@workout-meal-log/test/builders/health';
+import { setDeviceState } from '@workout-meal-log/test/support/screens/device';
 import {
   fillField,
   openTab,
   pressButton,
+  pressSwitch,
 } from '@workout-meal-log/test/support/screens/interactions';
 import { openRoute, renderApp } from '@workout-meal-log/test/support/screens/renderApp';
 import { readAllRows } from '@workout-meal-log/test/support/testLog';
@@ -28,7 +30,7 @@ function renderWithStore(health: Partial<FakeHealthState>) {
 
 async function toggleConnection() {
   await openRoute('Connections');
-  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Apple Health' }));
+  await pressSwitch('Apple Health');
 }
 
 async function connectStore() {
@@ -57,7 +59,7 @@ test('offers to connect in the empty workout history', async () => {
 test('imports a night that arrives while the app is in the background', async () => {
   const { device, log } = await renderApp();
   await connectStore();
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
 
   await act(async () => appendHealthChange(device, 'sleep', { record: buildHealthSleep() }));
 
@@ -77,7 +79,7 @@ test('shows a weight of 200 lb from the health store as 200 lb', async () => {
 test('writes back a weigh-in that is saved offline', async () => {
   const { device } = await renderApp();
   await connectStore();
-  await act(async () => device.setState({ isOnline: false }));
+  await setDeviceState(device, { isOnline: false });
   await openRoute('WeighIn');
   await fillField('Weight', '79.6');
 
@@ -130,9 +132,9 @@ test('can connect after the user returns from updating the store', async () => {
   const { device } = await renderWithStore({ availability: 'updateRequired' });
   await openRoute('Health');
   await pressButton('Update Apple Health');
-  await act(async () => device.setState({ isInForeground: false }));
+  await setDeviceState(device, { isInForeground: false });
 
-  await act(async () => device.setState({ isInForeground: true }));
+  await setDeviceState(device, { isInForeground: true });
 
   expect(await screen.findByRole('switch', { name: 'Apple Health' })).toBeOnTheScreen();
 });

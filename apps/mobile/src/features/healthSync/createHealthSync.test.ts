@@ -100,7 +100,7 @@ test('keeps the stored data when every read returns nothing', async () => {
   ]);
 });
 
-test('reads the history once an invisibly denied read is allowed', async () => {
+test('reads the history after access is granted, when the store did not report the denial', async () => {
   const phone = createPhoneWithHistory();
   phone.setStoreState({ answer: 'writeOnly' });
   await phone.connectStore();

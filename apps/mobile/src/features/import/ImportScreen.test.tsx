@@ -130,7 +130,7 @@ test('lists a skipped row with its line and cause', async () => {
   expect(screen.getByText(/last week/)).toBeOnTheScreen();
 });
 
-test('creates a custom exercise only for a name that stays unmatched', async () => {
+async function importWithOneMatch() {
   const { log } = await chooseFile(UNMATCHED_CSV);
   await pressButton(/not in the library/);
 
@@ -140,8 +140,18 @@ test('creates a custom exercise only for a name that stays unmatched', async () 
   await pressButton(/^Deadlift/);
   await pressButton('Done');
   await completeImport();
+  return log;
+}
+
+test('imports the sets of a matched name under the chosen exercise', async () => {
+  const log = await importWithOneMatch();
 
   expect(readAllRows(log, 'workout')[0]?.sets[0]?.exerciseId).toBe('deadlift');
+});
+
+test('creates a custom exercise only for a name that stays unmatched', async () => {
+  const log = await importWithOneMatch();
+
   expect(readAllRows(log, 'customExercise')).toMatchObject([{ name: 'Kelso Shrug' }]);
 });
 

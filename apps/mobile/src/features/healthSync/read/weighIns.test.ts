@@ -78,7 +78,7 @@ test('keeps the edit of the user when the weigh-in is read again', async () => {
     metrics.map((metric) => draftSave('bodyMetric', metric, { ...metric, weightKg: 79 })),
   );
 
-  await phone.connectStore();
+  await phone.readHistoryAgain();
 
   expect(readAllRows(phone.log, 'bodyMetric')).toMatchObject([{ weightKg: 79 }]);
 });

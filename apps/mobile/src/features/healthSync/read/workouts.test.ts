@@ -48,8 +48,8 @@ test('imports a workout with its source', async () => {
 test('records one change for a workout that is read three times', async () => {
   const { phone } = await importRun();
 
-  await phone.connectStore();
-  await phone.connectStore();
+  await phone.readHistoryAgain();
+  await phone.readHistoryAgain();
 
   expect(readAllChanges(phone.log)).toMatchObject([{ entity: 'workout', actor: 'health' }]);
 });
@@ -124,7 +124,7 @@ test('keeps the edit of the user when the workout is read again', async () => {
   const { phone, workout } = await importRun();
   commitChanges(phone.log, [draftSave('workout', workout, { ...workout, distanceM: 6000 })]);
 
-  await phone.connectStore();
+  await phone.readHistoryAgain();
 
   expect(readAllRows(phone.log, 'workout')).toMatchObject([{ distanceM: 6000 }]);
 });
@@ -143,7 +143,7 @@ test('does not restore a workout that the user deleted', async () => {
   const { phone, workout } = await importRun();
   commitChanges(phone.log, [draftDelete('workout', workout)]);
 
-  await phone.connectStore();
+  await phone.readHistoryAgain();
 
   expect(readAllRows(phone.log, 'workout')).toEqual([]);
 });

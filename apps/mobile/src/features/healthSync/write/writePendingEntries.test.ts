@@ -101,17 +101,27 @@ test('repeats a failed write after a restart', async () => {
   expect(phone.listWrittenRows()).toEqual([MEAL]);
 });
 
-test('holds an entry back until its time has come', async () => {
+async function syncFutureMeal() {
   const phone = await connectHealthPhone();
   commitChanges(phone.log, [MEAL_CREATION]);
   phone.device.setState({ clockOffsetMs: -2 * MS_PER_DAY });
   await phone.syncStore();
-  const earlyRows = phone.listWrittenRows();
+  return phone;
+}
+
+test('does not write an entry with a future time', async () => {
+  const phone = await syncFutureMeal();
+
+  expect(phone.listWrittenRows()).toEqual([]);
+});
+
+test('writes a future entry once it is due', async () => {
+  const phone = await syncFutureMeal();
   phone.device.setState({ clockOffsetMs: 0 });
 
   await phone.syncStore();
 
-  expect([earlyRows, phone.listWrittenRows()]).toEqual([[], [MEAL]]);
+  expect(phone.listWrittenRows()).toEqual([MEAL]);
 });
 
 test.each(['health', 'garmin', 'import', 'watch'] as const)(
