@@ -6,6 +6,7 @@ import { between, type Column, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { ENTITY_TABLES } from './entityTables';
 import { bodyMetrics } from './tables/body';
+import { foodEntries } from './tables/food';
 import { plannedWorkouts } from './tables/plans';
 import { sleepNights } from './tables/sleep';
 import { workouts } from './tables/workouts';
@@ -30,6 +31,8 @@ export function createImportLogReader(database: SqliteDatabase): ImportLogReader
       database.select().from(plannedWorkouts).where(isInRange(plannedWorkouts, range)),
     readSleepNights: (range) =>
       database.select().from(sleepNights).where(isInRange(sleepNights, range)),
+    readFoodEntries: (range) =>
+      database.select().from(foodEntries).where(isInRange(foodEntries, range)),
     readBodyMetrics: (range) =>
       database.select().from(bodyMetrics).where(isInRange(bodyMetrics, range)),
   };

@@ -1,6 +1,8 @@
+import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { previewLines } from '@workout-meal-log/test/support/importPreview';
 import { expect, test } from 'vitest';
 
+import { draftDelete } from '../changes';
 import { createImportDrafts, summarizeDrafts } from './importDrafts';
 
 const LINES = [
@@ -50,4 +52,10 @@ test('creates no exercise for a workout that was removed from the preview', () =
   const drafts = createImportDrafts({ ...preview, drafts: preview.drafts.slice(1) }, {});
 
   expect(drafts).toMatchObject([{ entity: 'workout' }]);
+});
+
+test('does not count a replaced food total as an entry', () => {
+  const { countsByEntity } = summarizeDrafts([draftDelete('foodEntry', buildFoodEntry())]);
+
+  expect(countsByEntity).toEqual({});
 });

@@ -36,11 +36,13 @@ function findDateRange(drafts: readonly ChangeDraft[]): DateRange | null {
   };
 }
 
-/** A planned workout that an imported workout completes is not an entry of the file. */
+/** An import also completes planned workouts, and deletes the food totals that it replaces. */
+function isFileEntry({ entity, operation }: ChangeDraft): boolean {
+  return entity === 'plannedWorkout' ? operation === 'create' : operation !== 'delete';
+}
+
 export function summarizeDrafts(allDrafts: readonly ChangeDraft[]): ImportSummary {
-  const drafts = allDrafts.filter(
-    ({ entity, operation }) => entity !== 'plannedWorkout' || operation === 'create',
-  );
+  const drafts = allDrafts.filter(isFileEntry);
   return {
     countsByEntity: countBy(drafts, ({ entity }) => entity),
     setCount: sumBy(drafts, (draft) => listSets(draft).length),

@@ -1,6 +1,7 @@
 import type { BodyMetric } from '../body';
 import type { EntityName } from '../changes';
 import type { DateRange } from '../dates';
+import type { FoodEntry } from '../nutrition';
 import type { PlannedWorkout } from '../plans';
 import type { SleepNight } from '../sleep';
 import type { Workout } from '../workouts';
@@ -11,6 +12,7 @@ export interface ImportLogReader {
   readStoredIds: (entity: EntityName, ids: string[]) => Promise<string[]>;
   readWorkouts: (range: DateRange) => Promise<Workout[]>;
   readPlannedWorkouts: (range: DateRange) => Promise<PlannedWorkout[]>;
+  readFoodEntries: (range: DateRange) => Promise<FoodEntry[]>;
   readBodyMetrics: (range: DateRange) => Promise<BodyMetric[]>;
   readSleepNights: (range: DateRange) => Promise<SleepNight[]>;
 }

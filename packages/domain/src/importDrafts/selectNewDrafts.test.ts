@@ -16,12 +16,17 @@ function selectDrafts(fileDrafts: ChangeDraft[], storedDrafts: ChangeDraft[]) {
     readWorkouts: async () => listDraftedRows(storedDrafts, 'workout'),
     readPlannedWorkouts: async () => listDraftedRows(storedDrafts, 'plannedWorkout'),
     readSleepNights: async () => listDraftedRows(storedDrafts, 'sleepNight'),
+    readFoodEntries: async () => listDraftedRows(storedDrafts, 'foodEntry'),
     readBodyMetrics: async () => listDraftedRows(storedDrafts, 'bodyMetric'),
   });
 }
 
 function draftWorkout(overrides: Partial<Workout> = {}): ChangeDraft {
   return draftCreate('workout', buildWorkout({ source: 'import', ...overrides }));
+}
+
+function draftFood(portionLabel: string, date = '2026-06-10'): ChangeDraft {
+  return draftCreate('foodEntry', buildFoodEntry({ portionLabel, date }));
 }
 
 function draftWeighIn(date: string, weightKg: number, bodyFatPct: number | null = null) {
@@ -149,3 +154,51 @@ test.each([400, 45])(
     expect(result).toEqual({ drafts: [], loggedCount: 1 });
   },
 );
+
+const TOTAL_AND_DETAILED_PORTIONS = [
+  ['Day total', '1 cup'],
+  ['Day total', 'Meal total'],
+  ['Meal total', '1 cup'],
+];
+
+test.each(TOTAL_AND_DETAILED_PORTIONS)(
+  'leaves out a %s on a date with the portion %s',
+  async (totalLabel, detailedLabel) => {
+    const result = await selectDrafts([draftFood(totalLabel)], [draftFood(detailedLabel)]);
+
+    expect(result).toEqual({ drafts: [], loggedCount: 1 });
+  },
+);
+
+test.each(TOTAL_AND_DETAILED_PORTIONS)(
+  'replaces a stored %s with the portion %s',
+  async (totalLabel, detailedLabel) => {
+    const storedDraft = draftFood(totalLabel);
+    const draft = draftFood(detailedLabel);
+
+    const result = await selectDrafts([draft], [storedDraft]);
+
+    expect(result).toMatchObject({
+      drafts: [draft, { operation: 'delete', entityId: storedDraft.entityId }],
+      loggedCount: 0,
+    });
+  },
+);
+
+test.each([
+  [
+    'a day total beside a food of another date',
+    draftFood('Day total'),
+    draftFood('1 cup', '2026-06-09'),
+  ],
+  [
+    'a food beside a day total of another date',
+    draftFood('1 cup'),
+    draftFood('Day total', '2026-06-09'),
+  ],
+  ['a meal total beside another of its date', draftFood('Meal total'), draftFood('Meal total')],
+])('adds %s', async (_, draft, storedDraft) => {
+  const { drafts } = await selectDrafts([draft], [storedDraft]);
+
+  expect(drafts).toEqual([draft]);
+});

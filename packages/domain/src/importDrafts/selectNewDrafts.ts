@@ -1,13 +1,20 @@
 import { uniq } from 'es-toolkit';
 
-import { type ChangeDraft, listDraftedRows } from '../changes';
+import { type ChangeDraft, type EntityName, listDraftedRows } from '../changes';
 import { draftNewBodyMetrics } from './draftNewBodyMetrics';
+import { draftNewFoodEntries } from './draftNewFoodEntries';
 import { draftNewNights } from './draftNewNights';
 import { draftNewWorkouts } from './draftNewWorkouts';
 import type { ImportLogReader } from './ImportLogReader';
 
+/** Another source can have logged one of these under another id. */
+const COMPARED_ENTITIES: EntityName[] = ['workout', 'foodEntry', 'bodyMetric'];
+
 interface NewDrafts {
-  /** The updates among them complete a plan, add sets to a logged workout or replace a night. */
+  /**
+   * An update completes a plan, adds sets to a logged workout or replaces a night. A delete removes
+   * a food total that the new entries replace.
+   */
   drafts: ChangeDraft[];
   /** The number of entries that were left out because the log has them. */
   loggedCount: number;
@@ -37,15 +44,19 @@ export async function selectNewDrafts(
   const otherDrafts = fileDrafts.filter(({ entity }) => entity !== 'sleepNight');
   const unknownDrafts = await omitStoredRows(otherDrafts, reader);
   const workouts = listDraftedRows(unknownDrafts, 'workout');
+  const foodEntries = listDraftedRows(unknownDrafts, 'foodEntry');
   const metrics = listDraftedRows(unknownDrafts, 'bodyMetric');
   const workoutDrafts = await draftNewWorkouts(workouts, reader);
   const drafts = [
-    ...unknownDrafts.filter(({ entity }) => entity !== 'workout' && entity !== 'bodyMetric'),
+    ...unknownDrafts.filter(({ entity }) => !COMPARED_ENTITIES.includes(entity)),
     ...workoutDrafts,
+    ...(await draftNewFoodEntries(foodEntries, reader)),
     ...(await draftNewBodyMetrics(metrics, reader)),
     ...(await draftNewNights(nights, reader)),
   ];
 
   const completedPlanCount = listDraftedRows(workoutDrafts, 'plannedWorkout').length;
-  return { drafts, loggedCount: fileDrafts.length - (drafts.length - completedPlanCount) };
+  const deletedTotalCount = drafts.filter(({ operation }) => operation === 'delete').length;
+  const newEntryCount = drafts.length - completedPlanCount - deletedTotalCount;
+  return { drafts, loggedCount: fileDrafts.length - newEntryCount };
 }

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../fields';
+import { TOTAL_PORTION_LABELS } from '../../importDrafts/foodTotals';
 import { type FoodEntry, suggestMeal, TYPICAL_MEAL_TIMES } from '../../nutrition';
 import { findMeal } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
@@ -28,7 +29,12 @@ const NOT_A_MEAL: RowOutcome = { status: 'ignored', reason: 'Exercise and daily 
 const CONTENT_FIELDS = ['foodName', 'energy', 'protein', 'carbs', 'fat'] as const;
 const NO_FOOD: RowOutcome = { status: 'ignored', reason: 'Rows with no food' };
 
-function readPortionLabel(row: RowReader): string | null {
+/** A file with none of these columns has a row per day. */
+const DETAIL_FIELDS = ['foodName', 'meal', 'time'] as const;
+
+function readPortionLabel(row: RowReader, { preset }: CollectorContext): string | null {
+  if (!DETAIL_FIELDS.some((field) => row.hasColumn(field))) return TOTAL_PORTION_LABELS.day;
+  if (preset?.isFoodSummary) return TOTAL_PORTION_LABELS.meal;
   const label = `${row.getCell('amount')} ${row.getCell('unit')}`;
   return toStorableText(label, MAX_NAME_LENGTH) || null;
 }
@@ -65,7 +71,7 @@ export function createFoodCollector(context: CollectorContext): Collector {
       carbsG: row.readQuantity('carbs', QUANTITY_RULES.macro) ?? 0,
       fatG: row.readQuantity('fat', QUANTITY_RULES.macro) ?? 0,
       portionFactor: 1,
-      portionLabel: readPortionLabel(row),
+      portionLabel: readPortionLabel(row, context),
       portionWeightG: null,
       items: [],
       source: 'manual',

@@ -88,6 +88,17 @@ test('leaves out a day with no values', () => {
   });
 });
 
+test.each([
+  ['Day total', 'Date,Energy (kcal),Carbs (g),Fat (g),Protein (g),Completed'],
+  ['Day total', 'Date,Calories (kcal),Carbs (g),Fat (g),Protein (g),Expenditure'],
+  ['Day total', 'Date,Calories,Carbs,Fat,Protein,Comment'],
+  ['Meal total', 'Date,Energy (kcal),Carbs (g),Fat (g),Protein (g),Group,Completed'],
+])('sets the portion %s under %s', (portionLabel, header) => {
+  const entries = importRows('foodEntry', [header, '2026-02-10,640,80,20,35']);
+
+  expect(entries).toMatchObject([{ portionLabel }]);
+});
+
 test('converts kilojoules', () => {
   const entries = importRows('foodEntry', ['Date,Food,Energy (kJ)', '2026-02-10,Toast,1046']);
 

@@ -40,6 +40,7 @@ const CRONOMETER_DAILY: Preset = {
   ...CRONOMETER,
   requiredFields: ['date', 'energy', 'carbs', 'fat', 'protein'],
   markerHeaders: 'Completed',
+  isFoodSummary: true,
 };
 
 const LOSE_IT: Preset = {
@@ -83,6 +84,7 @@ const MACRO_FACTOR_DAILY: Preset = {
   ...MACRO_FACTOR,
   requiredFields: ['date', 'energy'],
   markerHeaders: 'Expenditure',
+  isFoodSummary: true,
 };
 
 export const FOOD_PRESETS = [

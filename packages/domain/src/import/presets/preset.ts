@@ -33,6 +33,8 @@ export interface Preset {
   hasUnquotedText?: boolean;
   /** A date has a row of its own, and the rows below it have only a time in that column. */
   hasDateRows?: boolean;
+  /** Each row sums foods that another export of the app lists. */
+  isFoodSummary?: boolean;
   /** Text that the export appends to the name of an exercise. */
   exerciseSuffixPattern?: RegExp;
   /** Matches the label of an activity that is a whole day's energy, not a workout. */

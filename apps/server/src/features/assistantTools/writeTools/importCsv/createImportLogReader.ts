@@ -18,6 +18,7 @@ export function createImportLogReader(owner: LogOwner): ImportLogReader {
     },
     readWorkouts: (range) => readRowsInRange(owner, 'workout', range, ALL_ROWS),
     readPlannedWorkouts: (range) => readRowsInRange(owner, 'plannedWorkout', range, ALL_ROWS),
+    readFoodEntries: (range) => readRowsInRange(owner, 'foodEntry', range, ALL_ROWS),
     readBodyMetrics: (range) => readRowsInRange(owner, 'bodyMetric', range, ALL_ROWS),
     readSleepNights: (range) => readRowsInRange(owner, 'sleepNight', range, ALL_ROWS),
   };
