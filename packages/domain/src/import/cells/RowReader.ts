@@ -5,7 +5,7 @@ import type { WrittenDateTime } from './dateTimes';
 import type { Dimension } from './dimensions';
 import { createExcerpt, isMissingValue, normalizeLabel, toStorableText } from './text';
 
-const TRUE_LABEL = /^(true|1|1 0|yes|y|x|wahr|vrai|verdadero|verdadeiro|vero|waar|sant)$/;
+const TRUE_LABEL = /^(true|1|1 0|yes|y|x|deleted|wahr|vrai|verdadero|verdadeiro|vero|waar|sant)$/;
 
 export interface QuantityRule {
   dimension: Dimension;

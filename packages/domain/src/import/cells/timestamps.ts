@@ -54,9 +54,13 @@ function createOffsetLookup(timeZone: string): (epochMs: number) => number {
 
 /**
  * A time without an offset is in `timeZone`. A time keeps the date that the file writes, unless it
- * is in UTC: that says nothing about where the user was, so it takes its date in `timeZone`.
+ * is in UTC: that says nothing about where the user was, so it takes its date in `timeZone`. With
+ * `hasLocalOffsets`, an offset of 0 is a local time too.
  */
-export function createTimestampResolver(timeZone: string): TimestampResolver {
+export function createTimestampResolver(
+  timeZone: string,
+  hasLocalOffsets = false,
+): TimestampResolver {
   const getOffsetMs = createOffsetLookup(timeZone);
 
   function resolveEpochMs({ epochDay, timeMs, offsetMin }: TimestampParts): number {
@@ -70,7 +74,8 @@ export function createTimestampResolver(timeZone: string): TimestampResolver {
   function resolveTimestamp(parts: TimestampParts): Timestamp {
     const writtenMs = parts.epochDay * MS_PER_DAY + parts.timeMs;
     const epochMs = resolveEpochMs(parts);
-    const localMs = parts.offsetMin === 0 ? epochMs + getOffsetMs(epochMs) : writtenMs;
+    const isUtc = parts.offsetMin === 0 && !hasLocalOffsets;
+    const localMs = isUtc ? epochMs + getOffsetMs(epochMs) : writtenMs;
     const [date = '', time = ''] = new Date(localMs).toISOString().split('T');
     return {
       epochMs,

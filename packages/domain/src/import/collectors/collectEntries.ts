@@ -80,7 +80,7 @@ export function* collectEntries(
   const parsers = createColumnParsers(table);
   const normalizeRow = createRowNormalizer(table);
   const report = createEmptyReport();
-  const timestampResolver = createTimestampResolver(timeZone);
+  const timestampResolver = createTimestampResolver(timeZone, preset?.hasLocalOffsets);
   const createCollector = COLLECTOR_FACTORIES[mapping.kind];
   const collector = createCollector({ preset, customExercises, report, ...timestampResolver });
 

@@ -1,7 +1,8 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sortBy, sumBy } from 'es-toolkit';
 
 import { draftCreate } from '../../changes';
 import {
+  addDays,
   type LocalDate,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
@@ -17,6 +18,7 @@ import {
   type CollectedEntries,
   type Collector,
   type CollectorContext,
+  DELETED,
   IMPORTED,
   MISSING_DATE,
   type RowOutcome,
@@ -40,10 +42,14 @@ const ASLEEP_FIELDS: ImportField[] = ['asleep', 'deepSleep', 'lightSleep', 'remS
 const NAP_REASON = 'Naps and repeated recordings';
 const NO_SLEEP: RowOutcome = { status: 'ignored', reason: 'Days with no sleep recorded' };
 
-/** Returns the longest sleep of a date, and those that continue it without overlapping it. */
-function selectNightSleeps(sleeps: Sleep[]): Sleep[] {
+function sortLongestFirst(sleeps: Sleep[]): Sleep[] {
+  return orderBy(sleeps, [sumAsleepSec], ['desc']);
+}
+
+/** Returns the first of `candidates`, and those that continue it without overlapping it. */
+function selectNightSleeps(candidates: Sleep[]): Sleep[] {
   const selectedSleeps: Sleep[] = [];
-  for (const sleep of orderBy(sleeps, [sumAsleepSec], ['desc'])) {
+  for (const sleep of candidates) {
     // The gap between two sleeps that overlap is negative.
     const gapsMs = selectedSleeps.map(
       ({ startMs, endMs }) => Math.max(startMs, sleep.startMs) - Math.min(endMs, sleep.endMs),
@@ -54,23 +60,27 @@ function selectNightSleeps(sleeps: Sleep[]): Sleep[] {
   return selectedSleeps;
 }
 
-function sumMinutes(sleeps: Sleep[], key: keyof SleepDurations): number {
-  const totalSec = sumBy(sleeps, (sleep) => sleep[key]);
+function sumMinutes(sleeps: Sleep[], getSeconds: (sleep: Sleep) => number): number {
+  const totalSec = sumBy(sleeps, getSeconds);
   const boundedSec = Math.min(totalSec, QUANTITY_RULES.sleepDuration.range.max);
   return Math.round(boundedSec / SECONDS_PER_MINUTE);
 }
 
 function createNight(date: LocalDate, sleeps: Sleep[], sourceName: string | null): SleepNight {
+  // Rounding running totals keeps the sum of the stages equal to the rounded time asleep.
+  const deepMin = sumMinutes(sleeps, (sleep) => sleep.deepSec);
+  const nonRemMin = sumMinutes(sleeps, (sleep) => sleep.deepSec + sleep.lightSec);
+  const stagedMin = sumMinutes(sleeps, (sleep) => sleep.deepSec + sleep.lightSec + sleep.remSec);
   return {
     id: deriveSleepNightId(date, 'import'),
     date,
     start: new Date(Math.min(...sleeps.map(({ startMs }) => startMs))).toISOString(),
     end: new Date(Math.max(...sleeps.map(({ endMs }) => endMs))).toISOString(),
-    deepMin: sumMinutes(sleeps, 'deepSec'),
-    lightMin: sumMinutes(sleeps, 'lightSec'),
-    remMin: sumMinutes(sleeps, 'remSec'),
-    unstagedMin: sumMinutes(sleeps, 'unstagedSec'),
-    awakeMin: sumMinutes(sleeps, 'awakeSec'),
+    deepMin,
+    lightMin: nonRemMin - deepMin,
+    remMin: stagedMin - nonRemMin,
+    unstagedMin: sumMinutes(sleeps, sumAsleepSec) - stagedMin,
+    awakeMin: sumMinutes(sleeps, (sleep) => sleep.awakeSec),
     source: 'import',
     sourceName,
   };
@@ -82,6 +92,7 @@ export function createSleepCollector(context: CollectorContext): Collector {
   const sleepsByDate = new Map<LocalDate, Sleep[]>();
 
   function addRow(row: RowReader): RowOutcome {
+    if (row.readBoolean('isDeleted')) return DELETED;
     const durations = readSleepDurations(row);
     const inBedSec = sumAsleepSec(durations) + durations.awakeSec;
     const hasAsleepColumn = ASLEEP_FIELDS.some((field) => row.hasColumn(field));
@@ -100,11 +111,20 @@ export function createSleepCollector(context: CollectorContext): Collector {
   }
 
   function* finishEntries(): ImportTask<CollectedEntries> {
-    const drafts = yield* mapInSlices([...sleepsByDate], ([date, sleeps]) => {
-      const nightSleeps = selectNightSleeps(sleeps);
-      addIgnoredRows(context.report, NAP_REASON, sleeps.length - nightSleeps.length);
+    const napSleeps = new Set([...sleepsByDate.values()].flat());
+    const sortedEntries = sortBy([...sleepsByDate], [([date]) => date]);
+    const drafts = yield* mapInSlices(sortedEntries, ([date, sleeps]) => {
+      // The first part of an interrupted night can end before midnight.
+      const previousSleeps = sleepsByDate.get(addDays(date, -1)) ?? [];
+      const previousNaps = previousSleeps.filter((sleep) => napSleeps.has(sleep));
+      const nightSleeps = selectNightSleeps([
+        ...sortLongestFirst(sleeps),
+        ...sortLongestFirst(previousNaps),
+      ]);
+      for (const sleep of nightSleeps) napSleeps.delete(sleep);
       return draftCreate('sleepNight', createNight(date, nightSleeps, sourceName));
     });
+    addIgnoredRows(context.report, NAP_REASON, napSleeps.size);
     return { drafts, unmatchedExercises: [] };
   }
 

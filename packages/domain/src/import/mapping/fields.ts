@@ -135,6 +135,7 @@ export const FIELDS_BY_KIND: Record<ImportKind, readonly ImportField[]> = {
     'remSleep',
     'awake',
     'utcOffset',
+    'isDeleted',
   ],
 };
 

@@ -104,6 +104,7 @@ const WHOOP: Preset = {
     ['energy', VALUE_PATTERNS.number],
   ],
   decimalSeparator: 'point',
+  hasLocalOffsets: true,
 };
 
 const CRONOMETER: Preset = {

@@ -25,6 +25,8 @@ export interface Preset {
   decimalSeparator?: Answer<'decimalSeparator'>;
   /** Times without an offset are in UTC. */
   isUtc?: boolean;
+  /** Offsets are those of the user's location, so an offset of 0 also marks a local time. */
+  hasLocalOffsets?: boolean;
   /** Some sports have metres in a distance column that is otherwise in kilometres or miles. */
   hasMixedDistanceUnits?: boolean;
   /** Notes have the two characters `\n` in place of a line break. */

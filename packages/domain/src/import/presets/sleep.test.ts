@@ -54,6 +54,23 @@ test('adds up the parts of an interrupted night', () => {
   ]);
 });
 
+test('adds a sleep that ends before midnight to the night that continues it', () => {
+  const preview = previewLines([
+    FITBIT_HEADER,
+    '2026-06-27 1:00AM,2026-06-27 6:00AM,300,0,N/A,N/A,N/A',
+    '2026-06-26 9:30PM,2026-06-26 11:30PM,120,0,N/A,N/A,N/A',
+    FITBIT_NIGHT,
+  ]);
+
+  expect(preview).toMatchObject({
+    drafts: [
+      { after: { date: '2026-06-26', unstagedMin: 0 } },
+      { after: { date: '2026-06-27', unstagedMin: 420 } },
+    ],
+    ignoredRows: [],
+  });
+});
+
 test('keeps the longer of two overlapping Withings recordings', () => {
   const shorterNight = '2026-06-26T02:00:00-07:00,2026-06-26T09:00:00-07:00,12000,12000,0,1200';
 
@@ -81,6 +98,39 @@ test('ends a Whoop night at its wake onset, in the zone of its cycle', () => {
   expect(nights).toMatchObject([
     { sourceName: 'Whoop', date: '2026-04-14', end: '2026-04-14T15:00:00.000Z', deepMin: 80 },
   ]);
+});
+
+test('keeps the date of a night that was slept in a zone with an offset of 0', () => {
+  const lines = [
+    'Cycle timezone,Sleep onset,Wake onset,Asleep duration (min)',
+    'UTCZ,2026-02-09 23:00:00,2026-02-10 06:30:00,420',
+  ];
+
+  const nights = importRows('sleepNight', lines, { timeZone: 'America/Los_Angeles' });
+
+  expect(nights).toMatchObject([{ date: '2026-02-10' }]);
+});
+
+test('rounds stages so that they add up to the time asleep', () => {
+  const nights = importRows('sleepNight', [
+    'date,Total Sleep Duration,Deep Sleep Duration,Light Sleep Duration',
+    '2026-02-10,24000,6030,17970',
+  ]);
+
+  expect(nights).toMatchObject([{ deepMin: 101, lightMin: 299, unstagedMin: 0 }]);
+});
+
+test('leaves out a sleep that was deleted in Oura', () => {
+  const preview = previewLines([
+    'day;total_sleep_duration;type',
+    '2026-02-10;24000;long_sleep',
+    '2026-02-11;3000;deleted',
+  ]);
+
+  expect(preview).toMatchObject({
+    drafts: [{ after: { date: '2026-02-10' } }],
+    ignoredRows: [{ reason: 'Deleted entries', rowCount: 1 }],
+  });
 });
 
 test('reads Oura durations in seconds', () => {

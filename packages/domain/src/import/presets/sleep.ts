@@ -44,6 +44,7 @@ const WHOOP: Preset = {
     ['remSleep', VALUE_PATTERNS.number],
     ['awake', VALUE_PATTERNS.number],
   ],
+  hasLocalOffsets: true,
 };
 
 const OURA: Preset = {
@@ -61,6 +62,13 @@ const OURA: Preset = {
   },
   requiredFields: ['date', 'asleep'],
   units: { asleep: 's', lightSleep: 's', deepSleep: 's', remSleep: 's', awake: 's' },
+  hasLocalOffsets: true,
+};
+
+const OURA_ACCOUNT_EXPORT: Preset = {
+  ...OURA,
+  headers: { ...OURA.headers, isDeleted: 'type' },
+  hasAmbiguousHeaders: true,
 };
 
 const WITHINGS: Preset = {
@@ -76,6 +84,7 @@ const WITHINGS: Preset = {
   },
   requiredFields: ['bedtime', 'wakeTime', 'lightSleep', 'deepSleep'],
   decimalSeparator: 'point',
+  hasLocalOffsets: true,
 };
 
-export const SLEEP_PRESETS = [FITBIT, WHOOP, OURA, WITHINGS];
+export const SLEEP_PRESETS = [FITBIT, WHOOP, OURA, OURA_ACCOUNT_EXPORT, WITHINGS];
