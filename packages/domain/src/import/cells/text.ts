@@ -4,7 +4,7 @@ const MAX_EXCERPT_LENGTH = 40;
 
 // With the u flag, the range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
-const MISSING_VALUE = /^([-–—:]*|n\/?a|nan|none|null)$/i;
+const MISSING_VALUE = /^([-–—:]*|n\/?a|nan|none|null|nicht verfügbar)$/i;
 
 /** Reduces a header or keyword to lowercase words without accents or punctuation. */
 export function normalizeLabel(label: string): string {

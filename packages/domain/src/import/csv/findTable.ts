@@ -1,10 +1,15 @@
 import { isEqual, maxBy, range } from 'es-toolkit';
 
 import { isKnownHeader } from '../mapping/suggestMapping';
+import { isPossibleSpreadsheet } from '../presets/preset';
+import { recognizePreset } from '../presets/recognizePreset';
 import { INSPECTED_ROW_COUNT, scoreHeader } from './header';
 import type { CsvRow } from './parseRows';
 
 const MAX_SECTION_COUNT = 100;
+/** More than `scoreHeader` gives any table of a file with several. */
+const KNOWN_TABLE_SCORE = 1000;
+const FOOD_LOG_TITLE = /^Food Log \d{8}$/;
 const UNIT_TITLE = /^#Units: ?(kg|lb)/m;
 
 interface Table {
@@ -30,12 +35,30 @@ function listSectionHeaderIndexes(rows: CsvRow[]): number[] {
     });
 }
 
+/** Below its tables, Fitbit writes a block for each day that has no header or date column. */
+function omitFoodLogs(rows: CsvRow[]): CsvRow[] {
+  const startIndex = rows.findIndex(
+    ({ cells }) => cells.length === 1 && FOOD_LOG_TITLE.test(cells[0] ?? ''),
+  );
+  return startIndex > 0 ? rows.slice(0, startIndex) : rows;
+}
+
+/** Returns `true` when the row at `index` is the header of an app's export, and has data below it. */
+function isKnownTable(rows: CsvRow[], index: number): boolean {
+  const columns = rows[index]?.cells.map((header) => ({ header, sampleValue: '' })) ?? [];
+  const hasData = (rows[index + 1]?.cells.length ?? 0) > 1;
+  return hasData && !isPossibleSpreadsheet(recognizePreset(columns)?.preset ?? null);
+}
+
 /** Returns the table with the best header, without the titles above it. */
 export function findTable(allRows: CsvRow[]): Table {
-  const sectionHeaderIndexes = listSectionHeaderIndexes(allRows);
+  const rows = omitFoodLogs(allRows);
+  const sectionHeaderIndexes = listSectionHeaderIndexes(rows);
   const candidates = [...range(INSPECTED_ROW_COUNT), ...sectionHeaderIndexes].map((index) => {
-    const cells = allRows[index]?.cells ?? [];
-    return { index, cells, score: scoreHeader(cells) };
+    const cells = rows[index]?.cells ?? [];
+    const score = scoreHeader(cells);
+    const isPreferred = score > 0 && sectionHeaderIndexes.length > 1 && isKnownTable(rows, index);
+    return { index, cells, score: isPreferred ? score + KNOWN_TABLE_SCORE : score };
   });
   const header = maxBy(candidates, ({ score }) => score);
   if (!header || header.score === 0) {
@@ -45,15 +68,15 @@ export function findTable(allRows: CsvRow[]): Table {
 
   // A repeated header, as under the title of each month, continues the table.
   const nextHeaderIndex = sectionHeaderIndexes.find(
-    (index) => index > header.index && !isEqual(allRows[index]?.cells, header.cells),
+    (index) => index > header.index && !isEqual(rows[index]?.cells, header.cells),
   );
-  const endIndex = nextHeaderIndex === undefined ? allRows.length : nextHeaderIndex - 1;
+  const endIndex = nextHeaderIndex === undefined ? rows.length : nextHeaderIndex - 1;
   const hasEarlierTable = sectionHeaderIndexes.some((index) => index < header.index);
   const earlierRowCount = hasEarlierTable ? header.index - 1 : 0;
   return {
     headerCells: header.cells,
-    rows: allRows.slice(header.index + 1, endIndex),
+    rows: rows.slice(header.index + 1, endIndex),
     otherTableRowCount: earlierRowCount + allRows.length - endIndex,
-    titleUnitName: findUnitName(allRows.slice(0, header.index)),
+    titleUnitName: findUnitName(rows.slice(0, header.index)),
   };
 }

@@ -97,3 +97,23 @@ test.each([
 ])('recognizes %s by %s', (formatName, header) => {
   expect(parseLines([header, '2026-02-10,80']).formatName).toBe(formatName);
 });
+
+test.each([
+  [
+    'daily activity',
+    ['Activities', 'Date,Calories Burned,Steps,Distance,Floors', '2026-02-10,2500,8000,6,4'],
+  ],
+  ['an empty sleep table', ['Sleep', 'Start Time,End Time,Minutes Asleep,Minutes Awake']],
+])('reads the weights of a Fitbit export that also has %s', (_, otherLines) => {
+  const lines = ['Body', 'Date,Weight,BMI,Fat', '2026-02-10,80,24,0', '', ...otherLines];
+
+  const metrics = importRows('bodyMetric', lines, { answers: { weightUnit: 'kg' } });
+
+  expect(metrics).toMatchObject([{ weightKg: 80 }]);
+});
+
+test('reads body fat from a German Fitbit export', () => {
+  const metrics = importRows('bodyMetric', ['Datum,Gewicht,BMI,Fett', '20-02-2026,80,24,21']);
+
+  expect(metrics).toMatchObject([{ bodyFatPct: 21 }]);
+});

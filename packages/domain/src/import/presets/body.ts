@@ -44,7 +44,7 @@ const CRONOMETER: Preset = {
 const FITBIT: Preset = {
   name: 'Fitbit',
   kind: 'body',
-  headers: { date: 'Date', weight: 'Weight', bodyFat: 'Fat' },
+  headers: { date: DATE_HEADERS, weight: WEIGHT_HEADERS, bodyFat: 'Fat|Fett' },
   requiredFields: ['date', 'weight', 'bodyFat'],
   markerHeaders: 'BMI',
 };

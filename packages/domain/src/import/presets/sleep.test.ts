@@ -170,6 +170,27 @@ test('reads only the sleep table of a Fitbit export with several tables', () => 
   });
 });
 
+test('does not read the food log below a Fitbit table as sleep', () => {
+  const foodLogLines = ['Food Log 20260626', 'Daily Totals', ',Calories,"2,100"'];
+
+  expect(previewLines(['Sleep', FITBIT_HEADER, FITBIT_NIGHT, ...foodLogLines])).toMatchObject({
+    problems: [],
+    ignoredRows: [{ reason: 'Rows of other tables in the file', rowCount: 3 }],
+  });
+});
+
+test.each([
+  ['with', '80,250,90', { remMin: 80, lightMin: 250, deepMin: 90 }],
+  ['without', 'Nicht verfügbar,Nicht verfügbar,Nicht verfügbar', { unstagedMin: 420 }],
+])('reads a German Fitbit night %s stages', (_, stageCells, expectedNight) => {
+  const preview = previewLines([
+    'Startzeit,Endzeit,Minuten geschlafen,Minuten wach,Minuten REM-Schlaf,Minuten leichter Schlaf,Minuten Tiefschlaf',
+    `19-02-2026 11:15PM,20-02-2026 7:15AM,420,60,${stageCells}`,
+  ]);
+
+  expect(preview).toMatchObject({ problems: [], drafts: [{ after: expectedNight }] });
+});
+
 test('measures a night between two clock times across a clock change', () => {
   const lines = ['Date,Bedtime,Wake time', '2026-03-29,23:00,07:00'];
 
