@@ -1,6 +1,8 @@
 import { isMissingValue } from '../cells/text';
 import type { ColumnMapping } from '../mapping/columnMapping';
 
+const NUMBER = /^\s*-?[\d.,]+\s*$/;
+
 function joinCells(cells: string[], startIndex: number, commaCount: number): string[] {
   const endIndex = startIndex + commaCount + 1;
   const joinedCell = cells.slice(startIndex, endIndex).join(',');
@@ -9,18 +11,18 @@ function joinCells(cells: string[], startIndex: number, commaCount: number): str
 
 /**
  * Rejoins an exercise name and a note that unquoted commas split. Each comma in the name
- * moved one text cell into or past the weight column, which shows the split even after a
- * spreadsheet has padded every row to the same length.
+ * moved one text cell into or past the first column of numbers, which shows the split even after
+ * a spreadsheet has padded every row to the same length.
  */
 export function rejoinUnquotedCells(cells: string[], { fields }: ColumnMapping): string[] {
   const surplusCount = cells.length - 1 - fields.findLastIndex((field) => field !== null);
   const nameIndex = fields.indexOf('exercise');
-  const weightIndex = fields.indexOf('weight');
-  if (surplusCount <= 0 || nameIndex === -1 || weightIndex < nameIndex) return cells;
+  const numberIndex = fields.findIndex((field) => field === 'weight' || field === 'reps');
+  if (surplusCount <= 0 || nameIndex === -1 || numberIndex < nameIndex) return cells;
 
   const commaCount = cells
-    .slice(weightIndex)
-    .findIndex((cell) => /\d/.test(cell) || isMissingValue(cell.trim()));
+    .slice(numberIndex)
+    .findIndex((cell) => NUMBER.test(cell) || isMissingValue(cell.trim()));
   const isNameSplit = commaCount > 0 && commaCount <= surplusCount;
   const namedCells = isNameSplit ? joinCells(cells, nameIndex, commaCount) : cells;
   const noteIndex = fields.indexOf('setNotes');

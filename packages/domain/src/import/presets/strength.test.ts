@@ -234,10 +234,30 @@ describe('FitNotes', () => {
 });
 
 describe('Fitbod', () => {
+  const header =
+    'Date,Exercise,Reps,Weight(kg),Duration(s),Distance(m),Incline,Resistance,isWarmup,Note,multiplier';
   const lines = [
-    'Date,Exercise,Reps,Weight(kg),Duration(s),Distance(m),Incline,Resistance,isWarmup,Note,multiplier',
+    header,
     '2026-02-10 21:30:00 +0000,Dumbbell Curl, 5,7.5,0.0,0.0,0.0,0.0,true,, 2.0',
   ];
+
+  test.each([
+    ['note', 'Deadlift', 'belt, straps'],
+    ['exercise name', 'Bench Row, 30 degrees', 'slow'],
+  ])('keeps a set with an unquoted comma in its %s', (_, name, notes) => {
+    const line = `2026-02-10 21:30:00 +0000,${name}, 5,60.0,0.0,0.0,0.0,0.0,false,${notes}, 1.0`;
+
+    expect(importSets([header, line])).toMatchObject([{ reps: 5, weightKg: 60, notes }]);
+  });
+
+  test('recognizes the Android export', () => {
+    const workouts = importRows('workout', [
+      'date,exercise_name,Reps,weight_kg,duration_seconds,distance_meters,Incline,Resistance,isWarmup',
+      '2026-02-10,Plank,0,0,45,0,0,0,false',
+    ]);
+
+    expect(workouts).toMatchObject([{ sourceName: 'Fitbod', sets: [{ durationSec: 45 }] }]);
+  });
 
   test('stores the weight of one dumbbell', () => {
     expect(importSets(lines)).toMatchObject([{ kind: 'warmUp', weightKg: 7.5, reps: 5 }]);

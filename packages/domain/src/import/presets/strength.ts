@@ -89,16 +89,17 @@ const FITBOD: Preset = {
   kind: 'sets',
   headers: {
     date: 'Date',
-    exercise: 'Exercise',
+    exercise: 'Exercise|exercise_name',
     reps: 'Reps',
     weight: 'Weight',
-    setDuration: 'Duration(s)',
+    setDuration: 'Duration(s)|duration_seconds',
     distance: 'Distance',
     isWarmUp: 'isWarmup',
     setNotes: 'Note',
   },
   requiredFields: ['date', 'exercise', 'reps', 'isWarmUp'],
   decimalSeparator: 'point',
+  hasUnquotedText: true,
 };
 
 const MY_FITNESS_PAL: Preset = {
