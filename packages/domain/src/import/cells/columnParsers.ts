@@ -74,6 +74,12 @@ function inferFromFields<Conclusion>(
   return null;
 }
 
+function hasWholeNumbers({ preset }: MappedTable, field: ImportField): boolean {
+  if (field === 'distance') return preset?.hasMixedDistanceUnits === true;
+  if (field === 'energy' && preset?.hasFractionalEnergy) return false;
+  return WHOLE_NUMBER_FIELDS.includes(field);
+}
+
 /** Returns a function that settles a `cell` such as `1,240` from the rest of the file. */
 function createDecimalSeparatorFinder(
   table: MappedTable,
@@ -86,14 +92,12 @@ function createDecimalSeparatorFinder(
   const findWholeNumber = once(() =>
     inferFromFields(table, WHOLE_NUMBER_FIELDS, (cell) => (/^\d{1,4}$/.test(cell) ? cell : null)),
   );
-  const isMixedDistance = field === 'distance' && table.preset?.hasMixedDistanceUnits === true;
-  const hasWholeNumbers = WHOLE_NUMBER_FIELDS.includes(field) || isMixedDistance;
 
   return (cell) => {
     const columnSeparator = findColumnSeparator();
     if (columnSeparator !== null) return columnSeparator;
     // Among whole numbers, the separator in `cell` groups thousands, so the other one is decimal.
-    if (hasWholeNumbers && findWholeNumber() !== null) {
+    if (hasWholeNumbers(table, field) && findWholeNumber() !== null) {
       return cell.includes(',') ? 'point' : 'comma';
     }
     return findFileSeparator() ?? table.preset?.decimalSeparator;

@@ -6,6 +6,7 @@ import type { ImportField } from '../mapping/fields';
 import {
   type Collector,
   type CollectorContext,
+  DELETED,
   draftEntries,
   IMPORTED,
   MISSING_DATE,
@@ -62,6 +63,7 @@ export function createWorkoutCollector(
   const workouts: Workout[] = [];
 
   function addRow(row: RowReader): RowOutcome {
+    if (row.readBoolean('isDeleted')) return DELETED;
     const typeLabel = row.readLabel(typeField) || row.readLabel('title');
     if (context.preset?.dailyActivityPattern?.test(typeLabel)) return DAILY_ACTIVITY;
     const workout = readWorkout(row);

@@ -99,6 +99,7 @@ export const FIELDS_BY_KIND: Record<ImportKind, readonly ImportField[]> = {
     'utcOffset',
     'workoutNotes',
     'repeatedDistance',
+    'isDeleted',
   ],
   food: [
     'date',

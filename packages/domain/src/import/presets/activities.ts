@@ -123,5 +123,25 @@ const CRONOMETER: Preset = {
   dailyActivityPattern: /^(daily activity|active energy)/,
 };
 
+const LOSE_IT: Preset = {
+  name: 'Lose It',
+  kind: 'workouts',
+  headers: {
+    date: 'Date',
+    activityType: 'Name',
+    duration: 'Quantity',
+    energy: 'Calories|Kilojoules',
+    isDeleted: 'Deleted',
+  },
+  requiredFields: ['date', 'activityType', 'duration', 'energy'],
+  markerHeaders: 'Icon',
+  hasAmbiguousHeaders: true,
+  units: { duration: 'min' },
+  dateOrder: 'monthFirst',
+  decimalSeparator: 'point',
+  hasFractionalEnergy: true,
+  dailyActivityPattern: / (bonus|adjustment)$/,
+};
+
 // The first preset wins a tie, and the layout of STRAVA also fits STRAVA_2018.
-export const ACTIVITY_PRESETS = [GARMIN, STRAVA_2018, STRAVA, WHOOP, CRONOMETER];
+export const ACTIVITY_PRESETS = [GARMIN, STRAVA_2018, STRAVA, WHOOP, CRONOMETER, LOSE_IT];

@@ -94,3 +94,31 @@ describe('MacroFactor', () => {
     expect(sets).toMatchObject([{ distanceM: 25 }, { distanceM: 2000 }]);
   });
 });
+
+describe('Lose It', () => {
+  const header = 'Date,Name,Icon,Type,Quantity,Units,Calories,Deleted';
+
+  test('makes a workout of each row of the exercise log', () => {
+    const lines = [header, '02/10/2026,Yoga,Yoga,Exercise,35,minutes,-90.5,0'];
+
+    expect(importRows('workout', lines)).toMatchObject([
+      { sourceName: 'Lose It', date: '2026-02-10', type: 'yoga', durationSec: 2100, kcal: 90.5 },
+    ]);
+  });
+
+  test('reads three digits after the point as decimals', () => {
+    const lines = [header, '02/10/2026,Yoga,Yoga,Exercise,15,minutes,-40.125,0'];
+
+    expect(importRows('workout', lines)).toMatchObject([{ kcal: 40.125 }]);
+  });
+
+  test.each([
+    ['Deleted entries', '02/10/2026,Yoga,Yoga,Exercise,35,minutes,-90.5,1'],
+    ['Daily calorie adjustments', '02/10/2026,Steps Bonus,Steps,Exercise,-1,minutes,-60.0,0'],
+  ])('ignores a row with the reason "%s"', (reason, line) => {
+    expect(previewLines([header, line])).toMatchObject({
+      drafts: [],
+      ignoredRows: [{ reason, rowCount: 1 }],
+    });
+  });
+});

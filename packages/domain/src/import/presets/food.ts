@@ -59,6 +59,8 @@ const LOSE_IT: Preset = {
     carbs: 'Carbohydrates',
   },
   requiredFields: ['date', 'foodName', 'amount', 'unit', 'energy'],
+  // The exercise log has the required columns too.
+  markerHeaders: 'Meal|Fat',
   dateOrder: 'monthFirst',
   decimalSeparator: 'point',
 };

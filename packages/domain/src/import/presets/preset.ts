@@ -23,6 +23,8 @@ export interface Preset {
   units?: Partial<Record<ImportField, string>>;
   dateOrder?: Answer<'dateOrder'>;
   decimalSeparator?: Answer<'decimalSeparator'>;
+  /** Energy can have three decimals, which look like grouped thousands. */
+  hasFractionalEnergy?: boolean;
   /** Times without an offset are in UTC. */
   isUtc?: boolean;
   /** Offsets are those of the user's location, so an offset of 0 also marks a local time. */
