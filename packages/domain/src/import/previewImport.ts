@@ -48,7 +48,8 @@ export function* previewImport(
     };
   }
   const table = { ...file, mapping, questionnaire };
-  const result = yield* collectEntries(table, options.timeZone, options.customExercises);
+  const { answers, timeZone, customExercises } = options;
+  const result = yield* collectEntries(table, answers, timeZone, customExercises);
   addIgnoredRows(result, 'Rows of other tables in the file', file.otherTableRowCount);
   return { ...result, mappingError: null, questions: questionnaire.listQuestions() };
 }

@@ -3,7 +3,7 @@ import { UNITS } from '../../units';
 import { normalizeLabel, splitHeaderWords } from './text';
 
 const POUNDS_PER_STONE = 14;
-const METRES_PER_YARD = 0.9144;
+export const METRES_PER_YARD = 0.9144;
 const METRES_PER_FOOT = 0.3048;
 const KILOJOULES_PER_KCAL = 4.184;
 

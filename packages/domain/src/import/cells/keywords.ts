@@ -43,6 +43,7 @@ const SET_KIND_KEYWORDS: KeywordTable<SetKind> = [
   ['failure', /^(f\d*$|fail)/],
 ];
 
+const SWIM_LABEL = /swim|schwimm|zwem|\bnata[ct]|nuoto|simning|svom/;
 const TOTAL_LABEL = /^((daily|day|weekly|week|grand|sub) ?)?totals?$/;
 const REST_DAY_LABEL = /^(rest|off|rest day|day off)$/;
 
@@ -60,6 +61,10 @@ export function findMeal(label: string): Meal | undefined {
 
 export function findSetKind(label: string): SetKind | undefined {
   return findKeyword(SET_KIND_KEYWORDS, label);
+}
+
+export function isSwimLabel(label: string): boolean {
+  return SWIM_LABEL.test(label);
 }
 
 export function isTotalLabel(label: string): boolean {

@@ -7,6 +7,7 @@ import { RowReader } from '../cells/RowReader';
 import { createTimestampResolver } from '../cells/timestamps';
 import type { ImportKind } from '../mapping/fields';
 import { isPossibleSpreadsheet } from '../presets/preset';
+import type { ImportAnswers } from '../questions';
 import { addIgnoredRows, addProblem, createEmptyReport, type ImportReport } from '../report';
 import { type ImportTask, SLICE_ROW_COUNT } from '../task';
 import { createBodyCollector } from './bodyCollector';
@@ -71,6 +72,7 @@ function reportRow(
 
 export function* collectEntries(
   table: MappedTable,
+  answers: ImportAnswers,
   timeZone: string,
   customExercises: readonly CustomExercise[],
 ): ImportTask<CollectedEntries & ImportReport> {
@@ -82,7 +84,13 @@ export function* collectEntries(
   const report = createEmptyReport();
   const timestampResolver = createTimestampResolver(timeZone, preset?.hasLocalOffsets);
   const createCollector = COLLECTOR_FACTORIES[mapping.kind];
-  const collector = createCollector({ preset, customExercises, report, ...timestampResolver });
+  const collector = createCollector({
+    preset,
+    answers,
+    customExercises,
+    report,
+    ...timestampResolver,
+  });
 
   for (const [index, row] of rows.entries()) {
     if (index % SLICE_ROW_COUNT === 0) yield index / rows.length;

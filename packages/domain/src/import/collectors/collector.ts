@@ -4,6 +4,7 @@ import type { RowReader } from '../cells/RowReader';
 import type { TimestampResolver } from '../cells/timestamps';
 import type { UnmatchedExercise } from '../exercises/resolveExercises';
 import type { Preset } from '../presets/preset';
+import type { ImportAnswers } from '../questions';
 import type { ImportReport } from '../report';
 import { type ImportTask, mapInSlices } from '../task';
 
@@ -28,6 +29,7 @@ export interface Collector {
 
 export interface CollectorContext extends TimestampResolver {
   preset: Preset | null;
+  answers: ImportAnswers;
   customExercises: readonly CustomExercise[];
   report: ImportReport;
 }

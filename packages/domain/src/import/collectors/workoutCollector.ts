@@ -1,6 +1,7 @@
 import { UNITS } from '../../units';
 import { DISTANCE_RANGE_M, type Workout } from '../../workouts';
-import { findWorkoutType, isRestDayLabel } from '../cells/keywords';
+import { METRES_PER_YARD } from '../cells/dimensions';
+import { findWorkoutType, isRestDayLabel, isSwimLabel } from '../cells/keywords';
 import type { RowReader } from '../cells/RowReader';
 import type { ImportField } from '../mapping/fields';
 import {
@@ -22,26 +23,40 @@ const DAILY_ACTIVITY: RowOutcome = { status: 'ignored', reason: 'Daily calorie a
 const REST_DAY: RowOutcome = { status: 'ignored', reason: 'Days with no workout' };
 
 /**
- * Returns the distance if the row states it in metres. Of two distance columns, the one in metres
- * has the larger number. A single number is in metres when kilometres would be impossibly fast,
- * which identifies swims, rows and track runs in every language.
+ * Swims, rows and track runs are in metres or yards. They are known in every language by being
+ * impossibly fast in kilometres. A ride without a duration and a faulty GPS track are too, but a
+ * ride is never in metres, and only a swim has a fraction of one.
  */
-function findMetreDistance(row: RowReader, durationSec: number): number | null {
+function isShortUnitDistance(
+  distance: number,
+  { type, durationSec }: Workout,
+  isSwim: boolean,
+): boolean {
+  if (distance < MIN_METRE_DISTANCE || type === 'ride') return false;
+  if (!Number.isInteger(distance) && !isSwim) return false;
+  const speedMPerSec = (distance * UNITS.kilometre.storedValuePerUnit) / durationSec;
+  return speedMPerSec > MAX_PLAUSIBLE_SPEED_M_PER_SEC;
+}
+
+/** Returns `null` for a row in kilometres or miles. Of two distances, the larger is in metres. */
+function findShortUnitDistanceM(
+  row: RowReader,
+  workout: Workout,
+  { preset, answers }: CollectorContext,
+): number | null {
+  if (!preset?.hasMixedDistanceUnits) return null;
   const distance = row.peekNumber('distance') ?? 0;
   const repeatedDistance = row.peekNumber('repeatedDistance') ?? 0;
   if (distance > 0 && repeatedDistance > 0) return Math.max(distance, repeatedDistance);
 
-  const speedMPerSec = (distance * UNITS.kilometre.storedValuePerUnit) / durationSec;
-  const isInMetres = distance >= MIN_METRE_DISTANCE && speedMPerSec > MAX_PLAUSIBLE_SPEED_M_PER_SEC;
-  return isInMetres ? distance : null;
+  const isSwim = isSwimLabel(row.readLabel('activityType'));
+  if (!isShortUnitDistance(distance, workout, isSwim)) return null;
+  const isInYards = isSwim && preset.hasYardSwims && answers.distanceUnit === 'mi';
+  return isInYards ? distance * METRES_PER_YARD : distance;
 }
 
-function readDistanceM(
-  row: RowReader,
-  durationSec: number,
-  { preset }: CollectorContext,
-): number | null {
-  const distanceM = preset?.hasMixedDistanceUnits ? findMetreDistance(row, durationSec) : null;
+function readDistanceM(row: RowReader, workout: Workout, context: CollectorContext): number | null {
+  const distanceM = findShortUnitDistanceM(row, workout, context);
   if (distanceM !== null && distanceM <= DISTANCE_RANGE_M.max) return distanceM;
   return (
     row.readQuantity('distance', QUANTITY_RULES.distance) ??
@@ -68,11 +83,12 @@ export function createWorkoutCollector(
     if (context.preset?.dailyActivityPattern?.test(typeLabel)) return DAILY_ACTIVITY;
     const workout = readWorkout(row);
     if (!workout) return MISSING_DATE;
-    const distanceM = readDistanceM(row, workout.durationSec, context);
+    workout.type = findWorkoutType(typeLabel) ?? 'other';
+    const distanceM = readDistanceM(row, workout, context);
     const kcal = readBurnedKcal(row);
     const hasMeasurement = workout.durationSec > 0 || distanceM !== null || kcal !== null;
     if (!hasMeasurement && (typeLabel === '' || isRestDayLabel(typeLabel))) return REST_DAY;
-    workouts.push({ ...workout, type: findWorkoutType(typeLabel) ?? 'other', distanceM, kcal });
+    workouts.push({ ...workout, distanceM, kcal });
     return IMPORTED;
   }
 

@@ -42,6 +42,32 @@ describe('Garmin Connect', () => {
     ]);
   });
 
+  test.each([
+    ['Pool Swim', 914.4],
+    ['Open Water Swimming', 914.4],
+    ['Track Running', 1000],
+    ['Indoor Rowing', 1000],
+  ])('reads 1,000 under %s as %d m when distances are in miles', (type, distanceM) => {
+    const lines = [GARMIN_HEADER, `${type},2026-02-10 08:00:00,false,A,"1,000",200,00:20:00`];
+
+    const workouts = importRows('workout', lines, { answers: { distanceUnit: 'mi' } });
+
+    expect(workouts).toMatchObject([{ distanceM }]);
+  });
+
+  test.each([
+    ['a ride without a duration', 'Cycling,2026-02-10 08:00:00,false,A,80.00,--,00:00:00', 80_000],
+    [
+      'a walk with a faulty track',
+      'Walking,2026-02-10 08:00:00,false,A,210.25,90,00:30:00',
+      210_250,
+    ],
+  ])('does not read %s in metres', (_, line, distanceM) => {
+    expect(importRows('workout', [GARMIN_HEADER, line], IN_KILOMETRES)).toMatchObject([
+      { distanceM },
+    ]);
+  });
+
   test.each(['"1,300"', '1.300'])('reads %s as metres in a file with only swims', (distance) => {
     const lines = [GARMIN_HEADER, `Pool Swim,2026-02-10 08:00:00,false,A,${distance},400,00:40:00`];
 

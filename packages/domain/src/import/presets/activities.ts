@@ -30,6 +30,7 @@ const GARMIN: Preset = {
     ['duration', VALUE_PATTERNS.clock],
   ],
   hasMixedDistanceUnits: true,
+  hasYardSwims: true,
 };
 
 const STRAVA: Preset = {

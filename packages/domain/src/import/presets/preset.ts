@@ -31,6 +31,8 @@ export interface Preset {
   hasLocalOffsets?: boolean;
   /** Some sports have metres in a distance column that is otherwise in kilometres or miles. */
   hasMixedDistanceUnits?: boolean;
+  /** Swims are in yards when the other distances are in miles. */
+  hasYardSwims?: boolean;
   /** Notes have the two characters `\n` in place of a line break. */
   hasEscapedLineBreaks?: boolean;
   /** The export does not quote an exercise name or a note that contains a comma. */
