@@ -1,4 +1,4 @@
-import { type ChangeDraft, draftCreate } from '@workout-meal-log/domain/changes';
+import { type ChangeDraft, draftCreate, draftSave } from '@workout-meal-log/domain/changes';
 import { type Profile, PROFILE_ID } from '@workout-meal-log/domain/profile';
 
 import { buildDailyTarget } from './targets';
@@ -27,4 +27,9 @@ export function draftOnboarding(profile: Partial<Profile> = {}): ChangeDraft[] {
     draftCreate('profile', buildProfile(profile)),
     draftCreate('dailyTarget', buildDailyTarget()),
   ];
+}
+
+/** Drafts an edit of the default test profile. */
+export function draftProfileEdit(fields: Partial<Profile>): ChangeDraft {
+  return draftSave('profile', buildProfile(), buildProfile(fields));
 }

@@ -4,7 +4,6 @@ import { addDays, toLocalDateTime } from '@workout-meal-log/domain/dates';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { z } from 'zod';
 
 import { buildChange } from '../builders/changes';
 import { buildFoodEntry } from '../builders/food';
@@ -14,7 +13,7 @@ import { sendCoachMessage } from '../support/coachClient';
 import { createGarminUser } from '../support/garminUser';
 import { runJobs } from '../support/jobs';
 import type { TestServer } from '../support/testServer';
-import { pushDrafts, type TestUser } from '../support/testUser';
+import { pushDrafts, requestSignOut, type TestUser } from '../support/testUser';
 import { test } from '../support/twoInstancesTest';
 
 function buildMealChange() {
@@ -66,7 +65,7 @@ test('refuses a session on one instance after sign-out on the other', async ({
 }) => {
   await secondClient.pullPage();
 
-  await user.api.request('DELETE /api/session', z.unknown());
+  await requestSignOut(user);
 
   await expect(secondClient.pullPage()).rejects.toMatchObject({ code: 'unauthorized' });
 });

@@ -7,8 +7,15 @@ import {
   type Session,
   sessionSchema,
 } from '@workout-meal-log/domain/api';
-import type { Change, ChangeDraft, EntityName } from '@workout-meal-log/domain/changes';
+import {
+  type Change,
+  type ChangeDraft,
+  draftCreate,
+  type EntityName,
+  type RowByEntity,
+} from '@workout-meal-log/domain/changes';
 import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
+import { z } from 'zod';
 
 import { buildChange } from '../builders/changes';
 
@@ -48,6 +55,19 @@ export async function createTestUser(apiUrl: string, request: Partial<DevSession
 
 export async function pushDrafts(user: TestUser, drafts: ChangeDraft[]): Promise<void> {
   await user.pushChanges(drafts.map((draft) => buildChange(draft)));
+}
+
+export function pushRows<Entity extends EntityName>(
+  user: TestUser,
+  entity: Entity,
+  rows: RowByEntity[Entity][],
+): Promise<void> {
+  const drafts = rows.map((row) => draftCreate(entity, row));
+  return pushDrafts(user, drafts);
+}
+
+export async function requestSignOut({ api }: TestUser): Promise<void> {
+  await api.request('DELETE /api/session', z.unknown());
 }
 
 /** Unlike `user.api`, resolves to the response whatever its status. */

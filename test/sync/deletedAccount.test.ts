@@ -4,13 +4,12 @@ import { commitChanges } from '@workout-meal-log/mobile/src/database/commitChang
 import { createAccountManager } from '@workout-meal-log/mobile/src/runtime/createAccountManager';
 import { invariant } from 'es-toolkit';
 import { expect, vi } from 'vitest';
-import { z } from 'zod';
 
 import { buildFoodEntry } from '../builders/food';
 import { requestDeletion } from '../support/accountClient';
 import { test } from '../support/serverTest';
 import { createTestServices, type TestServiceOptions } from '../support/testServices';
-import { createTestUser, type TestUser } from '../support/testUser';
+import { createTestUser, requestSignOut, type TestUser } from '../support/testUser';
 
 /** A signed-in phone that is offline, with one pending change and one cached value. */
 async function startPhone(user: TestUser, options: TestServiceOptions = {}) {
@@ -108,7 +107,7 @@ test('completes an interrupted clearing at the next launch', async ({ user }) =>
 
 test('keeps the queue of a phone whose session has only ended', async ({ user }) => {
   const phone = await startPhone(user);
-  await user.api.request('DELETE /api/session', z.unknown());
+  await requestSignOut(user);
   const request = vi.spyOn(phone.getAccount().api, 'request');
 
   await phone.reconnect();

@@ -1,20 +1,13 @@
-import { createApiClient } from '@workout-meal-log/mobile/src/api/createApiClient';
 import { pullChanges } from '@workout-meal-log/mobile/src/sync/pullChanges';
 import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
-import { noop } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { buildHealthSleep } from '../builders/health';
 import { connectHealthPhone } from '../support/healthPhone';
 import { test } from '../support/serverTest';
 import { readAllRows } from '../support/testLog';
-import { createTestServices } from '../support/testServices';
 
 test('the server accepts a night that its tracker deleted and wrote again', async ({ user }) => {
-  const api = createApiClient(
-    createTestServices({ apiUrl: user.apiUrl, fetch }),
-    user.session.token,
-  );
   const phone = await connectHealthPhone();
   phone.saveRecord('sleep', buildHealthSleep());
   await phone.syncStore();
@@ -23,8 +16,8 @@ test('the server accepts a night that its tracker deleted and wrote again', asyn
   phone.saveRecord('sleep', buildHealthSleep({ externalId: 'B', sourceName: 'Oura' }));
   await phone.syncStore();
 
-  await pushChanges(phone.log, api);
-  await pullChanges(phone.log, api, noop);
+  await pushChanges(phone.log, user.api);
+  await pullChanges(phone.log, user.api);
 
   expect(readAllRows(phone.log, 'sleepNight')).toMatchObject([{ sourceName: 'Oura' }]);
 });

@@ -1,7 +1,7 @@
 import { test } from '@workout-meal-log/test/support/serverTest';
+import { requestSignOut } from '@workout-meal-log/test/support/testUser';
 import { uniq } from 'es-toolkit';
 import { expect } from 'vitest';
-import { z } from 'zod';
 
 import { createServer } from './createServer';
 
@@ -51,7 +51,7 @@ test('refuses the unsigned token that the database stores', async ({ server, use
 });
 
 test('refuses a token after sign-out', async ({ user }) => {
-  await user.api.request('DELETE /api/session', z.unknown());
+  await requestSignOut(user);
 
   await expect(user.pullPage()).rejects.toMatchObject({ code: 'unauthorized' });
 });

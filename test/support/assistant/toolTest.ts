@@ -1,16 +1,11 @@
 import type { Client } from '@modelcontextprotocol/client';
-import {
-  draftCreate,
-  draftSave,
-  type EntityName,
-  type RowByEntity,
-} from '@workout-meal-log/domain/changes';
+import { type EntityName, type RowByEntity } from '@workout-meal-log/domain/changes';
 import type { Profile } from '@workout-meal-log/domain/profile';
 
-import { buildProfile } from '../../builders/profile';
+import { draftProfileEdit } from '../../builders/profile';
 import { test as coachTest } from '../coachTest';
 import { readServerRows } from '../testServer';
-import { pushDrafts } from '../testUser';
+import { pushDrafts, pushRows } from '../testUser';
 import { callTool, type ToolOutput } from './callTool';
 import { connectAssistant } from './mcpClients';
 
@@ -40,12 +35,8 @@ export const test = coachTest.extend<ToolFixtures>({
   call: ({ client }, provide) => provide((name, input) => callTool(client, name, input)),
   log: ({ server, subscriber }, provide) =>
     provide({
-      async addRows(entity, rows) {
-        const drafts = rows.map((row) => draftCreate(entity, row));
-        await pushDrafts(subscriber, drafts);
-      },
+      addRows: (entity, rows) => pushRows(subscriber, entity, rows),
       readRows: (entity) => readServerRows(server, subscriber, entity),
-      updateProfile: (fields) =>
-        pushDrafts(subscriber, [draftSave('profile', buildProfile(), buildProfile(fields))]),
+      updateProfile: (fields) => pushDrafts(subscriber, [draftProfileEdit(fields)]),
     }),
 });

@@ -1,16 +1,10 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDirectory } from '@workout-meal-log/test/support/temporaryDirectory';
+import { expect, test } from 'vitest';
 
 import { createCoachServices } from './createCoachServices';
-
-async function openPhotoStore() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'photos-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return { directory, photoStore: createCoachServices({ PHOTO_DIRECTORY: directory }).photoStore };
-}
 
 test('reports the coach as unavailable without a model address', async () => {
   const { coachModel } = createCoachServices({});
@@ -36,8 +30,13 @@ test('names the variable of a missing food catalog', () => {
   );
 });
 
+test('names the S3 variables that are missing', () => {
+  expect(() => createCoachServices({ PHOTO_S3_BUCKET: 'photos' })).toThrow('PHOTO_S3_ENDPOINT');
+});
+
 test('stores a photo under its user in the photo directory', async () => {
-  const { directory, photoStore } = await openPhotoStore();
+  const directory = createTemporaryDirectory();
+  const { photoStore } = createCoachServices({ PHOTO_DIRECTORY: directory });
 
   await photoStore.savePhoto({ userId: 'u1', photoId: 'p1' }, Buffer.from('jpeg'));
 

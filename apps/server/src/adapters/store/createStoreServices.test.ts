@@ -1,10 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { generateCertificateChain } from '@workout-meal-log/test/support/stores/certificateChain';
-import { expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDirectory } from '@workout-meal-log/test/support/temporaryDirectory';
+import { expect, test } from 'vitest';
 
 import { createStoreServices, storeEnvironmentSchema } from './createStoreServices';
 
@@ -17,9 +17,7 @@ const PRIVATE_KEY = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKe
 });
 
 function writeTemporaryFile(content: string | Buffer): string {
-  const directory = mkdtempSync(path.join(tmpdir(), 'store-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const filePath = path.join(directory, 'credential');
+  const filePath = path.join(createTemporaryDirectory(), 'credential');
   writeFileSync(filePath, content);
   return filePath;
 }

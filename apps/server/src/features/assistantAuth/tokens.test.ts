@@ -10,9 +10,9 @@ import {
   refreshTokens,
 } from '@workout-meal-log/test/support/assistant/oauthRequests';
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
+import { requestSignOut } from '@workout-meal-log/test/support/testUser';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { z } from 'zod';
 
 import { oauthAccessTokens, oauthRefreshTokens } from '../../database/tables/oauth';
 
@@ -133,7 +133,7 @@ test('refuses an assistant token on the phone API', async ({ server, subscriber 
 test('keeps an assistant linked after the phone signs out', async ({ server, subscriber }) => {
   const { accessToken } = await linkAssistant(subscriber);
 
-  await subscriber.api.request('DELETE /api/session', z.unknown());
+  await requestSignOut(subscriber);
 
   expect((await postMcpRequest(server.url, accessToken)).status).toBe(200);
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
-import { entitlementsResponseSchema } from '@workout-meal-log/domain/api';
 import { draftCardChanges } from '@workout-meal-log/domain/coach';
 import { buildImage } from '@workout-meal-log/test/builders/photos';
 import {
@@ -10,6 +9,7 @@ import {
   uploadPhoto,
 } from '@workout-meal-log/test/support/coachClient';
 import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
+import { fetchEntitlements } from '@workout-meal-log/test/support/entitlementsClient';
 import { readServerRows, startTestServer } from '@workout-meal-log/test/support/testServer';
 import { createTestUser, pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { countBy, range } from 'es-toolkit';
@@ -17,8 +17,8 @@ import { expect, onTestFinished } from 'vitest';
 
 import { CoachModelError, type ModelRequest } from '../../services/CoachModel';
 
-async function readUsedCount({ api }: TestUser) {
-  return (await api.request('GET /api/entitlements', entitlementsResponseSchema)).trialMessagesUsed;
+async function readUsedCount(user: TestUser): Promise<number> {
+  return (await fetchEntitlements(user)).trialMessagesUsed;
 }
 
 test('answers exactly 10 of 30 concurrent messages from a new free user', async ({ user }) => {

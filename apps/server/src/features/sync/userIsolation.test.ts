@@ -3,9 +3,8 @@ import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { readServerRows } from '@workout-meal-log/test/support/testServer';
-import { createTestUser } from '@workout-meal-log/test/support/testUser';
+import { createTestUser, requestSignOut } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
-import { z } from 'zod';
 
 const metric = buildBodyMetric({ weightKg: 80 });
 const creation = buildChange(draftCreate('bodyMetric', metric));
@@ -50,7 +49,7 @@ test('does not reveal the row of another user as the before of a change', async 
 test('does not end the session of another user at sign-out', async ({ server, user }) => {
   const otherUser = await createTestUser(server.url);
 
-  await otherUser.api.request('DELETE /api/session', z.unknown());
+  await requestSignOut(otherUser);
 
   expect(await user.pullPage()).toEqual({ changes: [], lastSequence: 0 });
 });

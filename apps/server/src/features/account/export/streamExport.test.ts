@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
-import { draftCreate, entityNameSchema } from '@workout-meal-log/domain/changes';
+import { entityNameSchema } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { draftCompleteLog } from '@workout-meal-log/test/builders/completeLog';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
@@ -12,7 +12,7 @@ import { test } from '@workout-meal-log/test/support/coachTest';
 import { createGarminUser } from '@workout-meal-log/test/support/garminUser';
 import { buildAppleRequest, createSignInClient } from '@workout-meal-log/test/support/signInClient';
 import { readServerRows } from '@workout-meal-log/test/support/testServer';
-import { pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
+import { pushDrafts, pushRows, type TestUser } from '@workout-meal-log/test/support/testUser';
 import { invariant, range, uniq } from 'es-toolkit';
 import { afterEach, expect, vi } from 'vitest';
 import { z } from 'zod';
@@ -72,11 +72,9 @@ test('holds the rows of every entity', async ({ server, user }) => {
 });
 
 test('holds every row and change of a log that spans several pages', async ({ user }) => {
-  for (let pageIndex = 0; pageIndex < 2; pageIndex += 1) {
-    await pushDrafts(
-      user,
-      range(300).map(() => draftCreate('foodEntry', buildFoodEntry())),
-    );
+  for (let pushIndex = 0; pushIndex < 2; pushIndex += 1) {
+    const entries = range(300).map(() => buildFoodEntry());
+    await pushRows(user, 'foodEntry', entries);
   }
 
   const { entities, changes } = await downloadData(user);
@@ -87,10 +85,7 @@ test('holds every row and change of a log that spans several pages', async ({ us
 
 test('writes each CSV row once when a page ends between equal times', async ({ user }) => {
   const entries = range(450).map(() => buildFoodEntry());
-  await pushDrafts(
-    user,
-    entries.map((entry) => draftCreate('foodEntry', entry)),
-  );
+  await pushRows(user, 'foodEntry', entries);
 
   const csv = await downloadText(user, 'csv/food-entries.csv');
 
@@ -101,10 +96,7 @@ test('sorts a CSV file by date, with times in the zone of the profile', async ({
   const metrics = ['2026-06-09', '2026-06-07', '2026-06-08'].map((date) =>
     buildBodyMetric({ date, measuredAt: `${date}T05:30:00.000Z` }),
   );
-  await pushDrafts(
-    user,
-    metrics.map((metric) => draftCreate('bodyMetric', metric)),
-  );
+  await pushRows(user, 'bodyMetric', metrics);
 
   const csv = await downloadText(user, 'csv/body-metrics.csv');
 
@@ -116,10 +108,7 @@ test('sorts a CSV file by date, with times in the zone of the profile', async ({
 });
 
 test('continues a large CSV file in a further file with a header', async ({ server, user }) => {
-  await pushDrafts(
-    user,
-    range(2).map(() => draftCreate('bodyMetric', buildBodyMetric())),
-  );
+  await pushRows(user, 'bodyMetric', [buildBodyMetric(), buildBodyMetric()]);
   const owner = { database: server.services.database, userId: user.session.userId };
 
   const chunks = await Readable.from(streamCsvFiles(owner, 1)).toArray();
@@ -173,9 +162,7 @@ test('holds the photos', async ({ server, subscriber }) => {
 });
 
 test('holds nothing of another user', async ({ user, subscriber }) => {
-  await pushDrafts(subscriber, [
-    draftCreate('foodEntry', buildFoodEntry({ description: 'Durian' })),
-  ]);
+  await pushRows(subscriber, 'foodEntry', [buildFoodEntry({ description: 'Durian' })]);
   await sendCoachMessage(subscriber, 'Durian');
 
   const files = await downloadExport(user);

@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { createToolReply } from '@workout-meal-log/dev/fakeCoachModel/fakeReply';
-import { draftSave } from '@workout-meal-log/domain/changes';
-import type { Profile } from '@workout-meal-log/domain/profile';
 import { buildImage } from '@workout-meal-log/test/builders/photos';
-import { buildProfile } from '@workout-meal-log/test/builders/profile';
+import { draftProfileEdit } from '@workout-meal-log/test/builders/profile';
 import { sendCoachMessage, uploadPhoto } from '@workout-meal-log/test/support/coachClient';
 import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
-import { pushDrafts, type TestUser } from '@workout-meal-log/test/support/testUser';
+import { pushDrafts } from '@workout-meal-log/test/support/testUser';
 import { describe, expect } from 'vitest';
-
-function updateProfile(user: TestUser, fields: Partial<Profile>) {
-  return pushDrafts(user, [draftSave('profile', buildProfile(), buildProfile(fields))]);
-}
 
 describe('logFood', () => {
   test('makes one entry with an item for each food', async ({ user }) => {
@@ -31,7 +25,7 @@ describe('logFood', () => {
   });
 
   test('takes today from the profile’s time zone', async ({ user }) => {
-    await updateProfile(user, { timeZone: 'America/Los_Angeles' });
+    await pushDrafts(user, [draftProfileEdit({ timeZone: 'America/Los_Angeles' })]);
 
     const { foodEntry } = await requestCard(user, 'I had pizza for dinner today', 'food');
 
@@ -133,7 +127,7 @@ describe('logWorkout', () => {
 
 describe('logBodyMetric', () => {
   test('reads a number without a unit in the user’s unit', async ({ user }) => {
-    await updateProfile(user, { units: 'imperial' });
+    await pushDrafts(user, [draftProfileEdit({ units: 'imperial' })]);
 
     const { bodyMetric } = await requestCard(user, 'I weigh 176', 'bodyMetric');
 

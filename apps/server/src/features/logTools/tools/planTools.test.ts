@@ -4,7 +4,7 @@ import { buildPlannedWorkout } from '@workout-meal-log/test/builders/plans';
 import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
 import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
-import { pushDrafts } from '@workout-meal-log/test/support/testUser';
+import { pushDrafts, pushRows } from '@workout-meal-log/test/support/testUser';
 import { describe, expect } from 'vitest';
 
 const FRIDAY_PLAN = draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-12' }));
@@ -25,8 +25,8 @@ describe('createPlan', () => {
   });
 
   test('takes loads from the user’s log', async ({ user }) => {
-    await pushDrafts(user, [
-      draftCreate('workout', buildWorkout({ sets: [buildSet({ weightKg: 70, reps: 8 })] })),
+    await pushRows(user, 'workout', [
+      buildWorkout({ sets: [buildSet({ weightKg: 70, reps: 8 })] }),
     ]);
 
     const card = await requestCard(user, 'Plan an upper body workout', 'plan');
@@ -127,9 +127,7 @@ describe('updatePlan', () => {
   test('lists each set when the top set is unchanged', async ({ user }) => {
     const sets = [75, 80].flatMap((weightKg) => createSets(1, { reps: 5, weightKg }));
     const steps = [createStep({ kind: 'reps', exerciseId: 'bench-press', sets })];
-    await pushDrafts(user, [
-      draftCreate('plannedWorkout', buildPlannedWorkout({ date: '2026-06-12', steps })),
-    ]);
+    await pushRows(user, 'plannedWorkout', [buildPlannedWorkout({ date: '2026-06-12', steps })]);
 
     const { updates } = await requestCard(user, 'Bump my bench to 80 kg', 'planUpdate');
 

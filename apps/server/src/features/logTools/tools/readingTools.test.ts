@@ -5,7 +5,7 @@ import { buildSleepNight } from '@workout-meal-log/test/builders/sleep';
 import { buildWorkout, buildWorkoutSamples } from '@workout-meal-log/test/builders/workouts';
 import { sendCoachMessage } from '@workout-meal-log/test/support/coachClient';
 import { requestCard, test } from '@workout-meal-log/test/support/coachTest';
-import { pushDrafts } from '@workout-meal-log/test/support/testUser';
+import { pushDrafts, pushRows } from '@workout-meal-log/test/support/testUser';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
@@ -15,7 +15,7 @@ function draftRun({
   durationSec = 1540,
   bpm = 156,
   asleepMin = 468,
-}) {
+} = {}) {
   const run = buildWorkout({ type: 'run', date, title, durationSec, distanceM: 5000 });
   return [
     draftCreate('workout', run),
@@ -45,7 +45,7 @@ describe('compareWorkouts', () => {
   test('states the differences in time, sleep and heart rate', async ({ user }) => {
     await pushDrafts(user, [
       ...draftRun({ date: '2026-06-02', durationSec: 1615, bpm: 162, asleepMin: 352 }),
-      ...draftRun({}),
+      ...draftRun(),
     ]);
 
     const { reply } = await sendCoachMessage(user, 'Why was Tuesday’s run easier?');
@@ -59,7 +59,7 @@ describe('compareWorkouts', () => {
     await pushDrafts(user, [
       ...draftRun({ date: '2026-06-02' }),
       ...draftRun({ date: '2026-06-06', title: 'Long run' }),
-      ...draftRun({}),
+      ...draftRun(),
     ]);
 
     const { comparison } = await requestCard(user, 'Did sleep affect my last run?', 'comparison');
@@ -68,7 +68,7 @@ describe('compareWorkouts', () => {
   });
 
   test('says when there is only one session', async ({ user }) => {
-    await pushDrafts(user, draftRun({}));
+    await pushDrafts(user, draftRun());
 
     const { reply } = await sendCoachMessage(user, 'Did sleep affect my last run?');
 
@@ -81,10 +81,7 @@ describe('readLog', () => {
     const entries = [300, 450].map((kcal) =>
       buildFoodEntry({ date: '2026-06-10', description: 'Soup', kcal }),
     );
-    await pushDrafts(
-      user,
-      entries.map((entry) => draftCreate('foodEntry', entry)),
-    );
+    await pushRows(user, 'foodEntry', entries);
 
     const { reply } = await sendCoachMessage(user, 'What did I eat yesterday?');
 
@@ -92,10 +89,8 @@ describe('readLog', () => {
   });
 
   test('tells the model how many rows it left out', async ({ model, user }) => {
-    await pushDrafts(
-      user,
-      range(100).map(() => draftCreate('workout', buildWorkout())),
-    );
+    const workouts = range(100).map(() => buildWorkout());
+    await pushRows(user, 'workout', workouts);
 
     await sendCoachMessage(user, 'Which workouts did I do?');
 
