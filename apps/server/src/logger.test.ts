@@ -2,6 +2,7 @@ import { draftCreate } from '@workout-meal-log/domain/changes';
 import { buildChange } from '@workout-meal-log/test/builders/changes';
 import { buildFoodEntry } from '@workout-meal-log/test/builders/food';
 import { test } from '@workout-meal-log/test/support/serverTest';
+import { fetchAsUser } from '@workout-meal-log/test/support/testUser';
 import { expect } from 'vitest';
 
 test('logs a failed query without the values of the row', async ({ server, user }) => {
@@ -16,12 +17,19 @@ test('logs a failed query without the values of the row', async ({ server, user 
   expect(server.logLines.join('')).not.toContain('Tiramisu');
 });
 
-test('logs the route of a request without its query string', async ({ server, user }) => {
-  await user.pullPage(12_345);
+test('logs the method, route and status of a request', async ({ server, user }) => {
+  await user.pullPage();
 
   expect(JSON.parse(String(server.logLines.at(-1)))).toMatchObject({
     method: 'GET',
     route: '/api/changes',
     status: 200,
   });
+});
+
+test('does not log the query string of a request', async ({ server, user }) => {
+  await fetchAsUser(user, '/api/entitlements?code=private-value');
+
+  expect(server.logLines.at(-1)).toContain('/api/entitlements');
+  expect(server.logLines.at(-1)).not.toContain('private-value');
 });

@@ -1,11 +1,13 @@
 import { test } from '@workout-meal-log/test/support/serverTest';
 import { range } from 'es-toolkit';
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { deleteJobs, enqueueJobs } from './jobQueue';
 import { type JobHandler, runDueJobs, startJobWorkers } from './jobWorkers';
 
 const JOB_NAME = 'checkGarminLink';
+// pg-boss reads its schedules every 30 s, so this allows for three reads.
+const WAIT_TIMEOUT_MS = 100_000;
 
 function createRecordingHandler() {
   const keys: string[] = [];
@@ -53,6 +55,8 @@ test('deletes only the jobs of the given key', async ({ server: { services } }) 
 
 test('keeps a failed job for a retry, without its error', async ({ server: { services } }) => {
   await enqueueJobs(services.database, JOB_NAME, ['failing']);
+  // Otherwise the workers of a later test would run the retry.
+  onTestFinished(() => deleteJobs(services.database, 'failing'));
 
   await runDueJobs(services, [{ name: JOB_NAME, run: () => Promise.reject(new Error('82.4 kg')) }]);
 
@@ -68,7 +72,7 @@ test('queues a job on its schedule', async ({ server: { services } }) => {
   const workers = await startJobWorkers(services, [
     { ...handler, name: 'maintainGarminLinks', cron: '* * * * *' },
   ]);
-  await vi.waitUntil(() => keys.length > 0, { timeout: 60_000 });
+  await vi.waitUntil(() => keys.length > 0, WAIT_TIMEOUT_MS);
   await workers.stop();
 
   expect(keys).toEqual(['']);
@@ -79,7 +83,7 @@ test('runs each job once when two instances poll', async ({ server: { services }
   await enqueueJobs(services.database, JOB_NAME, range(20).map(String));
 
   const instances = await Promise.all(range(2).map(() => startJobWorkers(services, [handler])));
-  await vi.waitUntil(() => new Set(keys).size === 20, { timeout: 30_000 });
+  await vi.waitUntil(() => new Set(keys).size === 20, WAIT_TIMEOUT_MS);
   await Promise.all(instances.map((workers) => workers.stop()));
 
   expect(keys).toHaveLength(20);

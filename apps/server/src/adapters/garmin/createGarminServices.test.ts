@@ -44,7 +44,7 @@ test('asks Garmin to redirect to PUBLIC_URL', async () => {
   expect(url.searchParams.get('redirect_uri')).toBe('https://example.com/garmin/callback');
 });
 
-test('does not blame the user’s token for a wrong client secret', async () => {
+test('reports a wrong client secret as an outage, not as an invalid token', async () => {
   const client = await startClient('wrong');
 
   await expect(client?.refreshTokens('token')).rejects.toMatchObject({ reason: 'unavailable' });

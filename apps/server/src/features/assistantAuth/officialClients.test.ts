@@ -3,6 +3,7 @@ import {
   listAssistants,
   revokeAllAssistants,
 } from '@workout-meal-log/test/support/assistant/assistantClient';
+import { callTool } from '@workout-meal-log/test/support/assistant/callTool';
 import {
   linkCurrentClient,
   linkLegacyClient,
@@ -10,8 +11,6 @@ import {
 import { advanceDate, test } from '@workout-meal-log/test/support/assistant/subscriberTest';
 import { grantTier } from '@workout-meal-log/test/support/entitlementsClient';
 import { describe, expect } from 'vitest';
-
-const OVERVIEW_CALL = { name: 'get_overview', arguments: {} };
 
 describe.for([
   { protocol: '2025-11-25', linkClient: linkLegacyClient },
@@ -30,9 +29,9 @@ describe.for([
     const client = await linkClient(subscriber);
     advanceDate(MS_PER_DAY);
 
-    const result = await client.callTool(OVERVIEW_CALL);
+    const result = await callTool(client, 'list_workouts');
 
-    expect(result.isError).toBeFalsy();
+    expect(result).toEqual({ workouts: [] });
   });
 
   test('fails at its next call after Revoke', async ({ subscriber }) => {
@@ -40,27 +39,25 @@ describe.for([
 
     await revokeAllAssistants(subscriber);
 
-    await expect(client.callTool(OVERVIEW_CALL)).rejects.toThrow('Unauthorized');
+    await expect(callTool(client, 'list_workouts')).rejects.toThrow('Unauthorized');
   });
 
   test('gets the reason after the subscription ends', async ({ subscriber }) => {
     const client = await linkClient(subscriber);
+
     await grantTier(subscriber, 'free');
 
-    const result = await client.callTool(OVERVIEW_CALL);
-
-    expect(result.isError).toBe(true);
-    expect(JSON.stringify(result.content)).toContain('subscription');
+    await expect(callTool(client, 'list_workouts')).rejects.toThrow('subscription has ended');
   });
 
   test('works without a new link after a renewal', async ({ subscriber }) => {
     const client = await linkClient(subscriber);
     await grantTier(subscriber, 'free');
-    await client.callTool(OVERVIEW_CALL);
+    await expect(callTool(client, 'list_workouts')).rejects.toThrow();
     await grantTier(subscriber, 'coach');
 
-    const result = await client.callTool(OVERVIEW_CALL);
+    const result = await callTool(client, 'list_workouts');
 
-    expect(result.isError).toBeFalsy();
+    expect(result).toEqual({ workouts: [] });
   });
 });

@@ -56,7 +56,7 @@ test('refuses a registration above 8000 bytes', async ({ server }) => {
   expect(response.status).toBe(413);
 });
 
-test('admits 100 registrations from one network', async ({ server }) => {
+test('refuses the 101st registration from one network', async ({ server }) => {
   const clientAddress = createClientAddress();
 
   const responses = await Promise.all(
@@ -66,6 +66,7 @@ test('admits 100 registrations from one network', async ({ server }) => {
   expect(countBy(responses, ({ status }) => status)).toEqual({ 201: 100, 429: 1 });
 });
 
+// Each registration deletes the unused clients.
 test.for([
   { ageDays: 6, expectedPath: '/connect' },
   { ageDays: 8, expectedPath: '/connect/error' },

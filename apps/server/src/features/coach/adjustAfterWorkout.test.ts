@@ -15,12 +15,19 @@ const DRAFTS = [
   draftCreate('workout', WORKOUT),
 ];
 
-test('proposes a heavier load without calling the model', async ({ model, subscriber }) => {
+test('proposes a heavier load after a completed plan', async ({ subscriber }) => {
   await pushDrafts(subscriber, DRAFTS);
 
   const { message } = await requestAdjustment(subscriber, WORKOUT.id);
 
   expect(message).toHaveProperty('cards.0.updates.0.after.steps.0.sets.0.weightKg', 82.5);
+});
+
+test('does not call the model', async ({ model, subscriber }) => {
+  await pushDrafts(subscriber, DRAFTS);
+
+  await requestAdjustment(subscriber, WORKOUT.id);
+
   expect(model).not.toHaveBeenCalled();
 });
 

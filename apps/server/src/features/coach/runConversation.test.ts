@@ -68,7 +68,9 @@ test('keeps text from the log inside the data element', async ({ model, user }) 
 
   await sendCoachMessage(user, 'Hello');
 
-  expect(model.mock.lastCall?.[0].messages.at(-1)?.text.split('</log_data>')[1]).toBe('\nHello');
+  const lastMessage = model.mock.lastCall?.[0].messages.at(-1);
+  const textAfterElement = lastMessage?.text.split('</log_data>')[1];
+  expect(textAfterElement).toBe('\nHello');
 });
 
 test('keeps a title in an earlier reply inside the data element', async ({ model, user }) => {
@@ -93,7 +95,10 @@ test('shows the model nothing from another user’s log', async ({ model, subscr
   expect(JSON.stringify(model.mock.lastCall?.[0].messages)).not.toContain('Private');
 });
 
-test('keeps the prompt small after long messages and a dense log', async ({ model, user }) => {
+test('keeps the prompt of a large chat and log below 10,000 characters', async ({
+  model,
+  user,
+}) => {
   const title = 'Long title '.repeat(18);
   await pushDrafts(
     user,

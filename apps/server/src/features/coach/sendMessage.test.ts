@@ -17,6 +17,13 @@ import { expect, onTestFinished } from 'vitest';
 
 import { CoachModelError, type ModelRequest } from '../../services/CoachModel';
 
+const MODEL_ERROR_CODES = [
+  'coachTimeout',
+  'coachBusy',
+  'coachRefused',
+  'coachUnavailable',
+] as const;
+
 async function readUsedCount(user: TestUser): Promise<number> {
   return (await fetchEntitlements(user)).trialMessagesUsed;
 }
@@ -51,19 +58,23 @@ test('counts concurrent retries of one message once', async ({ user }) => {
   expect(await readUsedCount(user)).toBe(1);
 });
 
-test.for(['coachTimeout', 'coachBusy', 'coachRefused', 'coachUnavailable'] as const)(
-  'stores and counts nothing after %s',
-  async (code, { model, user }) => {
-    model.mockRejectedValueOnce(new CoachModelError(code, 'Failed'));
+test.for(MODEL_ERROR_CODES)('stores no message after %s', async (code, { model, user }) => {
+  model.mockRejectedValueOnce(new CoachModelError(code, 'Failed'));
 
-    await expect(sendCoachMessage(user, 'Hello')).rejects.toMatchObject({ code });
+  await expect(sendCoachMessage(user, 'Hello')).rejects.toMatchObject({ code });
 
-    expect((await readCoachHistory(user)).messages).toEqual([]);
-    expect(await readUsedCount(user)).toBe(0);
-  },
-);
+  expect((await readCoachHistory(user)).messages).toEqual([]);
+});
 
-test('has counted nothing when the server stops during a model call', async ({ model, user }) => {
+test.for(MODEL_ERROR_CODES)('counts no message after %s', async (code, { model, user }) => {
+  model.mockRejectedValueOnce(new CoachModelError(code, 'Failed'));
+
+  await expect(sendCoachMessage(user, 'Hello')).rejects.toMatchObject({ code });
+
+  expect(await readUsedCount(user)).toBe(0);
+});
+
+test('does not count a message before the model has replied', async ({ model, user }) => {
   // A killed server leaves the database as it is at this point.
   let usedCountDuringCall: number | undefined;
   model.mockImplementationOnce(async () => {
@@ -118,7 +129,11 @@ test('does not count a declined medical question', async ({ user }) => {
   expect(await readUsedCount(user)).toBe(0);
 });
 
-test.for([' ', 'a'.repeat(4001), 'a\0'])('rejects invalid text %#', async (text, { user }) => {
+test.for([
+  ['only a space', ' '],
+  ['4,001 characters', 'a'.repeat(4001)],
+  ['a NUL character', 'a\0'],
+] as const)('rejects a message with %s', async ([, text], { user }) => {
   await expect(sendCoachMessage(user, text)).rejects.toMatchObject({ code: 'invalidRequest' });
 });
 
@@ -128,7 +143,7 @@ test('saves nothing before a card is accepted', async ({ server, user }) => {
   expect(await readServerRows(server, user, 'foodEntry')).toEqual([]);
 });
 
-test('saves a card that is accepted twice once', async ({ server, user }) => {
+test('saves no duplicate when a card is accepted twice', async ({ server, user }) => {
   const card = await requestCard(user, 'plan my week: two runs and a strength day', 'plan');
 
   await pushDrafts(user, draftCardChanges(card));

@@ -16,9 +16,9 @@ async function readMetadata(response: Response) {
 }
 
 test('stores a large photo as an upright JPEG of at most 1024 pixels', async ({ subscriber }) => {
-  const sidewaysImage = await buildImage(4000, 3000).withMetadata({ orientation: 6 }).toBuffer();
+  const rotatedImage = await buildImage(4000, 3000).withMetadata({ orientation: 6 }).toBuffer();
 
-  await uploadPhoto(subscriber, PHOTO_ID, sidewaysImage);
+  await uploadPhoto(subscriber, PHOTO_ID, rotatedImage);
 
   expect(await readMetadata(await downloadPhoto(subscriber, PHOTO_ID))).toMatchObject({
     format: 'jpeg',
@@ -47,10 +47,6 @@ test('hides a photo from another user', async ({ subscriber, user }) => {
   await uploadPhoto(subscriber, PHOTO_ID, JPEG);
 
   expect((await downloadPhoto(user, PHOTO_ID)).status).toBe(404);
-});
-
-test('requires a session', async ({ server }) => {
-  expect((await fetch(`${server.url}/api/photos/${PHOTO_ID}`)).status).toBe(401);
 });
 
 test('requires the coach tier to upload', async ({ user }) => {

@@ -13,9 +13,9 @@ import { connectDatabase, type Database } from '../../database/connection';
 import { requireAllowance } from './allowances';
 import type { UsageKey } from './allowanceUsage';
 
-type Consume = (allowance: UsageKey['allowance'], database?: Database) => Promise<void>;
+type ConsumeAllowance = (allowance: UsageKey['allowance'], database?: Database) => Promise<void>;
 
-const test = serverTest.extend<{ consumeAllowance: Consume }>({
+const test = serverTest.extend<{ consumeAllowance: ConsumeAllowance }>({
   consumeAllowance: ({ server: { services }, user }, provide) =>
     provide(async (allowance, database = services.database) => {
       const usage = { userId: user.session.userId, allowance };
@@ -26,9 +26,9 @@ const test = serverTest.extend<{ consumeAllowance: Consume }>({
 
 async function countConcurrentSuccesses(
   callCount: number,
-  call: (index: number) => Promise<unknown>,
+  startCall: (index: number) => Promise<unknown>,
 ): Promise<number> {
-  const results = await Promise.allSettled(range(callCount).map(call));
+  const results = await Promise.allSettled(range(callCount).map(startCall));
   return results.filter(({ status }) => status === 'fulfilled').length;
 }
 

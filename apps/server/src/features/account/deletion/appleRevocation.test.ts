@@ -18,7 +18,10 @@ const apple = await startTestApple();
 const server = await startTestServer({ appleTokenClient: createAppleTokenClient(apple.config) });
 const { services } = server;
 
-beforeEach(() => void Object.assign(apple.state, { isDown: false, revokedTokens: [] }));
+beforeEach(() => {
+  apple.state.isDown = false;
+  apple.state.revokedTokens = [];
+});
 afterAll(() => Promise.all([server.stop(), apple.stop()]));
 
 async function signIn({ sub = randomUUID(), email = createTestEmail() } = {}) {
@@ -87,20 +90,26 @@ test.for(['consent-revoked', 'account-delete'])('ends the sessions on %s', async
 });
 
 test.for([
-  ['account-delete', 'privaterelay.appleid.com', true],
-  ['account-deleted', 'private.icloud.com', true],
-  ['account-delete', 'example.com', false],
-  ['consent-revoked', 'privaterelay.appleid.com', false],
-] as const)(
-  'on %s for an address at %s, deletes the account: %s',
-  async ([type, domain, expected]) => {
-    const { sub, userId } = await signIn({ email: `${randomUUID()}@${domain}` });
+  ['account-delete', 'privaterelay.appleid.com'],
+  ['account-deleted', 'private.icloud.com'],
+] as const)('deletes the account on %s when its address is at %s', async ([type, domain]) => {
+  const { sub, userId } = await signIn({ email: `${randomUUID()}@${domain}` });
 
-    await postNotification({ type, sub });
+  await postNotification({ type, sub });
 
-    expect(await isAccountDeleted(services.database, userId)).toBe(expected);
-  },
-);
+  expect(await isAccountDeleted(services.database, userId)).toBe(true);
+});
+
+test.for([
+  ['account-delete', 'example.com'],
+  ['consent-revoked', 'privaterelay.appleid.com'],
+] as const)('keeps the account on %s when its address is at %s', async ([type, domain]) => {
+  const { sub, userId } = await signIn({ email: `${randomUUID()}@${domain}` });
+
+  await postNotification({ type, sub });
+
+  expect(await isAccountDeleted(services.database, userId)).toBe(false);
+});
 
 test('ignores a change of mail forwarding', async () => {
   const { sub, token } = await signIn();

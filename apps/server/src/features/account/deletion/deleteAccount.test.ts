@@ -30,7 +30,7 @@ import { deleteAccount, isAccountDeleted } from './deleteAccount';
 const JPEG = await buildImage().toBuffer();
 
 /** Uses every feature that stores something about `subscriber`, and leaves each kind of code unused. */
-async function fillAccount(server: TestServer, subscriber: TestUser): Promise<void> {
+async function seedAccount(server: TestServer, subscriber: TestUser): Promise<void> {
   const email = String(subscriber.session.email);
   const signInClient = createSignInClient(server);
   await signInClient.postRequest('apple', await buildAppleRequest(server, { email }));
@@ -55,7 +55,7 @@ test.for(['userId', 'email'] as const)(
   'leaves the %s in no table',
   async (field, { server, subscriber }) => {
     const identifier = String(subscriber.session[field]);
-    await fillAccount(server, subscriber);
+    await seedAccount(server, subscriber);
     expect(await listTablesContaining(server, identifier)).toContain('public.verifications');
 
     await requestDeletion(subscriber);
@@ -68,7 +68,7 @@ test.for(['userId', 'email'] as const)(
   'leaves no rate limit counter of the %s',
   async (field, { server, subscriber }) => {
     const keyHash = hash('sha256', String(subscriber.session[field]));
-    await fillAccount(server, subscriber);
+    await seedAccount(server, subscriber);
     expect(await listTablesContaining(server, keyHash)).toContain('public.rate_limits');
 
     await requestDeletion(subscriber);
@@ -78,7 +78,7 @@ test.for(['userId', 'email'] as const)(
 );
 
 test('keeps the rows of another user', async ({ server, user, subscriber }) => {
-  await fillAccount(server, subscriber);
+  await seedAccount(server, subscriber);
   const tableNames = await listTablesContaining(server, subscriber.session.userId);
 
   await requestDeletion(user);

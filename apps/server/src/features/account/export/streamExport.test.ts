@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
+import { MAX_PAGE_CHANGE_COUNT } from '@workout-meal-log/domain/api';
 import { entityNameSchema } from '@workout-meal-log/domain/changes';
 import { buildBodyMetric } from '@workout-meal-log/test/builders/body';
 import { draftCompleteLog } from '@workout-meal-log/test/builders/completeLog';
@@ -13,7 +14,7 @@ import { createGarminUser } from '@workout-meal-log/test/support/garminUser';
 import { buildAppleRequest, createSignInClient } from '@workout-meal-log/test/support/signInClient';
 import { readServerRows } from '@workout-meal-log/test/support/testServer';
 import { pushDrafts, pushRows, type TestUser } from '@workout-meal-log/test/support/testUser';
-import { invariant, range, uniq } from 'es-toolkit';
+import { chunk, invariant, range, uniq } from 'es-toolkit';
 import { afterEach, expect, vi } from 'vitest';
 import { z } from 'zod';
 
@@ -31,6 +32,11 @@ async function downloadText(user: TestUser, fileName: string): Promise<string> {
 
 async function downloadData(user: TestUser) {
   return dataFileSchema.parse(JSON.parse(await downloadText(user, 'data.json')));
+}
+
+async function pushFoodEntries(user: TestUser, entryCount: number): Promise<void> {
+  const entries = range(entryCount).map(() => buildFoodEntry());
+  for (const page of chunk(entries, MAX_PAGE_CHANGE_COUNT)) await pushRows(user, 'foodEntry', page);
 }
 
 afterEach(() => void vi.restoreAllMocks());
@@ -61,7 +67,7 @@ test('states the format version and the account', async ({ user }) => {
   });
 });
 
-test('holds the rows of every entity', async ({ server, user }) => {
+test('includes the rows of every entity', async ({ server, user }) => {
   await pushDrafts(user, draftCompleteLog());
 
   const { entities } = await downloadData(user);
@@ -71,16 +77,17 @@ test('holds the rows of every entity', async ({ server, user }) => {
   }
 });
 
-test('holds every row and change of a log that spans several pages', async ({ user }) => {
-  for (let pushIndex = 0; pushIndex < 2; pushIndex += 1) {
-    const entries = range(300).map(() => buildFoodEntry());
-    await pushRows(user, 'foodEntry', entries);
-  }
+test('includes every row of a log that spans several pages', async ({ user }) => {
+  await pushFoodEntries(user, 600);
 
-  const { entities, changes } = await downloadData(user);
+  expect((await downloadData(user)).entities.foodEntry).toHaveLength(600);
+});
 
-  expect(entities.foodEntry).toHaveLength(600);
-  expect(changes).toHaveLength((await user.pullPage()).lastSequence);
+test('includes every change of a log that spans several pages', async ({ user }) => {
+  await pushFoodEntries(user, 600);
+
+  // Onboarding wrote two changes.
+  expect((await downloadData(user)).changes).toHaveLength(602);
 });
 
 test('writes each CSV row once when a page ends between equal times', async ({ user }) => {
@@ -119,13 +126,16 @@ test('continues a large CSV file in a further file with a header', async ({ serv
   });
 });
 
-test('holds the chat and the subscription', async ({ subscriber }) => {
-  await sendCoachMessage(subscriber, 'Hello');
+test('includes the chat', async ({ user }) => {
+  await sendCoachMessage(user, 'Hello');
 
-  expect(await downloadData(subscriber)).toMatchObject({
-    chatMessages: [{ role: 'user', text: 'Hello' }, { role: 'coach' }],
-    subscriptions: [{ tier: 'coach' }],
-  });
+  const { chatMessages } = await downloadData(user);
+
+  expect(chatMessages).toMatchObject([{ role: 'user', text: 'Hello' }, { role: 'coach' }]);
+});
+
+test('includes the subscription', async ({ subscriber }) => {
+  expect(await downloadData(subscriber)).toMatchObject({ subscriptions: [{ tier: 'coach' }] });
 });
 
 test('omits the purchase token', async ({ server, subscriber }) => {
@@ -154,14 +164,14 @@ test('lists the links without their tokens', async ({ server, subscriber }) => {
   expect(JSON.stringify(links)).not.toMatch(/token|secret/i);
 });
 
-test('holds the photos', async ({ server, subscriber }) => {
+test('includes the photos', async ({ server, subscriber }) => {
   const key = { userId: subscriber.session.userId, photoId: randomUUID() };
   await server.services.photoStore.savePhoto(key, Buffer.from('jpeg'));
 
   expect(await downloadText(subscriber, `photos/${key.photoId}.jpg`)).toBe('jpeg');
 });
 
-test('holds nothing of another user', async ({ user, subscriber }) => {
+test('includes nothing of another user', async ({ user, subscriber }) => {
   await pushRows(subscriber, 'foodEntry', [buildFoodEntry({ description: 'Durian' })]);
   await sendCoachMessage(subscriber, 'Durian');
 

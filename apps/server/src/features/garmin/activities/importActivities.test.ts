@@ -128,17 +128,12 @@ describe('an activity', () => {
 });
 
 describe('a webhook', () => {
-  test('gives each user their own records, despite a malformed one', async ({
-    server,
-    user,
-    garmin,
-  }) => {
+  test('gives each user their own records', async ({ server, user, garmin }) => {
     const otherUser = await createTestUser(server.url);
     const otherGarmin = createGarminUser(server, otherUser);
     await garmin.link();
     await otherGarmin.link();
     const activities = [
-      { userId: garmin.account.id, activityId: 1 },
       { ...SUMMARY, userId: garmin.account.id, activityName: 'First' },
       { ...SUMMARY, userId: otherGarmin.account.id, activityName: 'Second' },
     ];
@@ -148,6 +143,19 @@ describe('a webhook', () => {
 
     expect(await readServerRows(server, user, 'workout')).toMatchObject([{ title: 'First' }]);
     expect(await readServerRows(server, otherUser, 'workout')).toMatchObject([{ title: 'Second' }]);
+  });
+
+  test('is imported without its malformed record', async ({ server, user, garmin }) => {
+    await garmin.link();
+    const activities = [
+      { userId: garmin.account.id, activityId: 1 },
+      { ...SUMMARY, userId: garmin.account.id, activityName: 'Valid' },
+    ];
+
+    await sendWebhook(server.url, { activities });
+    await runJobs(server.services);
+
+    expect(await readServerRows(server, user, 'workout')).toMatchObject([{ title: 'Valid' }]);
   });
 
   test('is acknowledged and dropped for an account that is not linked', async ({ server }) => {
@@ -175,7 +183,7 @@ describe('a webhook', () => {
     expect(response.status).toBe(400);
   });
 
-  test('is logged without its secret', async ({ server }) => {
+  test('appears in the server log without its secret', async ({ server }) => {
     await sendWebhook(server.url, {});
 
     expect(server.logLines.join()).toContain('/garmin/webhooks/:secret');

@@ -6,7 +6,7 @@ import {
   buildSetTarget,
   buildStep,
 } from '@workout-meal-log/test/builders/plans';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { convertWorkout } from './convertWorkout';
 
@@ -15,7 +15,7 @@ function convertSteps(plan: Partial<PlannedWorkout>, units: UnitSystem = 'metric
   return convertWorkout(buildPlannedWorkout(plan), context).segments[0].steps;
 }
 
-test('sends a set with its exercise, reps and weight, and no rest at the end', () => {
+test('sends a single set as one step with its exercise, reps and weight', () => {
   expect(convertSteps({ steps: [buildStep()] })).toEqual([
     {
       type: 'WorkoutStep',
@@ -48,23 +48,30 @@ test('keeps the weight in kilograms for a user who sees pounds', () => {
   ]);
 });
 
-test('repeats equal sets after a warm-up, and numbers the steps throughout', () => {
+describe('a warm-up set, three equal sets and another exercise', () => {
   const sets = [
     buildSetTarget({ kind: 'warmUp', weightKg: 40 }),
     ...createSets(3, { reps: 5, weightKg: 80 }),
   ];
+  const steps = [buildStep({ sets }), buildStep()];
 
-  expect(convertSteps({ steps: [buildStep({ sets }), buildStep()] })).toMatchObject([
-    { stepOrder: 1, intensity: 'WARMUP', weightValue: 40 },
-    { stepOrder: 2, durationType: 'FIXED_REST', durationValue: 90 },
-    {
-      stepOrder: 3,
-      repeatValue: 3,
-      skipLastRestStep: false,
-      steps: [{ stepOrder: 4 }, { stepOrder: 5 }],
-    },
-    { stepOrder: 6 },
-  ]);
+  test('repeats only the equal sets', () => {
+    expect(convertSteps({ steps })).toMatchObject([
+      { intensity: 'WARMUP', weightValue: 40 },
+      { durationType: 'FIXED_REST', durationValue: 90 },
+      { repeatValue: 3, skipLastRestStep: false },
+      { durationType: 'REPS' },
+    ]);
+  });
+
+  test('numbers the steps inside and outside the repeat consecutively', () => {
+    expect(convertSteps({ steps })).toMatchObject([
+      { stepOrder: 1 },
+      { stepOrder: 2 },
+      { stepOrder: 3, steps: [{ stepOrder: 4 }, { stepOrder: 5 }] },
+      { stepOrder: 6 },
+    ]);
+  });
 });
 
 test('repeats linked intervals as a group', () => {

@@ -15,6 +15,7 @@ import { queueGarminSync, syncWorkouts } from './syncWorkouts';
 
 const PLAN = buildPlannedWorkout({ date: '2026-06-12', title: 'Push' });
 const PLAN_CREATION = draftCreate('plannedWorkout', PLAN);
+const OVERSIZED_PLAN = buildPlannedWorkout({ steps: range(60).map(() => buildStep()) });
 
 function draftEdit(values: Partial<PlannedWorkout>) {
   return draftSave('plannedWorkout', PLAN, { ...PLAN, ...values });
@@ -85,7 +86,8 @@ describe('following the plan', () => {
 
     await garmin.pushDrafts(draftDelete('plannedWorkout', PLAN));
 
-    expect([garmin.account.schedulesById.size, garmin.account.workoutsById.size]).toEqual([0, 0]);
+    expect(garmin.account.schedulesById.size).toBe(0);
+    expect(garmin.account.workoutsById.size).toBe(0);
   });
 
   test('restores a workout when its deletion is undone', async ({ server, user, garmin }) => {
@@ -157,13 +159,21 @@ describe('consent', () => {
 });
 
 describe('failures', () => {
-  test('stops at a 429 and reports it', async ({ garmin }) => {
+  test('sends no further request after a 429', async ({ garmin }) => {
     await garmin.link();
     garmin.account.failures = [{ request: 'POST', status: 429 }];
 
     await garmin.pushDrafts(PLAN_CREATION, draftCreate('plannedWorkout', buildPlannedWorkout()));
 
     expect(garmin.account.requests).toHaveLength(1);
+  });
+
+  test('reports a 429 on the link', async ({ garmin }) => {
+    await garmin.link();
+    garmin.account.failures = [{ request: 'POST', status: 429 }];
+
+    await garmin.pushDrafts(PLAN_CREATION);
+
     expect(await garmin.fetchLink()).toMatchObject({ error: 'rateLimited' });
   });
 
@@ -192,16 +202,22 @@ describe('failures', () => {
   });
 
   test('sends the other workouts when Garmin rejects one', async ({ garmin }) => {
-    const oversizedPlan = buildPlannedWorkout({ steps: range(60).map(() => buildStep()) });
     await garmin.link();
 
-    await garmin.pushDrafts(draftCreate('plannedWorkout', oversizedPlan), PLAN_CREATION);
+    await garmin.pushDrafts(draftCreate('plannedWorkout', OVERSIZED_PLAN), PLAN_CREATION);
 
     expect(garmin.listCalendar()).toEqual(['2026-06-12 Push']);
+  });
+
+  test('reports a rejected workout on the link', async ({ garmin }) => {
+    await garmin.link();
+
+    await garmin.pushDrafts(draftCreate('plannedWorkout', OVERSIZED_PLAN), PLAN_CREATION);
+
     expect(await garmin.fetchLink()).toMatchObject({ error: 'workoutRejected' });
   });
 
-  test('learns of a withdrawn permission from a 412', async ({ garmin }) => {
+  test('reports a 412 as a withdrawn permission', async ({ garmin }) => {
     await garmin.link();
     garmin.account.permissions = ['ACTIVITY_EXPORT'];
 
