@@ -15,7 +15,11 @@ function buildSession(workout: Partial<Workout>): SessionRecord {
 const EARLIER_RUN = buildSession({ date: '2026-10-05', distanceM: 5000, durationSec: 1615 });
 const LATER_RUN = buildSession({ date: '2026-10-12', distanceM: 5020, durationSec: 1540 });
 
-test('compares the time of one distance, in either argument order', () => {
+test('compares the time of one distance', () => {
+  expect(compareWorkouts(EARLIER_RUN, LATER_RUN, CONTEXT).headline).toBe('75 seconds faster');
+});
+
+test('orders the sessions by date, not by argument', () => {
   expect(compareWorkouts(LATER_RUN, EARLIER_RUN, CONTEXT).headline).toBe('75 seconds faster');
 });
 

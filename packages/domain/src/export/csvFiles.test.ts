@@ -16,7 +16,7 @@ import { readExportRows } from './readExportRows';
 const SLED_PUSH = buildCustomExercise({ name: 'Sled push' });
 const CONTEXT = { ...createExerciseCatalog([SLED_PUSH]), timeZone: 'America/Los_Angeles' };
 
-function formatFile(entity: EntityName, rows: Row[]): string {
+function formatExportCsv(entity: EntityName, rows: Row[]): string {
   const table = EXPORT_TABLES.find((candidate) => candidate.entity === entity);
   invariant(table, `Entity ${entity} has no table`);
   return [formatCsvHeader(table), ...rows.map(createCsvFormatter(table, CONTEXT))].join('');
@@ -30,7 +30,7 @@ function replaceCells(csv: string, cellsByName: Record<string, string>): string 
   return Papa.unparse(parseRecords(csv).map((record) => ({ ...record, ...cellsByName })));
 }
 
-function readFile(csv: string, parseDate: DateParser = () => null) {
+function readExportCsv(csv: string, parseDate: DateParser = () => null) {
   const [header = [], ...lines] = Papa.parse<string[]>(csv, { skipEmptyLines: true }).data;
   const table = findExportTable(header);
   invariant(table, `No table has the header ${header.join()}`);
@@ -51,15 +51,15 @@ test.for(EXPORT_TABLES)('reads $fileName back unchanged', ({ entity }) => {
   const drafts = draftCompleteLog().filter((draft) => draft.entity === entity);
   invariant(drafts.length > 0, `draftCompleteLog has no ${entity}`);
 
-  const csv = formatFile(entity, compact(drafts.map(({ after }) => after)));
+  const csv = formatExportCsv(entity, compact(drafts.map(({ after }) => after)));
 
-  expect(readFile(csv).drafts).toEqual(drafts);
+  expect(readExportCsv(csv).drafts).toEqual(drafts);
 });
 
 test('writes one row for each set, with the name of its exercise', () => {
   const sets = [buildSet({ exerciseId: 'plank' }), buildSet({ exerciseId: SLED_PUSH.id })];
 
-  const csv = formatFile('workout', [buildWorkout({ sets })]);
+  const csv = formatExportCsv('workout', [buildWorkout({ sets })]);
 
   expect(parseRecords(csv)).toMatchObject([
     { set_number: '1', exercise_name: 'Plank' },
@@ -70,34 +70,36 @@ test('writes one row for each set, with the name of its exercise', () => {
 test('writes the local date and time of an evening meal, not those in UTC', () => {
   const entry = buildFoodEntry({ date: '2026-06-10', eatenAt: '2026-06-11T03:30:00.000Z' });
 
-  const csv = formatFile('foodEntry', [entry]);
+  const csv = formatExportCsv('foodEntry', [entry]);
 
   expect(parseRecords(csv)).toMatchObject([{ date: '2026-06-10', local_time: '20:30' }]);
 });
 
 test('restores the order of sets after the rows were sorted', () => {
   const workout = buildWorkout({ sets: [buildSet({ reps: 8 }), buildSet({ reps: 6 })] });
-  const records = parseRecords(formatFile('workout', [workout]));
+  const records = parseRecords(formatExportCsv('workout', [workout]));
 
-  expect(readFile(Papa.unparse(records.reverse())).entries).toEqual([workout]);
+  expect(readExportCsv(Papa.unparse(records.reverse())).entries).toEqual([workout]);
 });
 
 test('reads a decimal comma', () => {
-  const csv = replaceCells(formatFile('foodEntry', [buildFoodEntry()]), { kcal: '210,5' });
+  const csv = replaceCells(formatExportCsv('foodEntry', [buildFoodEntry()]), { kcal: '210,5' });
 
-  expect(readFile(csv).entries).toMatchObject([{ kcal: 210.5 }]);
+  expect(readExportCsv(csv).entries).toMatchObject([{ kcal: 210.5 }]);
 });
 
 test('reads a date that a spreadsheet has reformatted with parseDate', () => {
-  const csv = replaceCells(formatFile('foodEntry', [buildFoodEntry()]), { date: '02.03.2026' });
+  const csv = replaceCells(formatExportCsv('foodEntry', [buildFoodEntry()]), {
+    date: '02.03.2026',
+  });
 
-  const { entries } = readFile(csv, (text) => text.split('.').reverse().join('-'));
+  const { entries } = readExportCsv(csv, (text) => text.split('.').reverse().join('-'));
 
   expect(entries).toMatchObject([{ date: '2026-03-02' }]);
 });
 
 test('recognizes a header in upper case, in another order and with a further column', () => {
-  const header = formatFile('routine', []).trim().toUpperCase().split(',').reverse();
+  const header = formatExportCsv('routine', []).trim().toUpperCase().split(',').reverse();
 
   expect(findExportTable([...header, 'Comment'])?.entity).toBe('routine');
 });
@@ -107,9 +109,9 @@ test('does not recognize the file of another app', () => {
 });
 
 test('skips every row of a workout that has an unreadable cell', () => {
-  const csv = formatFile('workout', [buildWorkout({ sets: [buildSet(), buildSet()] })]);
+  const csv = formatExportCsv('workout', [buildWorkout({ sets: [buildSet(), buildSet()] })]);
 
-  expect(readFile(replaceCells(csv, { reps: 'many' })).skippedRows).toEqual([
+  expect(readExportCsv(replaceCells(csv, { reps: 'many' })).skippedRows).toEqual([
     { lineNumber: 2, column: 'reps' },
     { lineNumber: 3, column: 'reps' },
   ]);
@@ -118,8 +120,8 @@ test('skips every row of a workout that has an unreadable cell', () => {
 test.for(['food_entry_id', 'date', 'eaten_at', 'kcal', 'items'])(
   'names the column %s when its cell is unreadable',
   (column) => {
-    const csv = replaceCells(formatFile('foodEntry', [buildFoodEntry()]), { [column]: '{' });
+    const csv = replaceCells(formatExportCsv('foodEntry', [buildFoodEntry()]), { [column]: '{' });
 
-    expect(readFile(csv).skippedRows).toEqual([{ lineNumber: 2, column }]);
+    expect(readExportCsv(csv).skippedRows).toEqual([{ lineNumber: 2, column }]);
   },
 );

@@ -15,7 +15,7 @@ import { createFinishedWorkout } from './results';
 
 const NEXT_MORNING_SEC = 72_000;
 
-function finishAt(state: PlayerState, offsetSec: number) {
+function finishWorkout(state: PlayerState, offsetSec: number) {
   return createFinishedWorkout(stopWorkout(state, toTimeMs(offsetSec)), toTimeMs(offsetSec));
 }
 
@@ -23,7 +23,7 @@ describe('a workout that is forgotten overnight', () => {
   const state = applyActions(buildPlayerState(), [600, { type: 'completeSet', setId: 1 }]);
 
   test('ends at its last set', () => {
-    expect(finishAt(state, NEXT_MORNING_SEC).durationSec).toBe(600);
+    expect(finishWorkout(state, NEXT_MORNING_SEC).durationSec).toBe(600);
   });
 
   test('leaves the night out when another set is completed', () => {
@@ -32,23 +32,25 @@ describe('a workout that is forgotten overnight', () => {
       { type: 'completeSet', setId: 2 },
     ]);
 
-    expect(finishAt(continuedState, NEXT_MORNING_SEC + 60).durationSec).toBe(660);
+    expect(finishWorkout(continuedState, NEXT_MORNING_SEC + 60).durationSec).toBe(660);
   });
 
-  test('starts anew at its first set', () => {
+  test('starts at its first set when none was completed before the night', () => {
     const continuedState = applyActions(buildPlayerState(), [
       NEXT_MORNING_SEC,
       { type: 'completeSet', setId: 1 },
     ]);
 
-    expect(finishAt(continuedState, NEXT_MORNING_SEC).startedAt).toBe('2026-06-11T06:00:00.000Z');
+    expect(finishWorkout(continuedState, NEXT_MORNING_SEC).startedAt).toBe(
+      '2026-06-11T06:00:00.000Z',
+    );
   });
 });
 
 test('counts the time of a workout whose sets are all checked off after two hours', () => {
   const state = applyActions(buildPlayerState(), [7200, { type: 'completeSet', setId: 1 }]);
 
-  expect(finishAt(state, 7210).durationSec).toBe(7210);
+  expect(finishWorkout(state, 7210).durationSec).toBe(7210);
 });
 
 test('ends at the last set when Finish follows two hours after all sets are done', () => {
@@ -57,13 +59,13 @@ test('ends at the last set when Finish follows two hours after all sets are done
     { type: 'completeSet', setId: 1 },
   ]);
 
-  expect(finishAt(state, 7800).durationSec).toBe(600);
+  expect(finishWorkout(state, 7800).durationSec).toBe(600);
 });
 
 test('counts all of a five-hour ride', () => {
   const state = applyActions(buildPlayerState({ type: 'ride', steps: [] }), [0, { type: 'play' }]);
 
-  expect(finishAt(state, 18_000).durationSec).toBe(18_000);
+  expect(finishWorkout(state, 18_000).durationSec).toBe(18_000);
 });
 
 describe('a set that is running at Finish', () => {
@@ -81,7 +83,7 @@ describe('a set that is running at Finish', () => {
   });
 
   test('is logged with the time held', () => {
-    expect(finishAt(holdState, 30).sets).toMatchObject([{ done: true, durationSec: 30 }]);
+    expect(finishWorkout(holdState, 30).sets).toMatchObject([{ done: true, durationSec: 30 }]);
   });
 
   test('is logged with the distance covered', () => {
@@ -91,11 +93,11 @@ describe('a set that is running at Finish', () => {
       [60, { type: 'recordFix', fix: buildFix(60, 200) }],
     );
 
-    expect(finishAt(state, 60).sets[0]?.distanceM).toBeCloseTo(200, 0);
+    expect(finishWorkout(state, 60).sets[0]?.distanceM).toBeCloseTo(200, 0);
   });
 
   test('is not credited with its target distance without GPS', () => {
-    expect(finishAt(runState, 30).distanceM).toBeNull();
+    expect(finishWorkout(runState, 30).distanceM).toBeNull();
   });
 });
 
@@ -115,5 +117,5 @@ test('keeps the notes of an exercise whose first set was skipped', () => {
     [30, { type: 'completeSet', setId: 2 }],
   );
 
-  expect(finishAt(state, 60).sets[1]).toMatchObject({ done: true, notes: 'Wide grip' });
+  expect(finishWorkout(state, 60).sets[1]).toMatchObject({ done: true, notes: 'Wide grip' });
 });

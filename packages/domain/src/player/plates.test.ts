@@ -14,7 +14,7 @@ test('loads 225 lb that was converted from kilograms', () => {
   ]);
 });
 
-test('finds a load that the heaviest plate does not fit', () => {
+test('omits the heaviest plate when it would prevent the exact load', () => {
   expect(computeBarbellLoad(80, 20, [25, 15]).platesPerSide).toEqual([15, 15]);
 });
 

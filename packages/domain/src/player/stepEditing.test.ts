@@ -15,7 +15,7 @@ const SUPERSET = [
   buildLiftStep(3, { exerciseId: 'pull-up' }),
 ];
 
-function listSteps(state: PlayerState) {
+function listSetCounts(state: PlayerState) {
   return state.steps.map(({ exerciseId, sets }) => [exerciseId, sets.length]);
 }
 
@@ -32,7 +32,7 @@ test('selects the first exercise that is added to an empty workout', () => {
   expect(getCurrentExerciseId(state)).toBe('pull-up');
 });
 
-test('moves on when the current exercise is removed', () => {
+test('selects the next exercise when the current exercise is removed', () => {
   const state = buildPlayerState({ steps: [buildLiftStep(3), PULL_UPS] });
 
   expect(getCurrentExerciseId(applyActions(state, [0, { type: 'removeStep', stepId: 1 }]))).toBe(
@@ -56,7 +56,7 @@ test('moves an exercise before its neighbour', () => {
     { type: 'moveStep', stepId: 2, offset: -1 },
   ]);
 
-  expect(listSteps(state)).toEqual([
+  expect(listSetCounts(state)).toEqual([
     ['pull-up', 2],
     ['bench-press', 3],
   ]);
@@ -69,7 +69,7 @@ test('keeps the completed sets of an exercise that is swapped', () => {
     [0, { type: 'swapStep', stepId: 1, replacement: PULL_UPS }],
   );
 
-  expect(listSteps(state)).toEqual([
+  expect(listSetCounts(state)).toEqual([
     ['bench-press', 1],
     ['pull-up', 2],
   ]);
@@ -100,7 +100,7 @@ test('adds no set beyond the 100 that a routine can hold', () => {
     { type: 'addSet', stepId: 1 },
   ]);
 
-  expect(listSteps(state)).toEqual([['bench-press', 100]]);
+  expect(listSetCounts(state)).toEqual([['bench-press', 100]]);
 });
 
 test('removes an exercise with its only set', () => {

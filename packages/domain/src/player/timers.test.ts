@@ -95,7 +95,7 @@ describe('hold', () => {
     expect(getRemainingSec(state, 100)).toBe(44);
   });
 
-  test('does not run out during a pause', () => {
+  test('does not count down during a pause', () => {
     const state = applyActions(startHold(), [13, { type: 'pause' }], [500, { type: 'play' }]);
 
     expect(getRemainingSec(state, 500)).toBe(35);

@@ -159,7 +159,7 @@ test('leaves out a nap, even when only the nap has stages', () => {
   });
 });
 
-test('gives the sleep before midnight to the wake date', () => {
+test('builds no night from the sleep before midnight', () => {
   const recording = buildRecording(BEDTIME, [
     ['light', 30],
     ['deep', 400],

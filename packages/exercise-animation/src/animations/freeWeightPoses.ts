@@ -8,7 +8,7 @@ export const SIDE_CARRY_ARMS: ArmPose = {
   grip: 'neutral',
 };
 
-/** The bottom of a hinge on soft knees: the hips back, the shins vertical and the back flat. */
+/** The bottom of a hinge: knees slightly bent, hips back, shins vertical and back flat. */
 export const HIP_HINGE_POSE: Pose = {
   stance: { leanDeg: -13, kneeFlexionDeg: 26 },
   pelvis: { pitchDeg: 78 },

@@ -7,6 +7,8 @@ import { createAlternation, createCycle, createRepetition, createSideSwitch } fr
 import { samplePose } from './samplePose';
 import { listStepIntervals } from './steps';
 
+const RESTING_ELEVATION_DEG = 9;
+
 function sampleMotion(motion: Motion, phase: number, startPose?: Pose) {
   return samplePose(buildScene({ motion, startPose }).timeline, phase);
 }
@@ -26,7 +28,7 @@ describe('a repetition', () => {
   });
 
   test('is back in the start pose at phase 1', () => {
-    expect(sampleMotion(motion, 1).rightArm.channels.elevationDeg).toBe(9);
+    expect(sampleMotion(motion, 1).rightArm.channels.elevationDeg).toBe(RESTING_ELEVATION_DEG);
   });
 
   test('has one interval for each step', () => {
@@ -46,7 +48,7 @@ test('an alternation repeats the movement on the other side', () => {
   const motion = createAlternation({ rightArm: { elevationDeg: 90 } });
 
   expect(sampleMotion(motion, 0.77)).toMatchObject({
-    rightArm: { channels: { elevationDeg: 9 } },
+    rightArm: { channels: { elevationDeg: RESTING_ELEVATION_DEG } },
     leftArm: { channels: { elevationDeg: 90 } },
   });
 });

@@ -40,6 +40,13 @@ test('names the file that the data directory lacks', async () => {
   ).rejects.toThrow('has no food_nutrient.csv');
 });
 
+test('keeps the previous catalog when a build fails', async () => {
+  const build = buildCatalog({ outputPath: filePath, foodDataDirectory: directory });
+  await expect(build).rejects.toThrow();
+
+  expect(readCatalogStatus(filePath)?.isCurrent).toBe(true);
+});
+
 test('refuses to release a catalog without barcodes', () => {
   expect(findReleaseError(filePath)).toBe('The food catalog has no barcodes.');
 });

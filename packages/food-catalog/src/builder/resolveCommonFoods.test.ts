@@ -13,7 +13,7 @@ function findNames(predicate: (food: SourceFood) => boolean): string[] {
   return commonFoods.filter(predicate).map((food) => food.name);
 }
 
-test('holds at least 1,000 foods', () => {
+test('has at least 1,000 foods', () => {
   expect(commonFoods.length).toBeGreaterThanOrEqual(1000);
 });
 

@@ -14,29 +14,29 @@ import { GRAMMAR } from './words/grammar';
 const { database } = await buildTemporaryCatalog();
 
 const phraseRows = database.select().from(foodPhrases).all();
-const catalogPhrases = fc.constantFrom(...phraseRows.map(({ phrase }) => phrase));
+const catalogPhraseArbitrary = fc.constantFrom(...phraseRows.map(({ phrase }) => phrase));
 // Each kind is equally likely, so that hundreds of fillers do not displace units and connectors.
-const grammarWords = fc.oneof(
+const grammarWordArbitrary = fc.oneof(
   ...Object.values(groupBy([...GRAMMAR], ([, { kind }]) => kind)).map((entries) =>
     fc.constantFrom(...entries.map(([word]) => word)),
   ),
 );
-const numbers = fc.oneof(
+const numberArbitrary = fc.oneof(
   fc.nat(300).map(String),
   fc.constantFrom('0', '0/0', '1/0', '½', '1,5', '2-3', '0.0001', '5%', '9'.repeat(320)),
 );
-const oddWords = fc.constantFrom('(', ')', 'constructor', '__proto__', 'NaN', '🍕');
-const wordLists = fc.array(
+const specialWordArbitrary = fc.constantFrom('(', ')', 'constructor', '__proto__', 'NaN', '🍕');
+const wordsArbitrary = fc.array(
   fc.oneof(
-    { arbitrary: catalogPhrases, weight: 4 },
-    { arbitrary: grammarWords, weight: 8 },
-    { arbitrary: numbers, weight: 2 },
-    { arbitrary: oddWords, weight: 1 },
+    { arbitrary: catalogPhraseArbitrary, weight: 4 },
+    { arbitrary: grammarWordArbitrary, weight: 8 },
+    { arbitrary: numberArbitrary, weight: 2 },
+    { arbitrary: specialWordArbitrary, weight: 1 },
   ),
   { maxLength: 12 },
 );
-const texts = fc.oneof(
-  { arbitrary: wordLists.map((words) => words.join(' ')), weight: 6 },
+const textArbitrary = fc.oneof(
+  { arbitrary: wordsArbitrary.map((words) => words.join(' ')), weight: 6 },
   { arbitrary: fc.string(), weight: 1 },
   { arbitrary: fc.string({ unit: 'binary' }), weight: 1 },
 );
@@ -51,18 +51,20 @@ function expectValidItems(text: string): void {
 }
 
 test('returns only valid items for any text', () => {
-  fc.assert(fc.property(texts, expectValidItems), { seed: 1, numRuns: 3000 });
+  fc.assert(fc.property(textArbitrary, expectValidItems), { seed: 1, numRuns: 3000 });
 });
 
 test('returns only valid items for any text repeated to the maximum length', () => {
-  const longTexts = texts.map((text) => ''.padEnd(MAX_MEAL_TEXT_LENGTH, `${text} `));
+  const longTextArbitrary = textArbitrary.map((text) =>
+    ''.padEnd(MAX_MEAL_TEXT_LENGTH, `${text} `),
+  );
 
-  fc.assert(fc.property(longTexts, expectValidItems), { seed: 1, numRuns: 20 });
+  fc.assert(fc.property(longTextArbitrary, expectValidItems), { seed: 1, numRuns: 20 });
 });
 
-test('tells a sentence from a search for any text', () => {
+test('isMealSentence does not throw for any text', () => {
   fc.assert(
-    fc.property(texts, (text) => {
+    fc.property(textArbitrary, (text) => {
       expect(() => isMealSentence(database, text)).not.toThrow();
     }),
     { seed: 1, numRuns: 300 },
@@ -71,7 +73,7 @@ test('tells a sentence from a search for any text', () => {
 
 test('never drops an unknown word, at any position', () => {
   fc.assert(
-    fc.property(wordLists, wordLists, (wordsBefore, wordsAfter) => {
+    fc.property(wordsArbitrary, wordsArbitrary, (wordsBefore, wordsAfter) => {
       const text = [...wordsBefore, 'zorblax', ...wordsAfter].join(' ');
 
       expect(parseMealText(database, text).unmatchedWords).toContain('zorblax');

@@ -100,7 +100,7 @@ describe('amounts', () => {
     expect(parseWeightsG('coffee with a little milk')).toEqual([240, 15]);
   });
 
-  test('spreads butter on each slice', () => {
+  test('counts one portion of butter for each slice', () => {
     expect(parseWeightsG('2 slices of toast with butter')).toEqual([54, 14]);
   });
 });

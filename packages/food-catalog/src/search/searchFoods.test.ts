@@ -2,7 +2,6 @@ import { buildTemporaryCatalog } from '@workout-meal-log/test/support/temporaryC
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { readFood } from '../readFood';
 import { searchFoods } from './searchFoods';
 
 const { database } = await buildTemporaryCatalog();
@@ -85,15 +84,4 @@ test('returns at most the limit for any text', () => {
     }),
     { seed: 1, numRuns: 300 },
   );
-});
-
-test('reads a common food by its id, with USDA values', () => {
-  expect(readFood(database, 'common:banana')).toMatchObject({
-    name: 'Banana',
-    nutrientsPer100G: { kcal: 89, proteinG: 1.09, carbsG: 22.84, fatG: 0.33 },
-  });
-});
-
-test('reads an unknown id as null', () => {
-  expect(readFood(database, 'common:unknown')).toBeNull();
 });

@@ -7,12 +7,12 @@ import { buildSet, buildWorkout } from '@workout-meal-log/test/builders/workouts
 import { expect, test } from 'vitest';
 
 import { createExerciseCatalog } from '../../exercises';
-import { createSets, type PlannedWorkout } from '../../plans';
+import { createSets } from '../../plans';
 import type { UnitSystem } from '../../units';
 import type { SetLog, Workout } from '../../workouts';
 import { adjustPlans, type PlanAdjustment } from './adjustPlans';
 
-const { getExercise } = createExerciseCatalog([]);
+const CONTEXT = { ...createExerciseCatalog([]), units: 'metric' } as const;
 
 function buildLiftPlan({ exerciseId = 'bench-press', ...target }: Partial<SetLog> = {}) {
   return buildPlannedWorkout({
@@ -30,28 +30,38 @@ function buildRunPlan(date = '2026-06-12') {
   return buildPlannedWorkout({ type: 'run', date, steps: [step] });
 }
 
-function adjustAfter(
+/** By default the completed plan and one coming plan are both 3 × 5 at 80 kg. */
+function adjustLiftPlans(
   workout: Workout,
-  plan: PlannedWorkout,
-  comingPlans: PlannedWorkout[],
-  units: UnitSystem = 'metric',
+  overrides: Partial<Parameters<typeof adjustPlans>[0]> = {},
 ) {
-  return adjustPlans({ workout, plan, comingPlans, units, getExercise });
+  const plans = { plan: buildLiftPlan(), comingPlans: [buildLiftPlan()] };
+  return adjustPlans({ ...CONTEXT, ...plans, workout, ...overrides });
 }
 
-function listChanges(adjustment: PlanAdjustment | null) {
+/** The workout meets 3 × 5 with `target`, which a coming plan also has. */
+function adjustPlansAfterSuccess(target: Partial<SetLog>, units: UnitSystem = 'metric') {
+  const plans = { plan: buildLiftPlan(target), comingPlans: [buildLiftPlan(target)] };
+  return adjustLiftPlans(buildLifts([5, 5, 5], target), { ...plans, units });
+}
+
+function adjustRunPlans(run: Workout, comingPlans = [buildRunPlan()]) {
+  return adjustPlans({ ...CONTEXT, workout: run, plan: buildRunPlan(), comingPlans });
+}
+
+function listDescriptions(adjustment: PlanAdjustment | null) {
   const descriptions = adjustment?.card?.updates.flatMap((update) => update.descriptions) ?? [];
   return descriptions.map((description) => description.replaceAll('\u00A0', ' '));
 }
 
 test('adds one plate increment when every target was met', () => {
-  const adjustment = adjustAfter(buildLifts([5, 5, 5]), buildLiftPlan(), [buildLiftPlan()]);
+  const adjustment = adjustLiftPlans(buildLifts([5, 5, 5]));
 
-  expect(listChanges(adjustment)).toEqual(['Bench press: 80 kg → 82.5 kg']);
+  expect(listDescriptions(adjustment)).toEqual(['Bench press: 80 kg → 82.5 kg']);
 });
 
 test('gives the reason in plain words', () => {
-  const adjustment = adjustAfter(buildLifts([5, 5, 5]), buildLiftPlan(), [buildLiftPlan()]);
+  const adjustment = adjustLiftPlans(buildLifts([5, 5, 5]));
 
   expect(adjustment?.card?.reason).toBe(
     'You hit every target on Bench press, so you’re ready for a little more.',
@@ -59,20 +69,13 @@ test('gives the reason in plain words', () => {
 });
 
 test('progresses in pounds for an imperial user', () => {
-  const load = { weightKg: 185 * 0.45359237 };
+  const adjustment = adjustPlansAfterSuccess({ weightKg: 185 * 0.45359237 }, 'imperial');
 
-  const adjustment = adjustAfter(
-    buildLifts([5, 5, 5], load),
-    buildLiftPlan(load),
-    [buildLiftPlan(load)],
-    'imperial',
-  );
-
-  expect(listChanges(adjustment)).toEqual(['Bench press: 185 lb → 190 lb']);
+  expect(listDescriptions(adjustment)).toEqual(['Bench press: 185 lb → 190 lb']);
 });
 
-test('holds the load after a near miss', () => {
-  const adjustment = adjustAfter(buildLifts([5, 5, 4]), buildLiftPlan(), [buildLiftPlan()]);
+test('keeps the load after a near miss', () => {
+  const adjustment = adjustLiftPlans(buildLifts([5, 5, 4]));
 
   expect(adjustment).toEqual({
     card: null,
@@ -81,78 +84,66 @@ test('holds the load after a near miss', () => {
   });
 });
 
-test('takes back a planned increase after a near miss', () => {
-  const adjustment = adjustAfter(buildLifts([5, 5, 4]), buildLiftPlan(), [
-    buildLiftPlan({ weightKg: 82.5 }),
-  ]);
+test('reverts a planned increase after a near miss', () => {
+  const adjustment = adjustLiftPlans(buildLifts([5, 5, 4]), {
+    comingPlans: [buildLiftPlan({ weightKg: 82.5 })],
+  });
 
-  expect(listChanges(adjustment)).toEqual(['Bench press: 82.5 kg → 80 kg']);
+  expect(listDescriptions(adjustment)).toEqual(['Bench press: 82.5 kg → 80 kg']);
 });
 
 test('reduces the load after a clear miss', () => {
-  const adjustment = adjustAfter(buildLifts([4, 3, 2]), buildLiftPlan(), [buildLiftPlan()]);
+  const adjustment = adjustLiftPlans(buildLifts([4, 3, 2]));
 
-  expect(listChanges(adjustment)).toEqual(['Bench press: 80 kg → 70 kg']);
+  expect(listDescriptions(adjustment)).toEqual(['Bench press: 80 kg → 70 kg']);
 });
 
 test('converts the new load for a session with more reps', () => {
   const comingPlan = buildLiftPlan({ weightKg: 67.5, reps: 10 });
 
-  const adjustment = adjustAfter(buildLifts([5, 5, 5]), buildLiftPlan(), [comingPlan]);
+  const adjustment = adjustLiftPlans(buildLifts([5, 5, 5]), { comingPlans: [comingPlan] });
 
-  expect(listChanges(adjustment)).toEqual(['Bench press: 67.5 kg → 70 kg']);
+  expect(listDescriptions(adjustment)).toEqual(['Bench press: 67.5 kg → 70 kg']);
 });
 
 test('adds a rep to a bodyweight exercise', () => {
-  const pushUp = { exerciseId: 'push-up', weightKg: null };
+  const adjustment = adjustPlansAfterSuccess({ exerciseId: 'push-up', weightKg: null });
 
-  const adjustment = adjustAfter(buildLifts([5, 5, 5], pushUp), buildLiftPlan(pushUp), [
-    buildLiftPlan(pushUp),
-  ]);
-
-  expect(listChanges(adjustment)).toEqual(['Push-up: 3 × 5 → 3 × 6']);
+  expect(listDescriptions(adjustment)).toEqual(['Push-up: 3 × 5 → 3 × 6']);
 });
 
 test('does not add assistance as progress', () => {
-  const dip = { exerciseId: 'assisted-dip', weightKg: 25 };
+  const adjustment = adjustPlansAfterSuccess({ exerciseId: 'assisted-dip', weightKg: 25 });
 
-  const adjustment = adjustAfter(buildLifts([5, 5, 5], dip), buildLiftPlan(dip), [
-    buildLiftPlan(dip),
-  ]);
-
-  expect(listChanges(adjustment)).toEqual(['Assisted dip: 3 × 5 at 25 kg → 3 × 6 at 25 kg']);
+  expect(listDescriptions(adjustment)).toEqual(['Assisted dip: 3 × 5 at 25 kg → 3 × 6 at 25 kg']);
 });
 
-test('draws no conclusion from a skipped exercise', () => {
-  expect(
-    adjustAfter(buildLifts([5], { done: false }), buildLiftPlan(), [buildLiftPlan()]),
-  ).toBeNull();
+test('makes no adjustment for a skipped exercise', () => {
+  expect(adjustLiftPlans(buildLifts([5], { done: false }))).toBeNull();
 });
 
-test('leaves a workout that is already done', () => {
+test('does not change a workout that is already done', () => {
   const donePlan = { ...buildLiftPlan(), status: 'done' as const };
 
-  expect(adjustAfter(buildLifts([5, 5, 5]), buildLiftPlan(), [donePlan])?.card).toBeNull();
+  expect(adjustLiftPlans(buildLifts([5, 5, 5]), { comingPlans: [donePlan] })?.card).toBeNull();
 });
 
 test('lengthens only the next run after a completed one', () => {
   const run = buildWorkout({ type: 'run', distanceM: 5010, durationSec: 1490 });
 
-  const adjustment = adjustAfter(run, buildRunPlan(), [buildRunPlan('2026-06-14'), buildRunPlan()]);
+  const adjustment = adjustRunPlans(run, [buildRunPlan('2026-06-14'), buildRunPlan()]);
 
-  expect(listChanges(adjustment)).toEqual(['Running: 5 km → 5.25 km']);
+  expect(listDescriptions(adjustment)).toEqual(['Running: 5 km → 5.25 km']);
 });
 
 test('shortens the next run after one that was cut short', () => {
   const run = buildWorkout({ type: 'run', distanceM: 3000, durationSec: 950 });
 
-  expect(listChanges(adjustAfter(run, buildRunPlan(), [buildRunPlan()]))).toEqual([
-    'Running: 5 km → 4.5 km',
-  ]);
+  expect(listDescriptions(adjustRunPlans(run))).toEqual(['Running: 5 km → 4.5 km']);
 });
 
-test('holds the distance after a run that missed its pace', () => {
+test('keeps the distance after a run that missed its pace', () => {
   const run = buildWorkout({ type: 'run', distanceM: 5000, durationSec: 1700 });
 
-  expect(adjustAfter(run, buildRunPlan(), [buildRunPlan()])?.card).toBeNull();
+  expect(adjustRunPlans(run)?.card).toBeNull();
 });

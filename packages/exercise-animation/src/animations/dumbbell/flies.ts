@@ -10,7 +10,7 @@ import {
   createRepetition,
 } from '../authoring';
 
-/** The arms are in front of the chest, with soft elbows that point out and the palms facing. */
+/** In front of the chest, with slightly bent elbows that point out and the palms facing in. */
 const CLOSED_ARMS: ArmPose = {
   azimuthDeg: 1,
   rotationDeg: 89,
