@@ -15,10 +15,8 @@ const DAY_AHEAD = { now: '2026-06-11T10:00:00.000Z' };
 const MACROS = { proteinG: 150, carbsG: 200, fatG: 70 };
 
 test('pulls a meal that a slow clock dated before the last sync', async ({ user }) => {
-  const [phone, slowPhone] = await Promise.all([
-    startTestPhone(user),
-    startTestPhone(user, DAY_BEHIND),
-  ]);
+  const phone = await startTestPhone(user);
+  const slowPhone = await startTestPhone(user, DAY_BEHIND);
   phone.commit(draftCreate('foodEntry', buildFoodEntry()));
   await phone.synchronize();
 
@@ -30,10 +28,8 @@ test('pulls a meal that a slow clock dated before the last sync', async ({ user 
 });
 
 test('applies a later edit over a write that a fast clock dated tomorrow', async ({ user }) => {
-  const [phone, fastPhone] = await Promise.all([
-    startTestPhone(user),
-    startTestPhone(user, DAY_AHEAD),
-  ]);
+  const phone = await startTestPhone(user);
+  const fastPhone = await startTestPhone(user, DAY_AHEAD);
   const workout = buildWorkout({ notes: 'First' });
   fastPhone.commit(draftCreate('workout', workout));
   await fastPhone.synchronize();
@@ -47,10 +43,8 @@ test('applies a later edit over a write that a fast clock dated tomorrow', async
 });
 
 test('keeps a later calorie target when the day of a fast clock arrives', async ({ user }) => {
-  const [phone, fastPhone] = await Promise.all([
-    startTestPhone(user),
-    startTestPhone(user, DAY_AHEAD),
-  ]);
+  const phone = await startTestPhone(user);
+  const fastPhone = await startTestPhone(user, DAY_AHEAD);
   fastPhone.commit(...draftTargetReplacement(fastPhone.log, { ...MACROS, kcal: 1800 }, 'manual'));
   await fastPhone.synchronize();
   await phone.synchronize();

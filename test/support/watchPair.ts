@@ -100,7 +100,7 @@ export function createWatchPair(
     deliverSnapshot,
     deliverEvents,
     getWatch: () => watch,
-    getPhone: () => playerStore.getState(),
+    getPhoneWorkout: () => playerStore.getState(),
     listPhoneSets: () => listSetEntries(playerStore.getState()?.steps ?? []).map(({ set }) => set),
     tapPhone: (action: PlayerAction) => dispatchPlayerAction(log, action),
     startOnPhone: () => startWorkout(log, { ...plan, plannedId: plan.id }),

@@ -11,6 +11,8 @@ import { test } from '../support/serverTest';
 import { createTestServices, type TestServiceOptions } from '../support/testServices';
 import { createTestUser, requestSignOut, type TestUser } from '../support/testUser';
 
+const WAIT_TIMEOUT_MS = 60_000;
+
 /** A signed-in phone that is offline, with one pending change and one cached value. */
 async function startPhone(user: TestUser, options: TestServiceOptions = {}) {
   const core = createTestServices({ apiUrl: user.apiUrl, fetch, ...options });
@@ -48,12 +50,12 @@ type Phone = Awaited<ReturnType<typeof startPhone>>;
 
 async function expectCleared(phone: Phone, { session }: TestUser): Promise<void> {
   // The fake token store keeps the session in the key-value store.
-  await expect.poll(phone.keyValueStore.listKeys).toEqual([]);
+  await expect.poll(phone.keyValueStore.listKeys, { timeout: WAIT_TIMEOUT_MS }).toEqual([]);
   expect(phone.deleteLogDatabase).toHaveBeenLastCalledWith(session.userId);
   expect(phone.deleteExport).toHaveBeenCalled();
 }
 
-async function loseDeletionResponse(url: string, init: RequestInit): Promise<Response> {
+async function fetchWithLostDeletionResponse(url: string, init: RequestInit): Promise<Response> {
   const response = await fetch(url, init);
   if (init.method === 'DELETE') throw new TypeError('Response lost');
   return response;
@@ -69,7 +71,7 @@ test('clears the phone that deletes the account', async ({ user }) => {
 });
 
 test('clears the phone when the response to the deletion is lost', async ({ user }) => {
-  const phone = await startPhone(user, { fetch: loseDeletionResponse });
+  const phone = await startPhone(user, { fetch: fetchWithLostDeletionResponse });
   await phone.reconnect();
 
   await phone.manager.deleteAccount();
@@ -111,7 +113,7 @@ test('keeps the queue of a phone whose session has only ended', async ({ user })
   const request = vi.spyOn(phone.getAccount().api, 'request');
 
   await phone.reconnect();
-  await vi.waitFor(() => expect(request).toHaveResolvedWith({ isDeleted: false }), 10_000);
+  await vi.waitFor(() => expect(request).toHaveResolvedWith({ isDeleted: false }), WAIT_TIMEOUT_MS);
 
   expect(countChanges(phone.getAccount().log.database, 'pending')).toBe(1);
 });

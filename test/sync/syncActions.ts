@@ -34,17 +34,16 @@ export interface Simulation {
   committedChanges: Change[];
 }
 
-const ACTION_KINDS = [
+const WRITE_KINDS = [
   'addMeals',
   'addWorkout',
   'editWorkout',
   'deleteWorkout',
   'saveNight',
-  'undo',
-  'assistantEdit',
-  'restart',
-  'sync',
 ] as const;
+const ACTION_KINDS = [...WRITE_KINDS, 'undo', 'assistantEdit', 'restart', 'sync'] as const;
+
+type WriteKind = (typeof WRITE_KINDS)[number];
 
 interface Action {
   kind: (typeof ACTION_KINDS)[number];
@@ -74,24 +73,29 @@ function draftWorkoutEdit(workouts: Workout[], value: number): ChangeDraft[] {
   return workout ? [draftSave('workout', workout, { ...workout, ...edit })] : [];
 }
 
-function draftAction({ log }: TestPhone, { kind, value }: Action): ChangeDraft[] {
-  const workouts = readAllRows(log, 'workout');
+function draftWorkoutDeletion(workouts: Workout[], value: number): ChangeDraft[] {
+  const workout = selectItem(workouts, value);
+  return workout ? [draftDelete('workout', workout)] : [];
+}
+
+/** With only two dates, phones often create the same derived id. */
+function draftNight({ log }: TestPhone, value: number): ChangeDraft {
+  const night = buildSleepNight({ date: addDays('2026-06-10', value % 2), unstagedMin: value });
+  return draftSave('sleepNight', readRow(log.database, 'sleepNight', night.id), night);
+}
+
+function draftWrite(phone: TestPhone, kind: WriteKind, value: number): ChangeDraft[] {
   switch (kind) {
     case 'addMeals':
       return [buildFoodEntry(), buildFoodEntry()].map((entry) => draftCreate('foodEntry', entry));
     case 'addWorkout':
       return [draftCreate('workout', buildWorkout({ id: deriveId('workout', String(value)) }))];
     case 'editWorkout':
-      return draftWorkoutEdit(workouts, value);
-    case 'deleteWorkout': {
-      const workout = selectItem(workouts, value);
-      return workout ? [draftDelete('workout', workout)] : [];
-    }
-    default: {
-      // With only two dates, phones often create the same derived id.
-      const night = buildSleepNight({ date: addDays('2026-06-10', value % 2), unstagedMin: value });
-      return [draftSave('sleepNight', readRow(log.database, 'sleepNight', night.id), night)];
-    }
+      return draftWorkoutEdit(readAllRows(phone.log, 'workout'), value);
+    case 'deleteWorkout':
+      return draftWorkoutDeletion(readAllRows(phone.log, 'workout'), value);
+    case 'saveNight':
+      return [draftNight(phone, value)];
   }
 }
 
@@ -114,9 +118,22 @@ export async function runAction(simulation: Simulation, action: Action): Promise
   const phone = simulation.phones[action.phoneIndex];
   invariant(phone, `No phone has the index ${action.phoneIndex}`);
 
-  if (action.kind === 'sync') await phone.synchronize(action.fault);
-  else if (action.kind === 'restart') await phone.restart();
-  else if (action.kind === 'assistantEdit') await editAsAssistant(simulation, action.value);
-  else if (action.kind === 'undo') undoBatch(phone, action.value);
-  else simulation.committedChanges.push(...phone.commit(...draftAction(phone, action)));
+  switch (action.kind) {
+    case 'sync':
+      await phone.synchronize(action.fault);
+      break;
+    case 'restart':
+      await phone.restart();
+      break;
+    case 'assistantEdit':
+      await editAsAssistant(simulation, action.value);
+      break;
+    case 'undo':
+      undoBatch(phone, action.value);
+      break;
+    default: {
+      const drafts = draftWrite(phone, action.kind, action.value);
+      simulation.committedChanges.push(...phone.commit(...drafts));
+    }
+  }
 }

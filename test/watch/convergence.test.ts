@@ -15,11 +15,16 @@ function assertProperty(checkResult: (simulation: ReturnType<typeof runSimulatio
 }
 
 describe('after delayed, repeated, reordered and lost messages', () => {
-  test('both devices have the same workout, and every event is acknowledged', () => {
+  test('both devices have the same workout', () => {
     assertProperty(({ pair }) => {
       pair.tapPhone({ type: 'tick' });
 
       expect(pair.getWatch().workout).toEqual(pair.createSnapshot().workout);
+    });
+  });
+
+  test('every event is acknowledged', () => {
+    assertProperty(({ pair }) => {
       expect(pair.getWatch().pendingEvents).toEqual([]);
     });
   });
@@ -36,7 +41,7 @@ describe('after delayed, repeated, reordered and lost messages', () => {
     assertProperty(({ pair, startedIds, endedIds }) => {
       const openIds = difference([...startedIds], [...endedIds.finish, ...endedIds.discard]);
 
-      expect(compact([pair.getPhone()?.workoutId])).toEqual(openIds);
+      expect(compact([pair.getPhoneWorkout()?.workoutId])).toEqual(openIds);
     });
   });
 

@@ -31,7 +31,7 @@ describe('Discard', () => {
     pair.synchronize();
 
     expect(pair.getWatch()).toMatchObject({ workout: null, summary: null, pendingEvents: [] });
-    expect(pair.getPhone()).toBeNull();
+    expect(pair.getPhoneWorkout()).toBeNull();
   });
 
   test('on the watch ends the workout on the phone', () => {
@@ -40,7 +40,7 @@ describe('Discard', () => {
     pair.tapWatch({ type: 'completeSet' }, { type: 'discard' });
     pair.synchronize();
 
-    expect(pair.getPhone()).toBeNull();
+    expect(pair.getPhoneWorkout()).toBeNull();
     expect(readAllRows(pair.log, 'workout')).toEqual([]);
   });
 
@@ -62,8 +62,8 @@ describe('Discard', () => {
 
     pair.synchronize();
 
-    expect(pair.getPhone()).not.toBeNull();
-    expect(pair.getWatch().workout?.id).toBe(pair.getPhone()?.workoutId);
+    expect(pair.getPhoneWorkout()).not.toBeNull();
+    expect(pair.getWatch().workout?.id).toBe(pair.getPhoneWorkout()?.workoutId);
   });
 
   test('is not undone by an older snapshot', () => {
@@ -102,7 +102,7 @@ describe('Finish on the watch', () => {
     pair.restartPhone();
 
     expect(listLoggedSetStates(pair)).toEqual([[true, false, false]]);
-    expect(pair.getPhone()).not.toBeNull();
+    expect(pair.getPhoneWorkout()).not.toBeNull();
   });
 
   test('is logged after its plan was deleted', () => {
@@ -156,7 +156,7 @@ describe('Finish on the watch', () => {
     finishOneSetOnWatch(pair);
     disableWrites(pair.log);
 
-    expect(() => pair.deliverEvents()).toThrow();
+    expect(() => pair.deliverEvents()).toThrow('readonly database');
     pair.deliverSnapshot();
 
     expect(pair.getWatch().pendingEvents).toMatchObject([{ type: 'finish' }]);

@@ -12,7 +12,7 @@ test('a workout that starts on the watch opens on the phone with the notes of it
   pair.startOnWatch();
   pair.synchronize();
 
-  expect(pair.getPhone()).toMatchObject({
+  expect(pair.getPhoneWorkout()).toMatchObject({
     plannedId: pair.plan.id,
     steps: [{ notes: 'Pause on the chest' }],
   });
@@ -36,7 +36,7 @@ test('a run that starts on the watch leaves the phone’s GPS off', () => {
   pair.startOnWatch();
   pair.synchronize();
 
-  expect(pair.getPhone()).toMatchObject({ locationMode: 'watch', pausedAtMs: null });
+  expect(pair.getPhoneWorkout()).toMatchObject({ locationMode: 'watch', pausedAtMs: null });
 });
 
 test('a run does not open on the watch before its clock starts', () => {
@@ -52,7 +52,10 @@ test('a set completed on the watch starts the rest on the phone', () => {
   pair.advanceClock(10);
   pair.synchronize();
 
-  expect(pair.getPhone()).toMatchObject({ currentSetId: 2, timer: { endsAtMs: toTimeMs(90) } });
+  expect(pair.getPhoneWorkout()).toMatchObject({
+    currentSetId: 2,
+    timer: { endsAtMs: toTimeMs(90) },
+  });
 });
 
 test('a set edited on the phone changes on the watch', () => {
@@ -96,7 +99,7 @@ test('a late event does not move the phone back to a set that it has completed',
 
   pair.synchronize();
 
-  expect(pair.getPhone()?.currentSetId).toBe(3);
+  expect(pair.getPhoneWorkout()?.currentSetId).toBe(3);
 });
 
 test('a repeated event does not complete a set that the phone has reopened', () => {

@@ -1,8 +1,7 @@
-import { createSets } from '@workout-meal-log/domain/plans';
+import { createRestStep } from '@workout-meal-log/domain/plans';
 import { listSendableEvents, listStartablePlans } from '@workout-meal-log/domain/watch';
 import { expect, test } from 'vitest';
 
-import { buildStep } from '../builders/plans';
 import { buildHoldStep, buildLiftStep, buildRunStep, toTimeMs } from '../builders/player';
 import { createWatchPair, startSharedWorkout } from '../support/watchPair';
 
@@ -44,12 +43,8 @@ test('alternates the sets of a superset', () => {
 });
 
 test('adds a rest step to the rest after a set', () => {
-  const restStep = buildStep({
-    kind: 'rest',
-    exerciseId: null,
-    sets: createSets(1, { durationSec: 30 }),
-  });
-  const pair = startSharedWorkout({ steps: [buildLiftStep(1), restStep, buildLiftStep(1)] });
+  const steps = [buildLiftStep(1), createRestStep(30), buildLiftStep(1)];
+  const pair = startSharedWorkout({ steps });
 
   pair.tapWatch({ type: 'completeSet' });
 
@@ -86,7 +81,7 @@ test('runs the count-ins, holds and rests exactly as the phone does', () => {
 
   const expectedProgress = { currentSetId: 3, timer: { phase: 'work', endsAtMs: toTimeMs(184) } };
   expect(pair.getWatch().workout?.progress).toMatchObject(expectedProgress);
-  expect(pair.getPhone()).toMatchObject(expectedProgress);
+  expect(pair.getPhoneWorkout()).toMatchObject(expectedProgress);
 });
 
 test('excludes a pause from a hold', () => {
@@ -129,7 +124,7 @@ test('keeps an event that a snapshot does not acknowledge', () => {
   expect(pair.getWatch().pendingEvents).toHaveLength(1);
 });
 
-test('holds its events back while another account is signed in', () => {
+test('keeps its events unsent while another account is signed in', () => {
   const pair = startSharedWorkout();
   pair.tapWatch({ type: 'completeSet' }, { type: 'finish' });
 

@@ -100,7 +100,8 @@ function endWorkout(
   { pair, endedIds }: Simulation,
   { device, ending }: Extract<Command, { type: 'end' }>,
 ) {
-  const workoutId = device === 'phone' ? pair.getPhone()?.workoutId : pair.getWatch().workout?.id;
+  const workoutId =
+    device === 'phone' ? pair.getPhoneWorkout()?.workoutId : pair.getWatch().workout?.id;
   if (!workoutId) return;
   endedIds[ending].add(workoutId);
   if (device === 'watch') pair.tapWatch({ type: ending });
@@ -144,7 +145,8 @@ export function runSimulation(commands: Command[]): Simulation {
     startedIds: new Set(),
     endedIds: { finish: new Set(), discard: new Set() },
   };
-  const listWorkoutIds = () => compact([pair.getPhone()?.workoutId, pair.getWatch().workout?.id]);
+  const listWorkoutIds = () =>
+    compact([pair.getPhoneWorkout()?.workoutId, pair.getWatch().workout?.id]);
 
   for (const command of commands) {
     runCommand(simulation, command);
