@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { findVisibleText, openTab, pressButton } from '../support/browser/appPage';
+import { findVisibleText, openActivityLog, openTab, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { sendChatMessage } from '../support/browser/coach';
 
@@ -40,8 +40,7 @@ test('the Activity log names the coach for an accepted card', async ({ openApp, 
   await pressButton(page, 'Accept');
 
   await openTab(page, 'Today');
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Activity log/);
+  await openActivityLog(page);
 
   await expectVisible(page.getByRole('button', { name: /eggs and toast.*Coach/i }));
 });

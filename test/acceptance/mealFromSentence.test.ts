@@ -1,18 +1,13 @@
-import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { fillField, pressButton } from '../support/browser/appPage';
+import { openActivityLog, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
-
-async function describeMeal(page: Page) {
-  await pressButton(page, 'Add meal');
-  await fillField(page, 'Search or describe', 'two eggs and toast');
-}
+import { typeFoodText } from '../support/browser/logging';
 
 test('shows the calories and macros of each food in a sentence', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });
 
-  await describeMeal(page);
+  await typeFoodText(page, 'two eggs and toast');
 
   await expectVisible(page.getByRole('button', { name: /egg.*143\skcal.*Protein 13 grams/i }));
   await expectVisible(page.getByRole('button', { name: /toast.*\d+\skcal.*Carbs \d+ grams/i }));
@@ -20,7 +15,7 @@ test('shows the calories and macros of each food in a sentence', async ({ openAp
 
 test('accepting a sentence adds one entry by the coach', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });
-  await describeMeal(page);
+  await typeFoodText(page, 'two eggs and toast');
 
   await pressButton(page, 'Add to dinner');
 
@@ -31,11 +26,10 @@ test('accepting a sentence adds one entry by the coach', async ({ openApp, user 
 
 test('the Activity log names the coach for an accepted sentence', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });
-  await describeMeal(page);
+  await typeFoodText(page, 'two eggs and toast');
   await pressButton(page, 'Add to dinner');
 
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Activity log/);
+  await openActivityLog(page);
 
   await expectVisible(page.getByRole('button', { name: /Two eggs and toast.*Coach/i }));
 });

@@ -1,25 +1,59 @@
-import { createSets } from '@workout-meal-log/domain/plans';
+import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import { buildHoldStep } from '../builders/player';
 import { findVisibleText, pressButton } from '../support/browser/appPage';
-import { expectVisible, test } from '../support/browser/browserTest';
-import { draftTodaysPlan, readPlayerOutput } from '../support/browser/player';
+import { test } from '../support/browser/browserTest';
+import {
+  advanceClock,
+  draftTodaysPlan,
+  freezeClock,
+  readPlayerOutput,
+} from '../support/browser/player';
 import { pushDrafts } from '../support/testUser';
 
-const COUNT_IN_SOUNDS = ['tick', 'tick', 'tick', 'start'];
-const FINAL_SOUNDS = ['tick', 'tick', 'tick', 'tick', 'tick', 'end'];
+/** A count-in of 3 s, then a hold of 45 s. */
+const planDraft = draftTodaysPlan({ type: 'hold', steps: [buildHoldStep(1)] });
 
-test('a plank is counted in, and its last five seconds are audible', async ({ user, openApp }) => {
-  const plank = buildHoldStep(1, { sets: createSets(1, { durationSec: 8 }) });
-  await pushDrafts(user, [draftTodaysPlan({ type: 'hold', steps: [plank] })]);
-  const page = await openApp({ session: user.session });
+/** The app drops a cue that is a second late, so the tests move its clock themselves. */
+async function startPlankOnFrozenClock(page: Page): Promise<void> {
   await pressButton(page, 'Start');
-
+  await freezeClock(page);
   await pressButton(page, 'Start timer');
+  await findVisibleText(page, 'Get ready').waitFor();
+  await expect.poll(() => readSounds(page)).toHaveLength(1);
+}
 
-  await expectVisible(findVisibleText(page, 'Get ready'));
-  await expect
-    .poll(async () => (await readPlayerOutput(page)).sounds)
-    .toEqual([...COUNT_IN_SOUNDS, ...FINAL_SOUNDS]);
+async function readSounds(page: Page) {
+  return (await readPlayerOutput(page)).sounds;
+}
+
+/** Advances the clock by each interval, and waits for one sound after each. */
+async function advanceThroughSounds(page: Page, intervalsSec: number[]): Promise<void> {
+  for (const intervalSec of intervalsSec) {
+    const soundCount = (await readSounds(page)).length;
+    await advanceClock(page, intervalSec);
+    await expect.poll(() => readSounds(page)).toHaveLength(soundCount + 1);
+  }
+}
+
+test('a plank is counted in with three ticks', async ({ user, openApp }) => {
+  await pushDrafts(user, [planDraft]);
+  const page = await openApp({ session: user.session });
+  await startPlankOnFrozenClock(page);
+
+  await advanceThroughSounds(page, [1, 1, 1]);
+
+  expect(await readSounds(page)).toEqual(['tick', 'tick', 'tick', 'start']);
+});
+
+test('the last five seconds of a plank are audible', async ({ user, openApp }) => {
+  await pushDrafts(user, [planDraft]);
+  const page = await openApp({ session: user.session });
+  await startPlankOnFrozenClock(page);
+
+  await advanceThroughSounds(page, [43, 1, 1, 1, 1, 1]);
+
+  const [, ...finalSounds] = await readSounds(page);
+  expect(finalSounds).toEqual(['tick', 'tick', 'tick', 'tick', 'tick', 'end']);
 });

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
-import { fillField, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
+import { logWeighIn } from '../support/browser/logging';
 
 const WEIGH_INS = [
   { weight: '80', expectedTrend: /Weight trend\s80\.0\skg/ },
@@ -16,9 +16,7 @@ test('moves the trend by less than 0.5 kg for each of 80, 82 and 80 kg', async (
   const page = await openApp({ session: user.session });
 
   for (const [index, { weight, expectedTrend }] of WEIGH_INS.entries()) {
-    await pressButton(page, 'Add weigh-in');
-    await fillField(page, 'Weight', weight);
-    await pressButton(page, 'Save');
+    await logWeighIn(page, weight);
 
     await expect.poll(() => user.pullChangesOf('bodyMetric')).toHaveLength(index + 1);
     await expectVisible(page.getByRole('button', { name: expectedTrend }));

@@ -5,12 +5,11 @@ import { expect } from 'vitest';
 
 import { fillField, pressButton } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
+import { logWeighIn } from '../support/browser/logging';
 
-test('the export holds a weigh-in that was just logged', async ({ openApp, user }) => {
+test('the export includes a weigh-in that was just logged', async ({ openApp, user }) => {
   const page = await openApp({ session: user.session });
-  await pressButton(page, 'Add weigh-in');
-  await fillField(page, 'Weight', '79.6');
-  await pressButton(page, 'Save');
+  await logWeighIn(page, '79.6');
   await pressButton(page, 'Profile');
   await pressButton(page, 'Download all data');
 

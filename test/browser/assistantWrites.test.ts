@@ -1,7 +1,12 @@
 import { expect } from 'vitest';
 
 import { linkCurrentClient } from '../support/assistant/mcpClients';
-import { findVisibleText, pressButton } from '../support/browser/appPage';
+import {
+  findVisibleText,
+  openActivityLog,
+  openConnections,
+  pressButton,
+} from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
 import { grantTier } from '../support/entitlementsClient';
 
@@ -11,8 +16,7 @@ test('an assistant’s write appears in the open app with its actor', async ({ o
   await grantTier(user, 'connect');
   const assistant = await linkCurrentClient(user);
   const phone = await openApp({ session: user.session });
-  await pressButton(phone, 'Profile');
-  await pressButton(phone, 'Activity log');
+  await openActivityLog(phone);
 
   await assistant.callTool(WEIGH_IN_CALL);
 
@@ -24,8 +28,7 @@ test('Revoke in the app fails the assistant’s next call', async ({ openApp, us
   await grantTier(user, 'coach');
   const assistant = await linkCurrentClient(user);
   const phone = await openApp({ session: user.session });
-  await pressButton(phone, 'Profile');
-  await pressButton(phone, /^Connections/);
+  await openConnections(phone);
 
   await pressButton(phone, 'Revoke Test assistant');
   await pressButton(phone, 'Revoke access');

@@ -10,7 +10,7 @@ import {
   type RegisteredClient,
   requestAuthorization,
 } from '../support/assistant/oauthRequests';
-import { fillField, pressButton } from '../support/browser/appPage';
+import { fillField, openConnections, pressButton } from '../support/browser/appPage';
 import { expectVisible, test as browserTest } from '../support/browser/browserTest';
 import { enterConnectCode, openConsentPage } from '../support/browser/consentPage';
 import { grantTier } from '../support/entitlementsClient';
@@ -46,8 +46,7 @@ test('a code from the app links an assistant, which then appears', async ({
   consentPage,
 }) => {
   const phone = await openApp({ session: user.session });
-  await pressButton(phone, 'Profile');
-  await pressButton(phone, /^Connections/);
+  await openConnections(phone);
   await pressButton(phone, 'Get code');
 
   await enterConnectCode(consentPage, await phone.getByLabel(/^Connect code/).innerText());

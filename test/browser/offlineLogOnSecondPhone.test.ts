@@ -1,32 +1,25 @@
 import type { Page } from 'playwright-core';
 
-import { fillField, pressButton, setDeviceState } from '../support/browser/appPage';
+import { openActivityLog, pressButton, setDeviceState } from '../support/browser/appPage';
 import { expectVisible, test } from '../support/browser/browserTest';
+import { openWorkoutForm } from '../support/browser/exercisePicker';
+import { logWeighIn, typeFoodText } from '../support/browser/logging';
 
 async function logOneEntryOfEachKind(page: Page) {
-  await pressButton(page, 'Add meal');
-  await fillField(page, 'Search or describe', 'banana');
+  await typeFoodText(page, 'banana');
   await page.getByRole('checkbox', { name: 'Banana', exact: true }).click();
   await pressButton(page, 'Add to dinner');
 
-  await pressButton(page, 'Add weigh-in');
-  await fillField(page, 'Weight', '79,6');
-  await pressButton(page, 'Save');
+  await logWeighIn(page, '79,6');
 
   await pressButton(page, /Connect health data/);
   await pressButton(page, 'Add last night');
   await pressButton(page, 'Save');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Add workout');
-  await pressButton(page, 'Log a finished workout');
+  await openWorkoutForm(page);
   await pressButton(page, 'Save workout');
   await page.getByText(/4\schanges saved and waiting to sync/).waitFor();
-}
-
-async function openActivityLog(page: Page) {
-  await pressButton(page, 'Profile');
-  await pressButton(page, 'Activity log');
 }
 
 test('entries made offline reach a second phone after a restart', async ({ openApp, user }) => {
@@ -48,9 +41,7 @@ test('entries made offline reach a second phone after a restart', async ({ openA
 
 test('an undo on a second phone removes the entry from the first', async ({ openApp, user }) => {
   const firstPhone = await openApp({ session: user.session });
-  await pressButton(firstPhone, 'Add weigh-in');
-  await fillField(firstPhone, 'Weight', '79.6');
-  await pressButton(firstPhone, 'Save');
+  await logWeighIn(firstPhone, '79.6');
   await firstPhone.getByRole('button', { name: /Weight trend 79\.6/ }).waitFor();
   const secondPhone = await openApp({ session: user.session });
   await openActivityLog(secondPhone);

@@ -18,10 +18,10 @@ test('a returning user skips onboarding on a new phone', async ({ openApp, apiUr
   await expectVisible(findVisibleText(page, 'Nothing logged yet'));
 });
 
-test('the preview panel opens the demo account in one click', async ({ openApp }) => {
-  const page = await openApp({ context: { viewport: { width: 1280, height: 900 } } });
+test('the preview panel opens the demo account in one click', async ({ openWorkbench }) => {
+  const { panel, phone } = await openWorkbench();
 
-  await pressButton(page, 'Open the demo account');
+  await pressButton(panel, 'Open the demo account');
 
-  await expectVisible(page.frameLocator('iframe').getByText(/kg a week/));
+  await expectVisible(phone.getByText(/kg a week/));
 });

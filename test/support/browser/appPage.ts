@@ -89,3 +89,8 @@ export async function openConnections(page: Page): Promise<void> {
   await pressButton(page, 'Profile');
   await pressButton(page, /^Connections/);
 }
+
+export async function openActivityLog(page: Page): Promise<void> {
+  await pressButton(page, 'Profile');
+  await pressButton(page, /^Activity log/);
+}

@@ -1,10 +1,11 @@
-import type { Browser, Locator, Page } from 'playwright-core';
+import type { Browser, FrameLocator, Locator, Page } from 'playwright-core';
 import { expect, inject, test as baseTest } from 'vitest';
 
 import { draftOnboarding } from '../../builders/profile';
 import { createTestUser, pushDrafts, type TestUser } from '../testUser';
 import { type AppPageOptions, openAppPage } from './appPage';
 import { launchBrowser } from './testPreview';
+import { WORKBENCH_VIEWPORT } from './watch';
 
 interface BrowserFixtures {
   browser: Browser;
@@ -13,6 +14,10 @@ interface BrowserFixtures {
   user: TestUser;
   /** Each call opens another phone. An uncaught error in any of them fails the test. */
   openApp: (options?: AppPageOptions) => Promise<Page>;
+  /** Opens the preview panel, with the app in a frame beside it. */
+  openWorkbench: (
+    options?: Pick<AppPageOptions, 'session'>,
+  ) => Promise<{ panel: Page; phone: FrameLocator }>;
 }
 
 export const test = baseTest.extend<BrowserFixtures>({
@@ -41,6 +46,11 @@ export const test = baseTest.extend<BrowserFixtures>({
     await Promise.all(pages.map((page) => page.close()));
     expect(pageErrors.flat()).toEqual([]);
   },
+  openWorkbench: ({ openApp }, provide) =>
+    provide(async (options) => {
+      const panel = await openApp({ ...options, context: { viewport: WORKBENCH_VIEWPORT } });
+      return { panel, phone: panel.getByTitle('Phone').contentFrame() };
+    }),
 });
 
 export async function expectVisible(locator: Locator): Promise<void> {
