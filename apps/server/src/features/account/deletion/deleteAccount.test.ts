@@ -147,7 +147,7 @@ test('stores nothing from a push that was authenticated before the deletion', as
   const change = buildChange(draftCreate('foodEntry', buildFoodEntry()));
   await requestDeletion(user);
 
-  await Promise.allSettled([commitChanges(server.services, userId, [change])]);
+  await expect(commitChanges(server.services, userId, [change])).rejects.toThrow();
 
   expect(await listTablesContaining(server, userId)).toEqual([]);
 });
