@@ -1,5 +1,6 @@
 import { computeCorrectionKcal, convertRateToDailyKcal } from '@workout-meal-log/domain/targets';
-import { toStoredValue } from '@workout-meal-log/domain/units';
+import { toDisplayValue, toStoredValue, type Unit } from '@workout-meal-log/domain/units';
+import { round } from 'es-toolkit';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
@@ -15,9 +16,19 @@ import { spacing } from '../../theme/tokens';
 import { LIMIT_EXPLANATIONS } from './describeAdjustment';
 import type { AdjustedTarget } from './targetQueries';
 
+const RATE_FRACTION_DIGITS = 2;
+const KCAL_ESTIMATE_STEP = 10;
+
 interface AdjustmentSheetProps {
   target: AdjustedTarget;
   onClose: () => void;
+}
+
+/** Subtracts the rates as they are displayed in `unit`, so that the three rows add up. */
+function subtractDisplayedRates(firstKg: number, secondKg: number, unit: Unit): number {
+  const first = round(toDisplayValue(firstKg, unit), RATE_FRACTION_DIGITS);
+  const second = round(toDisplayValue(secondKg, unit), RATE_FRACTION_DIGITS);
+  return toStoredValue(first - second, unit);
 }
 
 /** Shows the arithmetic of one weekly adjustment. */
@@ -28,9 +39,11 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
   const limitKcal = target.kcal - previousKcal - correctionKcal;
   const hasObservedRate = observedKgPerWeek !== null;
   const unitWeightKg = toStoredValue(1, units.weight);
+  const unitWeightKcal =
+    Math.round(convertRateToDailyKcal(unitWeightKg) / KCAL_ESTIMATE_STEP) * KCAL_ESTIMATE_STEP;
 
   function formatRate(rateKgPerWeek: number): string {
-    return `${formatWeight(rateKgPerWeek, { fractionDigits: 2, isSigned: true })} a week`;
+    return `${formatWeight(rateKgPerWeek, { fractionDigits: RATE_FRACTION_DIGITS, isSigned: true })} a week`;
   }
 
   return (
@@ -42,7 +55,12 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
             <ListRow title="Your weigh-ins" value={formatRate(observedKgPerWeek)} />
           )}
           {hasObservedRate && (
-            <ListRow title="Difference" value={formatRate(paceKgPerWeek - observedKgPerWeek)} />
+            <ListRow
+              title="Difference"
+              value={formatRate(
+                subtractDisplayedRates(paceKgPerWeek, observedKgPerWeek, units.weight),
+              )}
+            />
           )}
           <ListRow title="Previous target" value={formatKcal(previousKcal)} />
           {hasObservedRate && (
@@ -61,8 +79,7 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
       {hasObservedRate ? (
         <SectionFootnote>
           The weigh-ins are those of the two weeks before. A difference of{' '}
-          {formatWeight(unitWeightKg)} a week equals about{' '}
-          {formatKcal(convertRateToDailyKcal(unitWeightKg))} a day.
+          {formatWeight(unitWeightKg)} a week equals about {formatKcal(unitWeightKcal)} a day.
         </SectionFootnote>
       ) : (
         <SectionFootnote>

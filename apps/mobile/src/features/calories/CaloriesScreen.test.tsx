@@ -51,6 +51,24 @@ test('explains an adjustment that the weekly limit reduced', async () => {
   expect(screen.getByText(/moves at most 150 kcal a week/)).toBeOnTheScreen();
 });
 
+test('shows the difference of the two rates as they are displayed', async () => {
+  await renderApp({
+    profile: { targetMode: 'followWeight', units: 'imperial' },
+    drafts: draftWeighIns({
+      '2026-05-28': 80,
+      '2026-06-01': 79.747,
+      '2026-06-04': 79.557,
+      '2026-06-07': 79.367,
+    }),
+  });
+  await openRoute('Calories');
+
+  await pressButton(/Lost 0\.98/);
+
+  expect(screen.getByText('−1.10 lb a week')).toBeOnTheScreen();
+  expect(screen.getByText('−0.12 lb a week')).toBeOnTheScreen();
+});
+
 test('says why no deficit is planned under the age of 18', async () => {
   await renderApp({ profile: { birthYear: 2010 } });
 
