@@ -2,8 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { draftSave } from '@workout-meal-log/domain/changes';
-import { buildProfile, draftOnboarding } from '@workout-meal-log/test/builders/profile';
+import { draftOnboarding, draftProfileEdit } from '@workout-meal-log/test/builders/profile';
 import { assertAccessibleNames } from '@workout-meal-log/test/support/browser/accessibility';
 import { BROWSER_CLOCK, openAppPage } from '@workout-meal-log/test/support/browser/appPage';
 import { waitForThumbnails } from '@workout-meal-log/test/support/browser/exercisePicker';
@@ -49,9 +48,7 @@ async function createAccount(
   const demo = account === 'demo' ? { ...BROWSER_CLOCK, ...(now && { now }) } : undefined;
   const user = await createTestUser(apiUrl, { demo });
   const accountDrafts = account === 'empty' ? [...draftOnboarding(), ...drafts] : [...drafts];
-  if (flags.imperial) {
-    accountDrafts.push(draftSave('profile', buildProfile(), buildProfile({ units: 'imperial' })));
-  }
+  if (flags.imperial) accountDrafts.push(draftProfileEdit({ units: 'imperial' }));
   await pushDrafts(user, accountDrafts);
   return user;
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { draftCreate, draftSave } from '@workout-meal-log/domain/changes';
-import type { Page } from 'playwright-core';
 
 import { buildChange } from '../builders/changes';
 import { buildFoodEntry } from '../builders/food';
@@ -11,6 +10,7 @@ import { buildWorkout } from '../builders/workouts';
 import {
   BROWSER_CLOCK,
   findVisibleText,
+  openActivityLog,
   pressButton,
   selectOption,
   setDeviceState,
@@ -49,11 +49,6 @@ const garminRun = buildWorkout({
   source: 'garmin',
   sourceName: 'Garmin Forerunner 265',
 });
-
-async function openActivityLog(page: Page): Promise<void> {
-  await pressButton(page, 'Profile');
-  await pressButton(page, 'Activity log');
-}
 
 export const scenarios: ScreenshotScenario[] = [
   {

@@ -1,15 +1,9 @@
-import { type ChangeDraft, draftSave } from '@workout-meal-log/domain/changes';
-import type { Profile } from '@workout-meal-log/domain/profile';
 import type { Page } from 'playwright-core';
 
 import { draftWeighIns } from '../builders/body';
-import { buildProfile } from '../builders/profile';
+import { draftProfileEdit } from '../builders/profile';
 import { fillField, findVisibleText, pressButton } from '../support/browser/appPage';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
-
-function draftProfileChange(change: Partial<Profile>): ChangeDraft {
-  return draftSave('profile', buildProfile(), buildProfile(change));
-}
 
 function openCalories(page: Page): Promise<void> {
   return pressButton(page, /^Calories/);
@@ -40,7 +34,7 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'calories.insufficient-data',
     account: 'empty',
     drafts: [
-      draftProfileChange({ targetMode: 'followWeight' }),
+      draftProfileEdit({ targetMode: 'followWeight' }),
       ...draftWeighIns({ '2026-10-15': 80 }),
     ],
     prepare: openCalories,
@@ -48,13 +42,13 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'calories.underage',
     account: 'empty',
-    drafts: [draftProfileChange({ birthYear: 2010 })],
+    drafts: [draftProfileEdit({ birthYear: 2010 })],
     prepare: openCalories,
   },
   {
     name: 'calories.raised-to-maintenance',
     account: 'empty',
-    drafts: [draftProfileChange({ birthYear: 2010, targetMode: 'followWeight' })],
+    drafts: [draftProfileEdit({ birthYear: 2010, targetMode: 'followWeight' })],
     async prepare(page) {
       await openCalories(page);
       await pressButton(page, /Raised to maintenance/);

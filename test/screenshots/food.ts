@@ -16,6 +16,7 @@ import {
   findVisibleText,
   openTab,
   pressButton,
+  pressButtons,
   selectOption,
   setDeviceState,
 } from '../support/browser/appPage';
@@ -62,10 +63,10 @@ const loggedAccount = { account: 'empty', drafts } as const;
 
 async function openFoodTab(page: Page, ...buttonNames: (string | RegExp)[]) {
   await openTab(page, 'Food');
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
-function openScanner(...buttonNames: string[]): ScreenshotScenario['prepare'] {
+function createScannerPreparation(...buttonNames: string[]): ScreenshotScenario['prepare'] {
   return async (page, user) => {
     await restartWithTier(page, user, 'connect');
     await openFoodTab(page, 'Scan barcode', ...buttonNames);
@@ -75,7 +76,7 @@ function openScanner(...buttonNames: string[]): ScreenshotScenario['prepare'] {
 async function typeFoodText(page: Page, text: string, ...buttonNames: (string | RegExp)[]) {
   await pressButton(page, 'Add meal');
   await fillField(page, 'Search or describe', text);
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
 /** Restarts the app and returns its unanswered request for the catalog. */
@@ -90,7 +91,7 @@ async function searchWithPendingCatalog(page: Page) {
 async function openCollection(page: Page, collection: string, ...buttonNames: string[]) {
   await pressButton(page, 'Add meal');
   await selectOption(page, collection);
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
 export const scenarios: ScreenshotScenario[] = [
@@ -259,34 +260,34 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'barcode.scanning',
     account: 'empty',
-    prepare: openScanner(),
+    prepare: createScannerPreparation(),
   },
   {
     name: 'barcode.match',
     account: 'empty',
-    prepare: openScanner('Scan known sample'),
+    prepare: createScannerPreparation('Scan known sample'),
   },
   {
     name: 'barcode.suspect',
     account: 'empty',
-    prepare: openScanner('Scan suspect sample'),
+    prepare: createScannerPreparation('Scan suspect sample'),
   },
   {
     name: 'barcode.no-match',
     account: 'empty',
-    prepare: openScanner('Scan unknown sample'),
+    prepare: createScannerPreparation('Scan unknown sample'),
   },
   {
     name: 'barcode.denied',
     account: 'empty',
     device: { permissions: { ...DEFAULT_DEVICE_STATE.permissions, camera: 'denied' } },
-    prepare: openScanner(),
+    prepare: createScannerPreparation(),
   },
   {
     name: 'barcode.offline',
     account: 'empty',
     async prepare(page, user) {
-      await openScanner()(page, user);
+      await createScannerPreparation()(page, user);
       await setDeviceState(page, { isOnline: false });
     },
   },

@@ -1,6 +1,6 @@
 import { draftSave, listDraftedRows } from '@workout-meal-log/domain/changes';
 import { addDays } from '@workout-meal-log/domain/dates';
-import { delay, range } from 'es-toolkit';
+import { invariant, range, retry } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { buildHevyCsv, buildHevyHistory } from '../builders/importFiles';
@@ -56,8 +56,14 @@ async function pauseAfterSlices(page: Page, sliceCount: number): Promise<void> {
 }
 
 async function renameImportedWorkout(user: TestUser): Promise<void> {
-  const [workout] = listDraftedRows(await user.pullChangesOf('workout'), 'workout');
-  if (!workout) return delay(200).then(() => renameImportedWorkout(user));
+  const workout = await retry(
+    async () => {
+      const [firstWorkout] = listDraftedRows(await user.pullChangesOf('workout'), 'workout');
+      invariant(firstWorkout, 'The server has no imported workout');
+      return firstWorkout;
+    },
+    { retries: 50, delay: 200 },
+  );
   await pushDrafts(user, [draftSave('workout', workout, { ...workout, title: 'Arms' })]);
 }
 

@@ -5,7 +5,13 @@ import type { Page } from 'playwright-core';
 import { buildPlannedWorkout } from '../builders/plans';
 import { buildRunStep } from '../builders/player';
 import { buildWorkout } from '../builders/workouts';
-import { fillField, findVisibleText, openTab, pressButton } from '../support/browser/appPage';
+import {
+  fillField,
+  findVisibleText,
+  openTab,
+  pressButton,
+  pressButtons,
+} from '../support/browser/appPage';
 import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
@@ -46,19 +52,19 @@ const MIXED_WEEK_DRAFTS = [
 ];
 
 /** Returns a `prepare` function that presses `buttonNames` in order, starting on the Plan tab. */
-function pressFromPlanTab(...buttonNames: (string | RegExp)[]) {
+function createPlanTabPreparation(...buttonNames: (string | RegExp)[]) {
   return async (page: Page) => {
     await openTab(page, 'Plan');
-    for (const name of buttonNames) await pressButton(page, name);
+    await pressButtons(page, ...buttonNames);
   };
 }
 
 const MIXED_WEEK = { account: 'empty', drafts: MIXED_WEEK_DRAFTS } as const;
 
 export const scenarios: ScreenshotScenario[] = [
-  { name: 'plan.filled', account: 'demo', prepare: pressFromPlanTab() },
-  { name: 'plan.empty', account: 'empty', prepare: pressFromPlanTab() },
-  { name: 'plan.states', ...MIXED_WEEK, prepare: pressFromPlanTab() },
+  { name: 'plan.filled', account: 'demo', prepare: createPlanTabPreparation() },
+  { name: 'plan.empty', account: 'empty', prepare: createPlanTabPreparation() },
+  { name: 'plan.states', ...MIXED_WEEK, prepare: createPlanTabPreparation() },
   {
     name: 'plan.last-day',
     ...MIXED_WEEK,
@@ -67,12 +73,12 @@ export const scenarios: ScreenshotScenario[] = [
       await page.getByRole('radio', { name: /^Sunday/ }).click();
     },
   },
-  { name: 'plan.next-week', ...MIXED_WEEK, prepare: pressFromPlanTab('Next week') },
+  { name: 'plan.next-week', ...MIXED_WEEK, prepare: createPlanTabPreparation('Next week') },
   {
     name: 'plan.repeat-week',
     account: 'empty',
     drafts: [draftPlan('Long run', { date: '2026-10-11' }), draftRun('2026-10-15', 1580)],
-    prepare: pressFromPlanTab(),
+    prepare: createPlanTabPreparation(),
   },
   {
     name: 'plan.long-name',
@@ -82,49 +88,53 @@ export const scenarios: ScreenshotScenario[] = [
       await page.getByRole('radio', { name: /^Wednesday/ }).click();
     },
   },
-  { name: 'plan.add', account: 'empty', prepare: pressFromPlanTab('Add to plan') },
-  { name: 'planned-workout.strength', account: 'demo', prepare: pressFromPlanTab('View steps') },
+  { name: 'plan.add', account: 'empty', prepare: createPlanTabPreparation('Add to plan') },
+  {
+    name: 'planned-workout.strength',
+    account: 'demo',
+    prepare: createPlanTabPreparation('View steps'),
+  },
   {
     name: 'planned-workout.intervals',
     ...MIXED_WEEK,
-    prepare: pressFromPlanTab(/Track intervals/),
+    prepare: createPlanTabPreparation(/Track intervals/),
   },
   {
     name: 'planned-workout.menu',
     ...MIXED_WEEK,
-    prepare: pressFromPlanTab(/Legs/, 'Options for Legs'),
+    prepare: createPlanTabPreparation(/Legs/, 'Options for Legs'),
   },
   {
     name: 'planned-workout.move',
     ...MIXED_WEEK,
-    prepare: pressFromPlanTab(/Legs/, 'Options for Legs', 'Move to another day'),
+    prepare: createPlanTabPreparation(/Legs/, 'Options for Legs', 'Move to another day'),
   },
   {
     name: 'plan-editor.empty',
     account: 'empty',
-    prepare: pressFromPlanTab('Add to plan', 'Build a new workout'),
+    prepare: createPlanTabPreparation('Add to plan', 'Build a new workout'),
   },
   {
     name: 'plan-editor.sets',
     account: 'demo',
-    prepare: pressFromPlanTab('View steps', 'Edit workout', /Bench press/),
+    prepare: createPlanTabPreparation('View steps', 'Edit workout', /Bench press/),
   },
   {
     name: 'plan-editor.intervals',
     ...MIXED_WEEK,
-    prepare: pressFromPlanTab(/Track intervals/, 'Edit workout'),
+    prepare: createPlanTabPreparation(/Track intervals/, 'Edit workout'),
   },
   {
     name: 'plan-editor.ride',
     account: 'empty',
     drafts: [draftTodaysPlan({ title: 'Tempo ride', type: 'ride', steps: [RIDE_STEP] })],
-    prepare: pressFromPlanTab('View steps', /^Edit/, /Cycling/),
+    prepare: createPlanTabPreparation('View steps', /^Edit/, /Cycling/),
   },
   {
     name: 'plan-editor.superset',
     account: 'empty',
     async prepare(page) {
-      await pressFromPlanTab(/Full body/, 'Edit routine', /Bench press/)(page);
+      await createPlanTabPreparation(/Full body/, 'Edit routine', /Bench press/)(page);
       await page.getByRole('switch', { name: 'Superset with next step' }).click();
       await page.getByRole('button', { name: 'Remove step' }).scrollIntoViewIfNeeded();
     },
@@ -133,7 +143,7 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'plan-editor.error',
     ...MIXED_WEEK,
     async prepare(page) {
-      await pressFromPlanTab(/Track intervals/, 'Edit workout', /Warm up/)(page);
+      await createPlanTabPreparation(/Track intervals/, 'Edit workout', /Warm up/)(page);
       await fillField(page, 'Set 1 time', '');
       await fillField(page, 'Target pace', '615');
       await pressButton(page, 'Save workout');
@@ -146,14 +156,26 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'reuse-workout.menu',
     ...MIXED_WEEK,
-    prepare: pressFromPlanTab(/Riverside 5K/, 'Workout options', 'Repeat or save as routine'),
+    prepare: createPlanTabPreparation(
+      /Riverside 5K/,
+      'Workout options',
+      'Repeat or save as routine',
+    ),
   },
-  { name: 'routines.empty', account: 'empty', prepare: pressFromPlanTab('See all routines') },
-  { name: 'routines.filled', account: 'demo', prepare: pressFromPlanTab('See all routines') },
+  {
+    name: 'routines.empty',
+    account: 'empty',
+    prepare: createPlanTabPreparation('See all routines'),
+  },
+  {
+    name: 'routines.filled',
+    account: 'demo',
+    prepare: createPlanTabPreparation('See all routines'),
+  },
   {
     name: 'routine.starter',
     account: 'empty',
-    prepare: pressFromPlanTab('See all routines', /^Push/),
+    prepare: createPlanTabPreparation('See all routines', /^Push/),
   },
   {
     name: 'new-workout.filled',

@@ -1,16 +1,18 @@
 import type { Page } from 'playwright-core';
 
 import { CORE_PLAN, TRACK_PLAN } from '../builders/playerPlans';
-import { fillField, findVisibleText, pressButton, selectOption } from '../support/browser/appPage';
+import {
+  fillField,
+  findVisibleText,
+  pressButton,
+  pressButtons,
+  selectOption,
+} from '../support/browser/appPage';
 import { advanceClock, draftTodaysPlan, freezeClock } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 
 const coreAccount = { account: 'empty' as const, drafts: [draftTodaysPlan(CORE_PLAN)] };
 const trackAccount = { account: 'empty' as const, drafts: [draftTodaysPlan(TRACK_PLAN)] };
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await pressButton(page, name);
-}
 
 async function recordFreeRun(page: Page): Promise<void> {
   await pressButtons(page, 'Add workout', 'Start a run', 'Start run');

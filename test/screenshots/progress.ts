@@ -47,7 +47,7 @@ const intervalRun = buildWorkout({
 });
 
 /** Returns a `prepare` that opens the Progress tab and presses `buttonNames` in order. */
-function openFromProgress(...buttonNames: (string | RegExp)[]) {
+function createProgressPreparation(...buttonNames: (string | RegExp)[]) {
   return async (page: Page) => {
     await openTab(page, 'Progress');
     // Of the workouts with one title, the first is the newest.
@@ -57,9 +57,9 @@ function openFromProgress(...buttonNames: (string | RegExp)[]) {
   };
 }
 
-function lookUpExercise(name: string) {
+function createLookupPreparation(name: string) {
   return async (page: Page) => {
-    await openFromProgress('Look up an exercise')(page);
+    await createProgressPreparation('Look up an exercise')(page);
     await page.getByRole('textbox').last().fill(name);
     await page
       .getByRole('button', { name: new RegExp(`^${name}`) })
@@ -68,8 +68,8 @@ function lookUpExercise(name: string) {
   };
 }
 
-/** Opens a screen, then deletes the account's only workout as another phone would. */
-function deleteWhileOpen(
+/** The scenario opens a screen, then deletes the account's only workout as another phone would. */
+function createDeletionScenario(
   buttonName: string | RegExp,
   expectedText: string,
 ): Omit<ScreenshotScenario, 'name'> {
@@ -77,7 +77,7 @@ function deleteWhileOpen(
     account: 'empty',
     drafts: [draftCreate('workout', intervalRun)],
     async prepare(page, user) {
-      await openFromProgress(buttonName)(page);
+      await createProgressPreparation(buttonName)(page);
       await pushDrafts(user, [draftDelete('workout', intervalRun)]);
       await findVisibleText(page, expectedText).waitFor();
     },
@@ -91,7 +91,7 @@ async function scrollToText(page: Page, text: RegExp) {
 }
 
 export const scenarios: ScreenshotScenario[] = [
-  { name: 'progress.filled', account: 'demo', prepare: openFromProgress() },
+  { name: 'progress.filled', account: 'demo', prepare: createProgressPreparation() },
   {
     name: 'progress.running',
     account: 'demo',
@@ -100,95 +100,103 @@ export const scenarios: ScreenshotScenario[] = [
       await selectOption(page, 'Running');
     },
   },
-  { name: 'progress.empty', account: 'empty', prepare: openFromProgress() },
+  { name: 'progress.empty', account: 'empty', prepare: createProgressPreparation() },
   {
     name: 'progress.type-menu',
     account: 'empty',
     drafts: LONG_TEXT_DRAFTS,
-    prepare: openFromProgress(/^Workout type/),
+    prepare: createProgressPreparation(/^Workout type/),
   },
   {
     name: 'progress.no-match',
     account: 'empty',
     drafts: LONG_TEXT_DRAFTS,
     async prepare(page) {
-      await openFromProgress(/^Workout type/)(page);
+      await createProgressPreparation(/^Workout type/)(page);
       await selectOption(page, 'Ride');
       await scrollToText(page, /^Log a workout/);
     },
   },
-  { name: 'records.filled', account: 'demo', prepare: openFromProgress('See all records') },
-  { name: 'records.empty', ...deleteWhileOpen('See all records', 'No records yet') },
+  {
+    name: 'records.filled',
+    account: 'demo',
+    prepare: createProgressPreparation('See all records'),
+  },
+  { name: 'records.empty', ...createDeletionScenario('See all records', 'No records yet') },
   {
     name: 'workout-detail.deleted',
-    ...deleteWhileOpen(/^Track intervals/, 'This workout was deleted'),
+    ...createDeletionScenario(/^Track intervals/, 'This workout was deleted'),
   },
   {
     name: 'workout-detail.intervals',
     account: 'empty',
     drafts: [draftCreate('workout', intervalRun)],
-    prepare: openFromProgress(/^Track intervals/),
+    prepare: createProgressPreparation(/^Track intervals/),
   },
   {
     name: 'workout-detail.run',
     account: 'demo',
-    prepare: openFromProgress(/^Riverside 5K/),
+    prepare: createProgressPreparation(/^Riverside 5K/),
   },
   {
     name: 'workout-detail.ride',
     account: 'demo',
-    prepare: openFromProgress(/^River loop/),
+    prepare: createProgressPreparation(/^River loop/),
   },
   {
     name: 'workout-detail.no-data',
     account: 'empty',
     drafts: [draftCreate('workout', buildWorkout({ type: 'yoga', title: 'Evening yoga' }))],
-    prepare: openFromProgress(/^Evening yoga/),
+    prepare: createProgressPreparation(/^Evening yoga/),
   },
   {
     name: 'workout-detail.splits',
     account: 'demo',
     async prepare(page) {
-      await openFromProgress(/^River loop/)(page);
+      await createProgressPreparation(/^River loop/)(page);
       await scrollToText(page, /^Splits/);
     },
   },
   {
     name: 'workout-detail.map',
     account: 'demo',
-    prepare: openFromProgress(/^Riverside 5K/, 'Open route map'),
+    prepare: createProgressPreparation(/^Riverside 5K/, 'Open route map'),
   },
   {
     name: 'workout-detail.strength',
     account: 'demo',
-    prepare: openFromProgress(/^Lower body/),
+    prepare: createProgressPreparation(/^Lower body/),
   },
   {
     name: 'workout-detail.long-text',
     account: 'empty',
     drafts: LONG_TEXT_DRAFTS,
-    prepare: openFromProgress(/^Heaviest/),
+    prepare: createProgressPreparation(/^Heaviest/),
   },
   {
     name: 'workout-detail.menu',
     account: 'empty',
     drafts: LONG_TEXT_DRAFTS,
-    prepare: openFromProgress(/^Heaviest/, 'Workout options'),
+    prepare: createProgressPreparation(/^Heaviest/, 'Workout options'),
   },
-  { name: 'exercise-detail.filled', account: 'demo', prepare: lookUpExercise('Bench press') },
+  {
+    name: 'exercise-detail.filled',
+    account: 'demo',
+    prepare: createLookupPreparation('Bench press'),
+  },
   {
     name: 'exercise-detail.hold-history',
     account: 'demo',
     async prepare(page) {
-      await lookUpExercise('Plank')(page);
+      await createLookupPreparation('Plank')(page);
       await scrollToText(page, /^Abs$/);
     },
   },
-  { name: 'exercise-detail.empty', account: 'empty', prepare: lookUpExercise('Deadlift') },
+  { name: 'exercise-detail.empty', account: 'empty', prepare: createLookupPreparation('Deadlift') },
   {
     name: 'exercise-detail.custom',
     account: 'empty',
     drafts: LONG_TEXT_DRAFTS,
-    prepare: lookUpExercise('Half-kneeling'),
+    prepare: createLookupPreparation('Half-kneeling'),
   },
 ];

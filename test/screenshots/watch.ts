@@ -2,7 +2,7 @@ import { FAKE_WATCH_LINKS } from '@workout-meal-log/dev/fakeWatch/fakeWatchState
 import { kebabCase } from 'es-toolkit';
 
 import { CORE_PLAN, TRACK_PLAN, UPPER_BODY_PLAN } from '../builders/playerPlans';
-import { pressButton } from '../support/browser/appPage';
+import { openConnections, pressButton } from '../support/browser/appPage';
 import { draftTodaysPlan } from '../support/browser/player';
 import type { ScreenshotScenario } from '../support/browser/ScreenshotScenario';
 import { buildWatchDevice, pressWatchButtons, WORKBENCH_VIEWPORT } from '../support/browser/watch';
@@ -11,10 +11,7 @@ const rowScenarios = FAKE_WATCH_LINKS.map((link): ScreenshotScenario => ({
   name: `connections.watch-${kebabCase(link)}`,
   account: 'empty',
   device: buildWatchDevice(link),
-  async prepare(page) {
-    await pressButton(page, 'Profile');
-    await pressButton(page, /^Connections/);
-  },
+  prepare: openConnections,
 }));
 
 /** Shows the phone beside the panel's watch. */

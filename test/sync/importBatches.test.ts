@@ -1,5 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync } from 'node:fs';
 import path from 'node:path';
 
 import { draftCreate } from '@workout-meal-log/domain/changes';
@@ -10,12 +9,13 @@ import { openAccount } from '@workout-meal-log/mobile/src/runtime/openAccount';
 import { exchangeChanges } from '@workout-meal-log/mobile/src/sync/exchangeChanges';
 import { pushChanges } from '@workout-meal-log/mobile/src/sync/pushChanges';
 import { asyncNoop, noop } from 'es-toolkit';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { buildBodyMetric } from '../builders/body';
 import { buildHevyCsv, buildHevyHistory } from '../builders/importFiles';
 import { importCsv, undoBatch } from '../support/importLog';
 import { test } from '../support/serverTest';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { createTestLog, readAllChanges, readAllRows } from '../support/testLog';
 import { startTestPhone } from '../support/testPhone';
 import { createTestServices, openSqliteDatabase } from '../support/testServices';
@@ -24,12 +24,8 @@ const TWO_SLICE_CSV = buildHevyCsv(buildHevyHistory(600));
 
 /** Returns a database with one weigh-in, as a process that was killed mid-import leaves its files. */
 async function createInterruptedDatabase() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'workout-meal-log-import-'));
-  const copyDirectory = `${directory}-copy`;
-  onTestFinished(() => {
-    for (const removedPath of [directory, copyDirectory]) rmSync(removedPath, { recursive: true });
-  });
-
+  const directory = createTemporaryDirectory();
+  const copyDirectory = createTemporaryDirectory();
   const log = createTestLog({ database: openSqliteDatabase(path.join(directory, 'log.db')) });
   commitChanges(log, [draftCreate('bodyMetric', buildBodyMetric())]);
   await importCsv(log, TWO_SLICE_CSV, {

@@ -21,7 +21,7 @@ interface TestLog {
 
 interface ToolFixtures {
   client: Client;
-  call: (name: string, input?: Record<string, unknown>) => Promise<ToolOutput>;
+  callTool: (name: string, input?: Record<string, unknown>) => Promise<ToolOutput>;
   log: TestLog;
 }
 
@@ -32,7 +32,7 @@ export const test = coachTest.extend<ToolFixtures>({
     await provide(client);
     await client.close();
   },
-  call: ({ client }, provide) => provide((name, input) => callTool(client, name, input)),
+  callTool: ({ client }, provide) => provide((name, input) => callTool(client, name, input)),
   log: ({ server, subscriber }, provide) =>
     provide({
       addRows: (entity, rows) => pushRows(subscriber, entity, rows),

@@ -69,6 +69,10 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(page, name);
+}
+
 export function selectOption(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).last().click();
 }

@@ -30,19 +30,19 @@ test('lists only read-only tools without the write scope', async ({ subscriber }
   expect(tools.map(({ annotations }) => annotations?.readOnlyHint)).toEqual(Array(12).fill(true));
 });
 
-test('names an unknown argument instead of ignoring it', async ({ call }) => {
-  await expect(call('get_days', { startDate: '2026-06-01' })).rejects.toThrow('startDate');
+test('names an unknown argument instead of ignoring it', async ({ callTool }) => {
+  await expect(callTool('get_days', { startDate: '2026-06-01' })).rejects.toThrow('startDate');
 });
 
-test('does not find the workout of another user', async ({ call, user }) => {
+test('does not find the workout of another user', async ({ callTool, user }) => {
   const workout = buildWorkout();
   await pushDrafts(user, [draftCreate('workout', workout)]);
 
-  await expect(call('get_workout', { id: workout.id })).rejects.toThrow('No logged workout');
+  await expect(callTool('get_workout', { id: workout.id })).rejects.toThrow('No logged workout');
 });
 
-test('lets the phone undo a write', async ({ call, log, subscriber }) => {
-  const { batchId } = await call('log_body_metrics', { weight: '80 kg' });
+test('lets the phone undo a write', async ({ callTool, log, subscriber }) => {
+  const { batchId } = await callTool('log_body_metrics', { weight: '80 kg' });
   const phone = await startTestPhone(subscriber);
   await phone.synchronize();
   const batch = readAllChanges(phone.log).filter((change) => change.batchId === batchId);
@@ -53,10 +53,10 @@ test('lets the phone undo a write', async ({ call, log, subscriber }) => {
   expect(await log.readRows('bodyMetric')).toEqual([]);
 });
 
-test('does not send the message of an unexpected error', async ({ call, server }) => {
+test('does not send the message of an unexpected error', async ({ callTool, server }) => {
   vi.spyOn(server.services.entitlements, 'getTier').mockRejectedValueOnce(
     new Error('Failed query: select'),
   );
 
-  await expect(call('get_overview')).rejects.toThrow(/^The server failed to handle the call/);
+  await expect(callTool('get_overview')).rejects.toThrow(/^The server failed to handle the call/);
 });

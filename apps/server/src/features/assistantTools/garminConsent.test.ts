@@ -19,10 +19,10 @@ const garminSamples = buildWorkoutSamples({
 });
 
 describe('without consent', () => {
-  test.for(LISTING_TOOLS)('%s omits a Garmin workout', async (name, { call, log }) => {
+  test.for(LISTING_TOOLS)('%s omits a Garmin workout', async (name, { callTool, log }) => {
     await log.addRows('workout', [garminRun]);
 
-    expect(JSON.stringify(await call(name))).not.toContain(id);
+    expect(JSON.stringify(await callTool(name))).not.toContain(id);
   });
 
   test.for([
@@ -30,107 +30,107 @@ describe('without consent', () => {
     ['compare_workouts', { id }],
     ['edit_entry', { id, workout: { title: 'Jog' } }],
     ['delete_entries', { ids: [id] }],
-  ] as const)('%s does not find a Garmin workout', async ([name, input], { call, log }) => {
+  ] as const)('%s does not find a Garmin workout', async ([name, input], { callTool, log }) => {
     await log.addRows('workout', [garminRun]);
 
-    await expect(call(name, input)).rejects.toThrow(`has the id ${id}`);
+    await expect(callTool(name, input)).rejects.toThrow(`has the id ${id}`);
   });
 
-  test('get_workout omits the Garmin samples of another workout', async ({ call, log }) => {
+  test('get_workout omits the Garmin samples of another workout', async ({ callTool, log }) => {
     await log.addRows('workout', [appRun]);
     await log.addRows('workoutSamples', [garminSamples]);
 
-    const result = await call('get_workout', { id, includeHeartRateSeries: true });
+    const result = await callTool('get_workout', { id, includeHeartRateSeries: true });
 
     expect(result.heartRateSeries).toEqual([]);
     expect(result).not.toHaveProperty('splits');
   });
 
-  test('a record uses the average pace instead of a Garmin route', async ({ call, log }) => {
+  test('a record uses the average pace instead of a Garmin route', async ({ callTool, log }) => {
     await log.addRows('workout', [appRun]);
     await log.addRows('workoutSamples', [garminSamples]);
 
-    const { records } = await call('get_records');
+    const { records } = await callTool('get_records');
 
     expect(records).toContainEqual(expect.objectContaining({ distance: '1 km', durationSec: 300 }));
   });
 
   test('undo does not find an edit that was made with consent', async ({
-    call,
+    callTool,
     log,
     server,
     subscriber,
   }) => {
     await log.addRows('workout', [garminRun]);
     await setGarminAiConsent(server, subscriber, true);
-    const { batchId } = await call('edit_entry', { id, workout: { title: 'Jog' } });
+    const { batchId } = await callTool('edit_entry', { id, workout: { title: 'Jog' } });
     await setGarminAiConsent(server, subscriber, false);
 
-    await expect(call('undo', { batchId })).rejects.toThrow('No batch has the batchId');
+    await expect(callTool('undo', { batchId })).rejects.toThrow('No batch has the batchId');
   });
 
   describe('import_csv with a run that Garmin logged', () => {
     const csv = 'Date,Activity,Duration (min)\n2026-06-11 05:02,Run,10';
     const sameGarminRun = { ...garminRun, startedAt: '2026-06-11T03:00:00.000Z' };
 
-    test('previews the same as without that run', async ({ call, log }) => {
-      const expectedPreview = await call('import_csv', { csv, previewOnly: true });
+    test('previews the same as without that run', async ({ callTool, log }) => {
+      const expectedPreview = await callTool('import_csv', { csv, previewOnly: true });
       await log.addRows('workout', [sameGarminRun]);
 
-      expect(await call('import_csv', { csv, previewOnly: true })).toEqual(expectedPreview);
+      expect(await callTool('import_csv', { csv, previewOnly: true })).toEqual(expectedPreview);
     });
 
-    test('leaves one workout in the log', async ({ call, log }) => {
+    test('leaves one workout in the log', async ({ callTool, log }) => {
       await log.addRows('workout', [sameGarminRun]);
 
-      await call('import_csv', { csv });
+      await callTool('import_csv', { csv });
 
       expect(await log.readRows('workout')).toMatchObject([{ source: 'import' }]);
     });
 
-    test('restores the Garmin run when it is undone', async ({ call, log }) => {
+    test('restores the Garmin run when it is undone', async ({ callTool, log }) => {
       await log.addRows('workout', [sameGarminRun]);
       await log.addRows('workoutSamples', [garminSamples]);
-      const { batchId } = await call('import_csv', { csv });
+      const { batchId } = await callTool('import_csv', { csv });
 
-      await call('undo', { batchId });
+      await callTool('undo', { batchId });
 
       expect(await log.readRows('workout')).toEqual([sameGarminRun]);
       expect(await log.readRows('workoutSamples')).toEqual([garminSamples]);
     });
 
-    test('leaves one workout when it is undone and redone', async ({ call, log }) => {
+    test('leaves one workout when it is undone and redone', async ({ callTool, log }) => {
       await log.addRows('workout', [sameGarminRun]);
-      const { batchId } = await call('import_csv', { csv });
-      const undoResult = await call('undo', { batchId });
+      const { batchId } = await callTool('import_csv', { csv });
+      const undoResult = await callTool('undo', { batchId });
 
-      await call('undo', { batchId: undoResult.batchId });
+      await callTool('undo', { batchId: undoResult.batchId });
 
       expect(await log.readRows('workout')).toMatchObject([{ source: 'import' }]);
     });
   });
 
-  test('the consent of another user reveals nothing', async ({ call, log, server, user }) => {
+  test('the consent of another user reveals nothing', async ({ callTool, log, server, user }) => {
     await log.addRows('workout', [garminRun]);
     await setGarminAiConsent(server, user, true);
 
-    expect(await call('list_workouts')).toEqual({ workouts: [] });
+    expect(await callTool('list_workouts')).toEqual({ workouts: [] });
   });
 });
 
 describe('with consent', () => {
   test.for(LISTING_TOOLS)(
     '%s attributes a Garmin workout',
-    async (name, { call, log, server, subscriber }) => {
+    async (name, { callTool, log, server, subscriber }) => {
       await log.addRows('workout', [garminRun]);
       await setGarminAiConsent(server, subscriber, true);
 
-      expect(JSON.stringify(await call(name))).toContain(ATTRIBUTION);
+      expect(JSON.stringify(await callTool(name))).toContain(ATTRIBUTION);
     },
   );
 
   test('get_workout attributes the Garmin samples of another workout', async ({
-    call,
+    callTool,
     log,
     server,
     subscriber,
@@ -139,7 +139,7 @@ describe('with consent', () => {
     await log.addRows('workoutSamples', [garminSamples]);
     await setGarminAiConsent(server, subscriber, true);
 
-    expect(await call('get_workout', { id })).toMatchObject({
+    expect(await callTool('get_workout', { id })).toMatchObject({
       heartRate: { averageBpm: 150 },
       attribution: ATTRIBUTION,
     });

@@ -10,57 +10,57 @@ import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 describe('get_overview', () => {
-  test('returns what remains of today’s target', async ({ call, log }) => {
+  test('returns what remains of today’s target', async ({ callTool, log }) => {
     await log.addRows('foodEntry', [buildFoodEntry({ date: '2026-06-11', kcal: 240 })]);
 
-    expect(await call('get_overview')).toMatchObject({
+    expect(await callTool('get_overview')).toMatchObject({
       nutritionToday: { target: { kcal: 2200 }, eaten: { kcal: 240 }, remaining: { kcal: 1960 } },
     });
   });
 
-  test('takes today from the profile’s time zone', async ({ call, log }) => {
+  test('takes today from the profile’s time zone', async ({ callTool, log }) => {
     await log.updateProfile({ timeZone: 'America/Los_Angeles' });
 
-    expect(await call('get_overview')).toMatchObject({
+    expect(await callTool('get_overview')).toMatchObject({
       now: { date: '2026-06-10', weekday: 'wednesday', time: '20:30' },
     });
   });
 
-  test('states quantities in the user’s units', async ({ call, log }) => {
+  test('states quantities in the user’s units', async ({ callTool, log }) => {
     await log.updateProfile({ units: 'imperial' });
     await log.addRows('bodyMetric', [buildBodyMetric({ weightKg: 80 })]);
 
-    expect(await call('get_overview')).toMatchObject({ weight: { trend: '176.4 lb' } });
+    expect(await callTool('get_overview')).toMatchObject({ weight: { trend: '176.4 lb' } });
   });
 });
 
 describe('get_days', () => {
-  test('returns the entries of a day with their ids', async ({ call, log }) => {
+  test('returns the entries of a day with their ids', async ({ callTool, log }) => {
     const entry = buildFoodEntry({ date: '2026-06-10' });
     await log.addRows('foodEntry', [entry]);
 
-    const { days } = await call('get_days', { lastDate: 'yesterday' });
+    const { days } = await callTool('get_days', { lastDate: 'yesterday' });
 
     expect(days).toMatchObject([
       { date: '2026-06-10', food: [{ id: entry.id, description: 'Lentil soup', time: '12:00' }] },
     ]);
   });
 
-  test('gives each day the target that applied on it', async ({ call, log }) => {
+  test('gives each day the target that applied on it', async ({ callTool, log }) => {
     await log.addRows('dailyTarget', [buildDailyTarget({ date: '2026-06-11', kcal: 2000 })]);
 
-    const { days } = await call('get_days', { firstDate: 'yesterday', detail: 'totals' });
+    const { days } = await callTool('get_days', { firstDate: 'yesterday', detail: 'totals' });
 
     expect(days).toMatchObject([{ target: { kcal: 2200 } }, { target: { kcal: 2000 } }]);
   });
 
-  test('leaves a day without food out of the average', async ({ call, log }) => {
+  test('leaves a day without food out of the average', async ({ callTool, log }) => {
     await log.addRows('foodEntry', [
       buildFoodEntry({ date: '2026-06-08', kcal: 2000 }),
       buildFoodEntry({ date: '2026-06-10', kcal: 1000 }),
     ]);
 
-    const { averageEaten } = await call('get_days', { firstDate: '2026-06-08' });
+    const { averageEaten } = await callTool('get_days', { firstDate: '2026-06-08' });
 
     expect(averageEaten).toMatchObject({ kcal: 1500 });
   });
@@ -76,24 +76,24 @@ describe('get_days', () => {
     expect(pages.flatMap(({ days }) => days)).toMatchObject(dates.map((date) => ({ date })));
   });
 
-  test('refuses a day that would overflow the model’s context', async ({ call, log }) => {
+  test('refuses a day that would overflow the model’s context', async ({ callTool, log }) => {
     const description = 'Soup '.repeat(800);
     const entries = range(15).map(() => buildFoodEntry({ date: '2026-06-11', description }));
     await log.addRows('foodEntry', entries);
 
-    await expect(call('get_days')).rejects.toThrow('Ask for less detail');
+    await expect(callTool('get_days')).rejects.toThrow('Ask for less detail');
   });
 
-  test('names the formats of a date', async ({ call }) => {
-    await expect(call('get_days', { firstDate: '06/01/2026' })).rejects.toThrow(
+  test('names the formats of a date', async ({ callTool }) => {
+    await expect(callTool('get_days', { firstDate: '06/01/2026' })).rejects.toThrow(
       /firstDate: Expected today.*YYYY-MM-DD/,
     );
   });
 
-  test('refuses a reversed range', async ({ call }) => {
-    await expect(call('get_days', { firstDate: 'today', lastDate: 'yesterday' })).rejects.toThrow(
-      'firstDate (2026-06-11) must not be after lastDate (2026-06-10)',
-    );
+  test('refuses a reversed range', async ({ callTool }) => {
+    await expect(
+      callTool('get_days', { firstDate: 'today', lastDate: 'yesterday' }),
+    ).rejects.toThrow('firstDate (2026-06-11) must not be after lastDate (2026-06-10)');
   });
 });
 
@@ -104,10 +104,10 @@ describe('get_weight_trend', () => {
     buildBodyMetric({ date: '2026-06-10', weightKg: 80 }),
   ];
 
-  test('continues the trend from weigh-ins before the range', async ({ call, log }) => {
+  test('continues the trend from weigh-ins before the range', async ({ callTool, log }) => {
     await log.addRows('bodyMetric', weighIns);
 
-    const { points } = await call('get_weight_trend', { firstDate: '2026-06-09' });
+    const { points } = await callTool('get_weight_trend', { firstDate: '2026-06-09' });
 
     expect(points).toEqual([
       { date: '2026-06-09', weight: '82 kg', trend: '80.2 kg' },
@@ -115,10 +115,10 @@ describe('get_weight_trend', () => {
     ]);
   });
 
-  test('averages the weigh-ins of each month', async ({ call, log }) => {
+  test('averages the weigh-ins of each month', async ({ callTool, log }) => {
     await log.addRows('bodyMetric', weighIns);
 
-    const { points } = await call('get_weight_trend', { interval: 'month' });
+    const { points } = await callTool('get_weight_trend', { interval: 'month' });
 
     expect(points).toMatchObject([
       { date: '2026-05-01', weight: '80 kg' },
@@ -128,13 +128,13 @@ describe('get_weight_trend', () => {
 });
 
 describe('get_sleep', () => {
-  test('returns the one night of a date that the app shows', async ({ call, log }) => {
+  test('returns the one night of a date that the app shows', async ({ callTool, log }) => {
     await log.addRows('sleepNight', [
       buildSleepNight({ source: 'health', unstagedMin: 500 }),
       buildSleepNight({ source: 'manual', unstagedMin: 480 }),
     ]);
 
-    const { nights } = await call('get_sleep');
+    const { nights } = await callTool('get_sleep');
 
     expect(nights).toMatchObject([
       { wakeDate: '2026-06-10', bedtime: '23:00', wakeTime: '07:00', asleepMin: 480 },
@@ -150,11 +150,11 @@ describe('get_sleep', () => {
 });
 
 describe('get_plan', () => {
-  test('returns coming workouts with their steps', async ({ call, log }) => {
+  test('returns coming workouts with their steps', async ({ callTool, log }) => {
     const plan = buildPlannedWorkout({ date: '2026-06-12' });
     await log.addRows('plannedWorkout', [plan]);
 
-    const { plannedWorkouts } = await call('get_plan');
+    const { plannedWorkouts } = await callTool('get_plan');
 
     expect(plannedWorkouts).toMatchObject([
       {
@@ -165,10 +165,10 @@ describe('get_plan', () => {
     ]);
   });
 
-  test('reports a past open workout as missed', async ({ call, log }) => {
+  test('reports a past open workout as missed', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [buildPlannedWorkout({ date: '2026-06-10' })]);
 
-    const { plannedWorkouts } = await call('get_plan', { firstDate: '2026-06-08' });
+    const { plannedWorkouts } = await callTool('get_plan', { firstDate: '2026-06-08' });
 
     expect(plannedWorkouts).toMatchObject([{ status: 'missed' }]);
   });
@@ -177,8 +177,11 @@ describe('get_plan', () => {
 test.for([
   ['get_plan', { firstDate: '2026-06-15', lastDate: '2026-06-21' }],
   ['get_sleep', { firstDate: '2026-06-08', lastDate: '2026-06-14' }],
-] as const)('%s reads Monday to Sunday as one week', async ([name, expectedRange], { call }) => {
-  expect(await call(name, { firstDate: 'monday', lastDate: 'sunday' })).toMatchObject(
-    expectedRange,
-  );
-});
+] as const)(
+  '%s reads Monday to Sunday as one week',
+  async ([name, expectedRange], { callTool }) => {
+    expect(await callTool(name, { firstDate: 'monday', lastDate: 'sunday' })).toMatchObject(
+      expectedRange,
+    );
+  },
+);

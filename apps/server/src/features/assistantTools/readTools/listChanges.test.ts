@@ -4,12 +4,15 @@ import { test } from '@workout-meal-log/test/support/assistant/toolTest';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
-test('lists the latest batch first, with its actor and changed fields', async ({ call, log }) => {
+test('lists the latest batch first, with its actor and changed fields', async ({
+  callTool,
+  log,
+}) => {
   const workout = buildWorkout();
   await log.addRows('workout', [workout]);
-  const { batchId } = await call('edit_entry', { id: workout.id, workout: { title: 'Push' } });
+  const { batchId } = await callTool('edit_entry', { id: workout.id, workout: { title: 'Push' } });
 
-  expect(await call('list_changes')).toHaveProperty('batches.0', {
+  expect(await callTool('list_changes')).toHaveProperty('batches.0', {
     batchId,
     actor: 'assistant',
     date: '2026-06-11',
@@ -27,11 +30,11 @@ test('lists the latest batch first, with its actor and changed fields', async ({
   });
 });
 
-test('only counts the further changes of a large batch', async ({ call }) => {
+test('only counts the further changes of a large batch', async ({ callTool }) => {
   const rows = range(10, 30).map((day) => `2026-05-${day},80`);
-  await call('import_csv', { csv: ['Date,Weight (kg)', ...rows].join('\n') });
+  await callTool('import_csv', { csv: ['Date,Weight (kg)', ...rows].join('\n') });
 
-  expect(await call('list_changes')).toHaveProperty('batches.0.furtherChangeCount', 13);
+  expect(await callTool('list_changes')).toHaveProperty('batches.0.furtherChangeCount', 13);
 });
 
 test('returns each batch once across pages', async ({ client, log }) => {

@@ -14,48 +14,48 @@ import { describe, expect } from 'vitest';
 const run = buildWorkout({ type: 'run', title: 'Run', distanceM: 2000, durationSec: 630 });
 
 describe('list_workouts', () => {
-  test('returns only the sets of the named exercise', async ({ call, log }) => {
+  test('returns only the sets of the named exercise', async ({ callTool, log }) => {
     const sets = [buildSet(), buildSet(), buildSet({ exerciseId: 'deadlift' })];
     await log.addRows('workout', [
       buildWorkout({ sets }),
       buildLiftWorkout('2026-06-09', 120, 'deadlift'),
     ]);
 
-    const { workouts } = await call('list_workouts', { exercise: 'bench press' });
+    const { workouts } = await callTool('list_workouts', { exercise: 'bench press' });
 
     expect(workouts).toMatchObject([
       { exercises: [{ exercise: 'Bench press', sets: [{ count: 2, reps: 5, weight: '80 kg' }] }] },
     ]);
   });
 
-  test('filters by type', async ({ call, log }) => {
+  test('filters by type', async ({ callTool, log }) => {
     await log.addRows('workout', [run, buildWorkout()]);
 
-    expect(await call('list_workouts', { type: 'run' })).toMatchObject({
+    expect(await callTool('list_workouts', { type: 'run' })).toMatchObject({
       workouts: [{ id: run.id, distance: '2 km', pace: '5:15/km' }],
     });
   });
 
-  test('finds runs by the exercise Running', async ({ call, log }) => {
+  test('finds runs by the exercise Running', async ({ callTool, log }) => {
     await log.addRows('workout', [run, buildWorkout()]);
 
-    const { workouts } = await call('list_workouts', { exercise: 'Running' });
+    const { workouts } = await callTool('list_workouts', { exercise: 'Running' });
 
     expect(workouts).toMatchObject([{ id: run.id }]);
   });
 
-  test('totals every match of a range, beyond the page', async ({ call, log }) => {
+  test('totals every match of a range, beyond the page', async ({ callTool, log }) => {
     await log.addRows('workout', [run, buildWorkout({ durationSec: 370, distanceM: 500 })]);
 
-    const { totals } = await call('list_workouts', { firstDate: '2026-01-01', limit: 1 });
+    const { totals } = await callTool('list_workouts', { firstDate: '2026-01-01', limit: 1 });
 
     expect(totals).toEqual({ workoutCount: 2, durationSec: 1000, distance: '2.5 km' });
   });
 
-  test('treats a wildcard in the title as text', async ({ call, log }) => {
+  test('treats a wildcard in the title as text', async ({ callTool, log }) => {
     await log.addRows('workout', [run, buildWorkout({ title: '90% day' })]);
 
-    const { workouts } = await call('list_workouts', { title: '%' });
+    const { workouts } = await callTool('list_workouts', { title: '%' });
 
     expect(workouts).toMatchObject([{ title: '90% day' }]);
   });
@@ -72,13 +72,13 @@ describe('list_workouts', () => {
 });
 
 describe('get_workout', () => {
-  test('returns the splits of a route', async ({ call, log }) => {
+  test('returns the splits of a route', async ({ callTool, log }) => {
     await log.addRows('workout', [run]);
     await log.addRows('workoutSamples', [
       buildWorkoutSamples({ id: run.id, route: buildRoute([330, 300]) }),
     ]);
 
-    const { splits } = await call('get_workout', { id: run.id });
+    const { splits } = await callTool('get_workout', { id: run.id });
 
     expect(splits).toEqual([
       { distance: '1 km', pace: '5:30/km' },
@@ -104,7 +104,7 @@ describe('get_workout', () => {
 });
 
 describe('compare_workouts', () => {
-  test('compares with the previous similar workout and its night', async ({ call, log }) => {
+  test('compares with the previous similar workout and its night', async ({ callTool, log }) => {
     const earlierRun = buildWorkout({
       type: 'run',
       date: '2026-06-03',
@@ -117,22 +117,22 @@ describe('compare_workouts', () => {
       buildSleepNight({ date: '2026-06-10', unstagedMin: 480 }),
     ]);
 
-    expect(await call('compare_workouts', { id: run.id })).toMatchObject({
+    expect(await callTool('compare_workouts', { id: run.id })).toMatchObject({
       summary: '30 seconds faster. You slept 2\u00A0h longer the night before.',
       earlier: { id: earlierRun.id, sleepBefore: { asleepMin: 360 } },
     });
   });
 
-  test('asks for otherId when no earlier workout is similar', async ({ call, log }) => {
+  test('asks for otherId when no earlier workout is similar', async ({ callTool, log }) => {
     await log.addRows('workout', [run]);
 
-    await expect(call('compare_workouts', { id: run.id })).rejects.toThrow('Take otherId');
+    await expect(callTool('compare_workouts', { id: run.id })).rejects.toThrow('Take otherId');
   });
 });
 
-test('gives a ride a speed instead of a pace', async ({ call, log }) => {
+test('gives a ride a speed instead of a pace', async ({ callTool, log }) => {
   const ride = buildWorkout({ type: 'ride', distanceM: 39_000, durationSec: 5400 });
   await log.addRows('workout', [ride]);
 
-  expect(await call('get_workout', { id: ride.id })).toMatchObject({ speed: '26 km/h' });
+  expect(await callTool('get_workout', { id: ride.id })).toMatchObject({ speed: '26 km/h' });
 });

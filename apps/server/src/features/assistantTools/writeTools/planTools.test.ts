@@ -21,8 +21,8 @@ function buildIntervalRun({ id }: { id: string }) {
 }
 
 describe('create_plan', () => {
-  test('saves explicit steps with the app’s default rest', async ({ call, log }) => {
-    await call('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
+  test('saves explicit steps with the app’s default rest', async ({ callTool, log }) => {
+    await callTool('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
 
     const set = { reps: 5, weightKg: 60 };
     expect(await log.readRows('plannedWorkout')).toMatchObject([
@@ -34,7 +34,7 @@ describe('create_plan', () => {
     ]);
   });
 
-  test('links paced repeats to their rest', async ({ call, log }) => {
+  test('links paced repeats to their rest', async ({ callTool, log }) => {
     const steps = [
       {
         exercise: 'Running',
@@ -45,7 +45,7 @@ describe('create_plan', () => {
       { exercise: 'rest', sets: [{ count: 6, durationSec: 90 }] },
     ];
 
-    await call('create_plan', { workouts: [buildWorkoutInput(steps)] });
+    await callTool('create_plan', { workouts: [buildWorkoutInput(steps)] });
 
     const [plan] = await log.readRows('plannedWorkout');
     expect(plan?.steps).toMatchObject([
@@ -63,19 +63,19 @@ describe('create_plan', () => {
       'sets must not have reps: "Plank" is counted in time',
     ],
     ['an unknown exercise', { exercise: 'TBD' }, 'exercise "TBD" is not in the catalog'],
-  ] as const)('refuses a step with %s', async ([, fields, expectedMessage], { call }) => {
+  ] as const)('refuses a step with %s', async ([, fields, expectedMessage], { callTool }) => {
     const workouts = [buildWorkoutInput([benchStep, { ...benchStep, ...fields }])];
 
-    await expect(call('create_plan', { workouts })).rejects.toThrow(
+    await expect(callTool('create_plan', { workouts })).rejects.toThrow(
       `workouts.0.steps.1.${expectedMessage}`,
     );
   });
 
-  test('lists the workouts that are already planned on its days', async ({ call, log }) => {
+  test('lists the workouts that are already planned on its days', async ({ callTool, log }) => {
     const plans = ['2026-06-12', '2026-06-13'].map((date) => buildPlannedWorkout({ date }));
     await log.addRows('plannedWorkout', plans);
 
-    const result = await call('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
+    const result = await callTool('create_plan', { workouts: [buildWorkoutInput([benchStep])] });
 
     expect(result.alreadyPlannedOnThoseDays).toMatchObject([{ date: '2026-06-12' }]);
   });
@@ -91,22 +91,24 @@ describe('create_plan', () => {
 });
 
 describe('generate_plan', () => {
-  test('saves the planner’s workouts on the named days', async ({ call, log }) => {
-    await call('generate_plan', { sessions: [{ type: 'run', count: 1, weekdays: ['saturday'] }] });
+  test('saves the planner’s workouts on the named days', async ({ callTool, log }) => {
+    await callTool('generate_plan', {
+      sessions: [{ type: 'run', count: 1, weekdays: ['saturday'] }],
+    });
 
     expect(await log.readRows('plannedWorkout')).toMatchObject([
       { type: 'run', date: '2026-06-13', createdBy: 'assistant' },
     ]);
   });
 
-  test('returns steps that update_plan accepts unchanged', async ({ call }) => {
+  test('returns steps that update_plan accepts unchanged', async ({ callTool }) => {
     const sessions = ['strength', 'run', 'yoga'].map((type) => ({ type, count: 2 }));
-    const { plannedWorkouts } = await call('generate_plan', { sessions });
+    const { plannedWorkouts } = await callTool('generate_plan', { sessions });
     const updates = z
       .array(z.object({ id: z.string(), steps: z.unknown() }))
       .parse(plannedWorkouts);
 
-    expect(await call('update_plan', { updates })).toMatchObject({ note: 'Nothing changed.' });
+    expect(await callTool('update_plan', { updates })).toMatchObject({ note: 'Nothing changed.' });
   });
 });
 
@@ -114,71 +116,71 @@ describe('update_plan', () => {
   const plan = buildPlannedWorkout({ date: '2026-06-12' });
   const { id } = plan;
 
-  test('reopens a skipped workout that it moves', async ({ call, log }) => {
+  test('reopens a skipped workout that it moves', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [{ ...plan, status: 'skipped' }]);
 
-    await call('update_plan', { updates: [{ id, date: 'sunday' }] });
+    await callTool('update_plan', { updates: [{ id, date: 'sunday' }] });
 
     expect(await log.readRows('plannedWorkout')).toEqual([{ ...plan, date: '2026-06-14' }]);
   });
 
-  test('moves a workout of next week within that week', async ({ call, log }) => {
+  test('moves a workout of next week within that week', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [{ ...plan, date: '2026-06-21' }]);
 
-    await call('update_plan', { updates: [{ id, date: 'saturday' }] });
+    await callTool('update_plan', { updates: [{ id, date: 'saturday' }] });
 
     expect(await log.readRows('plannedWorkout')).toMatchObject([{ date: '2026-06-20' }]);
   });
 
-  test('changes the distance of a run’s main part', async ({ call, log }) => {
+  test('changes the distance of a run’s main part', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [buildIntervalRun({ id })]);
     const adjustments = [{ action: 'setTargets', exercise: 'Running', distance: '800 m' }];
 
-    await call('update_plan', { updates: [{ id, adjustments }] });
+    await callTool('update_plan', { updates: [{ id, adjustments }] });
 
     const [run] = await log.readRows('plannedWorkout');
     expect(run?.steps.map(({ sets }) => sets[0]?.distanceM)).toEqual([1000, 800, null]);
   });
 
-  test('adds a recovery with each added interval', async ({ call, log }) => {
+  test('adds a recovery with each added interval', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [buildIntervalRun({ id })]);
     const adjustments = [{ action: 'setTargets', exercise: 'Running', setCount: 8 }];
 
-    await call('update_plan', { updates: [{ id, adjustments }] });
+    await callTool('update_plan', { updates: [{ id, adjustments }] });
 
     const [run] = await log.readRows('plannedWorkout');
     expect(run?.steps.map(({ sets }) => sets.length)).toEqual([1, 8, 8]);
   });
 
-  test('replaces the steps', async ({ call, log }) => {
+  test('replaces the steps', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [plan]);
     const steps = [{ exercise: 'Plank', sets: [{ durationSec: 45 }] }];
 
-    await call('update_plan', { updates: [{ id, steps }] });
+    await callTool('update_plan', { updates: [{ id, steps }] });
 
     expect(await log.readRows('plannedWorkout')).toMatchObject([
       { steps: [{ kind: 'time', exerciseId: 'plank' }] },
     ]);
   });
 
-  test('changes one target and keeps the others', async ({ call, log }) => {
+  test('changes one target and keeps the others', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [plan]);
     const adjustments = [{ action: 'setTargets', exercise: 'Bench press', weight: '85 kg' }];
 
-    await call('update_plan', { updates: [{ id, adjustments }] });
+    await callTool('update_plan', { updates: [{ id, adjustments }] });
 
     expect(await log.readRows('plannedWorkout')).toMatchObject([
       { steps: [{ sets: [{ reps: 5, weightKg: 85 }] }] },
     ]);
   });
 
-  test('adds a hold of a stated duration', async ({ call, log }) => {
+  test('adds a hold of a stated duration', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [plan]);
     const adjustments = [
       { action: 'addExercise', exercise: 'Plank', setCount: 1, durationSec: 75 },
     ];
 
-    await call('update_plan', { updates: [{ id, adjustments }] });
+    await callTool('update_plan', { updates: [{ id, adjustments }] });
 
     const [updatedPlan] = await log.readRows('plannedWorkout');
     expect(updatedPlan?.steps[1]).toMatchObject({
@@ -191,18 +193,21 @@ describe('update_plan', () => {
     [{ action: 'setDuration' }, 'adjustments.0.durationMin is required'],
     [{ action: 'setTargets', exercise: 'Deadlift' }, 'one of the steps ["Bench press"]'],
     [{ action: 'removeExercise', exercise: 'Bench press' }, 'adjustments leave no exercise'],
-  ] as const)('refuses the adjustment %j', async ([adjustment, expectedMessage], { call, log }) => {
-    await log.addRows('plannedWorkout', [plan]);
+  ] as const)(
+    'refuses the adjustment %j',
+    async ([adjustment, expectedMessage], { callTool, log }) => {
+      await log.addRows('plannedWorkout', [plan]);
 
-    await expect(
-      call('update_plan', { updates: [{ id, adjustments: [adjustment] }] }),
-    ).rejects.toThrow(expectedMessage);
-  });
+      await expect(
+        callTool('update_plan', { updates: [{ id, adjustments: [adjustment] }] }),
+      ).rejects.toThrow(expectedMessage);
+    },
+  );
 
-  test('refuses to change a workout that is done', async ({ call, log }) => {
+  test('refuses to change a workout that is done', async ({ callTool, log }) => {
     await log.addRows('plannedWorkout', [{ ...plan, status: 'done' }]);
 
-    await expect(call('update_plan', { updates: [{ id, status: 'skipped' }] })).rejects.toThrow(
+    await expect(callTool('update_plan', { updates: [{ id, status: 'skipped' }] })).rejects.toThrow(
       'updates.0.id is of a workout that is done',
     );
   });

@@ -7,8 +7,8 @@ const LIFTS_CSV = `Date,Exercise,Weight (kg),Reps
 const UNITLESS_CSV = 'Date,Weight\n03/04/2026,176';
 const UNKNOWN_HEADERS_CSV = 'Alpha,Beta\n2026-05-01,80\n2026-05-02,81';
 
-test('starts its batch with the record of the file', async ({ call, subscriber }) => {
-  const { batchId } = await call('import_csv', { csv: LIFTS_CSV, fileName: 'lifts.csv' });
+test('starts its batch with the record of the file', async ({ callTool, subscriber }) => {
+  const { batchId } = await callTool('import_csv', { csv: LIFTS_CSV, fileName: 'lifts.csv' });
 
   const { changes } = await subscriber.pullPage();
   expect(changes.filter(({ change }) => change.batchId === batchId)).toMatchObject([
@@ -19,17 +19,17 @@ test('starts its batch with the record of the file', async ({ call, subscriber }
   ]);
 });
 
-test('skips the entries of a file that was imported before', async ({ call }) => {
-  await call('import_csv', { csv: LIFTS_CSV });
+test('skips the entries of a file that was imported before', async ({ callTool }) => {
+  await callTool('import_csv', { csv: LIFTS_CSV });
 
-  expect(await call('import_csv', { csv: LIFTS_CSV })).toMatchObject({
+  expect(await callTool('import_csv', { csv: LIFTS_CSV })).toMatchObject({
     note: 'Nothing changed.',
     alreadyLoggedCount: 2,
   });
 });
 
-test('reports a preview without saving it', async ({ call, log }) => {
-  const result = await call('import_csv', { csv: LIFTS_CSV, previewOnly: true });
+test('reports a preview without saving it', async ({ callTool, log }) => {
+  const result = await callTool('import_csv', { csv: LIFTS_CSV, previewOnly: true });
 
   expect(result).toMatchObject({
     newEntryCounts: { workout: 2 },
@@ -38,8 +38,8 @@ test('reports a preview without saving it', async ({ call, log }) => {
   expect(await log.readRows('workout')).toEqual([]);
 });
 
-test('creates no custom exercise for a matched name', async ({ call, log }) => {
-  await call('import_csv', { csv: LIFTS_CSV, exerciseMatches: { 'Atlas Stone': 'Deadlift' } });
+test('creates no custom exercise for a matched name', async ({ callTool, log }) => {
+  await callTool('import_csv', { csv: LIFTS_CSV, exerciseMatches: { 'Atlas Stone': 'Deadlift' } });
 
   expect(await log.readRows('customExercise')).toEqual([]);
 });
@@ -47,26 +47,26 @@ test('creates no custom exercise for a matched name', async ({ call, log }) => {
 test.for([
   'answers.weightUnit is required: "kg" or "lb"',
   'answers.dateOrder is required: "dayFirst" or "monthFirst"',
-])('reports the open question %s', async (expectedMessage, { call }) => {
-  await expect(call('import_csv', { csv: UNITLESS_CSV })).rejects.toThrow(expectedMessage);
+])('reports the open question %s', async (expectedMessage, { callTool }) => {
+  await expect(callTool('import_csv', { csv: UNITLESS_CSV })).rejects.toThrow(expectedMessage);
 });
 
-test('applies the answers', async ({ call, log }) => {
+test('applies the answers', async ({ callTool, log }) => {
   const answers = { weightUnit: 'kg', dateOrder: 'monthFirst' };
 
-  await call('import_csv', { csv: UNITLESS_CSV, answers });
+  await callTool('import_csv', { csv: UNITLESS_CSV, answers });
 
   expect(await log.readRows('bodyMetric')).toMatchObject([{ date: '2026-03-04', weightKg: 176 }]);
 });
 
-test('asks for the columns of unknown headers', async ({ call }) => {
-  await expect(call('import_csv', { csv: UNKNOWN_HEADERS_CSV })).rejects.toThrow(
+test('asks for the columns of unknown headers', async ({ callTool }) => {
+  await expect(callTool('import_csv', { csv: UNKNOWN_HEADERS_CSV })).rejects.toThrow(
     /rowKind and columns are required.*\["Alpha","Beta"\]/,
   );
 });
 
-test('reads unknown headers by the given columns', async ({ call, log }) => {
-  await call('import_csv', {
+test('reads unknown headers by the given columns', async ({ callTool, log }) => {
+  await callTool('import_csv', {
     csv: UNKNOWN_HEADERS_CSV,
     rowKind: 'body',
     columns: { Alpha: 'date', Beta: 'weight' },
@@ -76,22 +76,25 @@ test('reads unknown headers by the given columns', async ({ call, log }) => {
   expect(await log.readRows('bodyMetric')).toHaveLength(2);
 });
 
-test('refuses text that is not CSV', async ({ call }) => {
-  await expect(call('import_csv', { csv: 'I lifted on Monday' })).rejects.toThrow(/^csv: /);
+test('refuses text that is not CSV', async ({ callTool }) => {
+  await expect(callTool('import_csv', { csv: 'I lifted on Monday' })).rejects.toThrow(/^csv: /);
 });
 
-test('refuses more than 4 MB', async ({ call }) => {
-  await expect(call('import_csv', { csv: 'a,b,'.repeat(1_100_000) })).rejects.toThrow(
+test('refuses more than 4 MB', async ({ callTool }) => {
+  await expect(callTool('import_csv', { csv: 'a,b,'.repeat(1_100_000) })).rejects.toThrow(
     'csv: Expected at most 4 MB',
   );
 });
 
-test('keeps an imported exercise on undo when another workout uses it', async ({ call, log }) => {
-  const { batchId } = await call('import_csv', { csv: LIFTS_CSV });
+test('keeps an imported exercise on undo when another workout uses it', async ({
+  callTool,
+  log,
+}) => {
+  const { batchId } = await callTool('import_csv', { csv: LIFTS_CSV });
   const exercises = [{ exercise: 'Atlas Stone', sets: [{ reps: 3 }] }];
-  await call('log_workout', { title: 'Strongman', type: 'strength', exercises });
+  await callTool('log_workout', { title: 'Strongman', type: 'strength', exercises });
 
-  await call('undo', { batchId });
+  await callTool('undo', { batchId });
 
   expect(await log.readRows('workout')).toMatchObject([{ title: 'Strongman' }]);
   expect(await log.readRows('customExercise')).toMatchObject([{ name: 'Atlas Stone' }]);
