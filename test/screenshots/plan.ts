@@ -46,7 +46,7 @@ const MIXED_WEEK_DRAFTS = [
   draftPlan('Pull', {
     date: '2026-10-14',
     status: 'discarded',
-    title: 'Back, biceps and rear shoulders with Alexandra',
+    title: 'Back, biceps and rear shoulders at the hotel gym',
   }),
   draftPlan('Track intervals', { date: '2026-10-17', createdBy: 'assistant' }),
 ];

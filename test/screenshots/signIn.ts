@@ -30,7 +30,7 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'sign-in-code.filled',
     account: 'signedOut',
     async prepare(page) {
-      await submitEmail(page, 'alexandra.featherstonehaugh@mail.example.com');
+      await submitEmail(page, 'an.unusually.long.address@mail.example.com');
       await fillField(page, 'Sign-in code', '730');
     },
   },

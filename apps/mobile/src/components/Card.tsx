@@ -7,6 +7,7 @@ import { radius, spacing } from '../theme/tokens';
 import { type Tone, TONES } from '../theme/tones';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
+import { useIsLargeText } from './largeText';
 import { AdaptiveRow, Column, Row } from './Stack';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
@@ -69,10 +70,11 @@ export function CardHeader({
 
 /** Places cards side by side, or one above the other when the text size is large. */
 export function CardPair({ children }: PropsWithChildren): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <AdaptiveRow gap="cardGap" align="stretch">
       {Children.map(children, (card) => (
-        <Column flex={1}>{card}</Column>
+        <Column flex={isStacked ? undefined : 1}>{card}</Column>
       ))}
     </AdaptiveRow>
   );

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { radius } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { useFontScale } from './largeText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-const MARKER_SIZE = 22;
+const MARKER_DIAMETER = 22;
 
 interface NumberedStepProps extends PropsWithChildren {
   number: number;
@@ -15,12 +15,14 @@ interface NumberedStepProps extends PropsWithChildren {
 
 export function NumberedStep({ number, text, children }: NumberedStepProps): ReactNode {
   const colors = useColors();
+  const diameter = MARKER_DIAMETER * useFontScale('footnoteStrong');
+  const markerShape = { width: diameter, height: diameter, borderRadius: radius.full };
   return (
     <Row gap="sm" align="flex-start">
       <Column
         align="center"
         justify="center"
-        style={[styles.marker, { backgroundColor: colors.control }]}
+        style={[markerShape, { backgroundColor: colors.control }]}
       >
         <Text variant="footnoteStrong">{number}</Text>
       </Column>
@@ -31,7 +33,3 @@ export function NumberedStep({ number, text, children }: NumberedStepProps): Rea
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  marker: { minWidth: MARKER_SIZE, minHeight: MARKER_SIZE, borderRadius: radius.full },
-});

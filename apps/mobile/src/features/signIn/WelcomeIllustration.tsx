@@ -19,6 +19,10 @@ import { useColors } from '../../theme/useColors';
 
 // In a lower window or with larger text, two of the four cards leave room for the headline.
 const MIN_FULL_HEIGHT = 780;
+// In a still lower window, a small ring keeps the text below the headline clear of the buttons.
+const MIN_LARGE_RING_HEIGHT = 680;
+const LARGE_RING = { diameter: 124, strokeWidth: 12 };
+const SMALL_RING = { diameter: 84, strokeWidth: 9 };
 
 const SAMPLE_WEIGHTS_KG = [82, 81.7, 81.6, 81.5, 81.3, 81, 80.8, 80.5, 80.3, 80.1, 80];
 const SAMPLE_BAR_HEIGHTS = [22, 29, 36, 43, 51, 62];
@@ -28,6 +32,20 @@ const SAMPLE_SLEEP_STAGES = [
   { value: 106, color: 'sleepRem' as const },
   { value: 20, color: 'sleepAwake' as const },
 ];
+
+function SampleRing(): ReactNode {
+  const isLarge = useWindowDimensions().height >= MIN_LARGE_RING_HEIGHT;
+  return (
+    <Column align="center" style={styles.ring}>
+      <ProgressRing progress={0.64} color="calories" {...(isLarge ? LARGE_RING : SMALL_RING)}>
+        <Metric variant={isLarge ? 'metric' : 'metricSmall'}>785</Metric>
+        <Text variant="footnote" color="textSecondary">
+          {isLarge ? 'kcal left' : 'kcal'}
+        </Text>
+      </ProgressRing>
+    </Column>
+  );
+}
 
 function SampleBars(): ReactNode {
   const colors = useColors();
@@ -52,14 +70,7 @@ export function WelcomeIllustration(): ReactNode {
         <Column gap="cardGap" flex={1}>
           <Card style={styles.card}>
             <CardHeader icon={Flame} tone="calories" title="Food" />
-            <Column align="center" style={styles.ring}>
-              <ProgressRing progress={0.64} color="calories" diameter={124} strokeWidth={12}>
-                <Metric>785</Metric>
-                <Text variant="footnote" color="textSecondary">
-                  kcal left
-                </Text>
-              </ProgressRing>
-            </Column>
+            <SampleRing />
           </Card>
           {hasRoomForAllCards && (
             <Card style={styles.card}>

@@ -10,6 +10,7 @@ import { useLogQuery } from '../../account/useLogQuery';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { useFontScale } from '../../components/largeText';
 import { NavigationBar } from '../../components/screen/NavigationBar';
 import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../formatting/FormatterContext';
@@ -26,7 +27,7 @@ import { getSleepWeek } from './sleepWeek';
 import { SleepWeekPager } from './SleepWeekPager';
 import { useLatestNight, useNight } from './useNight';
 
-// In a shorter window, the empty chart would push the explanation behind the buttons.
+// In a shorter window or with larger text, the empty chart would push the explanation behind the buttons.
 const MIN_EMPTY_CHART_WINDOW_HEIGHT = 740;
 
 interface AddNightButtonProps {
@@ -51,7 +52,8 @@ function EmptySleepScreen(): ReactNode {
   const { today } = useFormatter();
   const { healthStore } = useServices();
   const hasHealthStore = useHealthStatus() !== 'unavailable';
-  const hasRoomForChart = useWindowDimensions().height >= MIN_EMPTY_CHART_WINDOW_HEIGHT;
+  const hasRoomForChart =
+    useWindowDimensions().height >= MIN_EMPTY_CHART_WINDOW_HEIGHT * useFontScale();
   return (
     <Screen
       header={<NavigationBar title="Sleep" />}
