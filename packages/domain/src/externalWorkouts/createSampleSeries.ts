@@ -70,8 +70,10 @@ function createRoute(readings: LocationReading[], intervals: ActiveInterval[]): 
   let route: RoutePoint[] = [];
   for (const interval of intervals) {
     const fixes = selectReadings(validReadings, interval).map((reading) => ({
-      ...reading,
       offsetSec: getOffsetSec(reading.timeMs, interval),
+      latitude: reading.latitude,
+      longitude: reading.longitude,
+      accuracyM: reading.accuracyM,
     }));
     route = route.concat(createRoutePoints(route.at(-1) ?? null, fixes, { isAfterPause: true }));
   }

@@ -69,9 +69,9 @@ export function listWorkoutCandidates(
   const category = { exerciseId: null, workoutType: type, segmentM: null };
 
   const candidates = listFastestCandidates({ type, durationSec, distanceM }, route);
-  if (distanceM > 0) candidates.push({ ...category, metric: 'farthest', value: distanceM });
+  if (distanceM > 0) candidates.push({ metric: 'farthest', value: distanceM, ...category });
   if (durationSec > 0 && hasPlausibleDuration(workout)) {
-    candidates.push({ ...category, metric: 'longest', value: durationSec });
+    candidates.push({ metric: 'longest', value: durationSec, ...category });
   }
   return candidates;
 }

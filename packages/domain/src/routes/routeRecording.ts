@@ -33,17 +33,17 @@ export function createRoutePoint(
   // iOS marks an invalid fix with a negative accuracy, and may deliver a fix cached before the start.
   if (accuracyM < 0 || accuracyM > MAX_ACCURACY_M || offsetSec < 0) return null;
 
-  const position = { offsetSec, latitude, longitude };
-  if (lastPoint === null) return { ...position, distanceM: 0 };
+  // Extending a spread object would make a long route several times slower to build.
+  if (lastPoint === null) return { offsetSec, latitude, longitude, distanceM: 0 };
 
   const elapsedSec = offsetSec - lastPoint.offsetSec;
   if (elapsedSec <= 0) return null;
-  if (isAfterPause) return { ...position, distanceM: lastPoint.distanceM };
+  if (isAfterPause) return { offsetSec, latitude, longitude, distanceM: lastPoint.distanceM };
 
-  const movementM = getDistance(lastPoint, position, DISTANCE_PRECISION_M);
+  const movementM = getDistance(lastPoint, { latitude, longitude }, DISTANCE_PRECISION_M);
   if (movementM < Math.max(MIN_MOVEMENT_M, accuracyM)) return null;
   if (movementM / elapsedSec > MAX_SPEED_M_PER_SEC) return null;
-  return { ...position, distanceM: lastPoint.distanceM + movementM };
+  return { offsetSec, latitude, longitude, distanceM: lastPoint.distanceM + movementM };
 }
 
 /** Returns the points that `fixes` add after `lastPoint`, by the rules of `createRoutePoint`. */

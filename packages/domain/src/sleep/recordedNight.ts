@@ -53,7 +53,7 @@ function splitIntoSessions(intervalsOfSource: SourcedInterval[]): SleepSession[]
 
 function listSessions(recordings: SleepRecording[]): SleepSession[] {
   const sourcedIntervals = recordings.flatMap(({ sourceName, timeZone, intervals }) =>
-    intervals.map((interval) => ({ ...interval, sourceName, timeZone })),
+    intervals.map((interval) => ({ sourceName, timeZone, ...interval })),
   );
   const intervalsBySource = groupBy(sourcedIntervals, ({ sourceName }) => sourceName);
   return Object.values(intervalsBySource).flatMap(splitIntoSessions);
