@@ -1,5 +1,6 @@
 import type { Change } from '@workout-meal-log/domain/changes';
 import { and, desc, eq, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { changeColumns } from '../../../database/changeLog';
 import { changes } from '../../../database/tables/changes';
@@ -24,22 +25,18 @@ export function readBatchStarts(
   beforeSequence: number,
   maxCount: number,
 ): Promise<BatchStart[]> {
-  const previousBatchId = sql`lead(${changes.batchId}) over (order by ${changes.sequence} desc)`;
-  const history = database
-    .select({
-      batchId: changes.batchId,
-      sequence: changes.sequence,
-      previousBatchId: previousBatchId.as('previous_batch_id'),
-    })
-    .from(changes)
-    .where(and(eq(changes.userId, userId), lt(changes.sequence, beforeSequence)))
-    .orderBy(desc(changes.sequence))
-    .as('history');
+  // PostgreSQL stops this scan at `maxCount`, whereas a window function would sort the whole log.
+  const previous = alias(changes, 'previous');
+  const previousBatchId = database
+    .select({ batchId: previous.batchId })
+    .from(previous)
+    .where(and(eq(previous.userId, userId), eq(previous.sequence, sql`${changes.sequence} - 1`)));
+  const startsBatch = sql`${changes.batchId} is distinct from ${previousBatchId}`;
   return database
-    .select({ batchId: history.batchId, sequence: history.sequence })
-    .from(history)
-    .where(sql`${history.batchId} is distinct from ${history.previousBatchId}`)
-    .orderBy(desc(history.sequence))
+    .select({ batchId: changes.batchId, sequence: changes.sequence })
+    .from(changes)
+    .where(and(eq(changes.userId, userId), lt(changes.sequence, beforeSequence), startsBatch))
+    .orderBy(desc(changes.sequence))
     .limit(maxCount);
 }
 
