@@ -17,7 +17,7 @@ import { LIMIT_EXPLANATIONS } from './describeAdjustment';
 import type { AdjustedTarget } from './targetQueries';
 
 const RATE_FRACTION_DIGITS = 2;
-const KCAL_ESTIMATE_STEP = 10;
+const PRECISION_OF_TENS = -1;
 
 interface AdjustmentSheetProps {
   target: AdjustedTarget;
@@ -39,8 +39,7 @@ export function AdjustmentSheet({ target, onClose }: AdjustmentSheetProps): Reac
   const limitKcal = target.kcal - previousKcal - correctionKcal;
   const hasObservedRate = observedKgPerWeek !== null;
   const unitWeightKg = toStoredValue(1, units.weight);
-  const unitWeightKcal =
-    Math.round(convertRateToDailyKcal(unitWeightKg) / KCAL_ESTIMATE_STEP) * KCAL_ESTIMATE_STEP;
+  const unitWeightKcal = round(convertRateToDailyKcal(unitWeightKg), PRECISION_OF_TENS);
 
   function formatRate(rateKgPerWeek: number): string {
     return `${formatWeight(rateKgPerWeek, { fractionDigits: RATE_FRACTION_DIGITS, isSigned: true })} a week`;

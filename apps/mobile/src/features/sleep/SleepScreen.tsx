@@ -27,7 +27,7 @@ import { getSleepWeek } from './sleepWeek';
 import { SleepWeekPager } from './SleepWeekPager';
 import { useLatestNight, useNight } from './useNight';
 
-// In a shorter window or with larger text, the empty chart would push the explanation behind the buttons.
+// In a shorter window or with larger text, the chart would push the explanation behind the buttons.
 const MIN_EMPTY_CHART_WINDOW_HEIGHT = 740;
 
 interface AddNightButtonProps {

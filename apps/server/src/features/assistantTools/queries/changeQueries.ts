@@ -25,6 +25,7 @@ export function readBatchStarts(
   beforeSequence: number,
   maxCount: number,
 ): Promise<BatchStart[]> {
+  // Sequences have no gaps, so a batch starts where the change before it has another batch id.
   // PostgreSQL stops this scan at `maxCount`, whereas a window function would sort the whole log.
   const previous = alias(changes, 'previous');
   const previousBatchId = database
