@@ -11,9 +11,9 @@ export interface SqliteConnection {
 /** Every driver must pass this to `drizzle`. */
 export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-/** A checkpoint waits for the disk: after 4 MB it blocks briefly, and after 32 MB it blocks seldom. */
+/** A checkpoint waits for the disk: after 2 MB it blocks briefly, and after 32 MB it blocks seldom. */
 export const CHECKPOINT_PRAGMAS = {
-  frequent: 'pragma wal_autocheckpoint = 250',
+  frequent: 'pragma wal_autocheckpoint = 125',
   infrequent: 'pragma wal_autocheckpoint = 2000',
 };
 
