@@ -6,8 +6,10 @@ import { customType } from 'drizzle-orm/sqlite-core';
 
 /** This order is a storage format: add a field only at the end. */
 type StoredSet = [
-  exerciseId: string,
-  kind: SetKind,
+  /** `null` stands for the exercise of the preceding set. */
+  exerciseId: string | null,
+  /** `null` stands for `normal`. */
+  kind: SetKind | null,
   reps: number | null,
   weightKg: number | null,
   durationSec?: number | null,
@@ -19,42 +21,54 @@ type StoredSet = [
 
 type StoredRow = Exclude<Row, Workout> | (Omit<Workout, 'sets'> & { sets: StoredSet[] });
 
-function encodeSet(set: SetLog): StoredSet {
-  const { exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done } = set;
+function encodeSet(set: SetLog, previousExerciseId: string | undefined): StoredSet {
+  const { reps, weightKg, durationSec, distanceM, rpe, notes, done } = set;
+  const exerciseId = set.exerciseId === previousExerciseId ? null : set.exerciseId;
+  const kind = set.kind === 'normal' ? null : set.kind;
   const isPlainSet = (durationSec ?? distanceM ?? rpe) === null && notes === '' && done;
   if (isPlainSet) return [exerciseId, kind, reps, weightKg];
   return [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done];
 }
 
-function decodeSet(storedSet: StoredSet): SetLog {
-  const [
-    exerciseId,
-    kind,
+function decodeSet(storedSet: StoredSet, previousExerciseId: string | undefined): SetLog {
+  const [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done] = storedSet;
+  return {
+    kind: kind ?? 'normal',
     reps,
     weightKg,
-    durationSec = null,
-    distanceM = null,
-    rpe = null,
-    notes = '',
-    done = true,
-  ] = storedSet;
-  return { kind, reps, weightKg, durationSec, distanceM, exerciseId, rpe, notes, done };
+    durationSec: durationSec ?? null,
+    distanceM: distanceM ?? null,
+    exerciseId: exerciseId ?? previousExerciseId ?? '',
+    rpe: rpe ?? null,
+    notes: notes ?? '',
+    done: done ?? true,
+  };
+}
+
+function encodeSets(sets: SetLog[]): StoredSet[] {
+  return sets.map((set, index) => encodeSet(set, sets[index - 1]?.exerciseId));
+}
+
+function decodeSets(storedSets: StoredSet[]): SetLog[] {
+  const sets: SetLog[] = [];
+  for (const storedSet of storedSets) sets.push(decodeSet(storedSet, sets.at(-1)?.exerciseId));
+  return sets;
 }
 
 function encodeRow(row: Row | null): StoredRow | null {
-  return row && 'sets' in row ? { ...row, sets: row.sets.map(encodeSet) } : row;
+  return row && 'sets' in row ? { ...row, sets: encodeSets(row.sets) } : row;
 }
 
 function decodeRow(row: StoredRow | null): Row | null {
-  return row && 'sets' in row ? { ...row, sets: row.sets.map(decodeSet) } : row;
+  return row && 'sets' in row ? { ...row, sets: decodeSets(row.sets) } : row;
 }
 
 // The casts below hold because only `toDriver` writes these columns.
 
 export const setListColumn = customType<{ data: SetLog[]; driverData: string }>({
   dataType: () => 'text',
-  toDriver: (sets) => JSON.stringify(sets.map(encodeSet)),
-  fromDriver: (json) => (JSON.parse(json) as StoredSet[]).map(decodeSet),
+  toDriver: (sets) => JSON.stringify(encodeSets(sets)),
+  fromDriver: (json) => decodeSets(JSON.parse(json) as StoredSet[]),
 });
 
 export const rowColumn = customType<{ data: Row | null; driverData: string }>({

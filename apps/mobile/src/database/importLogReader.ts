@@ -1,10 +1,11 @@
 import type { EntityName } from '@workout-meal-log/domain/changes';
 import type { DateRange } from '@workout-meal-log/domain/dates';
 import type { ImportLogReader } from '@workout-meal-log/domain/importDrafts';
-import { between, type Column, inArray, type SQL, sql } from 'drizzle-orm';
+import { between, type Column, type SQL } from 'drizzle-orm';
 
 import type { SqliteDatabase } from '../services/SqliteDatabase';
 import { ENTITY_TABLES } from './entityTables';
+import { isInList } from './isInList';
 import { bodyMetrics } from './tables/body';
 import { foodEntries } from './tables/food';
 import { plannedWorkouts } from './tables/plans';
@@ -13,9 +14,7 @@ import { workouts } from './tables/workouts';
 
 function readStoredIds(database: SqliteDatabase, entity: EntityName, ids: string[]): string[] {
   const table = ENTITY_TABLES[entity];
-  // One JSON parameter holds any number of ids; SQLite limits the number of parameters.
-  const idList = sql`(select value from json_each(${JSON.stringify(ids)}))`;
-  const rows = database.select({ id: table.id }).from(table).where(inArray(table.id, idList)).all();
+  const rows = database.select({ id: table.id }).from(table).where(isInList(table.id, ids)).all();
   return rows.map(({ id }) => id);
 }
 

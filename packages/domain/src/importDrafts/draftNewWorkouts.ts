@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import { type ChangeDraft, draftCreate, draftSave } from '../changes';
 import { toEpochDay } from '../dates';
@@ -41,7 +41,8 @@ export async function draftNewWorkouts(
   // Two imported workouts must not both update one stored workout or plan.
   const updatedIds = new Set<string>();
 
-  return workouts.flatMap((workout) => {
+  // In this order the earliest workout of a day completes its plan, and date indexes stay compact.
+  return sortBy(workouts, ['startedAt']).flatMap((workout) => {
     const day = toEpochDay(workout.date);
     const nearbyWorkouts = [day - 1, day, day + 1].flatMap((key) => storedByDay[key] ?? []);
     const plannedWorkouts = plansByDate[workout.date] ?? [];

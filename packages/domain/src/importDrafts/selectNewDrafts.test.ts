@@ -74,11 +74,11 @@ test('adds the sets to a logged workout that has none', async () => {
   ]);
 });
 
-test('completes a planned workout with only the first of two workouts', async () => {
+test('completes a planned workout with only the earlier of two workouts', async () => {
   const plan = buildPlannedWorkout({ date: '2026-06-10', type: 'strength' });
 
   const result = await selectDrafts(
-    [draftWorkout(), draftWorkout({ startedAt: '2026-06-10T16:00:00.000Z' })],
+    [draftWorkout({ startedAt: '2026-06-10T16:00:00.000Z' }), draftWorkout()],
     [draftCreate('plannedWorkout', plan)],
   );
 
@@ -87,7 +87,7 @@ test('completes a planned workout with only the first of two workouts', async ()
     drafts: [
       { after: { plannedId: plan.id } },
       { entityId: plan.id, after: { status: 'done' } },
-      { after: { plannedId: null } },
+      { after: { plannedId: null, startedAt: '2026-06-10T16:00:00.000Z' } },
     ],
   });
 });

@@ -1,5 +1,4 @@
 import type { Workout } from '@workout-meal-log/domain/workouts';
-import { uniq } from 'es-toolkit';
 
 import { readWorkoutIdsOfExercise } from '../../database/exerciseUsage';
 import type { RowWrite } from '../../database/Log';
@@ -49,7 +48,9 @@ function replaceWorkoutResults(database: SqliteDatabase, workout: WorkoutVersion
 
 /** The `CommitHandler` that keeps exercise results and records consistent with the workouts. */
 export function updateRecordTables(database: SqliteDatabase, rowWrites: RowWrite[]): void {
-  const workouts = listAffectedWorkouts(database, rowWrites);
-  const categoryKeys = workouts.flatMap((workout) => replaceWorkoutResults(database, workout));
-  for (const categoryKey of uniq(categoryKeys)) refreshRecord(database, categoryKey);
+  const categoryKeys = new Set<string>();
+  for (const workout of listAffectedWorkouts(database, rowWrites)) {
+    for (const key of replaceWorkoutResults(database, workout)) categoryKeys.add(key);
+  }
+  for (const categoryKey of categoryKeys) refreshRecord(database, categoryKey);
 }

@@ -16,7 +16,6 @@ import {
   type Workout,
 } from '@workout-meal-log/domain/workouts';
 import { and, eq, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { prepareInsert, readRow } from '../../database/rows';
@@ -65,7 +64,7 @@ function listHoldCandidates(sets: SetLog[], exercise: ExerciseTraits): RecordCan
 
 /** The category key of a heaviest set is the id of its exercise. */
 function listHeaviestKeys({ sets }: Workout): string[] {
-  return uniq(sets.map(({ exerciseId }) => exerciseId));
+  return sets.map(({ exerciseId }) => exerciseId);
 }
 
 /** Returns the category key of the inserted row. */

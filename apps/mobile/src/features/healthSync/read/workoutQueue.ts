@@ -1,7 +1,8 @@
 import { type Instant, MS_PER_DAY } from '@workout-meal-log/domain/dates';
 import type { HealthWorkoutReference } from '@workout-meal-log/domain/health';
-import { between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import { isInList } from '../../../database/isInList';
 import { healthWorkouts } from '../../../database/tables/health';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
 
@@ -62,13 +63,13 @@ export function selectWorkoutIdsWithCopy(database: SqliteDatabase, workoutIds: s
   const rows = database
     .select({ loggedWorkoutId })
     .from(healthWorkouts)
-    .where(inArray(loggedWorkoutId, workoutIds))
+    .where(isInList(loggedWorkoutId, workoutIds))
     .all();
   return rows.flatMap((row) => row.loggedWorkoutId ?? []);
 }
 
 export function queueCopiesOfWorkouts(database: SqliteDatabase, workoutIds: string[]): void {
-  markOutdated(database, inArray(healthWorkouts.loggedWorkoutId, workoutIds));
+  markOutdated(database, isInList(healthWorkouts.loggedWorkoutId, workoutIds));
 }
 
 export function markWorkoutRead(
@@ -85,7 +86,7 @@ export function markWorkoutRead(
 
 /** Also queues the workouts nearby: one may have been skipped as a copy of a deleted one. */
 export function dequeueWorkouts(database: SqliteDatabase, externalIds: string[]): void {
-  const isDeleted = inArray(healthWorkouts.externalId, externalIds);
+  const isDeleted = isInList(healthWorkouts.externalId, externalIds);
   for (const { startedAt } of readReferences(database, isDeleted)) {
     queueWorkoutsNear(database, startedAt);
   }
