@@ -237,9 +237,7 @@ CREATE TABLE `exercise_results` (
 	`distance_m` real
 );
 --> statement-breakpoint
-CREATE INDEX `exercise_results_workout` ON `exercise_results` (`started_at`);--> statement-breakpoint
-CREATE INDEX `exercise_results_exercise` ON `exercise_results` (`exercise_id`,`date`,`started_at`);--> statement-breakpoint
-CREATE INDEX `exercise_results_rank` ON `exercise_results` (`exercise_id`,cast(-weight_kg as real),`started_at`) WHERE "exercise_results"."weight_kg" is not null;--> statement-breakpoint
+CREATE INDEX `exercise_results_exercise` ON `exercise_results` (`exercise_id`,`started_at`,`weight_kg`);--> statement-breakpoint
 CREATE TABLE `personal_records` (
 	`category_key` text PRIMARY KEY NOT NULL,
 	`metric` text NOT NULL,
@@ -253,7 +251,7 @@ CREATE TABLE `personal_records` (
 );
 --> statement-breakpoint
 CREATE INDEX `personal_records_exercise` ON `personal_records` (`exercise_id`);--> statement-breakpoint
-CREATE TABLE `stored_candidates` (
+CREATE TABLE `record_candidates` (
 	`category_key` text NOT NULL,
 	`sort_value` real NOT NULL,
 	`metric` text NOT NULL,
@@ -266,8 +264,8 @@ CREATE TABLE `stored_candidates` (
 	`achieved_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `stored_candidates_workout` ON `stored_candidates` (`achieved_at`);--> statement-breakpoint
-CREATE INDEX `stored_candidates_rank` ON `stored_candidates` (`category_key`,`sort_value`,`achieved_at`);--> statement-breakpoint
+CREATE INDEX `record_candidates_workout` ON `record_candidates` (`achieved_at`);--> statement-breakpoint
+CREATE INDEX `record_candidates_rank` ON `record_candidates` (`category_key`,`sort_value`,`achieved_at`);--> statement-breakpoint
 CREATE TABLE `sleep_nights` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -331,14 +329,4 @@ CREATE TABLE `workouts` (
 );
 --> statement-breakpoint
 CREATE INDEX `workouts_date` ON `workouts` (`date`,`started_at`);--> statement-breakpoint
-CREATE INDEX `workouts_type` ON `workouts` (`type`,`date`,`started_at`);--> statement-breakpoint
-CREATE VIEW `record_candidates` AS 
-  select category_key, sort_value, metric, exercise_id, workout_type, segment_m,
-    value, workout_id, date, achieved_at
-  from stored_candidates
-  union all
-  select exercise_id, cast(-weight_kg as real), cast('heaviest' as text), exercise_id,
-    cast(null as text), cast(null as real), weight_kg, workout_id, date, started_at
-  from exercise_results
-  where weight_kg is not null
-;
+CREATE INDEX `workouts_type` ON `workouts` (`type`,`date`,`started_at`);

@@ -1,9 +1,10 @@
 import { addDays, type DateRange, type LocalDate } from '@workout-meal-log/domain/dates';
 import type { ExerciseResult } from '@workout-meal-log/domain/records';
 import type { Workout, WorkoutType } from '@workout-meal-log/domain/workouts';
-import { and, between, count, desc, eq, gte, max } from 'drizzle-orm';
+import { and, between, count, desc, eq, gte, type SQL } from 'drizzle-orm';
 
 import type { Page } from '../../account/usePagedLogQuery';
+import { ONE_ROW } from '../../database/oneRow';
 import { plannedWorkouts } from '../../database/tables/plans';
 import { exerciseResults } from '../../database/tables/records';
 import { workouts } from '../../database/tables/workouts';
@@ -62,6 +63,12 @@ export function readHistoryPage(
     .all();
 }
 
+/** The index is on `startedAt`, whose date in UTC is at most one day before the local date. */
+function matchResultsSince(firstDate: LocalDate): SQL | undefined {
+  const { date, startedAt } = exerciseResults;
+  return and(gte(startedAt, addDays(firstDate, -1)), gte(date, firstDate));
+}
+
 /**
  * Returns the results of the `dayCount` days up to the exercise's last workout, oldest first. A
  * `dayCount` of `null` sets no first date.
@@ -73,19 +80,20 @@ export function readExerciseResults(
 ): DatedExerciseResult[] {
   const matchesExercise = eq(exerciseResults.exerciseId, exerciseId);
   const lastDate = database
-    .select({ date: max(exerciseResults.date) })
+    .select({ date: exerciseResults.date })
     .from(exerciseResults)
     .where(matchesExercise)
+    .orderBy(desc(exerciseResults.startedAt))
+    .limit(ONE_ROW)
     .get()?.date;
   if (!lastDate) return [];
 
-  const isInRange =
-    dayCount === null ? undefined : gte(exerciseResults.date, addDays(lastDate, -dayCount));
+  const isInRange = dayCount === null ? undefined : matchResultsSince(addDays(lastDate, -dayCount));
   return database
     .select()
     .from(exerciseResults)
     .where(and(matchesExercise, isInRange))
-    .orderBy(desc(exerciseResults.date), desc(exerciseResults.startedAt))
+    .orderBy(desc(exerciseResults.startedAt))
     .limit(MAX_CHART_RESULT_COUNT)
     .all()
     .reverse();

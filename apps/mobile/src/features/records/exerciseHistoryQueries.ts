@@ -16,7 +16,7 @@ const getHistoryStatement = cachePerDatabase((database) =>
     .from(exerciseResults)
     .innerJoin(workouts, eq(workouts.id, exerciseResults.workoutId))
     .where(eq(exerciseResults.exerciseId, sql.placeholder('exerciseId')))
-    .orderBy(desc(exerciseResults.date), desc(exerciseResults.startedAt))
+    .orderBy(desc(exerciseResults.startedAt))
     .limit(sql.placeholder('limit'))
     .offset(sql.placeholder('offset'))
     .prepare(),

@@ -2,18 +2,19 @@ import type { EntityName } from '@workout-meal-log/domain/changes';
 import {
   compareRecords,
   type ExerciseBest,
+  getCategoryKey,
   isBetterValue,
   type NewRecord,
   type PersonalRecord,
 } from '@workout-meal-log/domain/records';
-import { and, eq, getTableColumns, getViewSelectedFields, lt, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
-import { ONE_ROW } from '../../database/oneRow';
 import { readRow } from '../../database/rows';
-import { personalRecords, recordCandidates } from '../../database/tables/records';
+import { personalRecords } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
+import { readEarlierBest, readWorkoutCandidates } from './candidateQueries';
 
 /** The `dependsOn` of every query that reads records or exercise results. */
 export const RECORD_DEPENDENCIES: EntityName[] = ['workout', 'workoutSamples', 'customExercise'];
@@ -26,29 +27,6 @@ const getStatements = cachePerDatabase((database) => {
       .select(recordColumns)
       .from(personalRecords)
       .where(eq(personalRecords.exerciseId, sql.placeholder('exerciseId')))
-      .prepare(),
-    selectCandidates: database
-      .select(omit(getViewSelectedFields(recordCandidates), ['sortValue']))
-      .from(recordCandidates)
-      .where(
-        and(
-          eq(recordCandidates.achievedAt, sql.placeholder('startedAt')),
-          eq(recordCandidates.workoutId, sql.placeholder('workoutId')),
-        ),
-      )
-      .prepare(),
-    // SQLite uses the rank indexes of the view only when the sorted column is selected.
-    selectEarlierBest: database
-      .select({ value: recordCandidates.value, sortValue: recordCandidates.sortValue })
-      .from(recordCandidates)
-      .where(
-        and(
-          eq(recordCandidates.categoryKey, sql.placeholder('categoryKey')),
-          lt(recordCandidates.achievedAt, sql.placeholder('achievedAt')),
-        ),
-      )
-      .orderBy(recordCandidates.sortValue)
-      .limit(ONE_ROW)
       .prepare(),
   };
 });
@@ -81,13 +59,12 @@ export function readNewRecords(database: SqliteDatabase, workoutId: string): New
   const workout = readRow(database, 'workout', workoutId);
   if (!workout) return [];
 
-  const { selectCandidates, selectEarlierBest } = getStatements(database);
-  return selectCandidates
-    .all({ workoutId, startedAt: workout.startedAt })
-    .flatMap(({ categoryKey, ...record }) => {
-      const previous = selectEarlierBest.get({ categoryKey, achievedAt: record.achievedAt });
-      if (!previous || !isBetterValue(record.metric, record.value, previous.value)) return [];
-      return [{ ...record, previousValue: previous.value }];
+  return readWorkoutCandidates(database, workout)
+    .flatMap((record) => {
+      const previousValue = readEarlierBest(database, getCategoryKey(record), record.achievedAt);
+      const isNewRecord =
+        previousValue !== null && isBetterValue(record.metric, record.value, previousValue);
+      return isNewRecord ? [{ ...record, previousValue }] : [];
     })
     .sort(compareRecords);
 }

@@ -1,9 +1,12 @@
+import type { Instant } from '@workout-meal-log/domain/dates';
 import type { Workout } from '@workout-meal-log/domain/workouts';
+import { compact, sortBy, uniq } from 'es-toolkit';
 
 import { readWorkoutIdsOfExercise } from '../../database/exerciseUsage';
 import type { RowWrite } from '../../database/Log';
 import { readRow } from '../../database/rows';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
+import { refreshHeaviestCandidates } from './refreshHeaviestCandidates';
 import { refreshRecord } from './refreshRecord';
 import { deleteWorkoutResults, insertWorkoutResults } from './workoutResults';
 
@@ -46,11 +49,24 @@ function replaceWorkoutResults(database: SqliteDatabase, workout: WorkoutVersion
   return [...deletedKeys, ...insertedKeys];
 }
 
+/** Maps each exercise of `workouts` to the start of the earliest one that has it. */
+function findEarliestStarts(workouts: Workout[]): Map<string, Instant> {
+  const startsByExerciseId = new Map<string, Instant>();
+  for (const { sets, startedAt } of sortBy(workouts, ['startedAt'])) {
+    for (const { exerciseId } of sets) {
+      if (!startsByExerciseId.has(exerciseId)) startsByExerciseId.set(exerciseId, startedAt);
+    }
+  }
+  return startsByExerciseId;
+}
+
 /** The `CommitHandler` that keeps exercise results and records consistent with the workouts. */
 export function updateRecordTables(database: SqliteDatabase, rowWrites: RowWrite[]): void {
-  const categoryKeys = new Set<string>();
-  for (const workout of listAffectedWorkouts(database, rowWrites)) {
-    for (const key of replaceWorkoutResults(database, workout)) categoryKeys.add(key);
+  const workouts = listAffectedWorkouts(database, rowWrites);
+  const categoryKeys = workouts.flatMap((workout) => replaceWorkoutResults(database, workout));
+  const versions = compact(workouts.flatMap(({ before, after }) => [before, after]));
+  for (const [exerciseId, startedAt] of findEarliestStarts(versions)) {
+    categoryKeys.push(refreshHeaviestCandidates(database, exerciseId, startedAt));
   }
-  for (const categoryKey of categoryKeys) refreshRecord(database, categoryKey);
+  for (const categoryKey of uniq(categoryKeys)) refreshRecord(database, categoryKey);
 }

@@ -2,12 +2,10 @@ import { findBuiltInExercise } from '@workout-meal-log/domain/exercises';
 import {
   computeExerciseResult,
   type ExerciseTraits,
-  getCategoryKey,
   isHold,
   listExerciseCandidates,
   listWorkoutCandidates,
   type RecordCandidate,
-  toSortValue,
 } from '@workout-meal-log/domain/records';
 import {
   groupSetsByExercise,
@@ -19,8 +17,9 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { prepareInsert, readRow } from '../../database/rows';
-import { exerciseResults, storedCandidates } from '../../database/tables/records';
+import { exerciseResults } from '../../database/tables/records';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
+import { deleteWorkoutCandidates, insertCandidate } from './candidateQueries';
 
 // The weight of an unknown exercise may be assistance, so it sets no record until its row arrives.
 const UNKNOWN_EXERCISE: ExerciseTraits = {
@@ -29,29 +28,19 @@ const UNKNOWN_EXERCISE: ExerciseTraits = {
   category: 'other',
 };
 
-const getStatements = cachePerDatabase((database) => {
-  const workoutId = sql.placeholder('workoutId');
-  const startedAt = sql.placeholder('startedAt');
-  const matchesCandidate = and(
-    eq(storedCandidates.achievedAt, startedAt),
-    eq(storedCandidates.workoutId, workoutId),
-  );
-  const matchesResult = and(
-    eq(exerciseResults.startedAt, startedAt),
-    eq(exerciseResults.workoutId, workoutId),
-  );
-  return {
-    selectCategoryKeys: database
-      .select({ categoryKey: storedCandidates.categoryKey })
-      .from(storedCandidates)
-      .where(matchesCandidate)
-      .prepare(),
-    deleteCandidates: database.delete(storedCandidates).where(matchesCandidate).prepare(),
-    deleteResults: database.delete(exerciseResults).where(matchesResult).prepare(),
-    insertCandidate: prepareInsert(database, storedCandidates),
-    insertResult: prepareInsert(database, exerciseResults),
-  };
-});
+const getStatements = cachePerDatabase((database) => ({
+  insertResult: prepareInsert(database, exerciseResults),
+  deleteResult: database
+    .delete(exerciseResults)
+    .where(
+      and(
+        eq(exerciseResults.exerciseId, sql.placeholder('exerciseId')),
+        eq(exerciseResults.startedAt, sql.placeholder('startedAt')),
+        eq(exerciseResults.workoutId, sql.placeholder('workoutId')),
+      ),
+    )
+    .prepare(),
+}));
 
 function readExerciseTraits(database: SqliteDatabase, id: string): ExerciseTraits {
   return findBuiltInExercise(id) ?? readRow(database, 'customExercise', id) ?? UNKNOWN_EXERCISE;
@@ -62,30 +51,7 @@ function listHoldCandidates(sets: SetLog[], exercise: ExerciseTraits): RecordCan
   return listExerciseCandidates(sets, exercise).filter(({ metric }) => metric === 'longest');
 }
 
-/** The category key of a heaviest set is the id of its exercise. */
-function listHeaviestKeys({ sets }: Workout): string[] {
-  return sets.map(({ exerciseId }) => exerciseId);
-}
-
-/** Returns the category key of the inserted row. */
-function insertCandidate(
-  database: SqliteDatabase,
-  workout: Workout,
-  candidate: RecordCandidate,
-): string {
-  const categoryKey = getCategoryKey(candidate);
-  getStatements(database).insertCandidate({
-    categoryKey,
-    sortValue: toSortValue(candidate.metric, candidate.value),
-    workoutId: workout.id,
-    date: workout.date,
-    achievedAt: workout.startedAt,
-    ...candidate,
-  });
-  return categoryKey;
-}
-
-/** Inserts the exercise results and record candidates of `workout`; returns their category keys. */
+/** Returns the category keys of the inserted candidates, which exclude those of `heaviest`. */
 export function insertWorkoutResults(database: SqliteDatabase, workout: Workout): string[] {
   const { id: workoutId, date, startedAt } = workout;
   const route = readRow(database, 'workoutSamples', workoutId)?.route ?? [];
@@ -97,16 +63,14 @@ export function insertWorkoutResults(database: SqliteDatabase, workout: Workout)
     getStatements(database).insertResult({ workoutId, exerciseId, date, startedAt, ...result });
     candidates.push(...listHoldCandidates(sets, exercise));
   }
-  const storedKeys = candidates.map((candidate) => insertCandidate(database, workout, candidate));
-  return [...storedKeys, ...listHeaviestKeys(workout)];
+  return candidates.map((candidate) => insertCandidate(database, workout, candidate));
 }
 
-/** Deletes what `insertWorkoutResults` inserted; returns the category keys of the deleted rows. */
+/** Deletes the exercise results and record candidates of `workout`; returns their category keys. */
 export function deleteWorkoutResults(database: SqliteDatabase, workout: Workout): string[] {
-  const workoutKey = { workoutId: workout.id, startedAt: workout.startedAt };
-  const { selectCategoryKeys, deleteCandidates, deleteResults } = getStatements(database);
-  const candidates = selectCategoryKeys.all(workoutKey);
-  deleteCandidates.run(workoutKey);
-  deleteResults.run(workoutKey);
-  return [...candidates.map(({ categoryKey }) => categoryKey), ...listHeaviestKeys(workout)];
+  const { id: workoutId, startedAt, sets } = workout;
+  for (const { exerciseId } of groupSetsByExercise(sets)) {
+    getStatements(database).deleteResult.run({ exerciseId, startedAt, workoutId });
+  }
+  return deleteWorkoutCandidates(database, workout);
 }
