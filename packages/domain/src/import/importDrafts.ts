@@ -50,15 +50,25 @@ export function summarizeDrafts(allDrafts: readonly ChangeDraft[]): ImportSummar
   };
 }
 
+function countSetsByExercise(drafts: ChangeDraft[]): Map<string, number> {
+  const setCounts = new Map<string, number>();
+  for (const draft of drafts) {
+    for (const { exerciseId } of listSets(draft)) {
+      setCounts.set(exerciseId, (setCounts.get(exerciseId) ?? 0) + 1);
+    }
+  }
+  return setCounts;
+}
+
 /** Returns the unmatched exercises that `drafts` still uses after logged entries were removed. */
 export function listUsedUnmatchedExercises({
   drafts,
   unmatchedExercises,
 }: CollectedEntries): UnmatchedExercise[] {
   if (unmatchedExercises.length === 0) return [];
-  const setCounts = countBy(drafts.flatMap(listSets), ({ exerciseId }) => exerciseId);
+  const setCounts = countSetsByExercise(drafts);
   return unmatchedExercises
-    .map((unmatched) => ({ ...unmatched, setCount: setCounts[unmatched.exercise.id] ?? 0 }))
+    .map((unmatched) => ({ ...unmatched, setCount: setCounts.get(unmatched.exercise.id) ?? 0 }))
     .filter(({ setCount }) => setCount > 0);
 }
 
