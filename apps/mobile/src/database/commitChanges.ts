@@ -29,7 +29,7 @@ function parseDraft(draft: ChangeDraft, id: string, batch: Batch): Change {
 }
 
 /** Returns the change as it was stored, or `null` if it had no effect. */
-function commitChange(database: SqliteDatabase, requestedChange: Change): Change | null {
+function storeChange(database: SqliteDatabase, requestedChange: Change): Change | null {
   const { entity, entityId, operation } = requestedChange;
   // Saving an untouched form must not restore its values over an edit that was pulled meanwhile.
   if (operation === 'update' && !hasEffect(requestedChange)) return null;
@@ -57,7 +57,7 @@ export function createBatch(log: Log, actor: Actor): Batch {
 export function commitToBatch(log: Log, drafts: ChangeDraft[], batch: Batch): Change[] {
   const requestedChanges = drafts.map((draft) => parseDraft(draft, log.createId(), batch));
   const changes = runWriteTransaction(log, () =>
-    compact(requestedChanges.map((change) => commitChange(log.database, change))),
+    compact(requestedChanges.map((change) => storeChange(log.database, change))),
   );
   if (changes.length > 0) log.onCommit();
   return changes;

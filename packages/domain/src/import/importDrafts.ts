@@ -50,6 +50,7 @@ export function summarizeDrafts(allDrafts: readonly ChangeDraft[]): ImportSummar
   };
 }
 
+/** `countBy` would need one list of all sets, which is slow to build for a large file. */
 function countSetsByExercise(drafts: ChangeDraft[]): Map<string, number> {
   const setCounts = new Map<string, number>();
   for (const draft of drafts) {

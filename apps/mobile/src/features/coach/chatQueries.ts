@@ -1,8 +1,9 @@
 import type { ChatMessage } from '@workout-meal-log/domain/coach';
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Page } from '../../account/usePagedLogQuery';
 import type { ApiErrorCode } from '../../api/createApiClient';
+import { isInList } from '../../database/isInList';
 import { chatMessages, unsentMessages } from '../../database/tables/chat';
 import type { SqliteDatabase } from '../../services/SqliteDatabase';
 
@@ -29,7 +30,7 @@ export function storeMessages(database: SqliteDatabase, messages: ChatMessage[])
   const messageIds = messages.map(({ id }) => id);
   database.transaction(() => {
     database.insert(chatMessages).values(messages).onConflictDoNothing().run();
-    database.delete(unsentMessages).where(inArray(unsentMessages.id, messageIds)).run();
+    database.delete(unsentMessages).where(isInList(unsentMessages.id, messageIds)).run();
   });
 }
 

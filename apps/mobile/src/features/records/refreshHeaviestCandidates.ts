@@ -10,6 +10,7 @@ import { deleteBetterCandidates, insertCandidate, readEarlierBest } from './cand
 
 const getNextHeavierStatement = cachePerDatabase((database) => {
   const { workoutId, exerciseId, date, startedAt, weightKg } = exerciseResults;
+  // The comparison with `weightKg` excludes null, which the column's type allows.
   return database
     .select({ id: workoutId, date, startedAt, weightKg: sql<number>`${weightKg}` })
     .from(exerciseResults)

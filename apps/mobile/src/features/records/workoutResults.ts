@@ -14,6 +14,7 @@ import {
   type Workout,
 } from '@workout-meal-log/domain/workouts';
 import { and, eq, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { cachePerDatabase } from '../../database/cachePerDatabase';
 import { prepareInsert, readRow } from '../../database/rows';
@@ -69,7 +70,7 @@ export function insertWorkoutResults(database: SqliteDatabase, workout: Workout)
 /** Deletes the exercise results and record candidates of `workout`; returns their category keys. */
 export function deleteWorkoutResults(database: SqliteDatabase, workout: Workout): string[] {
   const { id: workoutId, startedAt, sets } = workout;
-  for (const { exerciseId } of groupSetsByExercise(sets)) {
+  for (const exerciseId of uniq(sets.map((set) => set.exerciseId))) {
     getStatements(database).deleteResult.run({ exerciseId, startedAt, workoutId });
   }
   return deleteWorkoutCandidates(database, workout);

@@ -1,8 +1,8 @@
 import { addDays, fromEpochDay, type LocalDate, MS_PER_DAY } from '@workout-meal-log/domain/dates';
 import type { HealthSleep } from '@workout-meal-log/domain/health';
-import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
+import { isInList } from '../../../database/isInList';
 import { healthNights, healthSleepRecords } from '../../../database/tables/health';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
 import type { ReadRun } from './ReadRun';
@@ -24,7 +24,7 @@ function markNightsOutdated(database: SqliteDatabase, records: { endDate: LocalD
 function deleteRows(database: SqliteDatabase, externalIds: string[]): void {
   const deletedRows = database
     .delete(healthSleepRecords)
-    .where(inArray(healthSleepRecords.externalId, externalIds))
+    .where(isInList(healthSleepRecords.externalId, externalIds))
     .returning({ endDate: healthSleepRecords.endDate })
     .all();
   markNightsOutdated(database, deletedRows);

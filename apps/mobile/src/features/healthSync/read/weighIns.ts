@@ -14,8 +14,8 @@ import {
   type HealthWeighIn,
   toBodyMetric,
 } from '@workout-meal-log/domain/health';
-import { inArray } from 'drizzle-orm';
 
+import { isInList } from '../../../database/isInList';
 import { readRow } from '../../../database/rows';
 import { bodyMetrics } from '../../../database/tables/body';
 import type { SqliteDatabase } from '../../../services/SqliteDatabase';
@@ -42,7 +42,7 @@ export function saveWeighIns({ log, commitDrafts }: ReadRun, weighIns: HealthWei
   const loggedMetrics = database
     .select()
     .from(bodyMetrics)
-    .where(inArray(bodyMetrics.date, dates))
+    .where(isInList(bodyMetrics.date, dates))
     .all();
 
   const drafts: ChangeDraft[] = [];
