@@ -31,8 +31,8 @@ function createDevRoutes(services: DevServices): Hono {
 
   routes.post('/sessions', async (context) => {
     const { email, demo } = sessionRequestSchema.parse(await context.req.json());
-    const code = await createSignInCode(auth, email);
-    const session = await signInWithEmailCode(auth, { email, code });
+    const code = await createSignInCode(auth, email, services);
+    const session = await signInWithEmailCode(auth, { email, code }, services);
     if (demo) await seedDemoHistory(services, session.userId, demo);
     return context.json(session);
   });

@@ -1,11 +1,12 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { delay } from 'es-toolkit';
+import { delay, limitAsync } from 'es-toolkit';
 import type { PoolClient } from 'pg';
 
 import type { Database, QueryExecutor } from './connection';
 
 const RETRY_INTERVAL_MS = 100;
 const LOCK_TIMEOUT_MS = 30_000;
+const MAX_CONCURRENT_LOCK_COUNT = 4;
 
 export class LockTimeoutError extends Error {}
 
@@ -41,3 +42,9 @@ export async function withAdvisoryLock<Result>(
   }
   throw new LockTimeoutError(`The advisory lock was not released within ${LOCK_TIMEOUT_MS} ms`);
 }
+
+/**
+ * `withAdvisoryLock` for a `run` that queries through the pool, as better-auth does. Each lock then
+ * needs a second connection, so unlimited locks would exhaust the pool and deadlock.
+ */
+export const withLimitedAdvisoryLock = limitAsync(withAdvisoryLock, MAX_CONCURRENT_LOCK_COUNT);

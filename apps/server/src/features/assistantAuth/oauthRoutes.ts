@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { zValidator } from '@hono/zod-validator';
 import { textSchema } from '@workout-meal-log/domain/fields';
-import { limitAsync, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { type Context, Hono } from 'hono';
 import { z } from 'zod';
 
-import { withAdvisoryLock } from '../../database/advisoryLock';
+import { withLimitedAdvisoryLock } from '../../database/advisoryLock';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { createRateLimiter } from '../../http/rateLimiter';
 import { limitBodySize } from '../../http/validation';
@@ -17,8 +17,6 @@ import { deleteExpiredTokens, deleteRedeemedSessions, deleteUnusedClients } from
 import { clientMetadataSchema } from './clientMetadata';
 
 const MAX_BODY_SIZE_BYTES = 8000;
-// A lock occupies a pooled connection, and better-auth needs another one to finish the request.
-const MAX_CONCURRENT_LOCK_COUNT = 4;
 // The limits are high because all users of one assistant share its servers' addresses.
 const REQUESTS_PER_IP = { name: 'OAuth requests per IP', maxCount: 600, windowSec: 60 };
 const REGISTRATIONS_PER_IP = { name: 'registrations per IP', maxCount: 100, windowSec: 3600 };
@@ -48,7 +46,6 @@ export function createOAuthRoutes(
 ): Hono {
   const requestsPerIp = createRateLimiter(database, REQUESTS_PER_IP);
   const registrationsPerIp = createRateLimiter(database, REGISTRATIONS_PER_IP);
-  const runLocked = limitAsync(withAdvisoryLock, MAX_CONCURRENT_LOCK_COUNT);
   const routes = new Hono();
 
   function forwardRequest({ req: request }: Context, body?: string): Promise<Response> {
@@ -67,7 +64,9 @@ export function createOAuthRoutes(
     if (refreshToken === null) return forwardRequest(context, body);
 
     const tokenHash = createHash('sha256').update(refreshToken).digest('hex');
-    return runLocked(database, `refreshToken/${tokenHash}`, () => forwardRequest(context, body));
+    return withLimitedAdvisoryLock(database, `refreshToken/${tokenHash}`, () =>
+      forwardRequest(context, body),
+    );
   }
 
   routes.use(limitBodySize(MAX_BODY_SIZE_BYTES), async (context, next) => {

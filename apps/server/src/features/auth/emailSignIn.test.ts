@@ -62,6 +62,29 @@ test('accepts a code once among concurrent attempts', async ({ server }) => {
   expect(await countStatuses(requests)).toEqual({ 200: 1, 401: 9 });
 });
 
+test('accepts the correct code during an incorrect attempt', async ({ server }) => {
+  const client = createSignInClient(server);
+  const email = createTestEmail();
+  const code = await client.requestCode(email);
+
+  const requests = [
+    client.postRequest('email', { email, code: 'wrong1' }),
+    client.postRequest('email', { email, code }),
+  ];
+
+  expect(await countStatuses(requests)).toEqual({ 200: 1, 401: 1 });
+});
+
+test('answers every overlapping code request for one address', async ({ server }) => {
+  const emails = range(20).map(() => createTestEmail());
+
+  const requests = emails.flatMap((email) =>
+    range(5).map(() => createSignInClient(server).postRequest('email-code', { email })),
+  );
+
+  expect(await countStatuses(requests)).toEqual({ 200: 100 });
+});
+
 test('refuses an expired code', async ({ server }) => {
   const client = createSignInClient(server);
   const email = createTestEmail();

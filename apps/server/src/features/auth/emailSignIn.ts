@@ -3,16 +3,14 @@ import {
   type Session,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@workout-meal-log/domain/api';
-import { isAPIError } from 'better-auth/api';
-import { retry } from 'es-toolkit';
 
+import { withLimitedAdvisoryLock } from '../../database/advisoryLock';
+import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/errors';
 import type { Mail } from '../../services/Mailer';
 import type { ServerServices } from '../../services/ServerServices';
 import { completeSignIn } from './completeSignIn';
 import type { Auth } from './createAuth';
-
-const MAX_CODE_RETRY_COUNT = 5;
 
 function buildSignInMail(email: string, code: string): Mail {
   const paragraphs = [
@@ -27,24 +25,38 @@ function buildSignInMail(email: string, code: string): Mail {
   };
 }
 
-export function createSignInCode(auth: Auth, email: string): Promise<string> {
-  // better-auth fails when a concurrent request for the same address replaces the new code.
-  return retry(() => auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }), {
-    retries: MAX_CODE_RETRY_COUNT,
-    shouldRetry: isAPIError,
-  });
+/**
+ * better-auth deletes and reinserts the code of `email` both to replace it and to count a failed
+ * attempt. An overlapping call would fail on the primary key, or refuse the correct code.
+ */
+function withCodeLock<Result>(
+  database: Database,
+  email: string,
+  run: () => Promise<Result>,
+): Promise<Result> {
+  return withLimitedAdvisoryLock(database, `signInCode/${email}`, run);
+}
+
+export function createSignInCode(
+  auth: Auth,
+  email: string,
+  { database }: ServerServices,
+): Promise<string> {
+  return withCodeLock(database, email, () =>
+    auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
+  );
 }
 
 export async function sendSignInCode(
   auth: Auth,
   email: string,
-  { mailer, logger }: ServerServices,
+  services: ServerServices,
 ): Promise<void> {
-  const code = await createSignInCode(auth, email);
+  const code = await createSignInCode(auth, email, services);
   try {
-    await mailer.sendMail(buildSignInMail(email, code));
+    await services.mailer.sendMail(buildSignInMail(email, code));
   } catch (error) {
-    logger.error({ error }, 'sign-in code not sent');
+    services.logger.error({ error }, 'sign-in code not sent');
     throw new ApiError('mailUnavailable', 'The mail server did not accept the sign-in code');
   }
 }
@@ -53,7 +65,10 @@ export async function sendSignInCode(
 export function signInWithEmailCode(
   auth: Auth,
   { email, code }: EmailSignInRequest,
+  { database }: ServerServices,
 ): Promise<Session> {
-  const signInResult = auth.api.signInEmailOTP({ body: { email, otp: code }, returnHeaders: true });
+  const signInResult = withCodeLock(database, email, () =>
+    auth.api.signInEmailOTP({ body: { email, otp: code }, returnHeaders: true }),
+  );
   return completeSignIn(auth, signInResult, 'email');
 }
