@@ -131,6 +131,18 @@ const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {
     await findVisibleText(page, 'Changed Arms').waitFor();
     await pressButton(page, 'Undo all 50');
   },
+  async 'partly-undone'(page) {
+    await importFile(page, RUNS_CSV);
+    await pressButton(page, /^workouts\.csv/);
+    await page
+      .getByRole('button', { name: /^Undo(?! all| import)/ })
+      .first()
+      .click();
+    // The first match is the entry's badge, and the second is the toast.
+    await findVisibleText(page, 'Undone').nth(1).waitFor({ state: 'hidden' });
+    await pressButton(page, 'Back');
+    await findVisibleText(page, 'Import partly undone').waitFor();
+  },
   async batch(page) {
     await importFile(page, RUNS_CSV);
     await pressButton(page, /^workouts\.csv/);

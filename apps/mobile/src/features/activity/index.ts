@@ -1,3 +1,4 @@
+export type { BatchSummary } from './batchQueries';
 export { describeRow } from './descriptions/describeChange';
 export { formatRowCount } from './descriptions/formatRowCount';
 export { ImportBatchRow } from './ImportBatchRow';

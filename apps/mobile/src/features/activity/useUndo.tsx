@@ -22,7 +22,12 @@ interface UndoActions {
   undoSheet: ReactNode;
 }
 
-export function useUndo(): UndoActions {
+interface UndoOptions {
+  /** Replaces the toast that confirms an undo, for a screen that displays the outcome itself. */
+  onUndone?: () => void;
+}
+
+export function useUndo({ onUndone }: UndoOptions = {}): UndoActions {
   const { log } = useAccount();
   const showToast = useShowToast();
   const { jobState, runJob, cancelJob } = useCancellableJob(useWriteErrorToast());
@@ -33,7 +38,9 @@ export function useUndo(): UndoActions {
       const plan = await undoInSlices(log, changes, options);
       const isBlocked = plan.blockedChanges.length > 0;
       setBlockedPlan(isBlocked ? plan : null);
-      if (!isBlocked) showToast({ message: 'Undone' });
+      if (isBlocked) return;
+      if (onUndone) onUndone();
+      else showToast({ message: 'Undone' });
     });
   }
 

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { draftSave } from '@workout-meal-log/domain/changes';
 import {
   buildHevyCsv,
@@ -205,7 +205,17 @@ test('undoes an import from its result', async () => {
   expect(readAllRows(log, 'workout')).toEqual([]);
 });
 
-test('undoes the rest of an import after one workout was edited', async () => {
+test('shows no toast over the result of an undone import', async () => {
+  await chooseFile(THREE_WORKOUTS_CSV);
+  await completeImport();
+
+  await pressButton('Undo import');
+
+  const batchRow = await screen.findByRole('button', { name: /Undone/ });
+  expect(screen.getAllByText('Undone')).toEqual([within(batchRow).getByText('Undone')]);
+});
+
+async function importAndRenameWorkout() {
   const { log } = await chooseFile(THREE_WORKOUTS_CSV);
   await completeImport();
   const [workout] = readAllRows(log, 'workout');
@@ -213,11 +223,25 @@ test('undoes the rest of an import after one workout was edited', async () => {
   await act(async () =>
     commitChanges(log, [draftSave('workout', workout, { ...workout, title: 'Arms' })]),
   );
+  return log;
+}
+
+test('undoes the rest of an import after one workout was edited', async () => {
+  const log = await importAndRenameWorkout();
 
   await pressButton('Undo import');
   await pressButton('Undo the rest');
 
   expect(readAllRows(log, 'workout')).toMatchObject([{ title: 'Arms' }]);
+});
+
+test('says that an import is partly undone when an edited workout is kept', async () => {
+  await importAndRenameWorkout();
+
+  await pressButton('Undo import');
+  await pressButton('Undo the rest');
+
+  expect(await screen.findByText('Import partly undone')).toBeOnTheScreen();
 });
 
 test('lists an import with its file in the activity log', async () => {

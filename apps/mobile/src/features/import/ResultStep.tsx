@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,18 +16,22 @@ import { formatDateRange } from '../../formatting/formatDateRange';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useColors } from '../../theme/useColors';
-import { ImportBatchRow, useBatchSummary, useUndo } from '../activity';
+import { type BatchSummary, ImportBatchRow, useBatchSummary, useUndo } from '../activity';
 import { formatEntryCount } from './formatEntryCount';
 import { ImportStep } from './ImportStep';
 import { RingMessage } from './RingMessage';
 
 const CHECK_SIZE = 56;
 
-function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: boolean }): ReactNode {
+interface OutcomeProps {
+  summary: ImportSummary;
+  batch: BatchSummary | null;
+}
+
+function Outcome({ summary, batch }: OutcomeProps): ReactNode {
   const formatter = useFormatter();
   const colors = useColors();
-  const countText = formatEntryCount(summary, formatter);
-  if (isUndone) {
+  if (batch?.isUndone) {
     return (
       <EmptyState
         icon={Undo2}
@@ -35,7 +40,17 @@ function Outcome({ summary, isUndone }: { summary: ImportSummary; isUndone: bool
       />
     );
   }
+  if (batch?.groups.some((group) => group.remainingCount < group.changeCount)) {
+    return (
+      <EmptyState
+        icon={Undo2}
+        title="Import partly undone"
+        message="Some of its entries are still in your log. Tap the file to see which."
+      />
+    );
+  }
 
+  const countText = formatEntryCount(summary, formatter);
   const details = joinDetails([
     summary.setCount > 0 && formatter.formatCount(summary.setCount, 'set'),
     summary.dateRange && formatDateRange(summary.dateRange, formatter),
@@ -56,8 +71,11 @@ interface ResultStepProps {
 export function ResultStep({ batchId, summary, onChooseFile }: ResultStepProps): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const { undoBatch, undoSheet } = useUndo();
-  const importBatch = useBatchSummary(batchId)?.importBatch;
+  const { undoBatch, undoSheet } = useUndo({
+    onUndone: () => AccessibilityInfo.announceForAccessibility('Undone'),
+  });
+  const batch = useBatchSummary(batchId);
+  const importBatch = batch?.importBatch;
 
   return (
     <ImportStep
@@ -75,7 +93,7 @@ export function ResultStep({ batchId, summary, onChooseFile }: ResultStepProps):
         </>
       }
     >
-      <Outcome summary={summary} isUndone={importBatch?.status === 'undone'} />
+      <Outcome summary={summary} batch={batch} />
       <ListCard>
         {importBatch && (
           <ImportBatchRow
