@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import {
   Client,
   type OAuthClientProvider,
@@ -92,6 +94,27 @@ export async function linkCurrentClient(user: TestUser, authMethod = 'none'): Pr
   return client;
 }
 
+/**
+ * Also waits for the response to the GET that `connect` starts in the background. If Revoke came
+ * first, that request would authorize again beside the next call, and replace its connect code.
+ */
+async function connectLegacyClient(
+  mcpUrl: URL,
+  authProvider: ReturnType<typeof createAuthProvider>['authProvider'],
+): Promise<LegacyClient> {
+  const events = new EventEmitter();
+  async function fetchAndNotify(url: string | URL, init?: RequestInit): Promise<Response> {
+    const response = await fetchGlobalResponse(url, init);
+    if (init?.method === 'GET') events.emit('streamResponse');
+    return response;
+  }
+
+  const client = new LegacyClient(CLIENT_INFO);
+  const transport = new LegacyTransport(mcpUrl, { authProvider, fetch: fetchAndNotify });
+  await Promise.all([once(events, 'streamResponse'), client.connect(transport)]);
+  return client;
+}
+
 /** Links the official client of protocol 2025-11-25, which is given only the MCP address. */
 export async function linkLegacyClient(user: TestUser, authMethod = 'none'): Promise<LegacyClient> {
   const mcpUrl = new URL('/mcp', user.apiUrl);
@@ -104,9 +127,7 @@ export async function linkLegacyClient(user: TestUser, authMethod = 'none'): Pro
     await transport.finishAuth(String(getCallbackParameters().get('code')));
   }
 
-  const client = new LegacyClient(CLIENT_INFO);
-  await client.connect(new LegacyTransport(mcpUrl, { authProvider, fetch: fetchGlobalResponse }));
-  return client;
+  return connectLegacyClient(mcpUrl, authProvider);
 }
 
 /** Returns an official client with the given scopes. `user` needs a paid tier. */
