@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit';
 import Layers from 'lucide-react-native/icons/layers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -22,8 +21,7 @@ interface BatchListItemProps {
 export function BatchListItem({ batch, onUndo }: BatchListItemProps): ReactNode {
   const navigation = useNavigation();
   const context = useDescriptionContext();
-  const { mainChange, groups, entryCount, isUndone } = batch;
-  const remainingCount = sumBy(groups, (group) => group.remainingCount);
+  const { mainChange, entryCount, remainingCount, isUndone } = batch;
   const description = describeBatch(batch, context);
 
   function showChanges(): void {

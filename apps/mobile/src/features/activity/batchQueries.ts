@@ -50,6 +50,8 @@ export interface BatchSummary {
   /** The counted changes. */
   groups: ChangeGroup[];
   entryCount: number;
+  /** The number of counted changes that are not undone. */
+  remainingCount: number;
   /** Whether `mainChange` deletes a workout whose samples move to another copy of that session. */
   isMerge: boolean;
   /** Whether `mainChange` combines the two changes that move a night to another date. */
@@ -157,6 +159,7 @@ export function readBatchSummary(database: SqliteDatabase, batchId: string): Bat
     mainChange: move ?? mainChange,
     groups,
     entryCount: move ? 1 : entryCount,
+    remainingCount: sumBy(groups, (group) => group.remainingCount),
     isMerge: mainChange.operation === 'delete' && allGroups.some(isSamplesSave),
     isMove: move !== null,
     isUndone,

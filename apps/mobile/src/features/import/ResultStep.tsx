@@ -40,7 +40,7 @@ function Outcome({ summary, batch }: OutcomeProps): ReactNode {
       />
     );
   }
-  if (batch?.groups.some((group) => group.remainingCount < group.changeCount)) {
+  if (batch && batch.remainingCount < batch.entryCount) {
     return (
       <EmptyState
         icon={Undo2}
