@@ -25,7 +25,7 @@ export class RowDeletedError extends Error {}
 function parseDraft(draft: ChangeDraft, id: string, batch: Batch): Change {
   const { entity, entityId, operation, before, after, undoesChangeId } = draft;
   const change = { id, entity, entityId, operation, before, after, undoesChangeId, ...batch };
-  return changeSchema.parse(change);
+  return changeSchema.parse(change satisfies Change);
 }
 
 /** Returns the change as it was stored, or `null` if it had no effect. */

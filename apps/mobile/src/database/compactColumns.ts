@@ -3,6 +3,7 @@
 import type { Row } from '@workout-meal-log/domain/changes';
 import type { SetKind, SetLog, Workout } from '@workout-meal-log/domain/workouts';
 import { customType } from 'drizzle-orm/sqlite-core';
+import { invariant } from 'es-toolkit';
 
 /** This order is a storage format: add a field only at the end. */
 type StoredSet = [
@@ -31,14 +32,16 @@ function encodeSet(set: SetLog, previousExerciseId: string | undefined): StoredS
 }
 
 function decodeSet(storedSet: StoredSet, previousExerciseId: string | undefined): SetLog {
-  const [exerciseId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done] = storedSet;
+  const [storedId, kind, reps, weightKg, durationSec, distanceM, rpe, notes, done] = storedSet;
+  const exerciseId = storedId ?? previousExerciseId;
+  invariant(exerciseId !== undefined, 'The first stored set has no exerciseId');
   return {
     kind: kind ?? 'normal',
     reps,
     weightKg,
     durationSec: durationSec ?? null,
     distanceM: distanceM ?? null,
-    exerciseId: exerciseId ?? previousExerciseId ?? '',
+    exerciseId,
     rpe: rpe ?? null,
     notes: notes ?? '',
     done: done ?? true,
