@@ -23,12 +23,6 @@ function createClient(): Client {
   return new Client(CLIENT_INFO, { versionNegotiation: { mode: { pin: '2026-07-28' } } });
 }
 
-/** The SDKs parse an error only from the global `Response`, which Hono's Node server replaces. */
-async function fetchGlobalResponse(url: string | URL, init?: RequestInit): Promise<Response> {
-  const { body, status, headers } = await fetch(url, init);
-  return new Response(body, { status, headers });
-}
-
 /** Stores an SDK client's credentials, and acts as its user on the consent page. */
 function createAuthProvider(user: TestUser, authMethod: string) {
   let clientInformation: StoredOAuthClientInformation | undefined;
@@ -76,10 +70,7 @@ function createAuthProvider(user: TestUser, authMethod: string) {
 export async function linkCurrentClient(user: TestUser, authMethod = 'none'): Promise<Client> {
   const mcpUrl = new URL('/mcp', user.apiUrl);
   const { authProvider, getCallbackParameters } = createAuthProvider(user, authMethod);
-  const transport = new StreamableHTTPClientTransport(mcpUrl, {
-    authProvider,
-    fetch: fetchGlobalResponse,
-  });
+  const transport = new StreamableHTTPClientTransport(mcpUrl, { authProvider });
   try {
     await createClient().connect(transport);
   } catch (error) {
@@ -88,9 +79,7 @@ export async function linkCurrentClient(user: TestUser, authMethod = 'none'): Pr
   }
 
   const client = createClient();
-  await client.connect(
-    new StreamableHTTPClientTransport(mcpUrl, { authProvider, fetch: fetchGlobalResponse }),
-  );
+  await client.connect(new StreamableHTTPClientTransport(mcpUrl, { authProvider }));
   return client;
 }
 
@@ -104,7 +93,7 @@ async function connectLegacyClient(
 ): Promise<LegacyClient> {
   const events = new EventEmitter();
   async function fetchAndNotify(url: string | URL, init?: RequestInit): Promise<Response> {
-    const response = await fetchGlobalResponse(url, init);
+    const response = await fetch(url, init);
     if (init?.method === 'GET') events.emit('streamResponse');
     return response;
   }
@@ -119,7 +108,7 @@ async function connectLegacyClient(
 export async function linkLegacyClient(user: TestUser, authMethod = 'none'): Promise<LegacyClient> {
   const mcpUrl = new URL('/mcp', user.apiUrl);
   const { authProvider, getCallbackParameters } = createAuthProvider(user, authMethod);
-  const transport = new LegacyTransport(mcpUrl, { authProvider, fetch: fetchGlobalResponse });
+  const transport = new LegacyTransport(mcpUrl, { authProvider });
   try {
     await new LegacyClient(CLIENT_INFO).connect(transport);
   } catch (error) {
