@@ -23,7 +23,8 @@ export async function sendGarminRequest<Result>({
 }: GarminRequest<Result>): Promise<Result> {
   try {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(url, { ...init, signal, redirect: 'error' });
+    // With `redirect: 'error'`, Node 20 stops observing `signal` after a garbage collection.
+    const response = await fetch(url, { ...init, signal, redirect: 'manual' });
     const body = await response.text();
     if (!response.ok) {
       const message = `Garmin returned status ${response.status} for ${operation}`;
