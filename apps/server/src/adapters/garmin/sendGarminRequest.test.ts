@@ -21,15 +21,16 @@ async function sendRequestTo(app: Hono) {
 }
 
 test('does not follow a redirect', async () => {
-  const app = new Hono()
-    .get('/', (context) => context.redirect('/target'))
-    .get('/target', (context) => context.json({}));
+  const app = new Hono();
+  app.get('/', (context) => context.redirect('/target'));
+  app.get('/target', (context) => context.json({}));
 
   await expect(sendRequestTo(app)).rejects.toMatchObject({ reason: 'unavailable' });
 });
 
 test('times out when a response body stalls across a garbage collection', async () => {
-  const app = new Hono().get('/', (context) =>
+  const app = new Hono();
+  app.get('/', (context) =>
     stream(context, async (body) => {
       await body.write('{');
       await once(context.req.raw.signal, 'abort');
