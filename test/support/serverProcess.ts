@@ -1,14 +1,13 @@
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 import { DEV_SERVER_CONFIG } from '@workout-meal-log/dev/server/createDevServices';
-import { retry } from 'es-toolkit';
 import { execa } from 'execa';
-import getPort from 'get-port';
 
 import type { TestServer } from './testServer';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
-const STARTUP_RETRY_OPTIONS = { retries: 400, delay: 250 };
+const LISTENING_LOG_PATTERN = /"port":(\d+),"msg":"server listening"/;
 
 /** Every required variable but `DATABASE_URL`. The secret is that of the test servers. */
 const ENVIRONMENT = {
@@ -37,19 +36,29 @@ export function spawnServer(variables: Record<string, string | undefined>) {
   });
 }
 
+/** Resolves to the port that the server has bound, and rejects with its log if it exits first. */
+function waitForPort(subprocess: ReturnType<typeof spawnServer>): Promise<string> {
+  return new Promise((resolve, reject) => {
+    createInterface(subprocess.stdout).on('line', (line) => {
+      const port = LISTENING_LOG_PATTERN.exec(line)?.[1];
+      if (port !== undefined) resolve(port);
+    });
+    void subprocess.then(({ stdout, stderr }) => {
+      reject(new Error(`The server exited before it listened:\n${stdout}\n${stderr}`));
+    });
+  });
+}
+
 /** Starts the production entry as a second instance on the database of `server`. */
 export async function startServerProcess(
   server: TestServer,
   variables: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const port = variables.PORT ?? String(await getPort({ host: ENVIRONMENT.HOST }));
-  const url = `http://${ENVIRONMENT.HOST}:${port}`;
   const { connectionString } = server.services.database.$client.options;
-  const subprocess = spawnServer({ DATABASE_URL: connectionString, PORT: port, ...variables });
-  await retry(() => fetch(`${url}/health`), STARTUP_RETRY_OPTIONS);
+  const subprocess = spawnServer({ DATABASE_URL: connectionString, PORT: '0', ...variables });
 
   return {
-    url,
+    url: `http://${ENVIRONMENT.HOST}:${await waitForPort(subprocess)}`,
     async stop(signal = 'SIGTERM') {
       subprocess.kill(signal);
       return (await subprocess).exitCode;
