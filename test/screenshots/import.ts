@@ -139,7 +139,9 @@ const PREPARATIONS: Record<string, ScreenshotScenario['prepare']> = {
       .first()
       .click();
     // The first match is the entry's badge, and the second is the toast.
-    await findVisibleText(page, 'Undone').nth(1).waitFor({ state: 'hidden' });
+    await findVisibleText(page, /^Undone$/)
+      .nth(1)
+      .waitFor({ state: 'hidden' });
     await pressButton(page, 'Back');
     await findVisibleText(page, 'Import partly undone').waitFor();
   },

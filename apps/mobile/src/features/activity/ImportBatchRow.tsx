@@ -11,6 +11,7 @@ import type { ImportBatchSummary } from './batchQueries';
 const STATUS_LABELS: Record<ImportBatchSummary['status'], string> = {
   pending: 'Pending',
   applied: 'Imported',
+  partlyUndone: 'Partly undone',
   undone: 'Undone',
 };
 

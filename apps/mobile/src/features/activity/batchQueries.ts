@@ -30,9 +30,11 @@ const PARENT_ENTITIES: Partial<Record<EntityName, EntityName>> = {
 
 const MOVE_CHANGE_COUNT = 2;
 
+type UndoStatus = 'applied' | 'partlyUndone' | 'undone';
+
 export interface ImportBatchSummary extends ImportBatch {
   /** `pending` while this phone writes the batch or rolls it back. */
-  status: 'pending' | 'applied' | 'undone';
+  status: 'pending' | UndoStatus;
 }
 
 interface ChangeGroup {
@@ -112,16 +114,24 @@ function readNightMove(database: SqliteDatabase, batchId: string): StoredChange 
   return isMove ? { ...save, operation: 'update', before: deletion.before } : null;
 }
 
+function getUndoStatus(groups: ChangeGroup[]): UndoStatus {
+  if (groups.every(({ remainingCount }) => remainingCount === 0)) return 'undone';
+  const hasUndoneEntry = omitDependentGroups(groups).some(
+    ({ remainingCount, changeCount }) => remainingCount < changeCount,
+  );
+  return hasUndoneEntry ? 'partlyUndone' : 'applied';
+}
+
 function readImportBatch(
   database: SqliteDatabase,
   batchId: string,
-  isUndone: boolean,
+  undoStatus: UndoStatus,
 ): ImportBatchSummary | null {
   const change = getBatchStatements(database).selectFirstChange.get({ batchId });
   if (!change || !isChangeOf(change, 'importBatch') || !change.after) return null;
 
-  if (readOpenBatchIds(database).includes(batchId)) return { ...change.after, status: 'pending' };
-  return { ...change.after, status: isUndone ? 'undone' : 'applied' };
+  const isOpen = readOpenBatchIds(database).includes(batchId);
+  return { ...change.after, status: isOpen ? 'pending' : undoStatus };
 }
 
 function omitDependentGroups(groups: ChangeGroup[]): ChangeGroup[] {
@@ -154,7 +164,7 @@ export function readBatchSummary(database: SqliteDatabase, batchId: string): Bat
   const entryCount = sumBy(groups, ({ changeCount }) => changeCount);
   const mayBeMove = mainChange.entity === 'sleepNight' && entryCount === MOVE_CHANGE_COUNT;
   const move = mayBeMove ? readNightMove(database, batchId) : null;
-  const isUndone = allGroups.every(({ remainingCount }) => remainingCount === 0);
+  const undoStatus = getUndoStatus(allGroups);
   return {
     mainChange: move ?? mainChange,
     groups,
@@ -162,8 +172,8 @@ export function readBatchSummary(database: SqliteDatabase, batchId: string): Bat
     remainingCount: sumBy(groups, (group) => group.remainingCount),
     isMerge: mainChange.operation === 'delete' && allGroups.some(isSamplesSave),
     isMove: move !== null,
-    isUndone,
-    importBatch: readImportBatch(database, batchId, isUndone),
+    isUndone: undoStatus === 'undone',
+    importBatch: readImportBatch(database, batchId, undoStatus),
   };
 }
 

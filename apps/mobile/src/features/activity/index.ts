@@ -1,4 +1,4 @@
-export type { BatchSummary } from './batchQueries';
+export type { ImportBatchSummary } from './batchQueries';
 export { describeRow } from './descriptions/describeChange';
 export { formatRowCount } from './descriptions/formatRowCount';
 export { ImportBatchRow } from './ImportBatchRow';

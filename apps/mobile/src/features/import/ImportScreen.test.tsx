@@ -244,6 +244,17 @@ test('says that an import is partly undone when an edited workout is kept', asyn
   expect(await screen.findByText('Import partly undone')).toBeOnTheScreen();
 });
 
+test('marks the file of a partly undone import', async () => {
+  await importAndRenameWorkout();
+
+  await pressButton('Undo import');
+  await pressButton('Undo the rest');
+
+  expect(await screen.findByRole('button', { name: /Partly undone/ })).toHaveTextContent(
+    /workouts\.csv/,
+  );
+});
+
 test('lists an import with its file in the activity log', async () => {
   await chooseFile(THREE_WORKOUTS_CSV);
   await completeImport();

@@ -16,7 +16,7 @@ import { formatDateRange } from '../../formatting/formatDateRange';
 import { useFormatter } from '../../formatting/FormatterContext';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useColors } from '../../theme/useColors';
-import { type BatchSummary, ImportBatchRow, useBatchSummary, useUndo } from '../activity';
+import { ImportBatchRow, type ImportBatchSummary, useBatchSummary, useUndo } from '../activity';
 import { formatEntryCount } from './formatEntryCount';
 import { ImportStep } from './ImportStep';
 import { RingMessage } from './RingMessage';
@@ -25,13 +25,13 @@ const CHECK_SIZE = 56;
 
 interface OutcomeProps {
   summary: ImportSummary;
-  batch: BatchSummary | null;
+  status?: ImportBatchSummary['status'];
 }
 
-function Outcome({ summary, batch }: OutcomeProps): ReactNode {
+function Outcome({ summary, status }: OutcomeProps): ReactNode {
   const formatter = useFormatter();
   const colors = useColors();
-  if (batch?.isUndone) {
+  if (status === 'undone') {
     return (
       <EmptyState
         icon={Undo2}
@@ -40,7 +40,7 @@ function Outcome({ summary, batch }: OutcomeProps): ReactNode {
       />
     );
   }
-  if (batch && batch.remainingCount < batch.entryCount) {
+  if (status === 'partlyUndone') {
     return (
       <EmptyState
         icon={Undo2}
@@ -74,14 +74,14 @@ export function ResultStep({ batchId, summary, onChooseFile }: ResultStepProps):
   const { undoBatch, undoSheet } = useUndo({
     onUndone: () => AccessibilityInfo.announceForAccessibility('Undone'),
   });
-  const batch = useBatchSummary(batchId);
-  const importBatch = batch?.importBatch;
+  const importBatch = useBatchSummary(batchId)?.importBatch;
+  const status = importBatch?.status;
 
   return (
     <ImportStep
       footer={
         <>
-          {importBatch?.status === 'applied' && (
+          {(status === 'applied' || status === 'partlyUndone') && (
             <Button
               variant="secondary"
               icon={Undo2}
@@ -93,7 +93,7 @@ export function ResultStep({ batchId, summary, onChooseFile }: ResultStepProps):
         </>
       }
     >
-      <Outcome summary={summary} batch={batch} />
+      <Outcome summary={summary} status={status} />
       <ListCard>
         {importBatch && (
           <ImportBatchRow
