@@ -30,11 +30,9 @@ const PARENT_ENTITIES: Partial<Record<EntityName, EntityName>> = {
 
 const MOVE_CHANGE_COUNT = 2;
 
-type UndoStatus = 'applied' | 'partlyUndone' | 'undone';
-
 export interface ImportBatchSummary extends ImportBatch {
   /** `pending` while this phone writes the batch or rolls it back. */
-  status: 'pending' | UndoStatus;
+  status: 'pending' | 'applied' | 'partlyUndone' | 'undone';
 }
 
 interface ChangeGroup {
@@ -114,24 +112,19 @@ function readNightMove(database: SqliteDatabase, batchId: string): StoredChange 
   return isMove ? { ...save, operation: 'update', before: deletion.before } : null;
 }
 
-function getUndoStatus(groups: ChangeGroup[]): UndoStatus {
-  if (groups.every(({ remainingCount }) => remainingCount === 0)) return 'undone';
-  const hasUndoneEntry = omitDependentGroups(groups).some(
-    ({ remainingCount, changeCount }) => remainingCount < changeCount,
-  );
-  return hasUndoneEntry ? 'partlyUndone' : 'applied';
-}
+type UndoProgress = Pick<BatchSummary, 'entryCount' | 'remainingCount' | 'isUndone'>;
 
 function readImportBatch(
   database: SqliteDatabase,
   batchId: string,
-  undoStatus: UndoStatus,
+  { entryCount, remainingCount, isUndone }: UndoProgress,
 ): ImportBatchSummary | null {
   const change = getBatchStatements(database).selectFirstChange.get({ batchId });
   if (!change || !isChangeOf(change, 'importBatch') || !change.after) return null;
 
-  const isOpen = readOpenBatchIds(database).includes(batchId);
-  return { ...change.after, status: isOpen ? 'pending' : undoStatus };
+  if (readOpenBatchIds(database).includes(batchId)) return { ...change.after, status: 'pending' };
+  if (isUndone) return { ...change.after, status: 'undone' };
+  return { ...change.after, status: remainingCount < entryCount ? 'partlyUndone' : 'applied' };
 }
 
 function omitDependentGroups(groups: ChangeGroup[]): ChangeGroup[] {
@@ -164,16 +157,17 @@ export function readBatchSummary(database: SqliteDatabase, batchId: string): Bat
   const entryCount = sumBy(groups, ({ changeCount }) => changeCount);
   const mayBeMove = mainChange.entity === 'sleepNight' && entryCount === MOVE_CHANGE_COUNT;
   const move = mayBeMove ? readNightMove(database, batchId) : null;
-  const undoStatus = getUndoStatus(allGroups);
+  const remainingCount = sumBy(groups, (group) => group.remainingCount);
+  const isUndone = allGroups.every((group) => group.remainingCount === 0);
   return {
     mainChange: move ?? mainChange,
     groups,
     entryCount: move ? 1 : entryCount,
-    remainingCount: sumBy(groups, (group) => group.remainingCount),
+    remainingCount,
     isMerge: mainChange.operation === 'delete' && allGroups.some(isSamplesSave),
     isMove: move !== null,
-    isUndone: undoStatus === 'undone',
-    importBatch: readImportBatch(database, batchId, undoStatus),
+    isUndone,
+    importBatch: readImportBatch(database, batchId, { entryCount, remainingCount, isUndone }),
   };
 }
 
